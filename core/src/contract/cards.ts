@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { VENUE_KINDS } from '../kinds';
+import { DIMENSIONS } from '../taste';
+import { cuisine, dietaryFlag } from './fields';
+
+export const match = z.object({
+  percent: z
+    .number()
+    .nullable()
+    .describe('Null with too few tags, or before the viewer has a taste'),
+  estimate: z.boolean(),
+});
+export type Match = z.output<typeof match>;
+
+/** The dimension on which a dish is furthest from the viewer. */
+export const tasteGap = z.object({
+  dimension: z.enum(DIMENSIONS),
+  direction: z.enum(['more', 'less']),
+  wide: z.boolean(),
+});
+
+/** What belongs beside the percentage. */
+export const fit = z.object({
+  capped: z.boolean(),
+  gap: tasteGap.nullable(),
+  unconfirmed: z.array(dietaryFlag).describe("The viewer's dietary needs that the venue lacks"),
+});
+export type Fit = z.output<typeof fit>;
+
+/** The least that a venue or a dish carries, wherever it appears. */
+export const venueRef = z.object({ id: z.string(), name: z.string(), match, fit });
+export type VenueRef = z.output<typeof venueRef>;
+
+export const dishRef = venueRef.extend({ tagCount: z.number() });
+export type DishRef = z.output<typeof dishRef>;
+
+const cardFacts = {
+  photoPath: z.string().nullable(),
+  distanceMeters: z.number().nullable(),
+  avgRating: z.number().nullable(),
+  ratingCount: z.number(),
+  reviewCount: z.number(),
+};
+
+export const venueCard = venueRef.extend({
+  ...cardFacts,
+  kind: z.enum(VENUE_KINDS),
+  cuisines: z.array(cuisine),
+  city: z.string(),
+  cityId: z.string(),
+  bestDish: dishRef.nullable(),
+  sample: z.boolean(),
+});
+export type VenueCard = z.output<typeof venueCard>;
+
+export const dishCard = dishRef.extend({ ...cardFacts, venue: venueRef });
+export type DishCard = z.output<typeof dishCard>;

@@ -1,0 +1,55 @@
+import { authRoutes } from './auth';
+import { accountRoutes } from './account';
+import { placesRoutes } from './places';
+import { discoveryRoutes } from './discovery';
+import { reviewsRoutes } from './reviews';
+import { pointsRoutes } from './points';
+import { mediaRoutes } from './media';
+import { postsRoutes } from './posts';
+import { profilesRoutes } from './profiles';
+import { recommendationsRoutes } from './recommendations';
+import { searchRoutes } from './search';
+import { trendingRoutes } from './trending';
+import { notificationsRoutes } from './notifications';
+import { ownersRoutes } from './owners';
+import { moderationRoutes } from './moderation';
+
+export * from './route';
+export * from './fields';
+export * from './shapes';
+export * from './cards';
+export * from './auth';
+export * from './account';
+export * from './places';
+export * from './discovery';
+export * from './reviews';
+export * from './points';
+export * from './media';
+export * from './posts';
+export * from './profiles';
+export * from './recommendations';
+export * from './search';
+export * from './trending';
+export * from './notifications';
+export * from './owners';
+export * from './moderation';
+
+/** Every JSON route of the API, by name. */
+export const api = {
+  ...authRoutes,
+  ...accountRoutes,
+  ...placesRoutes,
+  ...discoveryRoutes,
+  ...reviewsRoutes,
+  ...pointsRoutes,
+  ...mediaRoutes,
+  ...postsRoutes,
+  ...profilesRoutes,
+  ...recommendationsRoutes,
+  ...searchRoutes,
+  ...trendingRoutes,
+  ...notificationsRoutes,
+  ...ownersRoutes,
+  ...moderationRoutes,
+};
+export type Api = typeof api;

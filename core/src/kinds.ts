@@ -1,0 +1,23 @@
+export const ROLES = ['diner', 'owner', 'moderator'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const VENUE_KINDS = ['restaurant', 'cafe'] as const;
+export type VenueKind = (typeof VENUE_KINDS)[number];
+
+/** Who stated a venue's dietary flags. */
+export const DIETARY_SOURCES = ['owner', 'diner', 'osm'] as const;
+export type DietarySource = (typeof DIETARY_SOURCES)[number];
+
+export const NOTIFICATION_TYPES = [
+  'follow',
+  'like',
+  'comment',
+  'reply',
+  'offer',
+  'claim',
+  'moderation',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+
+export const REPORT_TARGETS = ['post', 'review', 'comment', 'venue', 'profile'] as const;
+export type ReportTarget = (typeof REPORT_TARGETS)[number];
