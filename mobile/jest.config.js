@@ -1,0 +1,34 @@
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  '@maplibre',
+  '@bugsnag',
+];
+
+/** Every test runs once as each phone. */
+module.exports = {
+  testTimeout: 30_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/support/no-styles.js',
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

@@ -1,0 +1,35 @@
+import account from './account.json';
+import common from './common.json';
+import match from './match.json';
+import moderation from './moderation.json';
+import notifications from './notifications.json';
+import offline from './offline.json';
+import owners from './owners.json';
+import places from './places.json';
+import points from './points.json';
+import posts from './posts.json';
+import profile from './profile.json';
+import reviews from './reviews.json';
+import search from './search.json';
+import settings from './settings.json';
+import trending from './trending.json';
+import welcome from './welcome.json';
+
+export const en = {
+  account,
+  common,
+  match,
+  moderation,
+  notifications,
+  offline,
+  owners,
+  places,
+  points,
+  posts,
+  profile,
+  reviews,
+  search,
+  settings,
+  trending,
+  welcome,
+};

@@ -1,0 +1,1 @@
+// Jest does not compile the style sheet.
