@@ -1,0 +1,75 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
+import { crc32, deflateSync } from 'node:zlib';
+import { FULL_PHOTO_EDGE } from '@food/core';
+import pLimit from 'p-limit';
+import sharp, { type Metadata } from 'sharp';
+
+const DECODE_TIMEOUT_MS = 60_000;
+
+// Given as text, so that it needs no file of its own beside the bundled server.
+const DECODER = `
+  const { parentPort, workerData } = require('node:worker_threads');
+  const { library, bytes, index, mostPixels } = workerData;
+  require(library).all({ buffer: bytes }).then(async (images) => {
+    const image = images[index];
+    if (image.width * image.height > mostPixels) throw new Error('Larger than its header says');
+    const pixels = await image.decode();
+    parentPort.postMessage(pixels, [pixels.data.buffer]);
+  });
+`;
+
+interface Pixels {
+  width: number;
+  height: number;
+  data: Uint8ClampedArray;
+}
+
+/** A worker for each photo: ending it is the only way to give back WebAssembly's memory. */
+async function decode(bytes: Buffer, header: Metadata): Promise<Pixels> {
+  const workerData = {
+    library: createRequire(import.meta.url).resolve('heic-decode'),
+    bytes,
+    index: header.pagePrimary ?? 0,
+    mostPixels: header.width * header.height,
+  };
+  const worker = new Worker(DECODER, { eval: true, execArgv: [], workerData });
+  try {
+    const signal = AbortSignal.timeout(DECODE_TIMEOUT_MS);
+    const [pixels] = (await once(worker, 'message', { signal })) as [Pixels];
+    return pixels;
+  } finally {
+    await worker.terminate();
+  }
+}
+
+const PNG_HEADER_LENGTH = 33;
+
+/** sharp converts to a profile but cannot label raw pixels with one, so we add the chunk. */
+function labelledWith(profile: Buffer, png: Buffer): Buffer {
+  const content = Buffer.concat([Buffer.from('iCCPicc\0\0'), deflateSync(profile)]);
+  const chunk = Buffer.alloc(content.length + 8);
+  chunk.writeUInt32BE(content.length - 4);
+  content.copy(chunk, 4);
+  chunk.writeUInt32BE(crc32(content), content.length + 4);
+  return Buffer.concat([
+    png.subarray(0, PNG_HEADER_LENGTH),
+    chunk,
+    png.subarray(PNG_HEADER_LENGTH),
+  ]);
+}
+
+const oneAtATime = pLimit(1);
+
+/** An upright PNG with the HEIC's colour profile, no larger than we keep. */
+export function heicAsPng(bytes: Buffer, header: Metadata): Promise<Buffer> {
+  return oneAtATime(async () => {
+    const { width, height, data } = await decode(bytes, header);
+    const png = await sharp(data, { raw: { width, height, channels: 4 } })
+      .resize(FULL_PHOTO_EDGE, FULL_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
+      .png({ compressionLevel: 0 })
+      .toBuffer();
+    return header.icc ? labelledWith(header.icc, png) : png;
+  });
+}
