@@ -1,0 +1,66 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, describe, expect, test, vi } from 'vitest';
+import { openEmbedded } from '../../src/db/embedded';
+
+const folder = fs.mkdtempSync(join(tmpdir(), 'food-embedded-'));
+afterAll(() => fs.rmSync(folder, { recursive: true, force: true }));
+
+describe('the embedded database', () => {
+  test('recovers from a first start that was cut short', async () => {
+    fs.mkdirSync(join(folder, 'postgres'));
+    fs.writeFileSync(join(folder, 'postgres', 'PG_VERSION'), '19\n');
+    fs.writeFileSync(join(folder, 'unfinished'), '');
+
+    const { client, close } = await openEmbedded(folder);
+    await client.exec('create extension pg_trgm; create extension btree_gin');
+    const { rows } = await client.query(
+      `select 7::int8 as big, 2.5::numeric as exact, current_setting('timezone') as zone`,
+    );
+    await close();
+    expect(rows).toEqual([{ big: 7, exact: 2.5, zone: 'UTC' }]);
+  });
+
+  test('syncs its log to the disk before a commit returns', async () => {
+    const { client, close } = await openEmbedded(folder);
+    await client.exec('create table notes (text text)');
+    const fsync = vi.spyOn(fs, 'fsyncSync');
+    await client.query(`insert into notes values ('synced')`);
+    const synced = fsync.mock.calls.map(([descriptor]) => fs.fstatSync(descriptor).ino);
+    fsync.mockRestore();
+    const log = join(folder, 'postgres', 'pg_wal');
+    const segments = fs.readdirSync(log).map((name) => fs.statSync(join(log, name)).ino);
+    await close();
+    expect(synced.filter((file) => segments.includes(file))).not.toEqual([]);
+  });
+
+  test('refuses a second process, and opens with every commit once the first is killed', async () => {
+    const source = new URL('../../src/db/embedded.ts', import.meta.url).href;
+    const program = `
+      const { openEmbedded } = await import(${JSON.stringify(source)});
+      const { client } = await openEmbedded(process.argv[1]);
+      await client.exec('create table kept as select 42 as answer');
+      console.log('committed');
+      setInterval(() => {}, 1000);`;
+    const first = spawn(
+      process.execPath,
+      ['--import', 'tsx', '--input-type=module', '-e', program, folder],
+      { stdio: ['ignore', 'pipe', 'inherit'] },
+    );
+    try {
+      await once(first.stdout, 'data');
+      await expect(openEmbedded(folder)).rejects.toThrow(/Stop the server first/);
+    } finally {
+      first.kill('SIGKILL');
+      await once(first, 'exit');
+    }
+
+    const { client, close } = await openEmbedded(folder);
+    const { rows } = await client.query('select answer from kept');
+    await close();
+    expect(rows).toEqual([{ answer: 42 }]);
+  });
+});
