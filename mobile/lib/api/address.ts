@@ -1,7 +1,6 @@
+import type { PhotoSize } from '@food/core';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-
-export type PhotoSize = 'thumb' | 'card' | 'full';
 
 /** The server's address, without a closing slash. Throws where it is missing or unsafe. */
 export function serverAddress(): string {

@@ -1,0 +1,36 @@
+import { api } from '@food/core';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { startCrashReports } from '@/lib/crash';
+import { useOnline } from '@/stores/connection';
+import { updateMe, useSession } from '@/stores/session';
+import { queryClient } from './cache';
+import { startDataLayer } from './lifecycle';
+import { useRead } from './reads';
+
+const PROBE_EVERY_MS = 5_000;
+
+startCrashReports();
+
+/** Keeps the account fresh. While the server is away, this read also finds out when it is back. */
+function AccountWatcher(): null {
+  const refreshEveryMs = useOnline() ? undefined : PROBE_EVERY_MS;
+  const { data } = useRead(api.getMe, {}, { refreshEveryMs });
+  useEffect(() => {
+    if (data) updateMe(data);
+  }, [data]);
+  return null;
+}
+
+/** Draws its children once the session, the cache and the unsent items have been read. */
+export function ApiProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const restored = useSession((session) => session.restored);
+  useEffect(startDataLayer, []);
+  if (!restored) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      {children}
+      <AccountWatcher />
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,12 @@
+export { useOnline } from '@/stores/connection';
+export { askToSignOut, forgetAccount, signOut, startSession } from './account';
+export { apiUrl, mediaUrl, serverAddress } from './address';
+export { ApiProvider } from './ApiProvider';
+export { authHeaders } from './attempt';
+export { ApiError } from './error';
+export type { CacheEditor } from './optimistic';
+export { usePreview, useRecentVenues } from './preview';
+export { fetchRead, usePages, useRead } from './reads';
+export type { ItemOf, ListRoute, Pages, Read, ReadOptions } from './reads';
+export { uploadFile, type LocalFile } from './upload';
+export { useWrite, write, type Write, type WriteOptions, type Written } from './writes';

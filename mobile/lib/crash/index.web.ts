@@ -1,0 +1,6 @@
+// Bugsnag's Expo notifier runs on phones only, and the web build talks to no host but its server.
+export function startCrashReports(): void {}
+
+export function reportCrash(): void {}
+
+export function reportFailedCall(): void {}

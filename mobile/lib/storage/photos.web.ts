@@ -1,0 +1,40 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore, delMany, entries, set, type UseStore } from 'idb-keyval';
+
+const uris = new Map<string, string>();
+
+function folderOf(accountId: string): UseStore {
+  return createStore(`unsent.${accountId}`, 'photos');
+}
+
+export async function uploadSource(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+export async function keepPhoto(accountId: string, uri: string): Promise<string> {
+  const name = randomUUID();
+  const photo = await uploadSource(uri);
+  await set(name, photo, folderOf(accountId));
+  uris.set(name, URL.createObjectURL(photo));
+  return name;
+}
+
+export function keptPhotoUri(_accountId: string, name: string): string {
+  return uris.get(name) ?? `blob:${name}`;
+}
+
+export async function dropPhotos(accountId: string, names: string[]): Promise<void> {
+  for (const name of names) {
+    URL.revokeObjectURL(keptPhotoUri(accountId, name));
+    uris.delete(name);
+  }
+  await delMany(names, folderOf(accountId));
+}
+
+export async function openPhotos(accountId: string): Promise<string[]> {
+  const photos = await entries<string, Blob>(folderOf(accountId));
+  for (const [name, photo] of photos) {
+    if (!uris.has(name)) uris.set(name, URL.createObjectURL(photo));
+  }
+  return photos.map(([name]) => name);
+}

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+export interface Connection {
+  /** The phone has a network. */
+  network: boolean;
+  /** The last call got an answer. */
+  server: boolean;
+}
+
+export const useConnection = create<Connection>(() => ({ network: true, server: true }));
+
+export function isOnline({ network, server }: Connection = useConnection.getState()): boolean {
+  return network && server;
+}
+
+export function useOnline(): boolean {
+  return useConnection(isOnline);
+}
