@@ -1,5 +1,5 @@
 import { problem, type Problem } from '@food/core';
-import { t } from 'i18next';
+import { t } from '@/lib/i18n';
 
 /** Every way in which a call fails. Its message is fit to show. */
 export class ApiError extends Error {

@@ -1,6 +1,6 @@
 import { api, type MediaPurpose } from '@food/core';
 import { randomUUID } from 'expo-crypto';
-import { t } from 'i18next';
+import { t } from '@/lib/i18n';
 import { Upload, type DetailedError } from 'tus-js-client';
 import { uploadSource } from '@/lib/storage/photos';
 import { apiUrl } from './address';

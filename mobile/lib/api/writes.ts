@@ -8,7 +8,7 @@ import {
   type Sent,
 } from '@food/core';
 import { randomUUID } from 'expo-crypto';
-import { t } from 'i18next';
+import { t } from '@/lib/i18n';
 import { useRef, useState } from 'react';
 import { updateMe, useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';

@@ -29,7 +29,7 @@ function strip(event: Event): void {
 
 /** Does nothing in a build without a key. */
 export function startCrashReports(): void {
-  const apiKey: unknown = Constants.expoConfig?.extra?.bugsnag?.apiKey;
+  const apiKey: unknown = Constants.expoConfig?.extra?.bugsnagApiKey;
   if (typeof apiKey !== 'string' || apiKey === '' || Bugsnag.isStarted()) return;
   // Bugsnag watches the network through NetInfo, which would otherwise probe a Google address.
   NetInfo.configure({ reachabilityShouldRun: () => false });

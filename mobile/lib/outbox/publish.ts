@@ -1,6 +1,6 @@
 import type { Answer, Route, Sent } from '@food/core';
 import { randomUUID } from 'expo-crypto';
-import { t } from 'i18next';
+import { t } from '@/lib/i18n';
 import type { Input } from '@/lib/api/client';
 import { ApiError, signedOut } from '@/lib/api/error';
 import { checkBody } from '@/lib/api/writes';
@@ -29,10 +29,12 @@ export interface PublishOptions {
   earns?: boolean;
 }
 
-/** The outbox fills in `photoPaths`. */
-export type Publishable<R extends Route> = {
-  [P in keyof Sent<R>]: P extends 'body' ? Omit<Sent<R>[P], 'photoPaths'> : Sent<R>[P];
+type WithoutPhotos<Parts> = {
+  [P in keyof Parts]: P extends 'body' ? Omit<Parts[P], 'photoPaths'> : Parts[P];
 };
+
+/** The outbox fills in `photoPaths`. */
+export type Publishable<R extends Route> = WithoutPhotos<Sent<R>>;
 
 function outcomeOf(id: string): Promise<Outcome> {
   return new Promise((resolve) => {

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t } from '@/lib/i18n';
 import { backoffMs } from '@/lib/api/attempt';
 import { ApiError, noAnswer } from '@/lib/api/error';
 import { reportCrash } from '@/lib/crash';

@@ -1,5 +1,5 @@
 import type { Answer, Route } from '@food/core';
-import { t } from 'i18next';
+import { t } from '@/lib/i18n';
 import { useRef, useState } from 'react';
 import type { Input } from '@/lib/api/client';
 import type { LocalFile } from '@/lib/api/upload';
