@@ -20,7 +20,7 @@ module.exports = {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js', '<rootDir>/test/support/native.js'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/no-styles.js',
       '^@/(.*)$': '<rootDir>/$1',

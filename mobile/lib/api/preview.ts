@@ -22,7 +22,11 @@ function* seenBy(viewer: string): Generator<object> {
   }
 }
 
-function findSeen<Shape>(viewer: string, shape: z.ZodType<Shape>, values: object): Shape | undefined {
+function findSeen<Shape>(
+  viewer: string,
+  shape: z.ZodType<Shape>,
+  values: object,
+): Shape | undefined {
   for (const candidate of seenBy(viewer)) {
     const found = hasValues(candidate, values) ? shape.safeParse(candidate).data : undefined;
     if (found) return found;

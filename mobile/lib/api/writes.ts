@@ -1,12 +1,4 @@
-import {
-  earned,
-  fieldMessages,
-  me,
-  type Answer,
-  type Me,
-  type Route,
-  type Sent,
-} from '@food/core';
+import { earned, fieldMessages, me, type Answer, type Me, type Route, type Sent } from '@food/core';
 import { randomUUID } from 'expo-crypto';
 import { t } from '@/lib/i18n';
 import { useRef, useState } from 'react';
@@ -28,8 +20,7 @@ export interface WriteOptions<R extends Route> {
 }
 
 export type Written<R extends Route> =
-  | { ok: true; answer: Answer<R> }
-  | { ok: false; error: ApiError };
+  { ok: true; answer: Answer<R> } | { ok: false; error: ApiError };
 
 export interface Write<R extends Route> {
   run: (input: Sent<R>) => Promise<Written<R>>;
@@ -118,7 +109,9 @@ export async function write<R extends Route>(
   try {
     const invalid = checkBody(route, (input as Input).body);
     if (invalid) throw invalid;
-    const answer = await (optimistic ? guessing((cache) => optimistic(input, cache), send) : send());
+    const answer = await (optimistic
+      ? guessing((cache) => optimistic(input, cache), send)
+      : send());
     return { ok: true, answer: answer as Answer<R> };
   } catch (cause) {
     if (!(cause instanceof ApiError)) throw cause;

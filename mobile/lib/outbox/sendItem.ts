@@ -22,11 +22,16 @@ async function uploadPhoto(accountId: string, id: string, photo: QueuedPhoto): P
     useUnsent.setState(({ progress }) => ({ progress: { ...progress, [name]: fraction } }));
 
   checkStillWanted(accountId, id);
-  const mediaPath = await uploadFile({ uri: keptPhotoUri(accountId, name) }, 'photo', showProgress, {
-    uploadId,
-    onCreated: (created) => void save({ uploadId: created }).catch(reportCrash),
-    retry: false,
-  });
+  const mediaPath = await uploadFile(
+    { uri: keptPhotoUri(accountId, name) },
+    'photo',
+    showProgress,
+    {
+      uploadId,
+      onCreated: (created) => void save({ uploadId: created }).catch(reportCrash),
+      retry: false,
+    },
+  );
   await save({ mediaPath });
   return mediaPath;
 }

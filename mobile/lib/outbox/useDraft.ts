@@ -51,7 +51,8 @@ export function useDraft<Value extends object>(key: string, blank: Value): Draft
   const underWay = useRef<Promise<Outcome> | null>(null);
   const shown = leaving ?? saved;
 
-  const current = (): SavedDraft => useUnsent.getState().drafts[key] ?? { value: blank, photos: [] };
+  const current = (): SavedDraft =>
+    useUnsent.getState().drafts[key] ?? { value: blank, photos: [] };
   const save = (change: Partial<SavedDraft>): Promise<void> =>
     changeUnsent(accountId, ({ drafts }) => ({
       drafts: { ...drafts, [key]: { ...current(), ...change } },

@@ -15,7 +15,10 @@ beforeEach(async () => {
 });
 afterEach(() => jest.useRealTimers());
 
-const inTurn = (...answers) => () => answers.shift();
+const inTurn =
+  (...answers) =>
+  () =>
+    answers.shift();
 
 test('a call carries the bearer token and gives up after 15 s', async () => {
   await fetchRead(api.getMe, {});

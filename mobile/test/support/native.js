@@ -32,6 +32,10 @@ jest.mock('@react-native-community/netinfo', () =>
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  const expoConfig = { version: '0.1.0', scheme: 'fooddiscovery', extra: { apiUrl: 'https://api.test' } };
+  const expoConfig = {
+    version: '0.1.0',
+    scheme: 'fooddiscovery',
+    extra: { apiUrl: 'https://api.test' },
+  };
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
