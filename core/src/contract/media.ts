@@ -12,6 +12,18 @@ export function maxUploadBytes(purpose: MediaPurpose): number {
   return MAX_UPLOAD_MEGABYTES[purpose] * 1024 * 1024;
 }
 
+// JPEG, PNG, GIF, WebP, and the container that HEIC and AVIF share. Anything else, SVG above all,
+// never reaches a decoder.
+const IMAGE_START =
+  /^(\xff\xd8\xff|\x89PNG\r\n|GIF8[79]a|RIFF[^]{4}WEBP|[^]{4}ftyp(he[iv][cx]|m[is]f1|avi[fs]))/;
+
+/** What the first bytes say a file is, whatever it was called. */
+export function fileKind(bytes: Uint8Array): 'image' | 'pdf' | null {
+  const start = String.fromCharCode(...bytes.subarray(0, 12));
+  if (start.startsWith('%PDF-')) return 'pdf';
+  return IMAGE_START.test(start) ? 'image' : null;
+}
+
 export const PHOTO_SIZES = ['thumb', 'card', 'full'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 

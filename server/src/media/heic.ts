@@ -60,11 +60,28 @@ function labelledWith(profile: Buffer, png: Buffer): Buffer {
   ]);
 }
 
+/** The decoder draws what it has of a cut-off file, so we check that its last box ends in it. */
+function isWhole(bytes: Buffer): boolean {
+  let offset = 0;
+  while (offset + 16 <= bytes.length) {
+    const stated = bytes.readUInt32BE(offset);
+    const length = stated === 1 ? Number(bytes.readBigUInt64BE(offset + 8)) : stated;
+    if (length < 8) return true;
+    if (offset + length > bytes.length) {
+      // Some phones append data of their own after the last box.
+      return bytes.toString('latin1', offset + 4, offset + 8) !== 'mdat';
+    }
+    offset += length;
+  }
+  return true;
+}
+
 const oneAtATime = pLimit(1);
 
 /** An upright PNG with the HEIC's colour profile, no larger than we keep. */
 export function heicAsPng(bytes: Buffer, header: Metadata): Promise<Buffer> {
   return oneAtATime(async () => {
+    if (!isWhole(bytes)) throw new Error('The HEIC is cut off');
     const { width, height, data } = await decode(bytes, header);
     const png = await sharp(data, { raw: { width, height, channels: 4 } })
       .resize(FULL_PHOTO_EDGE, FULL_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })

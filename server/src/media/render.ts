@@ -1,8 +1,7 @@
-import { FULL_PHOTO_EDGE, MAX_MEGAPIXELS, type PhotoSize } from '@food/core';
+import { fileKind, FULL_PHOTO_EDGE, MAX_MEGAPIXELS, type PhotoSize } from '@food/core';
 import { encode } from 'blurhash';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
-import { fileKind } from './file-kind';
 import { heicAsPng } from './heic';
 
 /** A file that cannot become a photo. Its message is fit to show. */
