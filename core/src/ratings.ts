@@ -1,0 +1,9 @@
+/** The mean and number of the votes for one to five stars. */
+export function ratingFigures(starCounts: readonly number[]): {
+  avgRating: number | null;
+  ratingCount: number;
+} {
+  const ratingCount = starCounts.reduce((total, count) => total + count, 0);
+  const starSum = starCounts.reduce((total, count, index) => total + count * (index + 1), 0);
+  return { avgRating: ratingCount === 0 ? null : starSum / ratingCount, ratingCount };
+}

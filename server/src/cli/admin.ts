@@ -1,0 +1,23 @@
+import type { Command } from '../feature';
+import { features } from '../features';
+import { openServices } from '../services';
+import type { Settings } from '../settings';
+
+const commands = features.flatMap((feature) => feature.commands ?? []);
+
+function usage({ name, argument, summary }: Command): string {
+  return `  ${`${name} ${argument ?? ''}`.padEnd(26)}${summary}`;
+}
+
+export async function admin(settings: Settings, [name, ...rest]: string[]): Promise<void> {
+  const command = commands.find((candidate) => candidate.name === name);
+  if (!command || rest.length !== (command.argument ? 1 : 0)) {
+    throw new Error(['The commands are:', ...commands.map(usage)].join('\n'));
+  }
+  const services = await openServices(settings);
+  try {
+    await command.run(services, rest[0] ?? '', console.log);
+  } finally {
+    await services.close();
+  }
+}

@@ -1,0 +1,35 @@
+import { NOTIFICATION_TYPES } from '@food/core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { CASCADE, moment, primaryId } from '../columns';
+import { users } from './accounts';
+import { venues } from './places';
+import { comments, posts } from './posts';
+import { reviews } from './reviews';
+
+/** A notification goes when its subject does. */
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    type: text({ enum: NOTIFICATION_TYPES }).notNull(),
+    actorId: uuid().references(() => users.id, CASCADE),
+    venueId: uuid().references(() => venues.id, CASCADE),
+    postId: uuid().references(() => posts.id, CASCADE),
+    commentId: uuid().references(() => comments.id, CASCADE),
+    reviewId: uuid().references(() => reviews.id, CASCADE),
+    /** An offer's title, or the decision on a claim or a reported item. */
+    detail: text(),
+    readAt: moment(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.actorId),
+    index().on(table.postId),
+    index().on(table.commentId),
+    index().on(table.reviewId),
+  ],
+);

@@ -1,0 +1,78 @@
+import { DIETARY_SOURCES, VENUE_KINDS, type Cuisine, type DietaryFlag } from '@food/core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { CASCADE, counter, itemStatus, moment, primaryId, SET_NULL } from '../columns';
+import { users } from './accounts';
+import { cities } from './cities';
+
+const reviewFigures = {
+  /** The votes for one to five stars. */
+  starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
+  reviewCount: counter(),
+};
+
+export const venues = pgTable(
+  'venues',
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    nameKey: text().notNull(),
+    kind: text({ enum: VENUE_KINDS }).notNull(),
+    lat: doublePrecision(),
+    lon: doublePrecision(),
+    address: text().notNull().default(''),
+    cityId: text()
+      .notNull()
+      .references(() => cities.id),
+    geoSourceId: text(),
+    cuisines: text().array().$type<Cuisine[]>().notNull().default([]),
+    dietary: text().array().$type<DietaryFlag[]>().notNull().default([]),
+    dietarySource: text({ enum: DIETARY_SOURCES }).notNull().default('diner'),
+    photoPaths: text().array().notNull().default([]),
+    ownerId: uuid().references(() => users.id, SET_NULL),
+    createdBy: uuid().references(() => users.id, SET_NULL),
+    status: itemStatus(),
+    sample: boolean().notNull().default(false),
+    createdAt: moment().notNull(),
+    ...reviewFigures,
+  },
+  (table) => [
+    index().on(table.nameKey),
+    index().on(table.cityId),
+    index()
+      .on(table.ownerId)
+      .where(sql`${table.ownerId} is not null`),
+    index('venues_hidden')
+      .on(table.id)
+      .where(sql`${table.status} = 'hidden'`),
+  ],
+);
+
+export const dishes = pgTable(
+  'dishes',
+  {
+    id: primaryId(),
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id, CASCADE),
+    name: text().notNull(),
+    nameKey: text().notNull(),
+    photoPath: text(),
+    createdAt: moment().notNull(),
+    ...reviewFigures,
+    tagCount: counter(),
+    tagSums: integer().array().notNull().default([0, 0, 0, 0, 0, 0]),
+    /** Sums of squares, from which the tasters' disagreement follows. */
+    tagSquares: integer().array().notNull().default([0, 0, 0, 0, 0, 0]),
+  },
+  (table) => [uniqueIndex().on(table.venueId, table.nameKey)],
+);

@@ -1,0 +1,50 @@
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { CASCADE, counter, itemStatus, moment, primaryId, SET_NULL } from '../columns';
+import { users } from './accounts';
+import { dishes, venues } from './places';
+
+export const posts = pgTable(
+  'posts',
+  {
+    id: primaryId(),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    venueId: uuid()
+      .notNull()
+      .references(() => venues.id, CASCADE),
+    dishId: uuid().references(() => dishes.id, SET_NULL),
+    caption: text().notNull(),
+    photoPaths: text().array().notNull(),
+    likeCount: counter(),
+    commentCount: counter(),
+    status: itemStatus(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.authorId, table.createdAt, table.id),
+    index().on(table.venueId, table.createdAt),
+    index().on(table.dishId, table.createdAt),
+  ],
+);
+
+const reaction = {
+  postId: uuid()
+    .notNull()
+    .references(() => posts.id, CASCADE),
+  authorId: uuid()
+    .notNull()
+    .references(() => users.id, CASCADE),
+  createdAt: moment().notNull(),
+};
+
+export const likes = pgTable('likes', reaction, (table) => [
+  primaryKey({ columns: [table.authorId, table.postId] }),
+  index().on(table.postId),
+]);
+
+export const comments = pgTable(
+  'comments',
+  { id: primaryId(), ...reaction, text: text().notNull(), status: itemStatus() },
+  (table) => [index().on(table.postId, table.createdAt, table.id), index().on(table.authorId)],
+);

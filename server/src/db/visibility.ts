@@ -1,0 +1,45 @@
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+// The one rule for who sees what. Each condition is `not in` a small set that PostgreSQL hashes
+// once for the statement, so it costs a list no join.
+
+type ViewerId = string | Placeholder | SQLWrapper;
+
+/** People who asked for deletion or are suspended. */
+export const withdrawnPeople = sql`select id from users
+  where deletion_requested_at is not null or suspended_at is not null`;
+
+export const hiddenVenues = sql`select id from venues where status = 'hidden'`;
+
+/** The withdrawn, and those on either side of a block with the viewer. Ids may repeat. */
+export function unseenPeople(viewerId: ViewerId): SQL {
+  return sql`${withdrawnPeople}
+    union all select blocked_id from blocks where blocker_id = ${viewerId}
+    union all select blocker_id from blocks where blocked_id = ${viewerId}`;
+}
+
+/** With no viewer, what holds for everyone: the form that figures and photos use. */
+export function personVisible(viewerId: ViewerId | null, personId: SQLWrapper): SQL {
+  return sql`${personId} not in (${viewerId === null ? withdrawnPeople : unseenPeople(viewerId)})`;
+}
+
+export function venueVisible(venueId: SQLWrapper): SQL {
+  return sql`${venueId} not in (${hiddenVenues})`;
+}
+
+/** For a table of posts, reviews, ratings, comments or recommendations, or an alias of one. */
+export function itemVisible(
+  viewerId: ViewerId | null,
+  item: { authorId: SQLWrapper; status?: SQLWrapper; venueId?: SQLWrapper },
+): SQL {
+  const conditions = [personVisible(viewerId, item.authorId)];
+  if (item.status) conditions.push(sql`${item.status} = 'visible'`);
+  if (item.venueId) conditions.push(venueVisible(item.venueId));
+  return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+/** False for what a venue's owner said of it before their claim was approved. */
+export function notByOwner(verdict: { authorId: SQLWrapper; venueId: SQLWrapper }): SQL {
+  return sql`not exists (select from venues owned
+    where owned.id = ${verdict.venueId} and owned.owner_id = ${verdict.authorId})`;
+}

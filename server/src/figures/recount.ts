@@ -1,0 +1,128 @@
+import { and, eq, getTableName, isNull, sql, type SQL } from 'drizzle-orm';
+import { CasingCache } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { rowsOf, type Db } from '../db/database';
+import { comments, dishes, likes, ratings, reviews } from '../db/schema';
+import type { Transaction } from '../db/transact';
+import { tallies, type Figure, type Tally } from './tallies';
+
+/** The rows that a change may touch: a table, and a condition on it. */
+export type Scope = [PgTable, SQL | undefined][];
+
+interface Share {
+  tally: number;
+  key: string;
+  values: number[];
+}
+
+const casing = new CasingCache('snake_case');
+const targetOrder = tallies.map(({ target }) => getTableName(target));
+
+/** For each target row, what the source rows that meet `condition` add to its figures. */
+export function sharesOf({ source, counted, key, figures }: Tally, condition: SQL): SQL {
+  const terms = figures.flatMap((figure) => figure.terms);
+  return sql`select ${key} as key, array[${sql.join(terms, sql`, `)}]::int[] as values
+    from ${source} where ${key} is not null and (${condition}) and ${counted} group by ${key}`;
+}
+
+/** A figure's stored numbers, one for each of its terms. */
+export function storedCells({ column, terms }: Figure): SQL[] {
+  if (column.dataType !== 'array') return [sql`${column}`];
+  return terms.map((_, index) => sql`${column}[${sql.raw(String(index + 1))}]`);
+}
+
+/** The `set` list that gives each stored number, by its place in the tally, a new value. */
+export function assignments(figures: Figure[], value: (cell: SQL, place: number) => SQL): SQL {
+  let place = 0;
+  const columns = figures.map((figure) => {
+    const values = sql.join(
+      storedCells(figure).map((cell) => value(cell, place++)),
+      sql`, `,
+    );
+    const name = sql.identifier(casing.getColumnCasing(figure.column));
+    return figure.column.dataType === 'array'
+      ? sql`${name} = array[${values}]`
+      : sql`${name} = ${values}`;
+  });
+  return sql.join(columns, sql`, `);
+}
+
+function measure(db: Db, scope: Scope): Promise<Share[]> {
+  const parts = tallies.flatMap((tally, index) =>
+    scope
+      .filter(([table]) => table === tally.source)
+      .map(([, condition]) => {
+        const shares = sharesOf(tally, condition ?? sql`true`);
+        return sql`select ${sql.raw(String(index))} as tally, * from (${shares}) shares`;
+      }),
+  );
+  return rowsOf<Share>(db, sql.join(parts, sql` union all `));
+}
+
+/** What changed, in lock order: by target table, then by row. */
+function differences(before: Share[], after: Share[]): Share[] {
+  const changes = new Map<string, Share>();
+  const add = ({ tally, key, values }: Share, sign: number): void => {
+    const table = targetOrder.indexOf(targetOrder[tally] ?? '');
+    const order = `${String(table).padStart(2, '0')} ${key} ${tally}`;
+    const sofar = changes.get(order)?.values ?? [];
+    const sums = values.map((value, place) => (sofar[place] ?? 0) + sign * value);
+    changes.set(order, { tally, key, values: sums });
+  };
+  for (const share of before) add(share, -1);
+  for (const share of after) add(share, 1);
+  return [...changes]
+    .sort(([one], [other]) => (one < other ? -1 : 1))
+    .map(([, share]) => share)
+    .filter(({ values }) => values.some((value) => value !== 0));
+}
+
+async function apply({ db, changedVenues }: Transaction, share: Share): Promise<void> {
+  const tally = tallies[share.tally];
+  if (!tally) return;
+  const { target, figures } = tally;
+  const ranked = figures.some(({ column }) => column === dishes.tagSums);
+  const changes = assignments(figures, (cell, place) => sql`${cell} + ${share.values[place]}`);
+  const returning = ranked ? sql`returning ${dishes.venueId} as id` : sql``;
+  const venues = await rowsOf<{ id: string }>(
+    db,
+    sql`update ${target} set ${changes} where ${target.id} = ${share.key} ${returning}`,
+  );
+  for (const { id } of venues) changedVenues.add(id);
+}
+
+/**
+ * Runs a change and moves every stored figure by what it did to the rows in scope. Those rows must
+ * be safe from other writers, which holding their author's lock ensures. Calls must not nest.
+ */
+export async function recounting<Result>(
+  transaction: Transaction,
+  scope: Scope,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  const before = await measure(transaction.db, scope);
+  const result = await change();
+  const after = await measure(transaction.db, scope);
+  for (const share of differences(before, after)) await apply(transaction, share);
+  return result;
+}
+
+/** One diner's vote and review on a target; with `dishId` left out, on the venue and all its dishes. */
+export function verdictScope(authorId: string, venueId: string, dishId?: string | null): Scope {
+  return [ratings, reviews].map((table) => {
+    const onDish = dishId ? eq(table.dishId, dishId) : isNull(table.dishId);
+    const onVenue = and(eq(table.authorId, authorId), eq(table.venueId, venueId));
+    return [table, dishId === undefined ? onVenue : and(onVenue, onDish)];
+  });
+}
+
+/** For a change that withdraws a person or brings them back. */
+export function recountingPerson<Result>(
+  transaction: Transaction,
+  userId: string,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  const tables = [ratings, reviews, likes, comments];
+  const scope: Scope = tables.map((table) => [table, eq(table.authorId, userId)]);
+  return recounting(transaction, scope, change);
+}
