@@ -1,9 +1,26 @@
 import { defineConfig } from 'vitest/config';
 
+const TESTS = '{core,server}/test/**';
+
+/** `*.data.test.ts` need the files in TEST_DATA_DIR; `*.system.test.ts` start built servers. */
 export default defineConfig({
   test: {
-    include: ['core/test/**/*.test.ts', 'server/test/**/*.test.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: [`${TESTS}/*.test.ts`],
+          exclude: ['**/*.{data,system}.test.ts'],
+        },
+      },
+      { extends: true, test: { name: 'data', include: [`${TESTS}/*.data.test.ts`] } },
+      {
+        extends: true,
+        test: { name: 'system', include: [`${TESTS}/*.system.test.ts`], testTimeout: 600_000 },
+      },
+    ],
   },
 });

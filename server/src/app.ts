@@ -5,6 +5,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { features } from './features';
 import { answerErrors } from './http/errors';
 import { mountEndpoints } from './http/mount';
+import { serveWebBuild } from './http/web';
 import type { Services } from './services';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
@@ -32,5 +33,6 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     features.flatMap((feature) => feature.endpoints ?? []),
   );
   for (const feature of features) await feature.mount?.(app, services);
+  await serveWebBuild(app);
   return app;
 }

@@ -1,0 +1,82 @@
+import { api, fromValues, pathOf, type Answer, type Route, type Sent } from '@food/core';
+
+export const PASSWORD = 'correct horse battery';
+
+/** Calls a running server through the routes of the contract. */
+export function httpClient(url: string, token: string | null = null) {
+  /** The status and body, whatever they are. */
+  async function send<R extends Route>(route: R, input?: Sent<R>, headers = {}) {
+    const { params, query = {}, body } = input ?? {};
+    const search = new URLSearchParams(
+      Object.entries(query).filter(([, value]) => value !== undefined),
+    );
+    const response = await fetch(`${url}/v1${pathOf(route, params)}?${search}`, {
+      method: route.method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: body && JSON.stringify(body),
+      signal: AbortSignal.timeout(60_000),
+    });
+    return { status: response.status, body: await response.json() };
+  }
+
+  /** The answer; anything but a success is thrown. */
+  async function call<R extends Route>(route: R, input?: Sent<R>): Promise<Answer<R>> {
+    const { status, body } = await send(route, input);
+    if (status === 200) return body;
+    throw new Error(`${route.method} ${route.path} answered ${status}: ${JSON.stringify(body)}`);
+  }
+
+  /** Uploads a file in one piece, and resolves to its media path. */
+  async function upload(bytes: Uint8Array, purpose = 'photo'): Promise<string> {
+    const headers = { authorization: `Bearer ${token}`, 'tus-resumable': '1.0.0' };
+    const created = await fetch(`${url}/v1/uploads`, {
+      method: 'POST',
+      headers: { ...headers, 'upload-length': String(bytes.length) },
+    });
+    if (!created.ok) throw new Error(`The upload answered ${created.status}`);
+    const uploadId = created.headers.get('location').split('/').pop();
+    const sent = await fetch(`${url}/v1/uploads/${uploadId}`, {
+      method: 'PATCH',
+      headers: {
+        ...headers,
+        'upload-offset': '0',
+        'content-type': 'application/offset+octet-stream',
+      },
+      body: bytes,
+    });
+    if (!sent.ok) throw new Error(`The upload answered ${sent.status}`);
+    const finish = Object.values(api).find(({ path }) => path === '/media');
+    return (await call(finish, { body: { uploadId, purpose } })).path;
+  }
+
+  return { token, send, call, upload };
+}
+
+let dinerCount = 0;
+
+/** A new, signed-in diner. `taste` is six values, or `null` for one who has not set it. */
+export async function signUpAt(
+  url: string,
+  { taste = [3, 3, 3, 3, 3, 3], cuisines = ['thai'], dietary = [], ...given } = {},
+) {
+  dinerCount += 1;
+  const handle = given.handle ?? `diner_${dinerCount}`;
+  const body = {
+    handle,
+    email: `${handle}@example.com`,
+    password: PASSWORD,
+    displayName: `Diner ${dinerCount}`,
+    timeZone: 'UTC',
+    ...given,
+  };
+  const { token, user } = await httpClient(url).call(api.signUp, { body });
+  const client = httpClient(url, token);
+  if (taste) {
+    await client.call(api.saveTaste, { body: { ...fromValues(taste), cuisines, dietary } });
+  }
+  return { ...client, ...body, id: user.id };
+}
