@@ -1,0 +1,17 @@
+/** Adds `value` to the list that `groups` holds under `key`. */
+export function append<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}
+
+/** The first item with the lowest cost. */
+export function cheapest<Item>(items: Iterable<Item>, cost: (item: Item) => number): Item | null {
+  let best: Item | null = null;
+  let lowest = Infinity;
+  for (const item of items) {
+    const value = cost(item);
+    if (value < lowest) [best, lowest] = [item, value];
+  }
+  return best;
+}
