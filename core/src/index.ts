@@ -3,6 +3,7 @@ export * from './days';
 export * from './geo';
 export * from './kinds';
 export * from './limits';
+export * from './map';
 export * from './match';
 export * from './points';
 export * from './ratings';

@@ -48,6 +48,7 @@ CREATE TABLE "users" (
 CREATE TABLE "cities" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
+	"region" text,
 	"country" text NOT NULL,
 	"lat" double precision,
 	"lon" double precision,
@@ -114,6 +115,7 @@ CREATE TABLE "venues" (
 	"status" text DEFAULT 'visible' NOT NULL,
 	"sample" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
 	"star_counts" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
 	"review_count" integer DEFAULT 0 NOT NULL
 );

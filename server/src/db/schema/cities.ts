@@ -4,6 +4,7 @@ import { doublePrecision, pgTable, text } from 'drizzle-orm/pg-core';
 export const cities = pgTable('cities', {
   id: text().primaryKey(),
   name: text().notNull(),
+  region: text(),
   country: text().notNull(),
   lat: doublePrecision(),
   lon: doublePrecision(),

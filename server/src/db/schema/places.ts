@@ -43,6 +43,8 @@ export const venues = pgTable(
     status: itemStatus(),
     sample: boolean().notNull().default(false),
     createdAt: moment().notNull(),
+    /** Once an owner or a moderator has edited it, an import leaves it alone. */
+    editedAt: moment(),
     ...reviewFigures,
   },
   (table) => [

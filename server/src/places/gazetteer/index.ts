@@ -1,5 +1,6 @@
-import { distanceMeters, fold, NEARBY_METERS, type Position } from '@food/core';
+import { distanceMeters, fold, nameKey, NEARBY_METERS, type Position } from '@food/core';
 import { cityOfPosition, cityOfTown, closestTown } from './city-limits';
+import { indexCountries } from './countries';
 import { NameIndex, type NameHit } from './name-index';
 import { TownTable, type Town } from './town-table';
 
@@ -34,11 +35,14 @@ function completionsOf(prefix: string): number {
 /** The world's towns, from GeoNames (CC BY 4.0). */
 export class Gazetteer {
   private readonly indexes = new Map<string, Promise<NameIndex>>();
+  private countryCodes?: Map<string, string>;
 
   constructor(private readonly table: TownTable) {}
 
-  hasCountry(country: string): boolean {
-    return this.table.countries.has(country);
+  /** The ISO code of a country given by its code or its English name. */
+  countryCode(text: string): string | null {
+    this.countryCodes ??= indexCountries(this.table.countries.keys());
+    return this.countryCodes.get(nameKey(text)) ?? null;
   }
 
   byId(id: string): Town | null {
@@ -50,8 +54,9 @@ export class Gazetteer {
     return cityOfPosition(this.table, position);
   }
 
+  /** However far away it is. */
   closestTo(position: Position): Town {
-    return closestTown(this.table, position);
+    return cityOfTown(this.table, closestTown(this.table, position));
   }
 
   /** The most populous town of a country. */
@@ -61,7 +66,10 @@ export class Gazetteer {
   }
 
   /** Towns by any of their names or its start: whole names, large towns and near ones first. */
-  async search(text: string, { limit, country, near, wholeOnly }: TownSearch): Promise<TownMatch[]> {
+  async search(
+    text: string,
+    { limit, country, near, wholeOnly }: TownSearch,
+  ): Promise<TownMatch[]> {
     const prefix = fold(text);
     if (!prefix) return [];
     const hits: { hit: NameHit; weight: number }[] = [];

@@ -40,7 +40,7 @@ class IdColumn extends Column {
         (a, b) => this.at(a) - this.at(b),
       );
     }
-    for (let low = 0, high = this.length - 1; low <= high; ) {
+    for (let low = 0, high = this.length - 1; low <= high;) {
       const middle = (low + high) >>> 1;
       const index = this.order?.[middle] ?? middle;
       if (this.at(index) === id) return index;

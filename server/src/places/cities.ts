@@ -1,0 +1,97 @@
+import { api, fold, MAX_PAGE_SIZE, type City, type Position } from '@food/core';
+import { count, eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { loadMe } from '../auth/me';
+import { cities, users, venues } from '../db/schema';
+import { venueVisible } from '../db/visibility';
+import { preparedWrite, read } from '../http/endpoint';
+import { cutPage, readCursor } from '../http/paging';
+import { invalid } from '../http/refusal';
+import { perServices, type Services } from '../services';
+import { findCity, keepCities, type CityRow } from './city-choice';
+import { gazetteer } from './gazetteer';
+import { countryName } from './gazetteer/countries';
+import { pinOf } from './pin';
+
+/** How long another process's new venue can be missing from a count. */
+const COUNT_LIFE_MS = 1000;
+
+function cityOf(row: Omit<CityRow, 'timeZone'>, venueCount: number): City {
+  return { ...row, countryName: countryName(row.country), venueCount };
+}
+
+async function countVenues({ db }: Services): Promise<City[]> {
+  const counts = db
+    .select({ cityId: venues.cityId, venueCount: count().as('venue_count') })
+    .from(venues)
+    .where(venueVisible(venues.id))
+    .groupBy(venues.cityId)
+    .as('counts');
+  const rows = await db
+    .select({ city: cities, venueCount: counts.venueCount })
+    .from(counts)
+    .innerJoin(cities, eq(cities.id, counts.cityId));
+  return rows.map(({ city, venueCount }) => cityOf(city, Number(venueCount)));
+}
+
+/** Counting reads every venue, so the keystrokes of a search share one count. */
+const citiesWithVenues = perServices((services) => {
+  let kept: { cities: Promise<City[]>; until: number } | null = null;
+  services.venueListeners.add(() => {
+    kept = null;
+    return Promise.resolve();
+  });
+  return (): Promise<City[]> => {
+    if (!kept || kept.until < performance.now()) {
+      kept = { cities: countVenues(services), until: performance.now() + COUNT_LIFE_MS };
+    }
+    return kept.cities;
+  };
+});
+
+/** Cities that have venues and start with the text, then the gazetteer's. */
+async function searchCities(inUse: City[], text: string, near: Position | null): Promise<City[]> {
+  const prefix = fold(text);
+  const matches = await (await gazetteer()).search(text, { limit: MAX_PAGE_SIZE, near });
+  const counts = new Map(inUse.map(({ id, venueCount }) => [id, venueCount]));
+  const found = [
+    ...inUse
+      .filter(({ name }) => prefix && fold(name).startsWith(prefix))
+      .sort((one, other) => other.venueCount - one.venueCount),
+    // A neighbourhood stands for its city only once its whole name is typed.
+    ...matches
+      .filter(({ town, city, whole }) => whole || town.id === city.id)
+      .map(({ city }) => cityOf(city, counts.get(city.id) ?? 0)),
+  ];
+  return [...new Map(found.map((city) => [city.id, city])).values()];
+}
+
+const cityKey = z.tuple([z.number(), z.string()]);
+
+export const cityEndpoints = [
+  read(api.listCities, async ({ services }, { query }) => {
+    const inUse = await citiesWithVenues(services)();
+    const ranked = query.q
+      ? (await searchCities(inUse, query.q, pinOf(query))).map((city, rank) => ({ city, rank }))
+      : inUse.map((city) => ({ city, rank: -city.venueCount }));
+    const [afterRank, afterId] = readCursor(query.cursor, cityKey, [-Infinity, '']);
+    const rest = ranked
+      .filter(({ city, rank }) => rank > afterRank || (rank === afterRank && city.id > afterId))
+      .sort((one, other) => one.rank - other.rank || (one.city.id < other.city.id ? -1 : 1));
+    const page = cutPage(rest, query.limit, ({ city, rank }) => [rank, city.id]);
+    return { ...page, items: page.items.map(({ city }) => city) };
+  }),
+
+  preparedWrite(
+    api.saveHomeCity,
+    async ({ db }, { body }) => (body.cityId ? findCity(db, body.cityId) : null),
+    async (writing, { body }, city) => {
+      const { db, viewer } = writing;
+      if (body.cityId && !city) throw invalid({ cityId: 'Choose a city from the list.' });
+      await keepCities(db, city ? [city] : []);
+      const homeCityId = city?.id ?? null;
+      await db.update(users).set({ homeCityId }).where(eq(users.id, viewer.id));
+      return loadMe(writing, viewer.id);
+    },
+  ),
+];
