@@ -149,6 +149,13 @@ CREATE TABLE "posts" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ended_follows" (
+	"follower_id" uuid NOT NULL,
+	"followee_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ended_follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id")
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"follower_id" uuid NOT NULL,
 	"followee_id" uuid NOT NULL,
@@ -161,9 +168,20 @@ CREATE TABLE "recommendations" (
 	"author_id" uuid NOT NULL,
 	"venue_id" uuid NOT NULL,
 	"note" text NOT NULL,
-	"position" integer NOT NULL,
+	"position" bigint NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "recommendations_authorId_venueId_unique" UNIQUE("author_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "removed_recommendations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"note" text NOT NULL,
+	"position" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"removed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "removed_recommendations_authorId_venueId_unique" UNIQUE("author_id","venue_id")
 );
 --> statement-breakpoint
 CREATE TABLE "point_events" (
@@ -240,10 +258,14 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_author_id_users_id_fk" FOREIGN KEY ("a
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_dish_id_dishes_id_fk" FOREIGN KEY ("dish_id") REFERENCES "public"."dishes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ended_follows" ADD CONSTRAINT "ended_follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ended_follows" ADD CONSTRAINT "ended_follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_followee_id_users_id_fk" FOREIGN KEY ("followee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removed_recommendations" ADD CONSTRAINT "removed_recommendations_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removed_recommendations" ADD CONSTRAINT "removed_recommendations_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_events" ADD CONSTRAINT "point_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -274,7 +296,10 @@ CREATE INDEX "likes_post_id_index" ON "likes" USING btree ("post_id");--> statem
 CREATE INDEX "posts_author_id_created_at_id_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_venue_id_created_at_index" ON "posts" USING btree ("venue_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_dish_id_created_at_index" ON "posts" USING btree ("dish_id","created_at");--> statement-breakpoint
+CREATE INDEX "ended_follows_followee_id_index" ON "ended_follows" USING btree ("followee_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
+CREATE INDEX "follows_follower_id_created_at_followee_id_index" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
+CREATE INDEX "follows_created_at_index" ON "follows" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "recommendations_author_id_position_index" ON "recommendations" USING btree ("author_id","position");--> statement-breakpoint
 CREATE INDEX "recommendations_venue_id_index" ON "recommendations" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "point_events_user_id_created_at_id_index" ON "point_events" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -1,42 +1,56 @@
-import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, moment, primaryId } from '../columns';
 import { users } from './accounts';
 import { venues } from './places';
 
-export const follows = pgTable(
-  'follows',
-  {
-    followerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    followeeId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    createdAt: moment().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.followerId, table.followeeId] }),
-    index().on(table.followeeId, table.createdAt, table.followerId),
-  ],
-);
+const follow = {
+  followerId: uuid()
+    .notNull()
+    .references(() => users.id, CASCADE),
+  followeeId: uuid()
+    .notNull()
+    .references(() => users.id, CASCADE),
+  /** When this pair first followed, however often the follow has ended since. */
+  createdAt: moment().notNull(),
+};
 
-export const recommendations = pgTable(
-  'recommendations',
-  {
-    id: primaryId(),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id, CASCADE),
-    note: text().notNull(),
-    position: integer().notNull(),
-    createdAt: moment().notNull(),
-  },
-  (table) => [
-    unique().on(table.authorId, table.venueId),
-    index().on(table.authorId, table.position),
-    index().on(table.venueId),
-  ],
+/** The follows that stand. */
+export const follows = pgTable('follows', follow, (table) => [
+  primaryKey({ columns: [table.followerId, table.followeeId] }),
+  index().on(table.followeeId, table.createdAt, table.followerId),
+  index().on(table.followerId, table.createdAt, table.followeeId),
+  index().on(table.createdAt),
+]);
+
+/** Remembered so that following again is neither new to Trending nor notified again. */
+export const endedFollows = pgTable('ended_follows', follow, (table) => [
+  primaryKey({ columns: [table.followerId, table.followeeId] }),
+  index().on(table.followeeId),
+]);
+
+const entry = {
+  id: primaryId(),
+  authorId: uuid()
+    .notNull()
+    .references(() => users.id, CASCADE),
+  venueId: uuid()
+    .notNull()
+    .references(() => venues.id, CASCADE),
+  note: text().notNull(),
+  /** A sort key with gaps, distinct among an author's standing and removed entries. */
+  position: bigint({ mode: 'number' }).notNull(),
+  createdAt: moment().notNull(),
+};
+
+export const recommendations = pgTable('recommendations', entry, (table) => [
+  unique().on(table.authorId, table.venueId),
+  index().on(table.authorId, table.position),
+  index().on(table.venueId),
+]);
+
+/** A removed entry holds its place here while it can be restored. */
+export const removedRecommendations = pgTable(
+  'removed_recommendations',
+  { ...entry, removedAt: moment().notNull() },
+  (table) => [unique().on(table.authorId, table.venueId)],
 );

@@ -1,0 +1,101 @@
+import { fromValues, type ListedPerson, type Page, type Profile } from '@food/core';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { hasHandle, visibleDiner } from '../auth/people';
+import { statement } from '../db/database';
+import { follows, posts, recommendations, reviews, userFigures, users } from '../db/schema';
+import { hiddenVenues, personVisible, unseenPeople } from '../db/visibility';
+import { reviewCounted } from '../figures/tallies';
+import type { Reading } from '../http/endpoint';
+import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
+import { found } from '../http/refusal';
+import { listedColumns, listedPersonOf } from './listed';
+
+const viewerId = sql.placeholder('viewerId');
+
+// A stored count includes rows that its list leaves out for this viewer. They are found from the
+// small set of unseen people or hidden venues, so a large profile costs no more than a small one.
+
+function lessUnseen(stored: PgColumn, diner: PgColumn, other: PgColumn): SQL<number> {
+  return sql`${stored} - (select count(*) from ${follows}
+    where ${diner} = ${users.id} and ${other} = any(array(${unseenPeople(viewerId)})))`.mapWith(
+    Number,
+  );
+}
+
+function lessHidden(
+  stored: PgColumn,
+  table: typeof posts | typeof reviews | typeof recommendations,
+  counted: SQL = sql`true`,
+): SQL<number> {
+  return sql`${stored} - (select count(*) from ${table} where ${table.authorId} = ${users.id}
+    and ${table.venueId} = any(array(${hiddenVenues})) and ${counted})`.mapWith(Number);
+}
+
+const profileByHandle = statement((db) =>
+  db
+    .select({
+      ...listedColumns,
+      bio: users.bio,
+      cuisines: users.cuisines,
+      followsViewer: sql<boolean>`exists (select from ${follows}
+        where ${follows.followerId} = ${users.id} and ${follows.followeeId} = ${viewerId})`,
+      followerCount: lessUnseen(userFigures.followerCount, follows.followeeId, follows.followerId),
+      followingCount: lessUnseen(
+        userFigures.followingCount,
+        follows.followerId,
+        follows.followeeId,
+      ),
+      postCount: lessHidden(userFigures.postCount, posts, eq(posts.status, 'visible')),
+      reviewCount: lessHidden(userFigures.reviewCount, reviews, reviewCounted),
+      recommendationCount: lessHidden(userFigures.recommendationCount, recommendations),
+    })
+    .from(users)
+    .innerJoin(userFigures, eq(userFigures.id, users.id))
+    .where(and(hasHandle(sql.placeholder('handle')), personVisible(viewerId, users.id))),
+);
+
+export async function loadProfile({ db, viewer }: Reading, handle: string): Promise<Profile> {
+  const [match] = await profileByHandle(db).execute({ handle, viewerId: viewer.id });
+  const row = found(match, 'diner');
+  return {
+    ...row,
+    ...listedPersonOf(viewer, row),
+    taste: row.taste && { ...fromValues(row.taste), cuisines: row.cuisines },
+  };
+}
+
+type FollowList = (
+  reading: Reading,
+  handle: string,
+  query: { cursor?: string | undefined; limit: number },
+) => Promise<Page<ListedPerson>>;
+
+/** The people in `other` of the follows that have the diner in `diner`. */
+function followList(diner: PgColumn, other: PgColumn): FollowList {
+  const page = statement((db) =>
+    db
+      .select({ ...listedColumns, createdAt: follows.createdAt })
+      .from(follows)
+      .innerJoin(users, eq(users.id, other))
+      .where(
+        and(
+          eq(diner, sql.placeholder('dinerId')),
+          personVisible(viewerId, other),
+          sql`(${follows.createdAt}, ${other})
+            < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
+        ),
+      )
+      .orderBy(desc(follows.createdAt), desc(other))
+      .limit(sql.placeholder('rows')),
+  );
+  return async ({ db, viewer }, handle, { cursor, limit }) => {
+    const { id: dinerId } = await visibleDiner(db, viewer.id, handle);
+    const values = { dinerId, viewerId: viewer.id, rows: limit + 1, ...timeCursor(cursor) };
+    const { items, nextCursor } = cutPage(await page(db).execute(values), limit, timeKeyOf);
+    return { items: items.map((row) => listedPersonOf(viewer, row)), nextCursor };
+  };
+}
+
+export const listFollowers = followList(follows.followeeId, follows.followerId);
+export const listFollowing = followList(follows.followerId, follows.followeeId);
