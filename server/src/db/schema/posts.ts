@@ -1,4 +1,5 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { Photo } from '@food/core';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, counter, itemStatus, moment, primaryId, SET_NULL } from '../columns';
 import { users } from './accounts';
 import { dishes, venues } from './places';
@@ -16,6 +17,9 @@ export const posts = pgTable(
     dishId: uuid().references(() => dishes.id, SET_NULL),
     caption: text().notNull(),
     photoPaths: text().array().notNull(),
+    /** In the order of `photoPaths`. A copy of what `media` holds, so that lists need no join. */
+    photoLooks: jsonb().$type<Omit<Photo, 'path'>[]>().notNull().default([]),
+    edited: boolean().notNull().default(false),
     likeCount: counter(),
     commentCount: counter(),
     status: itemStatus(),
@@ -23,6 +27,7 @@ export const posts = pgTable(
   },
   (table) => [
     index().on(table.authorId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id, table.authorId),
     index().on(table.venueId, table.createdAt),
     index().on(table.dishId, table.createdAt),
   ],
