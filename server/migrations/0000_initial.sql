@@ -61,6 +61,34 @@ CREATE TABLE "venue_changes" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"path" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"purpose" text NOT NULL,
+	"look" jsonb,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "media_uses" (
+	"path" text NOT NULL,
+	"post_id" uuid,
+	"venue_id" uuid,
+	"dish_id" uuid,
+	"avatar_of" uuid,
+	"claim_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"size" integer NOT NULL,
+	"received" integer DEFAULT 0 NOT NULL,
+	"parts_begun" integer DEFAULT 0 NOT NULL,
+	"parts" integer[] DEFAULT '{}' NOT NULL,
+	"media_path" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -143,6 +171,8 @@ CREATE TABLE "posts" (
 	"dish_id" uuid,
 	"caption" text NOT NULL,
 	"photo_paths" text[] NOT NULL,
+	"photo_looks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"edited" boolean DEFAULT false NOT NULL,
 	"like_count" integer DEFAULT 0 NOT NULL,
 	"comment_count" integer DEFAULT 0 NOT NULL,
 	"status" text DEFAULT 'visible' NOT NULL,
@@ -239,6 +269,13 @@ ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_figures" ADD CONSTRAINT "user_figures_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_home_city_id_cities_id_fk" FOREIGN KEY ("home_city_id") REFERENCES "public"."cities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_path_media_path_fk" FOREIGN KEY ("path") REFERENCES "public"."media"("path") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_dish_id_dishes_id_fk" FOREIGN KEY ("dish_id") REFERENCES "public"."dishes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_avatar_of_users_id_fk" FOREIGN KEY ("avatar_of") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -279,6 +316,14 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE UNIQUE INDEX "users_handle" ON "users" USING btree (lower("handle"));--> statement-breakpoint
 CREATE INDEX "users_withdrawn" ON "users" USING btree ("id") WHERE "users"."deletion_requested_at" is not null or "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "venue_changes_transaction_id_index" ON "venue_changes" USING btree ("transaction_id");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_uses_path_index" ON "media_uses" USING btree ("path");--> statement-breakpoint
+CREATE INDEX "media_uses_post_id_index" ON "media_uses" USING btree ("post_id") WHERE "media_uses"."post_id" is not null;--> statement-breakpoint
+CREATE INDEX "media_uses_venue_id_index" ON "media_uses" USING btree ("venue_id") WHERE "media_uses"."venue_id" is not null;--> statement-breakpoint
+CREATE INDEX "media_uses_dish_id_index" ON "media_uses" USING btree ("dish_id") WHERE "media_uses"."dish_id" is not null;--> statement-breakpoint
+CREATE INDEX "media_uses_avatar_of_index" ON "media_uses" USING btree ("avatar_of") WHERE "media_uses"."avatar_of" is not null;--> statement-breakpoint
+CREATE INDEX "media_uses_claim_id_index" ON "media_uses" USING btree ("claim_id") WHERE "media_uses"."claim_id" is not null;--> statement-breakpoint
+CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
@@ -294,6 +339,7 @@ CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "likes_post_id_index" ON "likes" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "posts_author_id_created_at_id_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_created_at_id_author_id_index" ON "posts" USING btree ("created_at","id","author_id");--> statement-breakpoint
 CREATE INDEX "posts_venue_id_created_at_index" ON "posts" USING btree ("venue_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_dish_id_created_at_index" ON "posts" USING btree ("dish_id","created_at");--> statement-breakpoint
 CREATE INDEX "ended_follows_followee_id_index" ON "ended_follows" USING btree ("followee_id");--> statement-breakpoint

@@ -47,7 +47,11 @@ export async function attachMedia(
     .update(media)
     .set({ expiresAt: null })
     .where(
-      and(inArray(media.path, paths), eq(media.purpose, purpose), or(own, inArray(media.path, held))),
+      and(
+        inArray(media.path, paths),
+        eq(media.purpose, purpose),
+        or(own, inArray(media.path, held)),
+      ),
     )
     .returning();
   if (rows.length < new Set(paths).size) {
@@ -77,8 +81,14 @@ export async function forgetMediaOf(transaction: Transaction, userId: string): P
     sql`(select ${mediaUses[column]} from ${mediaUses} where ${mediaUses.path} = ${isTheirs})`;
   const others = sql`array(select path from unnest(${venues.photoPaths}) with ordinality kept(path, place)
     where not path = ${isTheirs} order by place)`;
-  await db.update(venues).set({ photoPaths: others }).where(inArray(venues.id, holders('venueId')));
-  await db.update(dishes).set({ photoPath: null }).where(inArray(dishes.id, holders('dishId')));
+  await db
+    .update(venues)
+    .set({ photoPaths: others })
+    .where(inArray(venues.id, holders('venueId')));
+  await db
+    .update(dishes)
+    .set({ photoPath: null })
+    .where(inArray(dishes.id, holders('dishId')));
 
   afterCommit.push(
     () => sweepMedia(services, paths),

@@ -29,7 +29,10 @@ async function bytesOf({ services }: Reading, { id, parts }: UploadRow): Promise
   return Buffer.concat(chunks);
 }
 
-async function contentOf(bytes: Buffer, purpose: MediaPurpose): Promise<RenderedPhoto | { pdf: Buffer }> {
+async function contentOf(
+  bytes: Buffer,
+  purpose: MediaPurpose,
+): Promise<RenderedPhoto | { pdf: Buffer }> {
   if (purpose === 'proof') {
     const kind = fileKind(bytes);
     if (kind === 'pdf') return { pdf: bytes };

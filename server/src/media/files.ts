@@ -29,7 +29,10 @@ export function partKey(uploadId: string, part: number): string {
   return `uploads/${uploadId}-${part}`;
 }
 
-export function keysOfMedia({ path, look }: Pick<typeof media.$inferSelect, 'path' | 'look'>): string[] {
+export function keysOfMedia({
+  path,
+  look,
+}: Pick<typeof media.$inferSelect, 'path' | 'look'>): string[] {
   return look ? PHOTO_SIZES.map((size) => photoKey(path, size)) : [pdfKey(path)];
 }
 
@@ -54,6 +57,8 @@ export async function saveMedia(
   }
   const { files, ...look } = content;
   await db.insert(media).values({ ...row, path: name, look });
-  await Promise.all(PHOTO_SIZES.map((size) => services.media.put(photoKey(name, size), files[size])));
+  await Promise.all(
+    PHOTO_SIZES.map((size) => services.media.put(photoKey(name, size), files[size])),
+  );
   return name;
 }

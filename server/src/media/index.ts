@@ -19,7 +19,10 @@ export const mediaFeature: Feature = {
       name: 'sweep-media',
       cron: '17 * * * *',
       run: async (services) => {
-        await sweepUploads(services, lte(uploads.createdAt, subHours(services.clock(), UPLOAD_HOURS)));
+        await sweepUploads(
+          services,
+          lte(uploads.createdAt, subHours(services.clock(), UPLOAD_HOURS)),
+        );
         await sweepMedia(services);
       },
     },

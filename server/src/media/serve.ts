@@ -36,7 +36,11 @@ const standingOf = sqlStatement<Standing>(sql`
     and (${media.expiresAt} > ${sql.placeholder('now')} or ${isCarried})`);
 
 /** Refuses whoever may not read a file, and otherwise says how it may be cached. */
-async function admit(context: Context, path: string, authorization: string | undefined): Promise<string> {
+async function admit(
+  context: Context,
+  path: string,
+  authorization: string | undefined,
+): Promise<string> {
   const [row] = await standingOf(context.db, { path, now: context.now.toISOString() });
   const { ownerId, purpose, shown } = found(row, 'file');
   if (purpose === 'photo' && shown) return `private, max-age=${CACHE_SECONDS}, immutable`;

@@ -24,10 +24,19 @@ export async function sweepMedia(services: Services, paths?: string[]): Promise<
   const among = paths && sql`${media.path} = any(${sql.param(paths)})`;
   await disownUnused(services, among);
   for (;;) {
-    const rows = await db.select().from(media).where(and(among, isNull(media.ownerId))).limit(BATCH);
+    const rows = await db
+      .select()
+      .from(media)
+      .where(and(among, isNull(media.ownerId)))
+      .limit(BATCH);
     if (rows.length === 0) return;
     await services.media.remove(rows.flatMap(keysOfMedia));
-    await db.delete(media).where(inArray(media.path, rows.map(({ path }) => path)));
+    await db.delete(media).where(
+      inArray(
+        media.path,
+        rows.map(({ path }) => path),
+      ),
+    );
   }
 }
 
@@ -39,6 +48,11 @@ export async function sweepUploads(services: Services, condition: SQL | undefine
     const rows = await db.select().from(uploads).where(isNull(uploads.ownerId)).limit(BATCH);
     if (rows.length === 0) return;
     await services.media.remove(rows.flatMap(keysOfUpload));
-    await db.delete(uploads).where(inArray(uploads.id, rows.map(({ id }) => id)));
+    await db.delete(uploads).where(
+      inArray(
+        uploads.id,
+        rows.map(({ id }) => id),
+      ),
+    );
   }
 }

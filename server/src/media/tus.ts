@@ -55,7 +55,9 @@ export async function mountUploads(app: FastifyInstance, services: Services): Pr
   async function answer(request: FastifyRequest): Promise<Response> {
     const context = contextOf(services);
     const viewer =
-      request.method === 'OPTIONS' ? null : await authenticate(context, request.headers.authorization);
+      request.method === 'OPTIONS'
+        ? null
+        : await authenticate(context, request.headers.authorization);
     const tus = new Server({
       path: PATH,
       datastore: new UploadStore(context, viewer?.id ?? ''),

@@ -46,7 +46,9 @@ export class UploadStore extends DataStore {
       const message = 'You have too many unfinished uploads. Try again tomorrow.';
       throw new Refusal(429, { code: 'too_many_uploads', message });
     }
-    await db.insert(uploads).values({ id: upload.id, ownerId, size: upload.size ?? 0, createdAt: now });
+    await db
+      .insert(uploads)
+      .values({ id: upload.id, ownerId, size: upload.size ?? 0, createdAt: now });
     return upload;
   }
 

@@ -14,7 +14,10 @@ async function checkSubject({ db }: Writing, { venueId, dishId }: NewPost): Prom
   if (!(await db.$count(venues, and(eq(venues.id, venueId), venueVisible(venues.id))))) {
     throw invalid({ venueId: 'This place is no longer listed. Choose another.' });
   }
-  if (dishId && !(await db.$count(dishes, and(eq(dishes.id, dishId), eq(dishes.venueId, venueId))))) {
+  if (
+    dishId &&
+    !(await db.$count(dishes, and(eq(dishes.id, dishId), eq(dishes.venueId, venueId))))
+  ) {
     throw invalid({ dishId: "That dish is not on this place's menu." });
   }
 }
@@ -52,7 +55,11 @@ export const deletePost = write(api.deletePost, async (writing, { params: { id }
     await visiblePost(writing, id);
     throw forbidden('Only its author can delete a post.');
   }
-  const thread = await db.select().from(comments).where(eq(comments.postId, id)).orderBy(comments.authorId);
+  const thread = await db
+    .select()
+    .from(comments)
+    .where(eq(comments.postId, id))
+    .orderBy(comments.authorId);
   for (const comment of thread) await reversePoints(writing, comment.authorId, comment.id);
   await reversePoints(writing, viewer.id, id);
   await detachMedia(writing, { postId: id });

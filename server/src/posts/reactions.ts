@@ -20,12 +20,19 @@ const visibleById = statement((db) =>
     .where(and(eq(posts.id, sql.placeholder('id')), postVisible)),
 );
 
-async function subject({ db, viewer }: Reading, id: string): Promise<{ authorId: string; likeCount: number }> {
+async function subject(
+  { db, viewer }: Reading,
+  id: string,
+): Promise<{ authorId: string; likeCount: number }> {
   const [post] = await visibleById(db).execute({ id, viewerId: viewer.id });
   return found(post, 'post');
 }
 
-async function setLike(writing: Writing, postId: string, liked: boolean): Promise<{ liked: boolean; likeCount: number }> {
+async function setLike(
+  writing: Writing,
+  postId: string,
+  liked: boolean,
+): Promise<{ liked: boolean; likeCount: number }> {
   const { db, viewer, now } = writing;
   const { authorId } = await subject(writing, postId);
   const like = { postId, authorId: viewer.id, createdAt: now };
@@ -46,8 +53,12 @@ async function setLike(writing: Writing, postId: string, liked: boolean): Promis
   return { liked, likeCount: (await subject(writing, postId)).likeCount };
 }
 
-export const likePost = write(api.likePost, (writing, { params }) => setLike(writing, params.id, true));
-export const unlikePost = write(api.unlikePost, (writing, { params }) => setLike(writing, params.id, false));
+export const likePost = write(api.likePost, (writing, { params }) =>
+  setLike(writing, params.id, true),
+);
+export const unlikePost = write(api.unlikePost, (writing, { params }) =>
+  setLike(writing, params.id, false),
+);
 
 export const postComments = read(api.postComments, async (reading, { params, query }) => {
   await subject(reading, params.id);

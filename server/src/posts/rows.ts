@@ -51,7 +51,10 @@ function postReader(
         author: personOf(author),
         venue,
         dish: dish && dishRefOf(reading.viewer, dish, venue),
-        photos: post.photoLooks.map((look, index) => ({ path: post.photoPaths[index] ?? '', ...look })),
+        photos: post.photoLooks.map((look, index) => ({
+          path: post.photoPaths[index] ?? '',
+          ...look,
+        })),
         liked: liked === true,
         createdAt: post.createdAt.toISOString(),
       };
@@ -72,10 +75,15 @@ export async function visiblePost(reading: Reading, id: string): Promise<Post> {
  */
 export function pagedPosts(
   nextIds: (count: number) => SQL,
-): (reading: Reading, query: { cursor?: string; limit: number }, values?: object) => Promise<Page<Post>> {
+): (
+  reading: Reading,
+  query: { cursor?: string; limit: number },
+  values?: object,
+) => Promise<Page<Post>> {
   const readers = new Map<number, ReturnType<typeof postReader>>();
   return async (reading, { cursor, limit }, values) => {
-    const reader = readers.get(limit) ?? postReader(sql`${posts.id} = any(array(${nextIds(limit + 1)}))`);
+    const reader =
+      readers.get(limit) ?? postReader(sql`${posts.id} = any(array(${nextIds(limit + 1)}))`);
     readers.set(limit, reader);
     const rows = await reader(reading, { ...values, ...timeCursor(cursor) });
     return cutPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
