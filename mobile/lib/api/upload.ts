@@ -84,9 +84,7 @@ function sendChunks(
 }
 
 function hasExpired(error: unknown): boolean {
-  return (
-    error instanceof ApiError && ([404, 410].includes(error.status) || 'uploadId' in error.fields)
-  );
+  return error instanceof ApiError && [404, 410].includes(error.status);
 }
 
 /** Uploads a file in resumable chunks, and gives the path that a record can carry. */

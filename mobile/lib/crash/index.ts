@@ -21,8 +21,10 @@ function strip(event: Event): void {
   for (const error of event.errors) {
     // A message can quote whatever the code was handling, such as a caption.
     if (error.errorClass !== FAILED_CALL) error.errorMessage = '';
+    error.stacktrace = error.stacktrace.filter((frame) => frame.lineNumber !== undefined);
   }
-  for (const section of ['notify()', 'error cause', 'unhandledRejection handler']) {
+  // Bugsnag files a thrown value that is no Error as metadata, and has no call that lists sections.
+  for (const section of Object.keys(Reflect.get(event, '_metadata') as object)) {
     event.clearMetadata(section);
   }
 }

@@ -50,8 +50,8 @@ export async function sendItem(accountId: string, item: QueuedItem): Promise<unk
   try {
     return await deliver(endpoint, { ...input, body }, { idempotencyKey: id, retry: false });
   } catch (error) {
-    const refusedPhotos = error instanceof ApiError && 'photoPaths' in error.fields;
-    if (!refusedPhotos || !photos.some((photo) => photo.mediaPath)) throw error;
+    const expired = error instanceof ApiError && error.code === 'media_missing';
+    if (!expired || !photos.some((photo) => photo.mediaPath)) throw error;
     // The server clears photos that no record took in time.
     const unsent = photos.map(({ name }) => ({ name }));
     await changeItem(accountId, id, () => ({ photos: unsent }));

@@ -1,9 +1,14 @@
 // The phone's side of the data layer. jest-expo brings an in-memory file system of its own.
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
 
 jest.mock('expo-secure-store', () => {
   const keychain = (globalThis.keychain ??= new Map());
   return {
+    getItem: (key) => keychain.get(key) ?? null,
+    setItem: (key, value) => void keychain.set(key, value),
     getItemAsync: async (key) => keychain.get(key) ?? null,
     setItemAsync: async (key, value) => void keychain.set(key, value),
     deleteItemAsync: async (key) => void keychain.delete(key),
