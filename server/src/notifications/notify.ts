@@ -1,5 +1,5 @@
 import type { NotificationType } from '@food/core';
-import { and, sql } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { notifications, users } from '../db/schema';
 import type { Transaction } from '../db/transact';
 import { personVisible } from '../db/visibility';
@@ -16,6 +16,14 @@ export function isSwitchedOn(
   return switches[type] ?? type !== 'offer';
 }
 
+/** Following or liking again, after taking it back, is no news. */
+function notYetTold({ type, actorId, postId = null }: Subject): SQL | undefined {
+  if (type !== 'follow' && type !== 'like') return undefined;
+  return sql`not exists (select from notifications told
+    where told.user_id = ${users.id} and told.type = ${type} and told.actor_id = ${actorId}
+      and told.post_id is not distinct from ${postId})`;
+}
+
 /** Tells those recipients who want to know, never the actor, and never across a block. */
 export async function notify(
   { db, now }: Transaction,
@@ -29,6 +37,7 @@ export async function notify(
       and(
         sql`${users.id} = any(${sql.param(recipientIds)})`,
         personVisible(subject.actorId ?? null, users.id),
+        notYetTold(subject),
       ),
     );
   const rows = recipients

@@ -1,4 +1,5 @@
 import { NOTIFICATION_TYPES } from '@food/core';
+import { isNull } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, moment, primaryId } from '../columns';
 import { users } from './accounts';
@@ -27,7 +28,9 @@ export const notifications = pgTable(
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
-    index().on(table.actorId),
+    index('notifications_unread').on(table.userId).where(isNull(table.readAt)),
+    index().on(table.actorId, table.userId),
+    index().on(table.venueId),
     index().on(table.postId),
     index().on(table.commentId),
     index().on(table.reviewId),
