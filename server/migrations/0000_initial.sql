@@ -326,7 +326,9 @@ CREATE INDEX "media_uses_claim_id_index" ON "media_uses" USING btree ("claim_id"
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_actor_id_user_id_index" ON "notifications" USING btree ("actor_id","user_id");--> statement-breakpoint
+CREATE INDEX "notifications_venue_id_index" ON "notifications" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "notifications_post_id_index" ON "notifications" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "notifications_comment_id_index" ON "notifications" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "notifications_review_id_index" ON "notifications" USING btree ("review_id");--> statement-breakpoint

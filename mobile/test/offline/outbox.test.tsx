@@ -24,7 +24,9 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 const rate = (stars, id = VENUE_ID) =>
-  act(() => publish(api.rateVenue, { params: { id }, body: { stars } }, { kind: 'rating', title: 'Tasca' }));
+  act(() =>
+    publish(api.rateVenue, { params: { id }, body: { stars } }, { kind: 'rating', title: 'Tasca' }),
+  );
 const sentStars = () => server.requests(api.rateVenue).map(({ body }) => body.stars);
 const openDraft = () => renderHook(() => useDraft('review', { text: '' })).result;
 const pending = () => renderHook(() => usePending()).result;
@@ -32,7 +34,9 @@ const pending = () => renderHook(() => usePending()).result;
 function review(draft, text = TEXT) {
   act(() => draft.current.update({ text }));
   const input = { params, body: { stars: 4, text } };
-  return act(() => draft.current.publish(api.reviewVenue, input, { kind: 'review', title: 'Tasca' }));
+  return act(() =>
+    draft.current.publish(api.reviewVenue, input, { kind: 'review', title: 'Tasca' }),
+  );
 }
 
 async function killAndReopen() {
@@ -50,7 +54,11 @@ test('online, publishing gives the answer and empties the draft', async () => {
 test('a double tap publishes once', async () => {
   const draft = openDraft();
   const tap = () =>
-    draft.current.publish(api.reviewVenue, { params, body: { stars: 4, text: TEXT } }, { kind: 'review', title: 'Tasca' });
+    draft.current.publish(
+      api.reviewVenue,
+      { params, body: { stars: 4, text: TEXT } },
+      { kind: 'review', title: 'Tasca' },
+    );
   await act(() => Promise.all([tap(), tap()]));
   expect(server.requests(api.reviewVenue)).toHaveLength(1);
 });
@@ -103,20 +111,23 @@ test('Retry-After holds the queue, even across a reconnection', async () => {
   expect(sentStars()).toHaveLength(2);
 });
 
-test.each([403, 422])('a %i returns the item to its draft, and the queue goes on', async (status) => {
-  setConnected(false);
-  const draft = openDraft();
-  await review(draft);
-  await rate(2);
-  const said = { message: 'Not this one.', fields: { text: 'Not this one.' } };
-  server.refuse(api.reviewVenue, status, said);
-  setConnected(true);
-  await waitFor(() => expect(sentStars()).toEqual([2]));
-  expect(draft.current).toMatchObject({ value: { text: TEXT }, refusal: said });
-  expect(toast()).toContain('Not this one.');
-  act(() => draft.current.update({ text: `${TEXT}!` }));
-  expect(draft.current.refusal).toBeNull();
-});
+test.each([403, 422])(
+  'a %i returns the item to its draft, and the queue goes on',
+  async (status) => {
+    setConnected(false);
+    const draft = openDraft();
+    await review(draft);
+    await rate(2);
+    const said = { message: 'Not this one.', fields: { text: 'Not this one.' } };
+    server.refuse(api.reviewVenue, status, said);
+    setConnected(true);
+    await waitFor(() => expect(sentStars()).toEqual([2]));
+    expect(draft.current).toMatchObject({ value: { text: TEXT }, refusal: said });
+    expect(toast()).toContain('Not this one.');
+    act(() => draft.current.update({ text: `${TEXT}!` }));
+    expect(draft.current.refusal).toBeNull();
+  },
+);
 
 test('a refused item does not overwrite a newer draft, and comes back after it', async () => {
   setConnected(false);

@@ -143,7 +143,9 @@ test('offline after a cold start, the feed and its venues are there, and refresh
 });
 
 test("the saved cache is bounded, and holds one's own profile but nobody else's", async () => {
-  server.on(api.forYou, ({ query }) => page([venue(`page-${query.cursor ?? 0}`)], String(Number(query.cursor ?? 0) + 1)));
+  server.on(api.forYou, ({ query }) =>
+    page([venue(`page-${query.cursor ?? 0}`)], String(Number(query.cursor ?? 0) + 1)),
+  );
   server.on(api.userPosts, ({ params }) => page([{ id: `post-of-${params.handle}` }]));
   const { result } = await openFeed();
   for (const count of [2, 3]) {
@@ -186,5 +188,7 @@ test('what the server says is gone is not shown from the cache', async () => {
   await waitFor(() => expect(result.current.data).toBeDefined());
   server.refuse(api.getPost, 404);
   await act(() => result.current.refresh());
-  await waitFor(() => expect(result.current).toMatchObject({ data: undefined, error: { status: 404 } }));
+  await waitFor(() =>
+    expect(result.current).toMatchObject({ data: undefined, error: { status: 404 } }),
+  );
 });

@@ -95,7 +95,8 @@ export async function listNotifications(
     venue: venue && refOf(venue),
     dishId: review?.dishId ?? null,
     postId: row.postId ?? comment?.postId ?? null,
-    text: (row.type === 'reply' ? review?.reply : (comment?.text ?? review?.text ?? caption)) || null,
+    text:
+      (row.type === 'reply' ? review?.reply : (comment?.text ?? review?.text ?? caption)) || null,
     read: row.readAt !== null,
     createdAt: row.createdAt.toISOString(),
   }));
