@@ -1,0 +1,9 @@
+import type { Routes } from '@/lib/navigation';
+
+export interface PlacesParams {
+  AddVenue: { name?: string } | undefined;
+}
+
+export const placesRoutes: Routes<PlacesParams> = {
+  AddVenue: { path: 'add-place' },
+};

@@ -1,0 +1,15 @@
+import type { Routes } from '@/lib/navigation';
+
+export interface ReviewsParams {
+  Reviews: { venueId: string; dishId?: string };
+  WriteReview: { venueId?: string; dishId?: string } | undefined;
+  DinerReviews: { handle: string };
+  Points: undefined;
+}
+
+export const reviewsRoutes: Routes<ReviewsParams> = {
+  Reviews: { path: 'venues/:venueId/reviews' },
+  WriteReview: { path: 'review' },
+  DinerReviews: { path: 'diners/:handle/reviews' },
+  Points: { path: 'points' },
+};

@@ -1,0 +1,32 @@
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import type { ScreenParams } from '@/app/routes';
+import type { Nav, ScreenName, StackParams, TabName } from './types';
+
+export type { Nav, RouteEntry, Routes, ScreenName, StackParams, TabName } from './types';
+export { linkTo } from './links';
+
+export const navigationRef = createNavigationContainerRef<StackParams>();
+
+export function useNav(): Nav {
+  return useNavigation<Nav>();
+}
+
+type ParamsOf<Name extends ScreenName> = NonNullable<ScreenParams[Name]>;
+
+/** The params of the screen that this is drawn in. The name only selects their type. */
+export function useParams<Name extends ScreenName>(_name: Name): ParamsOf<Name> {
+  return (useRoute().params ?? {}) as ParamsOf<Name>;
+}
+
+/** Returns to the tabs, from anywhere. */
+export function openTab<Name extends TabName>(screen: Name, params?: ScreenParams[Name]): void {
+  navigationRef.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true }));
+}
+
+/** Navigates from outside a screen. */
+export const openScreen = navigationRef.navigate;
