@@ -7,3 +7,6 @@ export function ratingFigures(starCounts: readonly number[]): {
   const starSum = starCounts.reduce((total, count, index) => total + count * (index + 1), 0);
   return { avgRating: ratingCount === 0 ? null : starSum / ratingCount, ratingCount };
 }
+
+/** The average of "people who taste like you" shows from this many votes up. */
+export const MIN_ALIKE_VOTES = 3;

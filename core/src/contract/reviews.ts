@@ -1,1 +1,171 @@
-export const reviewsRoutes = {};
+import { z } from 'zod';
+import { TEXT_LIMITS } from '../limits';
+import { dishRef, venueRef } from './cards';
+import {
+  byHandle,
+  byId,
+  id,
+  line,
+  pageQuery,
+  prose,
+  queryFlag,
+  queryNumber,
+  stars,
+  tasteValues,
+} from './fields';
+import { route } from './route';
+import { done, earned, pageOf, person } from './shapes';
+
+export const REVIEW_ORDERS = ['similar', 'newest', 'highest', 'lowest'] as const;
+export type ReviewOrder = (typeof REVIEW_ORDERS)[number];
+
+export const review = z.object({
+  id: z.string(),
+  author: person,
+  similarity: z.number().nullable().describe("Of the author's taste to the viewer's"),
+  venueId: z.string(),
+  dish: dishRef.nullable().describe('Null for a review of the venue itself'),
+  stars: z.number(),
+  text: z.string(),
+  tasteTags: tasteValues.nullable(),
+  ownerReply: z.string().nullable(),
+  edited: z.boolean(),
+  hidden: z.boolean().describe('After reports; only its author still sees it'),
+  createdAt: z.string(),
+});
+export type Review = z.output<typeof review>;
+
+/** A review away from its venue's page. */
+export const placedReview = review.extend({ venue: venueRef });
+export type PlacedReview = z.output<typeof placedReview>;
+
+export const publishedReview = review.extend({
+  earned,
+  matchBefore: z.number().nullable().describe("The viewer's match for the dish until now"),
+});
+export type PublishedReview = z.output<typeof publishedReview>;
+
+export const placedRating = z.object({
+  id: z.string(),
+  venue: venueRef,
+  dish: dishRef.nullable(),
+  stars: z.number(),
+  createdAt: z.string(),
+});
+export type PlacedRating = z.output<typeof placedRating>;
+
+const average = z.object({ avgRating: z.number().nullable(), ratingCount: z.number() });
+
+export const reviewSummary = average.extend({
+  venue: venueRef,
+  dish: dishRef.nullable(),
+  starCounts: z.array(z.number()).describe('The votes for one to five stars'),
+  reviewCount: z.number(),
+  alike: average.describe('Of the people who taste like the viewer; no average under three votes'),
+  reviewedDishes: z.array(dishRef.extend({ reviewCount: z.number() })).describe('Of a venue'),
+  myRating: z.number().nullable(),
+  myReview: review.nullable(),
+  ownVenue: z.boolean().describe('Its owner replies, and cannot rate or review'),
+});
+export type ReviewSummary = z.output<typeof reviewSummary>;
+
+const reviewText = prose(TEXT_LIMITS.review);
+
+const venueReviewBody = z.object({
+  stars,
+  text: reviewText,
+  tasteTags: z.null('Taste tags describe a dish. Choose one, or clear the tags.').optional(),
+});
+const dishReviewBody = z.object({ stars, text: reviewText, tasteTags: tasteValues.nullish() });
+export type ReviewBody = z.output<typeof dishReviewBody>;
+
+const dishReviewsQuery = pageQuery.extend({
+  sort: z.enum(REVIEW_ORDERS, 'Sort by similar, newest, highest or lowest.').default('newest'),
+  stars: queryNumber(stars).optional(),
+  following: queryFlag.default(false).describe('Only by people whom the viewer follows'),
+  q: line(TEXT_LIMITS.query).default('').describe('Words that must all be in the text'),
+});
+const venueReviewsQuery = dishReviewsQuery.extend({ dishId: id.optional() });
+export type ReviewsQuery = z.output<typeof venueReviewsQuery>;
+
+const rating = {
+  method: 'PUT',
+  params: byId,
+  body: z.object({ stars }),
+  response: average.extend({ stars: z.number(), earned }),
+} as const;
+const unrating = { method: 'DELETE', params: byId, response: average } as const;
+const reviewing = { method: 'PUT', params: byId, response: publishedReview } as const;
+const listing = { method: 'GET', params: byId, response: pageOf(review) } as const;
+const summary = { method: 'GET', params: byId, response: reviewSummary } as const;
+
+export const reviewsRoutes = {
+  rateVenue: route({ ...rating, path: '/venues/:id/rating', summary: 'Rate a venue, or re-rate' }),
+  rateDish: route({ ...rating, path: '/dishes/:id/rating', summary: 'Rate a dish, or re-rate' }),
+  unrateVenue: route({
+    ...unrating,
+    path: '/venues/:id/rating',
+    summary: 'Remove your rating of a venue; 409 `reviewed` while your review holds it',
+  }),
+  unrateDish: route({
+    ...unrating,
+    path: '/dishes/:id/rating',
+    summary: 'Remove your rating of a dish; 409 `reviewed` while your review holds it',
+  }),
+  reviewVenue: route({
+    ...reviewing,
+    path: '/venues/:id/review',
+    summary: 'Write or edit your review of a venue',
+    body: venueReviewBody,
+  }),
+  reviewDish: route({
+    ...reviewing,
+    path: '/dishes/:id/review',
+    summary: 'Write or edit your review of a dish',
+    body: dishReviewBody,
+  }),
+  deleteReview: route({
+    method: 'DELETE',
+    path: '/reviews/:id',
+    summary: 'Delete your review, and reverse its points',
+    params: byId,
+    response: done,
+  }),
+  venueReviews: route({
+    ...listing,
+    path: '/venues/:id/reviews',
+    summary: 'The reviews of a venue and its dishes',
+    query: venueReviewsQuery,
+  }),
+  dishReviews: route({
+    ...listing,
+    path: '/dishes/:id/reviews',
+    summary: 'The reviews of a dish',
+    query: dishReviewsQuery,
+  }),
+  venueReviewSummary: route({
+    ...summary,
+    path: '/venues/:id/reviews/summary',
+    summary: "A venue's averages and histogram, with your own rating and review",
+  }),
+  dishReviewSummary: route({
+    ...summary,
+    path: '/dishes/:id/reviews/summary',
+    summary: "A dish's averages and histogram, with your own rating and review",
+  }),
+  dinerReviews: route({
+    method: 'GET',
+    path: '/users/:handle/reviews',
+    summary: "A diner's reviews, newest first",
+    params: byHandle,
+    query: pageQuery,
+    response: pageOf(placedReview),
+  }),
+  ownRatings: route({
+    method: 'GET',
+    path: '/me/ratings',
+    summary: 'Your ratings that have no review, newest first',
+    query: pageQuery,
+    response: pageOf(placedRating),
+  }),
+};

@@ -50,10 +50,13 @@ function tagPowers(column: PgColumn, term: (tag: string) => string): Figure {
 export const reviewCounted = sql`(${reviews.status} = 'visible'
   and ${personVisible(null, reviews.authorId)} and ${notByOwner(reviews)})`;
 
+/** False for the vote of a hidden review. */
+export const voteShown = sql`not exists (select from reviews hidden where hidden.status = 'hidden'
+  and hidden.author_id = ${ratings.authorId} and hidden.venue_id = ${ratings.venueId}
+  and hidden.dish_id is not distinct from ${ratings.dishId})`;
+
 export const voteCounted = sql`(${personVisible(null, ratings.authorId)} and ${notByOwner(ratings)}
-  and not exists (select from reviews hidden where hidden.status = 'hidden'
-    and hidden.author_id = ${ratings.authorId} and hidden.venue_id = ${ratings.venueId}
-    and hidden.dish_id is not distinct from ${ratings.dishId}))`;
+  and ${voteShown})`;
 
 function ofPerson(
   source: PgTable,

@@ -2,6 +2,7 @@ import { getTableName, sql } from 'drizzle-orm';
 import { rowsOf, type Db } from '../db/database';
 import { pointEvents, users } from '../db/schema';
 import { assignments, sharesOf, storedCells } from './recount';
+import { copyTaste, staleTasteCodes } from './taste-code';
 import { tallies, type Tally } from './tallies';
 
 const balances: Tally = {
@@ -38,6 +39,7 @@ export function findDifferences(db: Db): Promise<string[]> {
     async (snapshot) => {
       const lines: string[][] = [];
       for (const tally of allTallies) lines.push(await differencesIn(snapshot, tally));
+      lines.push(await staleTasteCodes(snapshot));
       return lines.flat();
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
@@ -46,6 +48,7 @@ export function findDifferences(db: Db): Promise<string[]> {
 
 /** Counts the figures of rows that were loaded in bulk, and whose figures are still zero. */
 export async function countFromScratch(db: Db): Promise<void> {
+  await copyTaste(db);
   for (const tally of allTallies) {
     const values = assignments(tally.figures, (_, place) => sql.raw(`shares.values[${place + 1}]`));
     await db.execute(sql`update ${tally.target} set ${values}

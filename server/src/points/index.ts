@@ -1,3 +1,37 @@
+import { api } from '@food/core';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { statement } from '../db/database';
+import { pointEvents } from '../db/schema';
 import type { Feature } from '../feature';
+import { read } from '../http/endpoint';
+import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
 
-export const pointsFeature: Feature = {};
+const history = statement((db) =>
+  db
+    .select()
+    .from(pointEvents)
+    .where(
+      and(
+        eq(pointEvents.userId, sql.placeholder('viewerId')),
+        sql`(${pointEvents.createdAt}, ${pointEvents.id})
+          < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
+      ),
+    )
+    .orderBy(desc(pointEvents.createdAt), desc(pointEvents.id))
+    .limit(sql.placeholder('rows')),
+);
+
+const listPointEvents = read(api.pointEvents, async ({ db, viewer }, { query }) => {
+  const rows = await history(db).execute({
+    ...timeCursor(query.cursor),
+    viewerId: viewer.id,
+    rows: query.limit + 1,
+  });
+  const { items, nextCursor } = cutPage(rows, query.limit, timeKeyOf);
+  return {
+    items: items.map((event) => ({ ...event, createdAt: event.createdAt.toISOString() })),
+    nextCursor,
+  };
+});
+
+export const pointsFeature: Feature = { endpoints: [listPointEvents] };

@@ -1,4 +1,5 @@
 import { POINT_KINDS } from '@food/core';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -25,13 +26,23 @@ const verdict = {
     .references(() => venues.id, CASCADE),
   dishId: uuid().references(() => dishes.id, CASCADE),
   stars: smallint().notNull(),
+  /** The author's current taste, copied here so that comparing tastes needs no join. */
+  tasteCode: integer(),
   createdAt: moment().notNull(),
 };
 
 /** A diner's one vote on a target. Every review has one, with the same stars. */
 export const ratings = pgTable('ratings', verdict, (table) => [
   unique().on(table.authorId, table.venueId, table.dishId).nullsNotDistinct(),
-  index().on(table.venueId, table.dishId),
+  index('ratings_of_author').on(table.authorId, table.createdAt, table.id),
+  // With the last three columns, an average by taste reads the index alone.
+  index('ratings_of_target').on(
+    table.venueId,
+    table.dishId,
+    table.tasteCode,
+    table.stars,
+    table.authorId,
+  ),
   index().on(table.dishId),
 ]);
 
@@ -40,6 +51,8 @@ export const reviews = pgTable(
   {
     ...verdict,
     text: text().notNull(),
+    /** The text as a search within reviews reads it. */
+    words: text().notNull().default(''),
     tasteTags: smallint().array(),
     /** The vote came before the review, and so outlives it. */
     ratedFirst: boolean().notNull().default(false),
@@ -48,11 +61,26 @@ export const reviews = pgTable(
     status: itemStatus(),
     editedAt: moment(),
   },
-  (table) => [
-    unique().on(table.authorId, table.venueId, table.dishId).nullsNotDistinct(),
-    index().on(table.venueId, table.createdAt, table.id),
-    index().on(table.dishId, table.createdAt, table.id),
-  ],
+  (table) => {
+    const { authorId, venueId, dishId, stars, tasteCode, status, createdAt, id } = table;
+    return [
+      unique().on(authorId, venueId, dishId).nullsNotDistinct(),
+      index('reviews_of_author').on(authorId, createdAt, id),
+      index('reviews_by_time').on(createdAt),
+      index('reviews_hidden')
+        .on(venueId, authorId)
+        .where(sql`${status} = 'hidden'`),
+      // One for each order of each list, so that a page never sorts a popular place's rows.
+      ...Object.entries({ venue: venueId, dish: dishId }).flatMap(([name, key]) =>
+        [
+          index(`reviews_${name}_newest`).on(key, createdAt, id),
+          index(`reviews_${name}_highest`).on(key, stars, createdAt, id),
+          index(`reviews_${name}_lowest`).on(key, sql`(-${stars})`, createdAt, id),
+          index(`reviews_${name}_similar`).on(key, tasteCode, createdAt, id, authorId, status),
+        ].map((order) => order.where(sql`${key} is not null`)),
+      ),
+    ];
+  },
 );
 
 export const pointEvents = pgTable(

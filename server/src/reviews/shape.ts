@@ -1,0 +1,52 @@
+import { closeness, fromValues, toValues, type Review, type VenueRef } from '@food/core';
+import { personColumns, personOf, type UserRow } from '../auth/people';
+import type { Viewer } from '../auth/viewer';
+import { reviews, users } from '../db/schema';
+import { dishRefColumns, dishRefOf, venueRefs } from '../discovery/cards';
+import type { Reading } from '../http/endpoint';
+import type { DishFacts, Target } from './target';
+
+const ownColumns = {
+  id: reviews.id,
+  stars: reviews.stars,
+  text: reviews.text,
+  tasteTags: reviews.tasteTags,
+  ownerReply: reviews.ownerReply,
+  status: reviews.status,
+  editedAt: reviews.editedAt,
+  createdAt: reviews.createdAt,
+};
+
+/** For a select from reviews that joins their authors and, on the left, their dishes. */
+export const reviewColumns = {
+  ...ownColumns,
+  author: { ...personColumns, taste: users.taste },
+  dish: dishRefColumns,
+};
+
+export interface ReviewRow extends Pick<typeof reviews.$inferSelect, keyof typeof ownColumns> {
+  author: Pick<UserRow, keyof typeof reviewColumns.author>;
+  dish: DishFacts | null;
+}
+
+export function reviewOf(viewer: Viewer, row: ReviewRow, venue: VenueRef): Review {
+  const { id, stars, text, ownerReply, author, dish } = row;
+  return {
+    id,
+    stars,
+    text,
+    ownerReply,
+    author: personOf(author),
+    similarity: viewer.taste && author.taste && closeness(toValues(viewer.taste), author.taste, 1),
+    venueId: venue.id,
+    dish: dish && dishRefOf(viewer, dish, venue),
+    tasteTags: row.tasteTags && fromValues(row.tasteTags),
+    edited: row.editedAt !== null,
+    hidden: row.status === 'hidden',
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function venueRefOf(reading: Reading, { venue }: Target): Promise<VenueRef> {
+  return (await venueRefs(reading, [venue.id]))(venue);
+}
