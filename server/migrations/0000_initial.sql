@@ -231,6 +231,7 @@ CREATE TABLE "ratings" (
 	"venue_id" uuid NOT NULL,
 	"dish_id" uuid,
 	"stars" smallint NOT NULL,
+	"taste_code" integer,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "ratings_authorId_venueId_dishId_unique" UNIQUE NULLS NOT DISTINCT("author_id","venue_id","dish_id")
 );
@@ -241,8 +242,10 @@ CREATE TABLE "reviews" (
 	"venue_id" uuid NOT NULL,
 	"dish_id" uuid,
 	"stars" smallint NOT NULL,
+	"taste_code" integer,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"text" text NOT NULL,
+	"words" text DEFAULT '' NOT NULL,
 	"taste_tags" smallint[],
 	"rated_first" boolean DEFAULT false NOT NULL,
 	"owner_reply" text,
@@ -353,10 +356,20 @@ CREATE INDEX "recommendations_venue_id_index" ON "recommendations" USING btree (
 CREATE INDEX "point_events_user_id_created_at_id_index" ON "point_events" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "point_events_user_id_day_index" ON "point_events" USING btree ("user_id","day");--> statement-breakpoint
 CREATE INDEX "point_events_ref_id_index" ON "point_events" USING btree ("ref_id");--> statement-breakpoint
-CREATE INDEX "ratings_venue_id_dish_id_index" ON "ratings" USING btree ("venue_id","dish_id");--> statement-breakpoint
+CREATE INDEX "ratings_of_author" ON "ratings" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "ratings_of_target" ON "ratings" USING btree ("venue_id","dish_id","taste_code","stars","author_id");--> statement-breakpoint
 CREATE INDEX "ratings_dish_id_index" ON "ratings" USING btree ("dish_id");--> statement-breakpoint
-CREATE INDEX "reviews_venue_id_created_at_id_index" ON "reviews" USING btree ("venue_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "reviews_dish_id_created_at_id_index" ON "reviews" USING btree ("dish_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_of_author" ON "reviews" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_by_time" ON "reviews" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "reviews_hidden" ON "reviews" USING btree ("venue_id","author_id") WHERE "reviews"."status" = 'hidden';--> statement-breakpoint
+CREATE INDEX "reviews_venue_newest" ON "reviews" USING btree ("venue_id","created_at","id") WHERE "reviews"."venue_id" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_venue_highest" ON "reviews" USING btree ("venue_id","stars","created_at","id") WHERE "reviews"."venue_id" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_venue_lowest" ON "reviews" USING btree ("venue_id",(-"stars"),"created_at","id") WHERE "reviews"."venue_id" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_venue_similar" ON "reviews" USING btree ("venue_id","taste_code","created_at","id","author_id","status") WHERE "reviews"."venue_id" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_dish_newest" ON "reviews" USING btree ("dish_id","created_at","id") WHERE "reviews"."dish_id" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_dish_highest" ON "reviews" USING btree ("dish_id","stars","created_at","id") WHERE "reviews"."dish_id" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_dish_lowest" ON "reviews" USING btree ("dish_id",(-"stars"),"created_at","id") WHERE "reviews"."dish_id" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_dish_similar" ON "reviews" USING btree ("dish_id","taste_code","created_at","id","author_id","status") WHERE "reviews"."dish_id" is not null;--> statement-breakpoint
 CREATE INDEX "search_entries_terms_index" ON "search_entries" USING gin ("terms") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_entries_venue_id_index" ON "search_entries" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "search_entries_dish_id_index" ON "search_entries" USING btree ("dish_id");--> statement-breakpoint

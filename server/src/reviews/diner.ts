@@ -44,7 +44,10 @@ export const dinerReviews = read(api.dinerReviews, async (reading, { params, que
     rows: query.limit + 1,
   });
   const { items, nextCursor } = cutPage(rows, query.limit, timeKeyOf);
-  const refOf = await venueRefs(reading, items.map((row) => row.venue.id));
+  const refOf = await venueRefs(
+    reading,
+    items.map((row) => row.venue.id),
+  );
   return {
     items: items.map((row) => {
       const venue = refOf(row.venue);
@@ -83,7 +86,10 @@ export const ownRatings = read(api.ownRatings, async (reading, { query }) => {
     rows: query.limit + 1,
   });
   const { items, nextCursor } = cutPage(rows, query.limit, timeKeyOf);
-  const refOf = await venueRefs(reading, items.map((row) => row.venue.id));
+  const refOf = await venueRefs(
+    reading,
+    items.map((row) => row.venue.id),
+  );
   return {
     items: items.map((row) => {
       const venue = refOf(row.venue);

@@ -49,7 +49,9 @@ interface Listing {
 }
 
 type RankedRow = ReviewRow & { rank: number };
-type PageStatement = (db: Db) => { execute: (values: Record<string, unknown>) => Promise<RankedRow[]> };
+type PageStatement = (db: Db) => {
+  execute: (values: Record<string, unknown>) => Promise<RankedRow[]>;
+};
 
 /** The page's ids are chosen first, so that authors and dishes are joined for those rows alone. */
 function pageStatement({ kind, order, filters }: Listing): PageStatement {

@@ -45,7 +45,10 @@ const alikeOnVenue = sqlStatement<Votes>(alikeVotes(isNull(ratings.dishId)));
 const alikeOnDish = sqlStatement<Votes>(alikeVotes(eq(ratings.dishId, given('dishId'))));
 
 /** The votes of the others whose taste is near the viewer's. */
-async function alikeAverage({ db, viewer }: Reading, target: Target): Promise<ReviewSummary['alike']> {
+async function alikeAverage(
+  { db, viewer }: Reading,
+  target: Target,
+): Promise<ReviewSummary['alike']> {
   const rows = await (target.dish ? alikeOnDish : alikeOnVenue)(db, {
     ...verdictKey(viewer.id, target),
     ownerId: target.venue.ownerId,
