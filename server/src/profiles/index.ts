@@ -4,12 +4,14 @@ import { users } from '../db/schema';
 import type { Feature } from '../feature';
 import { open, read, write } from '../http/endpoint';
 import { invalid } from '../http/refusal';
+import { changeProfile } from './edit';
 import { endFollow, startFollow } from './follows';
 import { listFollowers, listFollowing, loadProfile } from './reads';
 
 export const profilesFeature: Feature = {
   endpoints: [
     read(api.getProfile, (reading, { params }) => loadProfile(reading, params.handle)),
+    write(api.changeProfile, (writing, { body }) => changeProfile(writing, body)),
     open(api.checkHandle, async ({ db }, { query }) => ({
       available: (await db.$count(users, hasHandle(query.handle))) === 0,
     })),

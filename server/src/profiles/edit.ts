@@ -1,0 +1,26 @@
+import type { Me, ProfileChanges } from '@food/core';
+import { eq } from 'drizzle-orm';
+import { loadMe } from '../auth/me';
+import { handleTaken } from '../auth/people';
+import { sqlFault } from '../db/database';
+import { users } from '../db/schema';
+import type { Writing } from '../http/endpoint';
+import { attachMedia } from '../media/attach';
+
+/** Changes only the fields that are given, so two devices can each change their own. */
+export async function changeProfile(writing: Writing, changes: ProfileChanges): Promise<Me> {
+  const { db, viewer } = writing;
+  const { avatarPath } = changes;
+  if (avatarPath !== undefined) {
+    const paths = avatarPath === null ? [] : [avatarPath];
+    await attachMedia(writing, { avatarOf: viewer.id }, paths, 'avatarPath');
+  }
+  await db
+    .update(users)
+    .set({ ...changes, handle: changes.handle ?? viewer.handle })
+    .where(eq(users.id, viewer.id))
+    .catch((error: unknown) => {
+      throw sqlFault(error).constraint === 'users_handle' ? handleTaken() : error;
+    });
+  return loadMe(writing, viewer.id);
+}
