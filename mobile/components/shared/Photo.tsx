@@ -1,8 +1,9 @@
+import type { PhotoSize } from '@food/core';
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { mediaUrl, type PhotoSize } from '@/lib/api/address';
+import { mediaUrl } from '@/lib/api/address';
 import { Icon, type IconName } from './Icon';
 
 interface Props {

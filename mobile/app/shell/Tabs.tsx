@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { TabHeaderControls } from '@/components/shared/Header';
+import { TABS } from '@/lib/navigation/types';
+import { headerSlots } from '../settings/routes';
+import { screenComponents } from './screenComponents';
+import { SideMenu } from './SideMenu';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const tabs = TABS.flatMap((tab) => screenComponents.filter(({ name }) => name === tab));
+const controls = { menu: <SideMenu />, bell: headerSlots.bell && <headerSlots.bell /> };
+
+export function Tabs(): ReactElement | null {
+  if (tabs.length === 0) return null;
+  return (
+    <TabHeaderControls value={controls}>
+      <Tab.Navigator tabBar={(bar) => <TabBar {...bar} />} screenOptions={{ headerShown: false }}>
+        {tabs.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </TabHeaderControls>
+  );
+}
