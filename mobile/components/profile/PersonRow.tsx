@@ -1,0 +1,47 @@
+import { ALIKE_SIMILARITY, type ListedPerson } from '@food/core';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, Card, Text, Touch } from '@/components/shared';
+import { joinFacts } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { useNav } from '@/lib/navigation';
+import { useMe } from '@/stores/session';
+import { FollowButton } from './FollowButton';
+
+interface Props {
+  person: ListedPerson;
+  detail?: string;
+  leading?: ReactNode;
+}
+
+export function PersonRow({ person, detail, leading }: Props): ReactElement {
+  const nav = useNav();
+  const { handle, similarity } = person;
+  const own = person.id === useMe().id;
+  return (
+    <Card padded={false} className="flex-row items-center pr-3">
+      <Touch
+        onPress={() => nav.push('Diner', { handle })}
+        className="flex-1 flex-row items-center gap-3 p-3"
+      >
+        {leading}
+        <Avatar person={person} size={48} />
+        <View className="flex-1">
+          <Text variant="name" numberOfLines={2}>
+            {person.displayName}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {joinFacts(`@${handle}`, person.sample && t('common.sample'))}
+          </Text>
+          {Boolean(detail) && <Text variant="caption">{detail}</Text>}
+          {similarity !== null && !own && (
+            <Text variant="tag" tone={similarity >= ALIKE_SIMILARITY ? 'brand' : 'ink-muted'}>
+              {t('profile.likeYou', { percent: similarity })}
+            </Text>
+          )}
+        </View>
+      </Touch>
+      <FollowButton compact person={person} />
+    </Card>
+  );
+}

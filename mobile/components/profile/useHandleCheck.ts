@@ -1,0 +1,32 @@
+import { api, handle as handleField, TEXT_LIMITS } from '@food/core';
+import { useEffect, useState } from 'react';
+import { useRead } from '@/lib/api';
+import { t } from '@/lib/i18n';
+import { useSession } from '@/stores/session';
+
+const TYPING_PAUSE_MS = 350;
+
+/** What to say beneath a handle field. Nothing is called wrong until the typing pauses. */
+export function useHandleCheck(text: string): { error?: string; hint?: string } {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  const ownHandle = useSession((session) => session.me?.handle);
+  const { data: handle = '', error } = handleField.safeParse(text);
+  const paused = settled === text;
+  const worthAsking = handle !== '' && handle.toLowerCase() !== ownHandle?.toLowerCase();
+  const check = useRead(api.checkHandle, { query: { handle } }, { enabled: worthAsking && paused });
+
+  if (error && paused && text.trim().length >= TEXT_LIMITS.handle.min) {
+    return { error: error.issues[0]?.message };
+  }
+  // If the check fails, saving gives the verdict.
+  if (!worthAsking || check.error) return { hint: t('profile.handle.rule', TEXT_LIMITS.handle) };
+  if (!check.data) return { hint: t('profile.handle.checking') };
+  return check.data.available
+    ? { hint: t('profile.handle.available', { handle }) }
+    : { error: t('profile.handle.taken') };
+}
