@@ -1,6 +1,7 @@
 import type { Feature } from './feature';
 import { accountFeature } from './account';
 import { authFeature } from './auth';
+import { backupFeature } from './backup';
 import { discoveryFeature } from './discovery';
 import { figuresFeature } from './figures';
 import { mediaFeature } from './media';
@@ -20,6 +21,7 @@ import { trendingFeature } from './trending';
 export const features: Feature[] = [
   accountFeature,
   authFeature,
+  backupFeature,
   discoveryFeature,
   figuresFeature,
   mediaFeature,

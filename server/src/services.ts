@@ -1,5 +1,6 @@
 import { connect } from './db/connect';
 import type { Db } from './db/database';
+import { faultLogger } from './faults';
 import { openMediaStore, type MediaStore } from './media/store';
 import type { Settings } from './settings';
 
@@ -51,9 +52,7 @@ export async function openServices(
     media: openMediaStore(settings),
     clock,
     venueListeners: new Set(),
-    logFault: (error) => {
-      console.error(error);
-    },
+    logFault: faultLogger(settings.mode),
     close,
   };
 }

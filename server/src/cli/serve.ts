@@ -1,13 +1,60 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
+import { features } from '../features';
+import { scheduleJobs } from '../jobs/schedule';
+import { embeddedUpkeep } from '../jobs/upkeep';
 import { openServices } from '../services';
-import type { Settings } from '../settings';
+import { checkFitToServe, type Settings } from '../settings';
 
-export async function serve(settings: Settings): Promise<void> {
+/** How long requests under way get to finish. */
+const GRACE_MS = 10_000;
+
+export interface Serving {
+  address: string;
+  close: () => Promise<void>;
+}
+
+async function listen(app: FastifyInstance, { host, port, tls }: Settings): Promise<string> {
+  await app.listen({ host, port }).catch((error: unknown) => {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${port} is in use. Stop what uses it, or set PORT to another.`);
+  });
+  const bound = app.server.address() as AddressInfo;
+  return `${tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${bound.port}`;
+}
+
+async function drain(app: FastifyInstance): Promise<void> {
+  // Closing ends only the connections that are idle at that moment.
+  const sweeping = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close().finally(() => {
+    clearInterval(sweeping);
+    clearTimeout(deadline);
+  });
+}
+
+/** Serves until it is closed or the process is asked to stop. `extend` is for the stand-in. */
+export async function serve(
+  settings: Settings,
+  extend?: (app: FastifyInstance) => void,
+): Promise<Serving> {
+  checkFitToServe(settings);
   const services = await openServices(settings);
   const app = await buildApp(services);
-  const address = await app.listen({ host: settings.host, port: settings.port });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void app.close().then(services.close));
-  }
+  extend?.(app);
+  const address = await listen(app, settings);
+  const stopJobs = scheduleJobs(services, [
+    ...features.flatMap((feature) => feature.jobs ?? []),
+    ...(settings.databaseUrl ? [] : embeddedUpkeep),
+  ]);
+
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> =>
+    (closing ??= Promise.all([drain(app), stopJobs()]).then(services.close));
+  // Not `once`: under npm, Ctrl-C arrives twice.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void close());
+
   console.log(`Food Discovery is at ${address}`);
+  return { address, close };
 }

@@ -1,5 +1,6 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { sqlFault } from '../db/database';
+import { isOutage } from '../faults';
 import type { Services } from '../services';
 import { invalid, notFound, Refusal } from './refusal';
 
@@ -13,21 +14,35 @@ function refusalFor(error: FastifyError): Refusal | null {
   if (status === 413) {
     return new Refusal(413, { code: 'too_large', message: 'That request is too large.' });
   }
-  if (status === 404) return notFound('address');
+  if (status === 403 || status === 404) return notFound('address');
   if (status >= 400 && status < 500) {
     return invalid({ body: 'Send the request as JSON, with Content-Type: application/json.' });
   }
   return null;
 }
 
+const UNAVAILABLE = new Refusal(503, {
+  code: 'unavailable',
+  message: 'The service is away for a moment. Try again.',
+});
+const SERVER_FAULT = new Refusal(500, {
+  code: 'server_fault',
+  message: 'Something went wrong on our side. Try again.',
+});
+
+export function refuse(reply: FastifyReply, { status, problem }: Refusal): void {
+  // A route that sends files may have set these for its file already.
+  reply.type('application/json').header('cache-control', 'no-store');
+  void reply.code(status).send({ error: problem });
+}
+
 /** Gives every failure the API's one error shape. */
 export function answerErrors(app: FastifyInstance, services: Services): void {
   app.setErrorHandler<FastifyError>((error, _request, reply) => {
     const refusal = refusalFor(error);
-    if (refusal) return reply.code(refusal.status).send({ error: refusal.problem });
+    if (refusal) return refuse(reply, refusal);
     services.logFault(error);
-    const message = 'Something went wrong on our side. Try again.';
-    return reply.code(500).send({ error: { code: 'server_fault', message } });
+    refuse(reply, isOutage(error) ? UNAVAILABLE : SERVER_FAULT);
   });
   app.setNotFoundHandler(() => {
     throw notFound('address');

@@ -14,7 +14,8 @@ export async function serveWebBuild(app: FastifyInstance): Promise<void> {
     preCompressed: true,
     suppressWarning: true,
   });
-  app.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, (request, reply) => {
+  const options = { schema: { hide: true }, compress: false as const };
+  app.get<{ Params: { '*': string } }>('/*', options, (request, reply) => {
     const path = request.params['*'];
     if (HASHED_FILE.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
     if (path === 'favicon.ico') return reply.sendFile(path);
