@@ -61,6 +61,11 @@ CREATE TABLE "venue_changes" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"name" text PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"path" text PRIMARY KEY NOT NULL,
 	"owner_id" uuid,

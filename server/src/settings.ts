@@ -33,7 +33,12 @@ const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const environment = z.object({
   MODE: z.enum(['phone', 'production'], 'production, or unset').optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(4000),
+  PORT: z.coerce
+    .number(PORT_RULE)
+    .int(PORT_RULE)
+    .min(0, PORT_RULE)
+    .max(65_535, PORT_RULE)
+    .default(4000),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: z
     .string()
@@ -91,7 +96,12 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
   const values = parse(variables);
   const mode = modeOf(values);
   const tls = together(values, ['TLS_CERT_FILE', 'TLS_KEY_FILE']);
-  const s3 = together(values, ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY']);
+  const s3 = together(values, [
+    'S3_ENDPOINT',
+    'S3_BUCKET',
+    'S3_ACCESS_KEY_ID',
+    'S3_SECRET_ACCESS_KEY',
+  ]);
   return {
     mode,
     host: values.HOST,

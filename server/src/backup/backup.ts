@@ -33,7 +33,10 @@ async function* batchesOf(db: Db, { name, columns }: Table): AsyncGenerator<stri
     select to_jsonb(backup_row)::text as line
     from (select ${nameList(columns)} from ${sql.identifier(name)}) backup_row`);
   for (;;) {
-    const rows = await rowsOf<{ line: string }>(db, sql.raw(`fetch ${ROWS_PER_ENTRY} from backup_rows`));
+    const rows = await rowsOf<{ line: string }>(
+      db,
+      sql.raw(`fetch ${ROWS_PER_ENTRY} from backup_rows`),
+    );
     if (rows.length === 0) break;
     yield rows.map(({ line }) => line);
   }

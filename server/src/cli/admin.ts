@@ -10,7 +10,10 @@ function usage({ name, argument, summary }: Command): string {
 }
 
 export async function admin(settings: Settings, [name, ...rest]: string[]): Promise<void> {
-  const help = ['Without a command, food-discovery serves. The commands are:', ...commands.map(usage)].join('\n');
+  const help = [
+    'Without a command, food-discovery serves. The commands are:',
+    ...commands.map(usage),
+  ].join('\n');
   if (name === '--help' || name === 'help') return console.log(help);
   const command = commands.find((candidate) => candidate.name === name);
   if (!command || rest.length !== (command.argument ? 1 : 0)) {

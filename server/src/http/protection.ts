@@ -40,6 +40,9 @@ export async function protect(app: FastifyInstance, { mode }: Settings): Promise
   if (mode === 'production') requireHttps(app);
   // Expo's development server serves the web app from a port of its own.
   if (mode === 'phone') {
-    await app.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'], exposedHeaders: '*' });
+    await app.register(cors, {
+      methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: '*',
+    });
   }
 }

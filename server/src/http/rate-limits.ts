@@ -59,7 +59,10 @@ export async function limitRates(app: FastifyInstance): Promise<void> {
       const state = await count(request);
       if (!state.isAllowed && state.isExceeded) throw tooMany(reply, state.ttlInSeconds);
     }
-    toGiveBack.set(request, applying.filter(({ failuresOnly }) => failuresOnly));
+    toGiveBack.set(
+      request,
+      applying.filter(({ failuresOnly }) => failuresOnly),
+    );
   });
 
   app.addHook('onResponse', async (request, reply) => {
