@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { posts } from '../src/db/schema';
+import { blocks, posts } from '../src/db/schema';
 import { transact } from '../src/db/transact';
 import { notify } from '../src/notifications/notify';
 import { allPages, sharedCommunity } from './support/community';
@@ -72,7 +72,7 @@ describe('the list', () => {
 
   test('leaves out someone who was blocked since, as the count does', async () => {
     const { ana, bruno } = await commentedPost();
-    await ana.call(api.block, { params: { handle: bruno.handle } });
+    await community.db.insert(blocks).values({ blockerId: ana.id, blockedId: bruno.id, createdAt: new Date() });
     expect([await inbox(ana), await unread(ana)]).toEqual([[], 0]);
   });
 

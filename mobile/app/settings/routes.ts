@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { Bell } from '@/components/notifications/Bell';
 import type { Routes } from '@/lib/navigation';
 
 export interface SettingsParams {
@@ -8,10 +9,10 @@ export interface SettingsParams {
 }
 
 export const settingsRoutes: Routes<SettingsParams> = {
-  Notifications: { path: 'notifications' },
-  Settings: { path: 'settings' },
-  Credits: { path: 'credits' },
+  Notifications: { path: 'notifications', load: () => import('./NotificationsScreen') },
+  Settings: { path: 'settings', load: () => import('./SettingsScreen') },
+  Credits: { path: 'credits', load: () => import('./CreditsScreen') },
 };
 
 /** What the header of every tab shows at its right. */
-export const headerSlots: { bell?: ComponentType } = {};
+export const headerSlots: { bell?: ComponentType } = { bell: Bell };

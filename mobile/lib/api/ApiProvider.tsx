@@ -1,7 +1,10 @@
 import { api } from '@food/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { CrashBoundary } from '@/components/offline/CrashBoundary';
+import { SignOutQuestion } from '@/components/offline/SignOutQuestion';
 import { startCrashReports } from '@/lib/crash';
+import { announceNotifications } from '@/lib/push/announce';
 import { useOnline } from '@/stores/connection';
 import { updateMe, useSession } from '@/stores/session';
 import { queryClient } from './cache';
@@ -19,6 +22,8 @@ function AccountWatcher(): null {
   useEffect(() => {
     if (data) updateMe(data);
   }, [data]);
+  const accountId = useSession((session) => session.me?.id);
+  useEffect(() => (accountId ? announceNotifications() : undefined), [accountId]);
   return null;
 }
 
@@ -29,7 +34,10 @@ export function ApiProvider({ children }: { children: ReactNode }): ReactElement
   if (!restored) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      {children}
+      <CrashBoundary>
+        {children}
+        <SignOutQuestion />
+      </CrashBoundary>
       <AccountWatcher />
     </QueryClientProvider>
   );

@@ -56,10 +56,11 @@ export function signOut(): void {
   endSession();
 }
 
-export const useSignOutQuestion = create(() => ({ asked: false }));
+export const useSignOutQuestion = create(() => ({ asked: false, count: 0 }));
 
 export function askToSignOut(): void {
-  if (useUnsent.getState().queue.length > 0) useSignOutQuestion.setState({ asked: true });
+  const count = useUnsent.getState().queue.filter(({ refusal }) => !refusal).length;
+  if (count > 0) useSignOutQuestion.setState({ asked: true, count });
   else signOut();
 }
 

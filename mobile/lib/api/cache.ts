@@ -47,6 +47,11 @@ export async function refreshReads(when: RefreshTime = 'now'): Promise<void> {
   });
 }
 
+/** For a change that someone else made. */
+export function refreshRoute(route: Route): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [viewerOf(), route.path] });
+}
+
 /** Refetches what the screen in front shows and is no longer fresh. */
 export function refreshStaleReads(): Promise<void> {
   return queryClient.refetchQueries(

@@ -13,6 +13,7 @@ import {
   removeItem,
   useUnsent,
   withoutDraft,
+  type Origin,
   type QueuedItem,
   type QueuedKind,
   type SavedDraft,
@@ -53,7 +54,7 @@ export async function enqueue(
   route: Route,
   input: Input,
   { kind, title, earns = true }: PublishOptions,
-  draft?: SavedDraft & { key: string },
+  draft?: SavedDraft & { key: string; origin?: Origin },
 ): Promise<Outcome> {
   const { accountId } = useUnsent.getState();
   if (!accountId) return { status: 'refused', error: signedOut() };
@@ -70,6 +71,7 @@ export async function enqueue(
     input,
     photos: photos.map((name) => ({ name })),
     draft: draft && { key: draft.key, value: draft.value },
+    origin: draft?.origin,
   };
   try {
     await changeUnsent(accountId, (unsent) => ({

@@ -1,11 +1,13 @@
+import { CommonActions } from '@react-navigation/native';
 import { t } from '@/lib/i18n';
+import { navigationRef } from '@/lib/navigation';
 import { backoffMs } from '@/lib/api/attempt';
 import { ApiError, noAnswer } from '@/lib/api/error';
 import { reportCrash } from '@/lib/crash';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { sendItem } from './sendItem';
-import { changeItem, removeItem, useUnsent, type QueuedItem } from './store';
+import { changeItem, removeItem, useUnsent, type Origin, type QueuedItem } from './store';
 
 export type Outcome<Answer = unknown> =
   | { status: 'sent'; answer: Answer }
@@ -21,6 +23,15 @@ let nextTry: ReturnType<typeof setTimeout> | undefined;
 /** The end of the server's Retry-After, which not even a reconnection cuts short. */
 let notBefore = 0;
 
+export function reopen({ name, params }: Origin): void {
+  navigationRef.dispatch(CommonActions.navigate(name, params));
+}
+
+function announceRefusal({ kind, title, origin }: QueuedItem, message: string): void {
+  const action = origin && { label: t('common.edit'), onPress: (): void => reopen(origin) };
+  showToast(t(`offline.refused.${kind}`, { title, message }), action);
+}
+
 async function refuse(accountId: string, item: QueuedItem, error: ApiError): Promise<void> {
   const { message, fields } = error;
   const listener = listeners.get(item.id);
@@ -28,7 +39,7 @@ async function refuse(accountId: string, item: QueuedItem, error: ApiError): Pro
   if (listener && !item.draft) await removeItem(accountId, item.id);
   else await changeItem(accountId, item.id, () => ({ refusal: { message, fields } }));
   if (listener) listener({ status: 'refused', error });
-  else showToast(t(`offline.refused.${item.kind}`, { title: item.title, message }));
+  else announceRefusal(item, message);
 }
 
 async function settle(accountId: string, item: QueuedItem): Promise<void> {

@@ -13,11 +13,19 @@ export interface Refusal {
   fields: Record<string, string>;
 }
 
+/** Where a draft was written, so that the diner can be led back to it. */
+export interface Origin {
+  name: string;
+  params?: object;
+}
+
 export interface SavedDraft {
   value: object;
   /** Names in durable storage. */
   photos: string[];
   refusal?: Refusal;
+  /** Set on a draft that came back from the queue. */
+  returned?: Pick<QueuedItem, 'kind' | 'title' | 'origin'>;
 }
 
 export interface QueuedPhoto {
@@ -37,6 +45,7 @@ export interface QueuedItem {
   photos: QueuedPhoto[];
   /** The draft that it was, and becomes again if it is refused. */
   draft?: { key: string; value: object };
+  origin?: Origin;
   /** A refused item stays, unsent, while it has no empty draft to return to. */
   refusal?: Refusal;
 }
@@ -93,9 +102,9 @@ export async function eraseUnsent(accountId: string): Promise<void> {
 
 function returnRefused(unsent: Unsent): Unsent {
   const drafts = { ...unsent.drafts };
-  const queue = unsent.queue.filter(({ draft, photos, refusal }) => {
+  const queue = unsent.queue.filter(({ draft, photos, refusal, kind, title, origin }) => {
     if (!refusal || !draft || drafts[draft.key]) return true;
-    drafts[draft.key] = { value: draft.value, photos: photos.map(({ name }) => name), refusal };
+    drafts[draft.key] = { value: draft.value, photos: photos.map(({ name }) => name), refusal, returned: { kind, title, origin } };
     return false;
   });
   return { drafts, queue: queue.length === unsent.queue.length ? unsent.queue : queue };

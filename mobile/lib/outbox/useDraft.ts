@@ -1,6 +1,7 @@
 import type { Answer, Route } from '@food/core';
 import { t } from '@/lib/i18n';
-import { useRef, useState } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useRef, useState } from 'react';
 import type { Input } from '@/lib/api/client';
 import type { LocalFile } from '@/lib/api/upload';
 import { reportCrash } from '@/lib/crash';
@@ -45,6 +46,7 @@ function afterEditing(fields: string[], refusal: Refusal | undefined): Refusal |
 /** A form's content, saved for this account with every change. */
 export function useDraft<Value extends object>(key: string, blank: Value): Draft<Value> {
   const accountId = useMe().id;
+  const screen = useContext(NavigationRouteContext);
   const saved = useUnsent((unsent) => unsent.drafts[key]);
   // Publishing moves the draft to the queue, and the form goes on showing it while it waits.
   const [leaving, setLeaving] = useState<SavedDraft | null>(null);
@@ -72,7 +74,8 @@ export function useDraft<Value extends object>(key: string, blank: Value): Draft
   const send = async (route: Route, input: Input, options: PublishOptions): Promise<Outcome> => {
     const draft = { ...current(), refusal: undefined };
     setLeaving(draft);
-    const outcome = await enqueue(route, input, options, { ...draft, key });
+    const origin = screen && { name: screen.name, params: screen.params };
+    const outcome = await enqueue(route, input, options, { ...draft, key, origin });
     if (outcome.status === 'refused') {
       const { message, fields } = outcome.error;
       await save({ refusal: { message, fields } });

@@ -209,5 +209,5 @@ test(`${ACTIONS} queued actions pass through faults and restarts, and each takes
     expect(await ask(api.getVenue, { params: { id } })).toMatchObject({ avgRating, ratingCount: 1 });
   }
   const earning = captions.length + reviewed.size + stars.size;
-  expect(await everything(api.pointHistory)).toHaveLength(earning);
+  expect(await everything(api.pointEvents)).toHaveLength(earning);
 }, 240_000);

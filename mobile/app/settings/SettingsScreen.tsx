@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { UnsentItems } from '@/components/offline/UnsentItems';
+import { NotificationToggles } from '@/components/settings/NotificationToggles';
+import { Button, Card, ListRow, Screen, SectionTitle } from '@/components/shared';
+import { askToSignOut } from '@/lib/api';
+import { t } from '@/lib/i18n';
+import { useNav } from '@/lib/navigation';
+import { useMe } from '@/stores/session';
+
+export default function SettingsScreen(): ReactElement {
+  const nav = useNav();
+  const { taste } = useMe();
+  return (
+    <Screen title={t('settings.title')}>
+      <UnsentItems />
+      <Card>
+        <ListRow
+          icon="sliders"
+          title={t('settings.taste')}
+          hint={taste?.cuisines.map((cuisine) => t(`common.cuisine.${cuisine}`)).join(', ')}
+          onPress={() => nav.navigate('TasteSetup')}
+        />
+      </Card>
+      <NotificationToggles />
+      <Card>
+        <SectionTitle title={t('settings.account')} />
+        <ListRow
+          icon="slash"
+          title={t('settings.blocked')}
+          onPress={() => nav.navigate('Blocked')}
+        />
+        <ListRow
+          icon="info"
+          title={t('settings.credits.title')}
+          onPress={() => nav.navigate('Credits')}
+        />
+      </Card>
+      <Button
+        variant="secondary"
+        icon="log-out"
+        label={t('common.menu.signOut')}
+        onPress={askToSignOut}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Notification } from '@food/core';
+import { t } from '@/lib/i18n';
+import { openScreen } from '@/lib/navigation';
+
+export function headlineOf({ type, subject, actor, venue, detail }: Notification): string {
+  const names = { name: actor?.displayName, venue: venue?.name };
+  if (type === 'claim') {
+    return t(`notifications.claim.${detail === 'approved' ? detail : 'rejected'}`, names);
+  }
+  if (type !== 'moderation') return t(`notifications.${type}`, names);
+  const decision = detail === 'removed' || detail === 'restored' ? detail : 'hidden';
+  return t(`notifications.moderation.${decision}`, {
+    item: t(`notifications.item.${subject}`, names),
+  });
+}
+
+/** What opens its subject; nothing where that is hidden. */
+export function openerOf(notification: Notification): (() => void) | undefined {
+  const { type, subject, actor, venue, postId, dishId, detail } = notification;
+  const hidden = type === 'moderation' && detail !== 'restored';
+  if (hidden && subject !== 'comment') return undefined;
+  if (postId) return () => openScreen('Post', { id: postId });
+  if (!venue) return actor ? (): void => openScreen('Diner', { handle: actor.handle }) : undefined;
+  if (subject === 'review') {
+    return () => openScreen('Reviews', { venueId: venue.id, dishId: dishId ?? undefined });
+  }
+  const owned = type === 'claim' && detail === 'approved';
+  return () => openScreen(owned ? 'ManageVenue' : 'Venue', { id: venue.id });
+}
