@@ -60,7 +60,11 @@ describe('the list', () => {
       await bruno.call(route, { params });
       await tell(ana, { type: 'follow', actorId: bruno.id });
     }
-    expect((await inbox(ana)).map(({ type }) => type).sort()).toEqual(['comment', 'follow', 'like']);
+    expect((await inbox(ana)).map(({ type }) => type).sort()).toEqual([
+      'comment',
+      'follow',
+      'like',
+    ]);
   });
 
   test('loses a deleted comment, as the count does', async () => {
@@ -72,7 +76,9 @@ describe('the list', () => {
 
   test('leaves out someone who was blocked since, as the count does', async () => {
     const { ana, bruno } = await commentedPost();
-    await community.db.insert(blocks).values({ blockerId: ana.id, blockedId: bruno.id, createdAt: new Date() });
+    await community.db
+      .insert(blocks)
+      .values({ blockerId: ana.id, blockedId: bruno.id, createdAt: new Date() });
     expect([await inbox(ana), await unread(ana)]).toEqual([[], 0]);
   });
 
@@ -82,7 +88,9 @@ describe('the list', () => {
       community.db.update(posts).set({ status }).where(eq(posts.id, post.id));
     await setStatus('hidden');
     await tell(ana, { type: 'moderation', postId: post.id, detail: 'hidden' });
-    expect(await inbox(ana)).toMatchObject([{ type: 'moderation', subject: 'post', text: 'Lunch' }]);
+    expect(await inbox(ana)).toMatchObject([
+      { type: 'moderation', subject: 'post', text: 'Lunch' },
+    ]);
     expect(await unread(ana)).toBe(1);
     await setStatus('visible');
   });

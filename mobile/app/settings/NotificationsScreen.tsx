@@ -23,7 +23,11 @@ export default function NotificationsScreen(): ReactElement {
     void write(
       api.readNotifications,
       { body: { throughId } },
-      { errors: 'form', refresh: 'later' },
+      {
+        errors: 'form',
+        refresh: 'later',
+        optimistic: (_, cache) => cache.update(api.unreadNotifications, () => ({ count: 0 })),
+      },
     );
   }, [throughId]);
 

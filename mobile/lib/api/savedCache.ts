@@ -27,7 +27,7 @@ function priorityOf(read: Query): number {
   const own = params?.handle === useSession.getState().me?.handle;
   if ((read.state.error as ApiError | null)?.temporary === false) return 0;
   if (path.startsWith('/feed/') || (path.startsWith('/users/:handle') && own)) return 2;
-  return path === '/venues/:id' || path === '/dishes/:id' ? 1 : 0;
+  return /^\/(venues|dishes)\/:id(\/reviews\/summary)?$/.test(path) ? 1 : 0;
 }
 
 function snapshot(): SavedCache {

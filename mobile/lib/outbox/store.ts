@@ -104,7 +104,12 @@ function returnRefused(unsent: Unsent): Unsent {
   const drafts = { ...unsent.drafts };
   const queue = unsent.queue.filter(({ draft, photos, refusal, kind, title, origin }) => {
     if (!refusal || !draft || drafts[draft.key]) return true;
-    drafts[draft.key] = { value: draft.value, photos: photos.map(({ name }) => name), refusal, returned: { kind, title, origin } };
+    drafts[draft.key] = {
+      value: draft.value,
+      photos: photos.map(({ name }) => name),
+      refusal,
+      returned: { kind, title, origin },
+    };
     return false;
   });
   return { drafts, queue: queue.length === unsent.queue.length ? unsent.queue : queue };

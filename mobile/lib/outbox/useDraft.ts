@@ -23,6 +23,8 @@ export interface Draft<Value> {
   update: (change: Partial<Value>) => void;
   setPhotos: (photos: LocalFile[]) => Promise<void>;
   discard: () => void;
+  /** Files it under another key, unless that key has a draft already. */
+  moveTo: (otherKey: string) => void;
   publish: <R extends Route>(
     route: R,
     input: Publishable<R>,
@@ -104,6 +106,14 @@ export function useDraft<Value extends object>(key: string, blank: Value): Draft
       changeUnsent(accountId, (unsent) => ({ drafts: withoutDraft(unsent, key) })).catch(
         warnNotSaved,
       );
+    },
+    moveTo: (otherKey) => {
+      changeUnsent(accountId, (unsent) => {
+        const moving = unsent.drafts[key];
+        if (!moving || unsent.drafts[otherKey]) return {};
+        const moved = { value: moving.value, photos: moving.photos };
+        return { drafts: { ...withoutDraft(unsent, key), [otherKey]: moved } };
+      }).catch(warnNotSaved);
     },
     publish: (route, input, options) => {
       underWay.current ??= send(route, input as Input, options);

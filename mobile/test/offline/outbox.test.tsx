@@ -142,6 +142,16 @@ test('a refused item does not overwrite a newer draft, and comes back after it',
   expect(draft.current.value.text).toBe(TEXT);
 });
 
+test('a draft moves to another key, but never over a draft that is there', () => {
+  const draft = openDraft();
+  const other = renderHook(() => useDraft('other', { text: '' })).result;
+  for (const text of ['First', 'Second']) {
+    act(() => draft.current.update({ text }));
+    act(() => draft.current.moveTo('other'));
+  }
+  expect([other.current.value.text, draft.current.value.text]).toEqual(['First', 'Second']);
+});
+
 test('what breaks the rules is refused offline too, and never queued', async () => {
   setConnected(false);
   const draft = openDraft();

@@ -23,7 +23,9 @@ class PhoneRequest {
     return this.received[name.toLowerCase()] ?? null;
   }
   getAllResponseHeaders() {
-    return Object.entries(this.received ?? {}).map((pair) => pair.join(': ')).join('\r\n');
+    return Object.entries(this.received ?? {})
+      .map((pair) => pair.join(': '))
+      .join('\r\n');
   }
   abort() {
     this.socket?.destroy();
@@ -46,17 +48,22 @@ class PhoneRequest {
     const breakAfter = PhoneRequest.onSend(this, bytes);
     if (!PhoneRequest.open.has(this)) return;
     const headers = { ...this.headers, 'content-length': bytes.length };
-    this.socket = httpRequest(this.url, { method: this.method, headers, agent: false }, (answer) => {
-      this.responseText = '';
-      answer.on('data', (text) => (this.responseText += text)).setEncoding('utf8');
-      answer.on('error', () => this.finish('onerror'));
-      answer.on('end', () => {
-        Object.assign(this, { status: answer.statusCode, received: answer.headers });
-        this.finish('onload');
-      });
-    }).on('error', () => this.finish('onerror'));
+    this.socket = httpRequest(
+      this.url,
+      { method: this.method, headers, agent: false },
+      (answer) => {
+        this.responseText = '';
+        answer.on('data', (text) => (this.responseText += text)).setEncoding('utf8');
+        answer.on('error', () => this.finish('onerror'));
+        answer.on('end', () => {
+          Object.assign(this, { status: answer.statusCode, received: answer.headers });
+          this.finish('onload');
+        });
+      },
+    ).on('error', () => this.finish('onerror'));
     if (breakAfter === undefined) this.socket.end(bytes);
-    else this.socket.write(bytes.subarray(0, breakAfter), () => setTimeout(() => this.abort(), 200));
+    else
+      this.socket.write(bytes.subarray(0, breakAfter), () => setTimeout(() => this.abort(), 200));
   }
 }
 

@@ -206,7 +206,10 @@ test(`${ACTIONS} queued actions pass through faults and restarts, and each takes
     expect(await everything(api.dishReviews, { id })).toMatchObject([{ text, edited: false }]);
   }
   for (const [id, avgRating] of stars) {
-    expect(await ask(api.getVenue, { params: { id } })).toMatchObject({ avgRating, ratingCount: 1 });
+    expect(await ask(api.getVenue, { params: { id } })).toMatchObject({
+      avgRating,
+      ratingCount: 1,
+    });
   }
   const earning = captions.length + reviewed.size + stars.size;
   expect(await everything(api.pointEvents)).toHaveLength(earning);

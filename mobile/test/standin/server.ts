@@ -36,7 +36,9 @@ export async function startStandIn() {
     address,
     download: (path) => send('GET', `/v1/media/${path}`),
     async call(route, { params, query, body } = {}, token = undefined) {
-      const path = `/v1${pathOf(route, params)}?${Object.entries(query ?? {}).map((pair) => pair.join('=')).join('&')}`;
+      const path = `/v1${pathOf(route, params)}?${Object.entries(query ?? {})
+        .map((pair) => pair.join('='))
+        .join('&')}`;
       return JSON.parse(await send(route.method, path, body, token));
     },
     switchOn: (fault) => send('POST', '/stand-in/faults', fault),
