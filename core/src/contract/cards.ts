@@ -12,12 +12,13 @@ export const match = z.object({
 });
 export type Match = z.output<typeof match>;
 
-/** The dimension on which a dish is furthest from the viewer. */
+/** The dimension on which a dish, or a venue's average dish, is noticeably far from the viewer. */
 export const tasteGap = z.object({
   dimension: z.enum(DIMENSIONS),
   direction: z.enum(['more', 'less']),
   wide: z.boolean(),
 });
+export type TasteGap = z.output<typeof tasteGap>;
 
 /** What belongs beside the percentage. */
 export const fit = z.object({

@@ -1,20 +1,20 @@
 import {
-  DIETARY_CAP,
-  dishPercent,
-  distanceMeters,
   ratingFigures,
-  venuePercent,
   type DishCard,
-  type DishRef,
   type Position,
+  type Tags,
   type VenueCard,
   type VenueRef,
 } from '@food/core';
-import { and, eq, inArray } from 'drizzle-orm';
-import type { Viewer } from '../auth/viewer';
-import { cities, dishes, venues } from '../db/schema';
+import { sql } from 'drizzle-orm';
+import { sqlStatement } from '../db/database';
+import { dishes } from '../db/schema';
 import { venueVisible } from '../db/visibility';
 import type { Reading } from '../http/endpoint';
+import { dishCover, venueCover } from '../posts/covers';
+import { dishRefOf, standingsOf } from './matches';
+
+export { dishRefOf };
 
 export const dishRefColumns = {
   id: dishes.id,
@@ -23,102 +23,106 @@ export const dishRefColumns = {
   tagSums: dishes.tagSums,
 };
 
-/** A dish with the viewer's match; `venue` supplies the dietary needs that are not confirmed. */
-export function dishRefOf(
-  { taste }: Viewer,
-  dish: Pick<typeof dishes.$inferSelect, keyof typeof dishRefColumns>,
-  venue: Pick<VenueRef, 'fit'>,
-): DishRef {
-  return {
-    id: dish.id,
-    name: dish.name,
-    tagCount: dish.tagCount,
-    match: { percent: taste && dishPercent(taste, dish.tagSums, dish.tagCount), estimate: false },
-    fit: { capped: false, gap: null, unconfirmed: venue.fit.unconfirmed },
+type NamedTags = Tags & { id: string; name: string };
+type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount'> & { starCounts: number[] };
+type VenueRow = Figures &
+  Pick<VenueCard, 'id' | 'name' | 'kind' | 'cuisines' | 'city' | 'cityId' | 'sample'> & {
+    best: NamedTags | null;
   };
-}
+type DishRow = Figures & NamedTags & { venueId: string; venueName: string };
 
-/** The cards of the visible venues among `ids`, in that order. */
+const viewerId = sql.placeholder('viewerId');
+
+// The subselects hide the arrays' length from the planner, so that it keeps one plan for all calls.
+const ids = sql`(select ${sql.placeholder('ids')}::uuid[])`;
+const bestIds = sql`(select ${sql.placeholder('bestIds')}::uuid[])`;
+
+const venueRows =
+  sqlStatement<VenueRow>(sql`select venues.id, venues.name, venues.kind, venues.sample,
+    to_json(venues.cuisines) as cuisines, to_json(venues.star_counts) as "starCounts",
+    venues.review_count as "reviewCount", venues.city_id as "cityId",
+    (select name from cities where id = venues.city_id) as city,
+    coalesce(${venueCover(viewerId)}, case when dishes.photo_path is not null
+      then ${dishCover(viewerId)} end) as "photoPath",
+    case when dishes.id is not null then json_build_object(
+      'id', dishes.id, 'name', dishes.name, 'tagCount', dishes.tag_count, 'tagSums', dishes.tag_sums) end as best
+  from unnest(${ids}, ${bestIds}) with ordinality as wanted (id, best_id, place)
+  join venues on venues.id = wanted.id
+  left join dishes on dishes.id = wanted.best_id
+  where ${venueVisible(sql`venues.id`)}
+  order by wanted.place`);
+
+const dishRows =
+  sqlStatement<DishRow>(sql`select dishes.id, dishes.name, dishes.tag_count as "tagCount",
+    to_json(dishes.tag_sums) as "tagSums", to_json(dishes.star_counts) as "starCounts",
+    dishes.review_count as "reviewCount", ${dishCover(viewerId)} as "photoPath",
+    venues.id as "venueId", venues.name as "venueName"
+  from unnest(${ids}) with ordinality as wanted (id, place)
+  join dishes on dishes.id = wanted.id
+  join venues on venues.id = dishes.venue_id
+  where ${venueVisible(sql`venues.id`)}
+  order by wanted.place`);
+
+/** The cards of the visible venues among `venueIds`, in that order. */
 export async function venueCards(
-  { db, viewer }: Reading,
-  ids: string[],
+  reading: Reading,
+  venueIds: string[],
   origin: Position | null = null,
 ): Promise<VenueCard[]> {
-  const rows = await db
-    .select({ venue: venues, city: cities.name })
-    .from(venues)
-    .innerJoin(cities, eq(cities.id, venues.cityId))
-    .where(and(inArray(venues.id, ids), venueVisible(venues.id)));
-  const menu = await db.select().from(dishes).where(inArray(dishes.venueId, ids));
-  const { taste } = viewer;
-  return rows
-    .sort((one, other) => ids.indexOf(one.venue.id) - ids.indexOf(other.venue.id))
-    .map(({ venue, city }) => {
-      const unconfirmed = taste?.dietary.filter((flag) => !venue.dietary.includes(flag)) ?? [];
-      const tasted = menu
-        .filter((dish) => dish.venueId === venue.id)
-        .map((dish) => dishRefOf(viewer, dish, { fit: { capped: false, gap: null, unconfirmed } }))
-        .filter((dish) => dish.match.percent !== null)
-        .sort((one, other) => (other.match.percent ?? 0) - (one.match.percent ?? 0));
-      const sum = tasted.reduce((total, dish) => total + (dish.match.percent ?? 0), 0);
-      const liked = venue.cuisines.some((cuisine) => taste?.cuisines.includes(cuisine));
-      const lacks = unconfirmed.length > 0;
-      const capped = lacks && venuePercent(sum, tasted.length, liked, false) > DIETARY_CAP;
-      const percent = taste && venuePercent(sum, tasted.length, liked, lacks);
-      const { lat, lon } = venue;
-      return {
-        ...venue,
-        ...ratingFigures(venue.starCounts),
-        city,
-        match: { percent, estimate: tasted.length === 0 },
-        fit: { capped, gap: null, unconfirmed },
-        bestDish: tasted[0] ?? null,
-        photoPath: venue.photoPaths[0] ?? null,
-        distanceMeters:
-          origin && lat !== null && lon !== null ? distanceMeters(origin, { lat, lon }) : null,
-      };
+  if (venueIds.length === 0) return [];
+  const { db, viewer } = reading;
+  const distinct = [...new Set(venueIds)];
+  const standingOf = await standingsOf(reading, distinct, origin);
+  const standings = new Map(distinct.map((id) => [id, standingOf(id)]));
+  const rows = await venueRows(db, {
+    ids: distinct,
+    bestIds: [...standings.values()].map(({ bestDishId }) => bestDishId),
+    viewerId: viewer.id,
+  });
+  return rows.map((row) => {
+    const { match, fit, distanceMeters } = standings.get(row.id) ?? standingOf(row.id);
+    const bestDish = row.best && dishRefOf(viewer, row.best, { fit });
+    return Object.assign(row, ratingFigures(row.starCounts), {
+      match,
+      fit,
+      distanceMeters,
+      bestDish,
     });
+  });
 }
 
 /** Resolves to a function that adds the viewer's match to any of these venues. */
 export async function venueRefs(
   reading: Reading,
-  ids: string[],
+  venueIds: string[],
 ): Promise<(venue: { id: string; name: string }) => VenueRef> {
-  const cards = await venueCards(reading, ids);
+  const standingOf = await standingsOf(reading, venueIds);
   return ({ id, name }) => {
-    const {
-      match = { percent: null, estimate: true },
-      fit = { capped: false, gap: null, unconfirmed: [] },
-    } = cards.find((card) => card.id === id) ?? {};
+    const { match, fit } = standingOf(id);
     return { id, name, match, fit };
   };
 }
 
-/** The cards of the visible dishes among `ids`, in that order. */
+/** The cards of the visible dishes among `dishIds`, in that order. */
 export async function dishCards(
   reading: Reading,
-  ids: string[],
+  dishIds: string[],
   origin: Position | null = null,
 ): Promise<DishCard[]> {
-  const rows = await reading.db.select().from(dishes).where(inArray(dishes.id, ids));
-  const places = await venueCards(
-    reading,
-    rows.map((dish) => dish.venueId),
-    origin,
-  );
-  return rows
-    .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
-    .flatMap((dish) => {
-      const venue = places.find(({ id }) => id === dish.venueId);
-      if (!venue) return [];
-      return {
-        ...dishRefOf(reading.viewer, dish, venue),
-        ...ratingFigures(dish.starCounts),
-        venue,
-        reviewCount: dish.reviewCount,
-        photoPath: dish.photoPath,
-        distanceMeters: venue.distanceMeters,
-      };
-    });
+  if (dishIds.length === 0) return [];
+  const { db, viewer } = reading;
+  const rows = await dishRows(db, { ids: [...new Set(dishIds)], viewerId: viewer.id });
+  const venueIds = rows.map(({ venueId }) => venueId);
+  const standingOf = await standingsOf(reading, venueIds, origin);
+  return rows.map((row) => {
+    const { match, fit, distanceMeters } = standingOf(row.venueId);
+    return {
+      ...dishRefOf(viewer, row, { fit }),
+      ...ratingFigures(row.starCounts),
+      venue: { id: row.venueId, name: row.venueName, match, fit },
+      reviewCount: row.reviewCount,
+      photoPath: row.photoPath,
+      distanceMeters,
+    };
+  });
 }

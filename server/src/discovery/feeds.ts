@@ -1,0 +1,62 @@
+import { api, fromValues, id, toValues, type Page } from '@food/core';
+import { z } from 'zod';
+import { read } from '../http/endpoint';
+import { cutPage, readCursor } from '../http/paging';
+import { dishCards, venueCards } from './cards';
+import { EVERYWHERE } from './ranking/areas';
+import { rankingIndex } from './ranking/live';
+import { rankDishes, rankVenues } from './ranking/rank';
+import type { Rank } from './ranking/shortlist';
+import { palateOf } from './ranking/traits';
+import { scopeOf } from './scope';
+
+const NOTHING = { items: [], nextCursor: null };
+
+const rankKey = z
+  .tuple([z.int(), z.int(), id])
+  .transform(([percent, meters, rowId]): Rank => ({ percent, meters, id: rowId }));
+
+/** The ids of one page of a ranking. */
+function pageOfIds(
+  { cursor, limit }: { cursor?: string; limit: number },
+  rank: (window: { after: Rank | null; size: number }) => Rank[],
+): Page<string> {
+  const ranks = rank({ after: readCursor<Rank | null>(cursor, rankKey, null), size: limit + 1 });
+  const page = cutPage(ranks, limit, (last) => [last.percent, last.meters, last.id]);
+  return { items: page.items.map((item) => item.id), nextCursor: page.nextCursor };
+}
+
+export const forYou = read(api.forYou, async (reading, { query }) => {
+  const scope = scopeOf(reading, query);
+  if (!scope) return NOTHING;
+  const { taste } = reading.viewer;
+  const { kind, tastedOnly } = query;
+  const index = rankingIndex(reading.services);
+  const { items, nextCursor } = pageOfIds(query, (window) =>
+    rankVenues(index, taste && palateOf(taste), { scope, kind, tastedOnly, ...window }),
+  );
+  return { items: await venueCards(reading, items, scope.origin), nextCursor };
+});
+
+export const dishesForYou = read(api.dishesForYou, async (reading, { query }) => {
+  const scope = scopeOf(reading, query);
+  const { taste } = reading.viewer;
+  if (!scope || !taste) return NOTHING;
+  const index = rankingIndex(reading.services);
+  const { items, nextCursor } = pageOfIds(query, (window) =>
+    rankDishes(index, toValues(taste), { scope, kind: query.kind, ...window }),
+  );
+  return { items: await dishCards(reading, items, scope.origin), nextCursor };
+});
+
+export const previewTaste = read(api.previewTaste, async (reading, { query }) => {
+  const values = toValues(query);
+  const index = rankingIndex(reading.services);
+  const scope = scopeOf(reading, query);
+  const [near] = scope ? rankDishes(index, values, { scope, after: null, size: 1 }) : [];
+  const best = near ?? rankDishes(index, values, { scope: EVERYWHERE, after: null, size: 1 })[0];
+  const taste = { cuisines: [], dietary: [], ...reading.viewer.taste, ...fromValues(values) };
+  const trying = { ...reading, viewer: { ...reading.viewer, taste } };
+  const [dish] = await dishCards(trying, best ? [best.id] : [], near && scope?.origin);
+  return { dish: dish ?? null, inReach: near !== undefined };
+});

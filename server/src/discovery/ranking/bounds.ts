@@ -1,0 +1,43 @@
+import { DIMENSIONS, MAX_DISTANCE, TASTE_MAX, type Tags } from '@food/core';
+
+// A match falls linearly with each dimension's distance, and a slider has six positions. So 36
+// bytes a venue tell how well it can possibly score, without a look at its dishes.
+
+const STEPS = TASTE_MAX + 1;
+export const BOUND_BYTES = DIMENSIONS.length * STEPS;
+/** Distances are rounded down to this fraction of a step, which makes five steps 255. */
+const UNITS_PER_STEP = 51;
+const PERCENT_PER_UNIT = 100 / (MAX_DISTANCE * UNITS_PER_STEP);
+/** Each dish's match may be rounded up by a half; the rest covers float error. */
+const ROUNDING = 0.500001;
+
+/** For each dimension and slider value, the dishes' mean distance and their least. */
+export function writeBounds(
+  dishes: readonly Tags[],
+  means: Uint8Array,
+  leasts: Uint8Array,
+  slot: number,
+): void {
+  for (let cell = 0; cell < BOUND_BYTES; cell += 1) {
+    const dimension = Math.floor(cell / STEPS);
+    let total = 0;
+    let least = TASTE_MAX;
+    for (const { tagSums, tagCount } of dishes) {
+      const distance = Math.abs((cell % STEPS) - (tagSums[dimension] ?? 0) / tagCount);
+      total += distance;
+      least = Math.min(least, distance);
+    }
+    means[slot * BOUND_BYTES + cell] = Math.floor((total / (dishes.length || 1)) * UNITS_PER_STEP);
+    leasts[slot * BOUND_BYTES + cell] = Math.floor(least * UNITS_PER_STEP);
+  }
+}
+
+/** No rounded dish match, or mean of them, that the table stands for is above this. */
+export function ceilingOf(table: Uint8Array, slot: number, values: readonly number[]): number {
+  const start = slot * BOUND_BYTES;
+  let units = 0;
+  for (let dimension = 0; dimension < DIMENSIONS.length; dimension += 1) {
+    units += table[start + dimension * STEPS + (values[dimension] ?? 0)] ?? 0;
+  }
+  return 100 - units * PERCENT_PER_UNIT + ROUNDING;
+}

@@ -1,0 +1,103 @@
+import { CUISINE_BONUS, DIETARY_CAP, type VenueKind } from '@food/core';
+import { reaches, type Reach, type Scope } from './areas';
+import { ceilingOf } from './bounds';
+import { Shortlist, type Rank } from './shortlist';
+import { pointOf, type Point } from './sphere';
+import { CAFE, HIDDEN, TASTED, type Palate } from './traits';
+import type { VenueIndex } from './venue-index';
+
+export interface Ranking {
+  scope: Scope;
+  kind?: VenueKind;
+  tastedOnly?: boolean;
+  after: Rank | null;
+  size: number;
+}
+
+/** One area's part of a scan. A venue takes part where `(flags & mask) === wanted`. */
+interface Sweep {
+  slots: readonly number[];
+  reach: Reach;
+  from: Point;
+  mask: number;
+  wanted: number;
+}
+
+function sweepsOf(index: VenueIndex, { scope, kind, tastedOnly }: Ranking): Sweep[] {
+  const from = pointOf(scope.origin);
+  const tasted = tastedOnly ? TASTED : 0;
+  const mask = HIDDEN | tasted | (kind ? CAFE : 0);
+  const wanted = tasted | (kind === 'cafe' ? CAFE : 0);
+  const sweeps: Sweep[] = [];
+  for (const area of index.areas.values()) {
+    const reach = area.reach(scope, from);
+    if (reach) sweeps.push({ slots: area.slots, reach, from, mask, wanted });
+  }
+  return sweeps;
+}
+
+const DISH_WEIGHT = 0.7;
+const BEST_WITHOUT_CUISINE = 100 - CUISINE_BONUS;
+
+/** True where the venue's cuisines, flags or bounds show that it stays below `floor`. */
+function outclassed(index: VenueIndex, slot: number, palate: Palate, floor: number): boolean {
+  const liked = index.servesLiked(slot, palate);
+  if (!liked && floor > BEST_WITHOUT_CUISINE) return true;
+  if (floor > DIETARY_CAP && index.lacking(slot, palate) !== 0) return true;
+  if (index.dishCount(slot) === 0) return false;
+  const dishPart = DISH_WEIGHT * ceilingOf(index.meanDistances, slot, palate.values);
+  return dishPart + (liked ? CUISINE_BONUS : 0) + 0.5 < floor;
+}
+
+function sweepVenues(
+  index: VenueIndex,
+  palate: Palate | null,
+  { slots, reach, from, mask, wanted }: Sweep,
+  list: Shortlist<Rank>,
+): void {
+  for (const slot of slots) {
+    if (palate && outclassed(index, slot, palate, list.floor)) continue;
+    if ((index.flags(slot) & mask) !== wanted) continue;
+    const percent = palate ? index.percent(slot, palate) : 0;
+    if (percent < list.floor || percent > list.ceiling) continue;
+    const meters = index.meters(slot, from);
+    if (!reaches(reach, meters) || !list.mayTake(percent, meters)) continue;
+    list.offer({ percent, meters, id: index.idAt(slot) });
+  }
+}
+
+/** The exact best venues after a cursor. Without a taste, distance alone decides. */
+export function rankVenues(index: VenueIndex, palate: Palate | null, ranking: Ranking): Rank[] {
+  const list = new Shortlist<Rank>(ranking.size, ranking.after);
+  for (const sweep of sweepsOf(index, ranking)) sweepVenues(index, palate, sweep, list);
+  return list.entries;
+}
+
+function sweepDishes(
+  index: VenueIndex,
+  values: readonly number[],
+  { slots, reach, from, mask, wanted }: Sweep,
+  list: Shortlist<Rank>,
+): void {
+  const { dishes, leastDistances } = index;
+  for (const slot of slots) {
+    if ((index.flags(slot) & mask) !== wanted) continue;
+    if (ceilingOf(leastDistances, slot, values) < list.floor) continue;
+    const first = index.firstDish(slot);
+    for (let row = first, end = first + index.dishCount(slot); row < end; row += 1) {
+      const percent = dishes.percent(row, values);
+      if (percent < list.floor || percent > list.ceiling) continue;
+      const meters = index.meters(slot, from);
+      if (!reaches(reach, meters) || !list.mayTake(percent, meters)) continue;
+      list.offer({ percent, meters, id: dishes.id(row) });
+    }
+  }
+}
+
+/** The exact best dishes with enough tags after a cursor. */
+export function rankDishes(index: VenueIndex, values: readonly number[], ranking: Ranking): Rank[] {
+  const list = new Shortlist<Rank>(ranking.size, ranking.after);
+  const sweeps = sweepsOf(index, { ...ranking, tastedOnly: true });
+  for (const sweep of sweeps) sweepDishes(index, values, sweep, list);
+  return list.entries;
+}
