@@ -1,14 +1,14 @@
 import type { Routes } from '@/lib/navigation';
 
 export interface ReviewsParams {
-  Reviews: { venueId: string; dishId?: string };
+  Reviews: { venueId: string; dishId?: string; stars?: string };
   WriteReview: { venueId?: string; dishId?: string } | undefined;
   DinerReviews: { handle: string };
   Points: undefined;
 }
 
 export const reviewsRoutes: Routes<ReviewsParams> = {
-  Reviews: { path: 'venues/:venueId/reviews' },
+  Reviews: { path: 'venues/:venueId/reviews', load: () => import('./ReviewsScreen') },
   WriteReview: { path: 'review' },
   DinerReviews: { path: 'diners/:handle/reviews' },
   Points: { path: 'points' },

@@ -1,0 +1,122 @@
+import { MIN_ALIKE_VOTES, type ReviewSummary } from '@food/core';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, ProgressBar, Skeleton, Stars, Text, Touch } from '@/components/shared';
+import { formatAverage, formatCount } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { STAR_VALUES } from './StarPicker';
+
+interface Props {
+  summary: ReviewSummary;
+  /** The bar that filters the reviews. */
+  chosen?: number;
+  onChoose: (stars: number | undefined) => void;
+}
+
+function Histogram({ summary: { starCounts }, chosen, onChoose }: Props): ReactElement {
+  const tallest = Math.max(...starCounts);
+  const digits = Math.max(...starCounts.map((count) => formatCount(count).length));
+  return (
+    <View className="min-w-40 flex-1">
+      {[...STAR_VALUES].reverse().map((stars) => {
+        const count = starCounts[stars - 1] ?? 0;
+        const selected = stars === chosen;
+        return (
+          <Touch
+            key={stars}
+            role="checkbox"
+            aria-checked={selected}
+            label={`${t('reviews.stars', { count: stars })}, ${t('reviews.ratingCount', { count })}`}
+            accessibilityHint={t('reviews.barHint')}
+            onPress={() => onChoose(selected ? undefined : stars)}
+            className={clsx('min-h-6 flex-row items-center gap-2 rounded-md px-1', selected && 'bg-peach')}
+          >
+            <Text variant="caption" tone={selected ? 'ember-deep' : undefined} className="min-w-2.5 text-center">
+              {stars}
+            </Text>
+            <ProgressBar value={count / tallest} tone="star" className="flex-1" />
+            <Text
+              variant="caption"
+              tone={selected ? 'ember-deep' : undefined}
+              className="text-right"
+              style={{ minWidth: digits * 8 }}
+            >
+              {formatCount(count)}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+function AlikeAverage({ alike }: Pick<ReviewSummary, 'alike'>): ReactElement {
+  if (alike.avgRating === null) {
+    return <Text variant="caption">{t('reviews.alike.tooFew', { count: MIN_ALIKE_VOTES })}</Text>;
+  }
+  const source = t('reviews.alike.source', { count: alike.ratingCount });
+  const value = formatAverage(alike.avgRating);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${source}: ${t('common.stars', { value })}`}
+      className="flex-row items-center gap-3 rounded-control bg-mint p-3"
+    >
+      <Text tone="brand-deep" className="flex-1">
+        {source}
+      </Text>
+      <Text variant="figure" tone="brand-deep">
+        {t('reviews.alike.figure', { value })}
+      </Text>
+    </View>
+  );
+}
+
+/** The average, the histogram whose bars filter, and the average of people who taste alike. */
+export function RatingsCard(props: Props): ReactElement {
+  const { avgRating, ratingCount, alike, dish, reviewCount } = props.summary;
+  if (avgRating === null) {
+    return (
+      <Card className="items-center gap-1.5">
+        <Stars value={0} size={20} />
+        <Text variant="strong">{t('reviews.noRatings')}</Text>
+        {!dish && reviewCount > 0 && (
+          <Text variant="caption" className="text-center">
+            {t('reviews.onlyDishes')}
+          </Text>
+        )}
+      </Card>
+    );
+  }
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
+        <View className="items-center gap-1">
+          <Text variant="display">{formatAverage(avgRating)}</Text>
+          <Stars value={avgRating} />
+          <Text variant="caption">{t('reviews.ratingCount', { count: ratingCount })}</Text>
+        </View>
+        <Histogram {...props} />
+      </View>
+      <AlikeAverage alike={alike} />
+    </Card>
+  );
+}
+
+export function RatingsSkeleton(): ReactElement {
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-5">
+        <Skeleton className="h-20 w-20 rounded-control" />
+        <View className="flex-1 gap-3.5 py-2">
+          {STAR_VALUES.map((stars) => (
+            <Skeleton key={stars} className="h-2.5" />
+          ))}
+        </View>
+      </View>
+      <Skeleton className="h-12 rounded-control" />
+    </Card>
+  );
+}

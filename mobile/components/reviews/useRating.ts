@@ -1,0 +1,49 @@
+import type { Earned, ReviewSummary } from '@food/core';
+import { useState } from 'react';
+import { publish } from '@/lib/outbox';
+import { paramsOf, routesOf, useOwnStars, useUnsentVerdict, type Target } from './target';
+
+export type RatingResult =
+  | { status: 'saved'; earned: Earned | null }
+  | { status: 'removed' }
+  | { status: 'refused'; message: string };
+
+interface Rating {
+  stars: number | null;
+  /** The server has yet to confirm it. */
+  unsent: boolean;
+  result: RatingResult | null;
+  /** `null` removes the rating. */
+  set: (stars: number | null) => Promise<void>;
+  forgetResult: () => void;
+}
+
+/** The diner's rating of a target. A tap shows at once, and a refusal takes it back. */
+export function useRating(target: Target, summary: ReviewSummary | undefined): Rating {
+  const known = useOwnStars(target, summary);
+  const unsent = useUnsentVerdict(target, 'rate') !== undefined;
+  const [result, setResult] = useState<RatingResult | null>(null);
+  // Bridges the moment between the server's answer and the summary that repeats it.
+  const [tapped, setTapped] = useState<{ stars: number | null } | null>(null);
+  if (tapped && !unsent && tapped.stars === known) setTapped(null);
+
+  const set = async (stars: number | null): Promise<void> => {
+    const tap = { stars };
+    setTapped(tap);
+    setResult(null);
+    const { rate, unrate } = routesOf(target);
+    const params = paramsOf(target);
+    const earns = stars !== null && !summary?.myRating;
+    const options = { kind: 'rating', title: target.name, earns } as const;
+    const outcome = await (stars === null
+      ? publish(unrate, { params }, options)
+      : publish(rate, { params, body: { stars } }, options));
+    if (outcome.status !== 'sent') setTapped((latest) => (latest === tap ? null : latest));
+    if (outcome.status === 'refused') setResult({ status: 'refused', message: outcome.error.message });
+    if (outcome.status !== 'sent') return;
+    const { answer } = outcome;
+    setResult('earned' in answer ? { status: 'saved', earned: answer.earned } : { status: 'removed' });
+  };
+
+  return { stars: tapped ? tapped.stars : known, unsent, result, set, forgetResult: () => setResult(null) };
+}
