@@ -6,7 +6,15 @@ import { ReviewEntry, ReviewSkeletons } from '@/components/reviews/ReviewEntry';
 import { ReviewFilters, type ReviewChoice } from '@/components/reviews/ReviewFilters';
 import { NoReviews } from '@/components/reviews/ReviewsSection';
 import { paramsOf, routesOf, useSummary } from '@/components/reviews/target';
-import { Button, EmptyState, IconButton, Loaded, PagedList, Screen, SearchField } from '@/components/shared';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Loaded,
+  PagedList,
+  Screen,
+  SearchField,
+} from '@/components/shared';
 import { usePages } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
@@ -47,15 +55,26 @@ export default function ReviewsScreen(): ReactElement {
       }}
       keyOf={(review) => review.id}
       renderItem={(review) => (
-        <ReviewEntry review={review} venueName={data.venue.name} namesDish={!data.dish} canReply={data.ownVenue} />
+        <ReviewEntry
+          review={review}
+          venueName={data.venue.name}
+          namesDish={!data.dish}
+          canReply={data.ownVenue}
+        />
       )}
       skeleton={<ReviewSkeletons />}
       header={
         <>
           {words === null && (
-            <RatingsCard summary={data} chosen={choice.stars} onChoose={(chosen) => change({ stars: chosen })} />
+            <RatingsCard
+              summary={data}
+              chosen={choice.stars}
+              onChoose={(chosen) => change({ stars: chosen })}
+            />
           )}
-          {data.reviewCount > 0 && <ReviewFilters dishes={data.reviewedDishes} choice={choice} onChange={change} />}
+          {data.reviewCount > 0 && (
+            <ReviewFilters dishes={data.reviewedDishes} choice={choice} onChange={change} />
+          )}
           {!filtered && <OwnReview summary={data} />}
         </>
       }
@@ -101,7 +120,13 @@ export default function ReviewsScreen(): ReactElement {
       }
     >
       {searching && (
-        <SearchField autoFocus label={t('reviews.filter.search')} value={words} onChangeText={setWords} className="px-4 pt-3" />
+        <SearchField
+          autoFocus
+          label={t('reviews.filter.search')}
+          value={words}
+          onChangeText={setWords}
+          className="px-4 pt-3"
+        />
       )}
       <Loaded
         read={{ ...summary, refresh }}

@@ -27,7 +27,11 @@ export function Byline({ review, own }: { review: Review; own: boolean }): React
             {author.displayName}
           </Text>
           <Text variant="caption">
-            {joinFacts(author.sample && t('common.sample'), t(`common.tier.${author.tier}`), dateLine(review))}
+            {joinFacts(
+              author.sample && t('common.sample'),
+              t(`common.tier.${author.tier}`),
+              dateLine(review),
+            )}
           </Text>
         </View>
       </Touch>

@@ -16,16 +16,23 @@ export function OwnReviewFooter({ review, venueName }: Props): ReactElement {
   const nav = useNav();
   const [asking, setAsking] = useState(false);
   const params = { id: review.id };
-  const deleting = usePending('review').some(({ path }) => path === pathOf(api.deleteReview, params));
+  const deleting = usePending('review').some(
+    ({ path }) => path === pathOf(api.deleteReview, params),
+  );
 
   const remove = async (): Promise<void> => {
     setAsking(false);
     const title = review.dish?.name ?? venueName;
-    const outcome = await publish(api.deleteReview, { params }, { kind: 'review', title, earns: false });
+    const outcome = await publish(
+      api.deleteReview,
+      { params },
+      { kind: 'review', title, earns: false },
+    );
     if (outcome.status === 'sent') showToast(t('reviews.remove.done'));
     if (outcome.status === 'refused') showToast(outcome.error.message);
   };
-  const edit = (): void => nav.navigate('WriteReview', { venueId: review.venueId, dishId: review.dish?.id });
+  const edit = (): void =>
+    nav.navigate('WriteReview', { venueId: review.venueId, dishId: review.dish?.id });
 
   return (
     <>
@@ -37,7 +44,12 @@ export function OwnReviewFooter({ review, venueName }: Props): ReactElement {
         <SplitFooter
           actions={[
             { icon: 'edit-3', label: t('common.edit'), onPress: edit },
-            { icon: 'trash-2', label: t('common.delete'), danger: true, onPress: () => setAsking(true) },
+            {
+              icon: 'trash-2',
+              label: t('common.delete'),
+              danger: true,
+              onPress: () => setAsking(true),
+            },
           ]}
         />
       )}

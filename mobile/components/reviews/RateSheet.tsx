@@ -37,7 +37,10 @@ export function RateSheet({ target, visible, onClose }: Props): ReactElement {
 
   const write = (): void => {
     onClose();
-    nav.navigate('WriteReview', { venueId: target.venueId ?? summary?.venue.id, dishId: target.dishId });
+    nav.navigate('WriteReview', {
+      venueId: target.venueId ?? summary?.venue.id,
+      dishId: target.dishId,
+    });
   };
   const adding = target.dishId ? 'reviews.rate.addWithTags' : 'reviews.rate.add';
 
@@ -59,7 +62,11 @@ export function RateSheet({ target, visible, onClose }: Props): ReactElement {
       )}
       <Button label={t(reviewed ? 'reviews.editMine' : adding)} onPress={write} />
       {stars !== null && !reviewed && (
-        <Button variant="secondary" label={t('reviews.rate.remove')} onPress={() => void set(null)} />
+        <Button
+          variant="secondary"
+          label={t('reviews.rate.remove')}
+          onPress={() => void set(null)}
+        />
       )}
     </Sheet>
   );

@@ -30,9 +30,16 @@ function Histogram({ summary: { starCounts }, chosen, onChoose }: Props): ReactE
             label={`${t('reviews.stars', { count: stars })}, ${t('reviews.ratingCount', { count })}`}
             accessibilityHint={t('reviews.barHint')}
             onPress={() => onChoose(selected ? undefined : stars)}
-            className={clsx('min-h-6 flex-row items-center gap-2 rounded-md px-1', selected && 'bg-peach')}
+            className={clsx(
+              'min-h-6 flex-row items-center gap-2 rounded-md px-1',
+              selected && 'bg-peach',
+            )}
           >
-            <Text variant="caption" tone={selected ? 'ember-deep' : undefined} className="min-w-2.5 text-center">
+            <Text
+              variant="caption"
+              tone={selected ? 'ember-deep' : undefined}
+              className="min-w-2.5 text-center"
+            >
               {stars}
             </Text>
             <ProgressBar value={count / tallest} tone="star" className="flex-1" />

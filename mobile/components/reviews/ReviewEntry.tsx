@@ -13,7 +13,11 @@ function TasteTags({ tags }: { tags: Taste }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {DIMENSIONS.map((dimension) => (
-        <Tag key={dimension} tone="grey" label={`${t(`common.dimension.${dimension}`)} ${tags[dimension]}`} />
+        <Tag
+          key={dimension}
+          tone="grey"
+          label={`${t(`common.dimension.${dimension}`)} ${tags[dimension]}`}
+        />
       ))}
     </View>
   );

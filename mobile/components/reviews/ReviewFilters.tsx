@@ -39,7 +39,12 @@ function PillMenu<Value>({ title, any, options, value, onChange }: MenuProps<Val
       <Sheet visible={open} onClose={() => setOpen(false)} title={title}>
         <PillRow wrap single label={title}>
           {[{ value: undefined, label: any }, ...options].map((option) => (
-            <Pill key={option.label} label={option.label} selected={option.value === value} onPress={() => choose(option.value)} />
+            <Pill
+              key={option.label}
+              label={option.label}
+              selected={option.value === value}
+              onPress={() => choose(option.value)}
+            />
           ))}
         </PillRow>
       </Sheet>
@@ -58,7 +63,12 @@ export function ReviewFilters({ dishes, choice, onChange }: Props): ReactElement
     <View>
       <PillRow single label={t('reviews.sort.label')}>
         {REVIEW_ORDERS.map((sort) => (
-          <Pill key={sort} label={t(`reviews.sort.${sort}`)} selected={sort === choice.sort} onPress={() => onChange({ sort })} />
+          <Pill
+            key={sort}
+            label={t(`reviews.sort.${sort}`)}
+            selected={sort === choice.sort}
+            onPress={() => onChange({ sort })}
+          />
         ))}
       </PillRow>
       <PillRow label={t('reviews.filter.label')}>
@@ -83,7 +93,9 @@ export function ReviewFilters({ dishes, choice, onChange }: Props): ReactElement
         <PillMenu
           title={t('reviews.filter.stars')}
           any={t('reviews.filter.anyStars')}
-          options={[...STAR_VALUES].reverse().map((count) => ({ value: count, label: t('reviews.stars', { count }) }))}
+          options={[...STAR_VALUES]
+            .reverse()
+            .map((count) => ({ value: count, label: t('reviews.stars', { count }) }))}
           value={choice.stars}
           onChange={(stars) => onChange({ stars })}
         />

@@ -15,7 +15,11 @@ const SHOWN = 3;
 export function NoReviews({ summary }: { summary: ReviewSummary }): ReactElement {
   const audience = summary.ownVenue ? 'owner' : summary.dish ? 'dish' : 'venue';
   return (
-    <EmptyState icon="message-square" title={t('reviews.none.title')} hint={t(`reviews.none.${audience}`)} />
+    <EmptyState
+      icon="message-square"
+      title={t('reviews.none.title')}
+      hint={t(`reviews.none.${audience}`)}
+    />
   );
 }
 
@@ -39,12 +43,22 @@ function Content({ summary, first }: ContentProps): ReactElement {
             .filter(({ id }) => id !== myReview?.id)
             .slice(0, SHOWN)
             .map((review) => (
-              <ReviewEntry key={review.id} review={review} venueName={venue.name} namesDish={!dish} canReply={ownVenue} />
+              <ReviewEntry
+                key={review.id}
+                review={review}
+                venueName={venue.name}
+                namesDish={!dish}
+                canReply={ownVenue}
+              />
             ))
         }
       </Loaded>
       {reviewCount > 0 && (
-        <Button variant="secondary" label={t('reviews.seeAll', { count: reviewCount })} onPress={() => openAll()} />
+        <Button
+          variant="secondary"
+          label={t('reviews.seeAll', { count: reviewCount })}
+          onPress={() => openAll()}
+        />
       )}
       {reviewCount === 0 && !myReview && (
         <Card padded={false}>

@@ -35,7 +35,10 @@ export function useSummary(target: TargetIds): Read<ReviewSummary> {
 }
 
 /** The diner's latest rating or review of the target that the server does not have yet. */
-export function useUnsentVerdict(target: TargetIds, kind: 'rate' | 'review'): PendingItem | undefined {
+export function useUnsentVerdict(
+  target: TargetIds,
+  kind: 'rate' | 'review',
+): PendingItem | undefined {
   const path = pathOf(routesOf(target)[kind], paramsOf(target));
   return usePending().findLast((item) => item.path === path);
 }

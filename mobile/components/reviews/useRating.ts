@@ -39,11 +39,18 @@ export function useRating(target: Target, summary: ReviewSummary | undefined): R
       ? publish(unrate, { params }, options)
       : publish(rate, { params, body: { stars } }, options));
     if (outcome.status !== 'sent') setTapped((latest) => (latest === tap ? null : latest));
-    if (outcome.status === 'refused') setResult({ status: 'refused', message: outcome.error.message });
+    if (outcome.status === 'refused')
+      setResult({ status: 'refused', message: outcome.error.message });
     if (outcome.status !== 'sent') return;
-    const { answer } = outcome;
-    setResult('earned' in answer ? { status: 'saved', earned: answer.earned } : { status: 'removed' });
+    const { earned = null }: { avgRating: unknown; earned?: Earned | null } = outcome.answer;
+    setResult(stars === null ? { status: 'removed' } : { status: 'saved', earned });
   };
 
-  return { stars: tapped ? tapped.stars : known, unsent, result, set, forgetResult: () => setResult(null) };
+  return {
+    stars: tapped ? tapped.stars : known,
+    unsent,
+    result,
+    set,
+    forgetResult: () => setResult(null),
+  };
 }
