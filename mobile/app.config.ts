@@ -1,5 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
+// `colors.brand`. Expo reads this file without compiling the modules that it imports.
+const BRAND = '#296C24';
+
 const config: ExpoConfig = {
   name: 'Food Discovery',
   slug: 'food-discovery',
@@ -7,14 +10,37 @@ const config: ExpoConfig = {
   scheme: 'fooddiscovery',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: 'app.fooddiscovery' },
-  android: { package: 'app.fooddiscovery' },
-  web: { bundler: 'metro', output: 'single', lang: 'en' },
-  plugins: ['expo-font', 'expo-localization', 'expo-secure-store', 'expo-web-browser'],
+  android: {
+    package: 'app.fooddiscovery',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: BRAND,
+    },
+  },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    lang: 'en',
+    favicon: './assets/favicon.png',
+    themeColor: BRAND,
+  },
+  plugins: [
+    'expo-font',
+    'expo-localization',
+    'expo-secure-store',
+    'expo-web-browser',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BRAND },
+    ],
+  ],
   experiments: { reactCompiler: true },
   extra: {
     apiUrl: process.env.API_URL,
-    bugsnagApiKey: process.env.BUGSNAG_API_KEY,
+    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
   },
 };
 

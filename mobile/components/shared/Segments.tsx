@@ -2,13 +2,15 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { shadows } from '@/lib/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
 interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
-  options: readonly { value: Value; label: string }[];
+  /** A highlighted option is drawn in peach with a rosette, whether or not it is chosen. */
+  options: readonly { value: Value; label: string; highlighted?: boolean }[];
   className?: string;
 }
 
@@ -22,6 +24,7 @@ export function Segments<Value extends string>({
     <View role="tablist" className={clsx('flex-row rounded-control bg-field', className)}>
       {options.map((option) => {
         const selected = option.value === value;
+        const tone = option.highlighted ? 'ember-deep' : selected ? 'brand' : 'ink-muted';
         return (
           <Touch
             key={option.value}
@@ -31,13 +34,17 @@ export function Segments<Value extends string>({
             className="min-h-11 flex-1 p-1"
           >
             <View
-              className={clsx('grow justify-center rounded-tag px-1 py-2', selected && 'bg-card')}
+              className={clsx(
+                'grow flex-row items-center justify-center gap-1 rounded-tag px-1 py-2',
+                option.highlighted ? 'bg-peach' : selected && 'bg-card',
+              )}
               style={selected ? shadows.card : undefined}
             >
+              {option.highlighted && <Icon name="award" size={14} tone={tone} />}
               <Text
                 variant="label"
-                tone={selected ? 'brand' : 'ink-muted'}
-                className="text-center"
+                tone={tone}
+                className="shrink text-center"
                 maxFontSizeMultiplier={1.4}
               >
                 {option.label}

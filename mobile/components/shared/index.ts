@@ -14,7 +14,7 @@ export { Photo } from './Photo';
 export { Pill, PillRow } from './Pill';
 export { pullToRefresh } from './refreshControl';
 export { ListRow, ToggleRow } from './Rows';
-export { Screen, useBottomClearance } from './Screen';
+export { KEYBOARD_SCROLLING, Screen, useBottomClearance } from './Screen';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Loading, Skeleton, SkeletonRows } from './Skeleton';
