@@ -9,10 +9,9 @@ export type RoadClass = 'main' | 'street' | 'path';
 
 const TILES_ACROSS = 2 ** STREET_ZOOM;
 
-/** The Web Mercator street tile that holds a position. */
-export function streetTileOf({ lat, lon }: Position): { x: number; y: number } {
-  const column = (share: number): number =>
-    Math.max(0, Math.min(TILES_ACROSS - 1, Math.floor(share * TILES_ACROSS)));
+/** A position in Web Mercator street tiles: the whole parts name its tile. */
+export function streetTileAt({ lat, lon }: Position): { x: number; y: number } {
+  const scale = (share: number): number => Math.max(0, Math.min(1 - 1e-12, share)) * TILES_ACROSS;
   const north = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI;
-  return { x: column((lon + 180) / 360), y: column((1 - north) / 2) };
+  return { x: scale((lon + 180) / 360), y: scale((1 - north) / 2) };
 }

@@ -14,9 +14,10 @@ import {
   mediaPath,
   pageQuery,
   positionQuery,
+  queryNumber,
 } from './fields';
 import { route } from './route';
-import { pageOf } from './shapes';
+import { done, pageOf } from './shapes';
 
 /** Two venues of one name this close, inclusive, are taken for the same. */
 export const DUPLICATE_METERS = 150;
@@ -75,12 +76,50 @@ export type SavedVenue = z.output<typeof savedVenue>;
 
 const dishName = z.object({ name: line(TEXT_LIMITS.name) });
 
+export const geocoded = z.object({
+  label: z.string(),
+  precision: z.enum(['address', 'street', 'town']).describe("A town's centre is no pin for a venue"),
+  lat: z.number(),
+  lon: z.number(),
+  address: z.string(),
+  city: z.string(),
+  cityId: z.string(),
+  country: z.string(),
+  countryName: z.string(),
+});
+export type Geocoded = z.output<typeof geocoded>;
+
+const searchQuery = pageQuery.extend({
+  ...positionQuery.shape,
+  q: line(TEXT_LIMITS.query).optional(),
+});
+const exactPosition = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
+
 export const placesRoutes = {
   createVenue: route({
     method: 'POST',
     path: '/venues',
     summary: 'Add a venue; 409 `already_listed` names the one that it seems to repeat',
     body: newVenue,
+    response: savedVenue,
+  }),
+  editVenue: route({
+    method: 'PATCH',
+    path: '/venues/:id',
+    summary: "Change a venue's details or photos, as its owner or a moderator",
+    params: byId,
+    body: venueDetails.partial().refine(wholePin, PIN_RULE),
+    response: savedVenue,
+  }),
+  fillVenueGaps: route({
+    method: 'POST',
+    path: '/venues/:id/gaps',
+    summary: 'Supply the cuisines or the pin that an unclaimed venue lacks',
+    params: byId,
+    body: z
+      .object({ ...pin, cuisines: cuisines.min(1, 'Choose at least one cuisine.').optional() })
+      .refine(wholePin, PIN_RULE)
+      .refine(({ lat, cuisines }) => typeof lat === 'number' || cuisines, 'Give cuisines or a pin.'),
     response: savedVenue,
   }),
   addDish: route({
@@ -91,11 +130,47 @@ export const placesRoutes = {
     body: dishName,
     response: dishCard,
   }),
+  editDish: route({
+    method: 'PATCH',
+    path: '/dishes/:id',
+    summary: "Rename a dish or set its photo, as the venue's owner or a moderator",
+    params: byId,
+    body: dishName.extend({ photoPath: mediaPath.nullable() }).partial(),
+    response: dishCard,
+  }),
+  deleteDish: route({
+    method: 'DELETE',
+    path: '/dishes/:id',
+    summary: 'Remove a dish; once it is rated or reviewed, only a moderator can',
+    params: byId,
+    response: done,
+  }),
+  geocode: route({
+    method: 'GET',
+    path: '/geocode',
+    summary: 'Addresses, streets and towns by name; those near `lat` and `lon` come first',
+    query: searchQuery,
+    response: pageOf(geocoded),
+  }),
+  reverseGeocode: route({
+    method: 'GET',
+    path: '/geocode/reverse',
+    summary: 'The city at a position, and the address if one is known there',
+    query: exactPosition,
+    response: geocoded,
+  }),
+  mapCoverage: route({
+    method: 'GET',
+    path: '/map/coverage',
+    summary: 'Whether the street tiles show anything at a position',
+    query: exactPosition,
+    response: z.object({ streets: z.boolean() }),
+  }),
   listCities: route({
     method: 'GET',
     path: '/cities',
     summary: "The world's cities by the start of a name; without `q`, those that have venues",
-    query: pageQuery.extend({ ...positionQuery.shape, q: line(TEXT_LIMITS.query).optional() }),
+    query: searchQuery,
     response: pageOf(city),
   }),
   saveHomeCity: route({

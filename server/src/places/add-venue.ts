@@ -5,6 +5,7 @@ import { venues } from '../db/schema';
 import { venueVisible } from '../db/visibility';
 import { preparedWrite } from '../http/endpoint';
 import { conflict } from '../http/refusal';
+import { attachMedia } from '../media/attach';
 import { chooseCity, keepCities } from './city-choice';
 import { cheapest } from './collections';
 import { pinOf, type MaybePinned } from './pin';
@@ -13,11 +14,11 @@ import { announce, savedVenue } from './stored-venue';
 type Located = MaybePinned & { cityId: string };
 
 /** How far apart two venues of one name are, or Infinity if they are different places. */
-export function twinDistance(one: Located, other: Located, meters: number): number {
+function twinDistance(one: Located, other: Located): number {
   const [from, to] = [pinOf(one), pinOf(other)];
-  if (!from || !to) return one.cityId === other.cityId ? meters + 1 : Infinity;
+  if (!from || !to) return one.cityId === other.cityId ? DUPLICATE_METERS + 1 : Infinity;
   const distance = distanceMeters(from, to);
-  return distance <= meters ? distance : Infinity;
+  return distance <= DUPLICATE_METERS ? distance : Infinity;
 }
 
 async function refuseTwin(db: Db, venue: Located & { nameKey: string }): Promise<void> {
@@ -28,7 +29,7 @@ async function refuseTwin(db: Db, venue: Located & { nameKey: string }): Promise
     .select({ id, name, lat, lon, cityId })
     .from(venues)
     .where(and(eq(venues.nameKey, venue.nameKey), venueVisible(id)));
-  const twin = cheapest(namesakes, (other) => twinDistance(venue, other, DUPLICATE_METERS));
+  const twin = cheapest(namesakes, (other) => twinDistance(venue, other));
   if (twin)
     throw conflict('already_listed', `${twin.name} is already listed.`, { venueId: twin.id });
 }
@@ -47,12 +48,14 @@ export const addVenue = preparedWrite(
       cityId: city.id,
       cuisines: body.cuisines,
       dietary: venueDietary(body.dietary ?? []),
+      photoPaths: [...new Set(body.photoPaths)],
       createdBy: viewer.id,
       createdAt: now,
     };
     if (!body.differentPlace) await refuseTwin(db, draft);
     await keepCities(db, [city]);
     const venue = only(await db.insert(venues).values(draft).returning());
+    await attachMedia(writing, { venueId: venue.id }, venue.photoPaths, 'photoPaths');
     await announce(writing, venue.id);
     return savedVenue(writing, venue);
   },

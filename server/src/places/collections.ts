@@ -5,6 +5,10 @@ export function append<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: V
   else groups.set(key, [value]);
 }
 
+export function* batches<Item>(items: Item[], size: number): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
 /** The first item with the lowest cost. */
 export function cheapest<Item>(items: Iterable<Item>, cost: (item: Item) => number): Item | null {
   let best: Item | null = null;

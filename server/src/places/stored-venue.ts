@@ -1,12 +1,13 @@
 import type { SavedVenue } from '@food/core';
 import { and, eq } from 'drizzle-orm';
-import { only } from '../db/database';
+import { only, type Db } from '../db/database';
 import { cities, venues } from '../db/schema';
 import { venueVisible } from '../db/visibility';
 import { venueCards } from '../discovery/cards';
 import type { Writing } from '../http/endpoint';
-import { found } from '../http/refusal';
+import { forbidden, found } from '../http/refusal';
 import { indexNames } from '../search/entries';
+import type { CityRow } from './city-choice';
 
 export type VenueRow = typeof venues.$inferSelect;
 
@@ -20,6 +21,16 @@ export async function lockVenue({ db }: Writing, id: string): Promise<VenueRow> 
   return found(venue, 'place');
 }
 
+export function assertMayEdit({ viewer }: Writing, venue: VenueRow): void {
+  if (venue.ownerId !== viewer.id && viewer.role !== 'moderator') {
+    throw forbidden("Only this place's owner or a moderator can change it.");
+  }
+}
+
+export async function cityOfVenue(db: Db, { cityId }: VenueRow): Promise<CityRow> {
+  return only(await db.select().from(cities).where(eq(cities.id, cityId)));
+}
+
 /** Tells search and the ranking that a venue or its menu changed. */
 export async function announce(writing: Writing, venueId: string): Promise<void> {
   await indexNames(writing.db, [venueId]);
@@ -27,9 +38,7 @@ export async function announce(writing: Writing, venueId: string): Promise<void>
 }
 
 export async function savedVenue(writing: Writing, venue: VenueRow): Promise<SavedVenue> {
-  const { country } = only(
-    await writing.db.select().from(cities).where(eq(cities.id, venue.cityId)),
-  );
+  const { country } = await cityOfVenue(writing.db, venue);
   const card = only(await venueCards(writing, [venue.id]));
   return { ...venue, ...card, country, locationUnverified: venue.lat === null };
 }

@@ -12,3 +12,4 @@ export * from './posts';
 export * from './profiles';
 export * from './reviews';
 export * from './search';
+export * from './streets';

@@ -5,6 +5,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uniqueIndex,
@@ -34,6 +35,8 @@ export const venues = pgTable(
       .notNull()
       .references(() => cities.id),
     geoSourceId: text(),
+    /** How the last import saw it, by which the next one knows it after an owner's edits. */
+    imported: jsonb().$type<{ nameKey: string; lat: number; lon: number }>(),
     cuisines: text().array().$type<Cuisine[]>().notNull().default([]),
     dietary: text().array().$type<DietaryFlag[]>().notNull().default([]),
     dietarySource: text({ enum: DIETARY_SOURCES }).notNull().default('diner'),

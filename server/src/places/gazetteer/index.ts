@@ -54,9 +54,9 @@ export class Gazetteer {
     return cityOfPosition(this.table, position);
   }
 
-  /** However far away it is. */
+  /** The city at a position, or else the closest, however far away it is. */
   closestTo(position: Position): Town {
-    return cityOfTown(this.table, closestTown(this.table, position));
+    return this.cityAt(position) ?? cityOfTown(this.table, closestTown(this.table, position));
   }
 
   /** The most populous town of a country. */

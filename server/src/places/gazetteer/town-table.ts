@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { setImmediate as breathe } from 'node:timers/promises';
-import { RADIANS_PER_DEGREE, type Position } from '@food/core';
+import type { Position } from '@food/core';
 import { append } from '../collections';
+import { degreesAround } from '../pin';
 
 /** A populated place of GeoNames, which may be a neighbourhood. */
 export interface Town extends Position {
@@ -34,7 +35,6 @@ const AREA_LEVELS = 4;
 export const TAB = 9;
 const NEWLINE = 10;
 const ROWS_PER_TURN = 2000;
-const METERS_PER_DEGREE = 111_195;
 
 const cellOf = (lat: number, lon: number): number =>
   Math.floor(lat) * 360 + ((Math.floor(lon) + 720) % 360);
@@ -134,8 +134,7 @@ export class TownTable {
 
   /** The towns in a square that reaches `meters` from `position` on each side. */
   around({ lat, lon }: Position, meters: number): Dot[] {
-    const north = meters / METERS_PER_DEGREE;
-    const east = Math.min(179, north / Math.cos(lat * RADIANS_PER_DEGREE));
+    const { north, east } = degreesAround(lat, meters);
     const dots: Dot[] = [];
     for (let y = Math.floor(lat - north); y <= lat + north; y++) {
       for (let x = Math.floor(lon - east); x <= lon + east; x++) {

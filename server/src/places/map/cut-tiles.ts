@@ -1,4 +1,4 @@
-import { STREET_ZOOM, streetTileOf, type StreetLayer } from '@food/core';
+import { STREET_ZOOM, streetTileAt, type StreetLayer } from '@food/core';
 import { geoJSONToTile } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Feature, Geometry } from 'geojson';
@@ -65,10 +65,10 @@ export function* cutTiles({ drawables, shapes }: Extract): Generator<CutTile> {
     const points = shapes.points(drawable.outline);
     if (points.length === 0) continue;
     const [west, south, east, north] = boundsOf(points);
-    const first = streetTileOf({ lat: north, lon: west });
-    const last = streetTileOf({ lat: south, lon: east });
-    for (let x = first.x; x <= last.x; x++) {
-      for (let y = first.y; y <= last.y; y++) {
+    const first = streetTileAt({ lat: north, lon: west });
+    const last = streetTileAt({ lat: south, lon: east });
+    for (let x = Math.floor(first.x); x <= last.x; x++) {
+      for (let y = Math.floor(first.y); y <= last.y; y++) {
         append(byTile, `${x}/${y}`, drawable);
         if (drawable.layer === 'road') withRoads.set(`${x}/${y}`, { x, y });
       }

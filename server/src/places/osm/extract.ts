@@ -1,4 +1,4 @@
-import type { Position } from '@food/core';
+import type { Position, VenueKind } from '@food/core';
 import { layerOf, type MapLayer } from '../map/layers';
 import { readPbf, type OsmElement, type Tags } from './pbf';
 import { Shapes, type Outline } from './shapes';
@@ -7,6 +7,7 @@ import { kindOf } from './venue-tags';
 export interface Tagged {
   /** As OpenStreetMap writes it: `n123`, `w123`, `r123`. */
   sourceId: string;
+  kind: VenueKind;
   tags: Tags;
   /** Null when every one of its nodes lies outside the extract. */
   position: Position | null;
@@ -35,7 +36,7 @@ export async function readExtract(
   onProgress: (share: number) => void,
 ): Promise<Extract> {
   const shapes = new Shapes();
-  const venues: { outline: Outline; tags: Tags }[] = [];
+  const venues: { outline: Outline; kind: VenueKind; tags: Tags }[] = [];
   const numbers: { outline: Outline; street: string; number: string }[] = [];
   const drawables: Drawable[] = [];
 
@@ -44,7 +45,8 @@ export async function readExtract(
     const { tags } = element;
     if (!tags) return;
     const outline: Outline = element.type === 'way' ? { type: 'way', id: element.id } : element;
-    if (kindOf(tags)) venues.push({ outline, tags });
+    const kind = kindOf(tags);
+    if (kind) venues.push({ outline, kind, tags });
     const street = tags['addr:street'] ?? tags['addr:place'];
     const number = tags['addr:housenumber'];
     if (street && number) numbers.push({ outline, street, number });
@@ -65,9 +67,9 @@ export async function readExtract(
       streetPoints.push({ street: name, number: '', lon: middle[0], lat: middle[1] });
   }
   return {
-    venues: venues.map(({ outline, tags }) => ({
+    venues: venues.map(({ outline, ...tagged }) => ({
       sourceId: `${outline.type.charAt(0)}${outline.id}`,
-      tags,
+      ...tagged,
       position: shapes.centre(outline),
     })),
     streetPoints,

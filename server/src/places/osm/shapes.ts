@@ -78,9 +78,7 @@ export class Shapes {
   /** The middle of whatever the extract holds of a shape. */
   centre(outline: Outline): Position | null {
     const points = this.points(outline);
-    if (points.length === 0) return null;
-    const [west, south, east, north] = boundsOf(points);
-    return { lat: (south + north) / 2, lon: (west + east) / 2 };
+    return points.length > 0 ? middleOf(points) : null;
   }
 
   points(outline: Outline): Point[] {
@@ -151,4 +149,9 @@ export function boundsOf(points: Iterable<Point>): Bounds {
     north = Math.max(north, lat);
   }
   return [west, south, east, north];
+}
+
+export function middleOf(points: Point[]): Position {
+  const [west, south, east, north] = boundsOf(points);
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }

@@ -1,0 +1,109 @@
+import { distanceMeters, RADIANS_PER_DEGREE, type Geocoded, type Position } from '@food/core';
+import { sql } from 'drizzle-orm';
+import { rowsOf, type Db } from '../../db/database';
+import { termsOf } from '../../search/terms';
+import { streetAddress } from '../address';
+import { cheapest } from '../collections';
+import { countryName } from '../gazetteer/countries';
+import { degreesAround } from '../pin';
+import type { StreetQuery } from './street-terms';
+
+export interface Candidate {
+  place: Geocoded;
+  /** Every typed word is a whole word of it. */
+  whole: boolean;
+}
+
+interface Address extends Position {
+  street: string;
+  number: string | null;
+  city: string;
+  cityId: string;
+  country: string;
+}
+
+interface StreetRow extends Omit<Address, 'number'> {
+  whole: boolean;
+  numbered: boolean;
+  houses: ({ key: string; number: string } & Position)[] | null;
+}
+
+const CANDIDATES = 100;
+const DOORSTEP_METERS = 40;
+
+function placeOf({ street, number, ...place }: Address): Geocoded {
+  const address = streetAddress(street, number ?? '', place.country);
+  return {
+    ...place,
+    address,
+    label: `${address}, ${place.city}`,
+    precision: number ? 'address' : 'street',
+    countryName: countryName(place.country),
+  };
+}
+
+/** The typed house on a street, where a number in the street's own name is not a house. */
+function houseOn(row: StreetRow, typed: string[]): Address | null {
+  const inName = new Set(termsOf(row.street));
+  for (const key of typed.filter((number) => !inName.delete(number))) {
+    const house = row.houses?.find((candidate) => candidate.key === key);
+    if (house) return { ...row, ...house };
+  }
+  return null;
+}
+
+/** Imported streets by name, each at the typed house number where it has one. */
+export async function findStreets(
+  db: Db,
+  query: StreetQuery,
+  near: Position | null,
+  preferredCityIds: string[],
+): Promise<Candidate[]> {
+  const shrink = Math.cos((near?.lat ?? 0) * RADIANS_PER_DEGREE);
+  const remoteness = near
+    ? sql`(lat - ${near.lat}) ^ 2 + ((lon - ${near.lon}) * ${shrink}) ^ 2`
+    : sql`length(name)`;
+  const rows = await rowsOf<StreetRow>(
+    db,
+    sql`select found.name as street, found.lat, found.lon, whole, numbered,
+        cities.id as "cityId", cities.name as city, cities.country,
+        (select json_agg(house) from house_numbers house
+          where street_id = found.id and key = any(${sql.param(query.numbers)})) as houses
+      from (
+        select id, city_id, name, lat, lon, ${remoteness} as remoteness,
+          terms @@ ${query.whole}::tsquery as whole, terms @@ ${query.numbered}::tsquery as numbered
+        from streets where terms @@ ${query.prefixes}::tsquery
+        order by city_id = any(${sql.param(preferredCityIds)}) desc,
+          numbered desc, whole desc, remoteness, id
+        limit ${CANDIDATES}
+      ) found join cities on cities.id = found.city_id
+      order by remoteness, found.id`,
+  );
+  const anyNumbered = rows.some(({ numbered }) => numbered);
+  const found = rows.map((row) => ({ row, house: houseOn(row, query.numbers) }));
+  // A long street is several rows: it is listed at each house found, or else once.
+  const listed = new Set(found.flatMap(({ row, house }) => (house ? row.cityId + row.street : [])));
+  return found.flatMap(({ row, house }) => {
+    if (!house && listed.has(row.cityId + row.street)) return [];
+    listed.add(row.cityId + row.street);
+    const whole = row.whole && (row.numbered || !anyNumbered);
+    return { place: placeOf(house ?? { ...row, number: null }), whole };
+  });
+}
+
+/** The imported address at whose door a position lies. */
+export async function addressAt(db: Db, position: Position): Promise<Geocoded | null> {
+  const { lat, lon } = position;
+  const { north, east } = degreesAround(lat, DOORSTEP_METERS);
+  const rows = await rowsOf<Address>(
+    db,
+    sql`select streets.name as street, house.number, house.lat, house.lon,
+        cities.id as "cityId", cities.name as city, cities.country
+      from house_numbers house
+      join streets on streets.id = house.street_id join cities on cities.id = streets.city_id
+      where house.lat between ${lat - north} and ${lat + north}
+        and house.lon between ${lon - east} and ${lon + east}`,
+  );
+  const nearest = cheapest(rows, (row) => distanceMeters(position, row));
+  return nearest && placeOf(nearest);
+}
