@@ -1,0 +1,256 @@
+import { api, distanceMeters } from '@food/core';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { streets, streetTiles, venues } from '../src/db/schema';
+import { sharedCommunity } from './support/community';
+import { importExtract, node, road, tileFeatures, way } from './support/extracts';
+import { encodePbf } from './support/pbf';
+import { addVenue, metersNorth, PORTO } from './support/places';
+
+const community = sharedCommunity();
+const north = (meters) => metersNorth(PORTO, meters);
+const east = (position, degrees) => ({ ...position, lon: position.lon + degrees });
+const restaurant = (id, position, name, tags = {}) =>
+  node(id, position, { amenity: 'restaurant', ...(name && { name }), ...tags });
+const stored = () => community.db.select().from(venues).orderBy(venues.name, venues.lat);
+const load = (content) => importExtract(community, content);
+let ana;
+
+beforeAll(async () => {
+  ana = await community.diner();
+});
+beforeEach(async () => {
+  for (const table of [venues, streets, streetTiles]) await community.db.delete(table);
+});
+
+describe('venues', () => {
+  test('come from nodes, ways and relations in any order, and what is skipped is explained', async () => {
+    const cafe = (name) => ({ amenity: 'cafe', name });
+    const members = [{ type: 'way', ref: 3, role: 'outer' }];
+    const report = await load([
+      node(12, north(240)),
+      node(11, north(200)),
+      restaurant(1, north(0), ' A  node ', { 'addr:street': 'Rua Nova', 'addr:housenumber': '5' }),
+      restaurant(2, north(50)),
+      restaurant(3, north(60), 'x'.repeat(101)),
+      restaurant(4, north(70), 'Gone', { disused: 'yes' }),
+      node(5, north(80), { amenity: 'fast_food', name: 'Not ours' }),
+      way(3, [11, 12]),
+      way(1, [11, 999, 12], cafe('B way with a missing node')),
+      way(2, [998, 999], cafe('Outside')),
+      { type: 'relation', id: 1, members, tags: cafe('C relation') },
+    ]);
+    const rows = await stored();
+    expect(rows).toMatchObject([
+      { name: 'A node', kind: 'restaurant', address: 'Rua Nova 5', geoSourceId: 'n1', cityId: PORTO.id },
+      { kind: 'cafe', geoSourceId: 'w1', dietarySource: 'osm' },
+      { geoSourceId: 'r1' },
+    ]);
+    expect(distanceMeters(rows[1], north(220))).toBe(0);
+    expect(report).toContain('Reading: 100%');
+    expect(report).toContain('3 added');
+    expect(report).toContain('Skipped 1: no name (n2)');
+    expect(report).toContain('Skipped 1: a name that is too long or unreadable (n3)');
+    expect(report).toContain('Skipped 1: closed (n4)');
+    expect(report).toContain('Skipped 1: no position inside the extract (w2)');
+  });
+
+  test.each([
+    [{ cuisine: 'japanese;sushi' }, ['japanese'], []],
+    [{ cuisine: 'burger; sandwich' }, ['burger', 'sandwich'], []],
+    [{ cuisine: 'regional, steakhouse' }, ['portuguese', 'steakhouse'], []],
+    [{ cuisine: 'Middle Eastern;_Coffee_Shop;constructor' }, ['middle_eastern', 'coffee'], []],
+    [{ cuisine: 'pizza', 'diet:vegetarian': 'no' }, ['pizza'], []],
+    [{ cuisine: 'vegetarian', 'diet:vegetarian': 'no' }, [], []],
+    [{ cuisine: 'vegan' }, [], ['vegetarian', 'vegan']],
+    [{ 'diet:vegan': 'limited', 'diet:gluten_free': 'only' }, [], ['gluten-free']],
+  ])('%j gives the cuisines %j and the flags %j', async (tags, cuisines, dietary) => {
+    await load([restaurant(1, PORTO, 'Tags', tags)]);
+    expect(await stored()).toMatchObject([{ cuisines, dietary }]);
+  });
+
+  test('one name is merged within 30 m, with the facts of both, and is a branch beyond', async () => {
+    const extract = [
+      restaurant(1, north(0), 'Chain'),
+      restaurant(2, north(30), 'CHAIN', { cuisine: 'thai' }),
+      restaurant(3, north(65), 'Chain'),
+    ];
+    await load(extract);
+    expect(await load(extract)).toContain('0 added, 0 updated, 2 unchanged');
+    expect(await stored()).toMatchObject([{ cuisines: ['thai'] }, { geoSourceId: 'n3' }]);
+  });
+
+  test("again, it follows the mappers but keeps an edit, a filled gap and a diner's venue", async () => {
+    const theirs = await addVenue(ana, { name: 'D diner', ...PORTO, ...north(900) });
+    const extract = (name) => [
+      restaurant(1, north(0), name),
+      restaurant(2, north(300), 'B gap'),
+      restaurant(3, north(600), 'C edited'),
+      restaurant(4, north(910), 'D Diner', { cuisine: 'pizza' }),
+    ];
+    await load(extract('A old'));
+    const [first, gap, edited] = await stored();
+    await ana.call(api.fillVenueGaps, { params: { id: gap.id }, body: { cuisines: ['greek'] } });
+    const moderator = await community.diner();
+    await community.admin('grant-moderator', moderator.handle);
+    const body = { name: 'C renamed', ...north(5000) };
+    await moderator.call(api.editVenue, { params: { id: edited.id }, body });
+
+    expect(await load(extract('A new'))).toContain('0 added, 1 updated, 1 unchanged, 2 left');
+    expect(await stored()).toMatchObject([
+      { id: first.id, name: 'A new' },
+      { cuisines: ['greek'] },
+      body,
+      { id: theirs.id, cuisines: ['thai'] },
+    ]);
+  });
+
+  test('an id that another extract also uses is another venue; a new id at the old spot is not', async () => {
+    await load([restaurant(1, north(0), 'First')]);
+    await load([restaurant(1, north(400), 'Second'), restaurant(77, north(5), 'First')]);
+    expect(await stored()).toMatchObject([{ name: 'First' }, { name: 'Second' }]);
+  });
+
+  test('two imports at once add each venue once', async () => {
+    const extract = [restaurant(1, north(0), 'Once')];
+    await Promise.all([load(extract), load(extract)]);
+    expect(await stored()).toHaveLength(1);
+  });
+});
+
+describe('a bad file changes nothing', () => {
+  const many = Array.from({ length: 9000 }, (_, id) => restaurant(id + 1, north(id), `Venue ${id}`));
+  const whole = encodePbf(many);
+  test.each([
+    ['empty', Buffer.alloc(0), 'is not an OpenStreetMap extract'],
+    ['XML', Buffer.from('<?xml version="1.0"?><osm></osm>'), 'is not an OpenStreetMap extract'],
+    ['cut in its last block', whole.subarray(0, -10), 'is cut short'],
+    ['cut after its header', encodePbf([]), 'is cut short'],
+    ['damaged', Buffer.from(whole).fill(7, whole.length - 500, whole.length - 400), 'damaged'],
+    ['a history', encodePbf(many.slice(0, 1), ['HistoricalInformation']), 'HistoricalInformation'],
+  ])('%s', async (_, bytes, message) => {
+    await expect(load(bytes)).rejects.toThrow(message);
+    expect(await stored()).toEqual([]);
+  });
+
+  test('missing, or a folder', async () => {
+    const folder = community.services.settings.dataDir;
+    await expect(community.admin('import-osm', `${folder}/none.pbf`)).rejects.toThrow('Cannot open');
+    await expect(community.admin('import-osm', folder)).rejects.toThrow('is not an OpenStreetMap');
+  });
+});
+
+describe('geocoding', () => {
+  const BRAGA = { lat: 41.55, lon: -8.42 };
+  const NEW_YORK = { lat: 40.72, lon: -73.99 };
+  const house = (id, position, street, number) =>
+    node(id, position, { 'addr:street': street, 'addr:housenumber': number });
+  const labels = async (q, hint = {}) => {
+    const { items } = await ana.call(api.geocode, { query: { q, lat: hint.lat, lon: hint.lon } });
+    return items.map(({ label }) => label);
+  };
+  beforeEach(() =>
+    load([
+      ...road(100, 'Rua de São João', [north(0), north(100)]),
+      ...road(200, 'Rua de São João', [BRAGA, metersNorth(BRAGA, 100)]),
+      ...road(300, 'Rua 31 de Janeiro', [north(500), north(600)]),
+      ...road(400, '駅前通り', [north(700), north(800)]),
+      house(1, north(10), 'Rua de São João', '21 A'),
+      house(2, north(60), 'Rua de São João', '21'),
+      house(3, north(90), 'Rua de São João', '30-34'),
+      house(4, north(510), 'Rua 31 de Janeiro', '31'),
+      house(5, north(590), 'Rua 31 de Janeiro', '5;7'),
+      house(6, NEW_YORK, 'Bowery Road', '172'),
+    ]),
+  );
+
+  test.each([
+    ['sao joao 21', 'Rua de São João 21, Porto'],
+    ['R. de SÃO JOÃO, 21a, 4050-030 Porto, Portugal', 'Rua de São João 21 A, Porto'],
+    ['joao 34 porto', 'Rua de São João 30-34, Porto'],
+    ['Rua de São João 999, Porto', 'Rua de São João, Porto'],
+    ['Rua de São Jo, Braga', 'Rua de São João, Braga'],
+    ['31 de Janeiro', 'Rua 31 de Janeiro, Porto'],
+    ['Rua 31 de Janeiro 7', 'Rua 31 de Janeiro 7, Porto'],
+    ['Rua 31 de Janeiro 31', 'Rua 31 de Janeiro 31, Porto'],
+    ['172 Bowery Rd', '172 Bowery Road, New York City'],
+    ['通り', '駅前通り, Porto'],
+    ['Porto', 'Porto, Portugal'],
+    ['Rua de São João 21, Coimbra', 'Coimbra, Portugal'],
+    ['Portland, ME', 'Portland, ME, United States'],
+    ['brooklyn', 'Brooklyn, New York City, NY, United States'],
+  ])('%s is %s', async (q, label) => {
+    expect((await labels(q))[0]).toBe(label);
+  });
+
+  test('nearer results come first, streets and towns alike', async () => {
+    const both = ['Rua de São João, Porto', 'Rua de São João, Braga'];
+    expect(await labels('rua de sao joao', PORTO)).toEqual(both);
+    expect(await labels('rua de sao joao', BRAGA)).toEqual(both.toReversed());
+    expect((await labels('Cambridge', NEW_YORK))[0]).toMatch(/United States$/);
+    expect((await labels('Cambridge', PORTO))[0]).toMatch(/United Kingdom$/);
+  });
+
+  test.each(['', ' ', '%', '_', "'", '"', '\\', "a' | b:* & !(", '🍜🍜', ',,,', '9'.repeat(100), 'r '.repeat(50)])(
+    'the query %j is only text',
+    async (q) => {
+      expect((await ana.send(api.geocode, { query: { q } })).status).toBe(200);
+      expect((await ana.send(api.listCities, { query: { q } })).status).toBe(200);
+    },
+  );
+
+  test('a very long query is refused with the limit', async () => {
+    const { status, body } = await ana.send(api.geocode, { query: { q: 'a'.repeat(5000) } });
+    expect([status, body.error.message]).toEqual([422, 'Use at most 100 characters.']);
+  });
+
+  test('a position gives the door that it is at, and else its city', async () => {
+    const at = (query) => ana.call(api.reverseGeocode, { query });
+    expect(await at(north(55))).toMatchObject({ address: 'Rua de São João 21', cityId: PORTO.id });
+    expect(await at(north(300))).toMatchObject({ address: '', city: 'Porto', country: 'PT' });
+    expect((await at({ lat: -90, lon: 180 })).precision).toBe('town');
+  });
+});
+
+describe('street tiles', () => {
+  const roadNames = async () =>
+    (await tileFeatures(community, PORTO, 'road')).map(({ properties }) => properties.name).sort();
+  const covered = async (query) => (await ana.call(api.mapCoverage, { query })).streets;
+
+  test('hold roads, and water that several ways enclose around an island', async () => {
+    const corners = (id, from, size) =>
+      [north(from), east(north(from), size / 1e5), east(north(from + size), size / 1e5), north(from + size)].map(
+        (position, index) => node(id + index, east(position, from / 1e5)),
+      );
+    const member = (ref, role) => ({ type: 'way', ref, role });
+    await load([
+      ...corners(1, 0, 100),
+      ...corners(5, 30, 20),
+      ...road(100, 'Rua Nova', [north(0), north(100)]),
+      way(1, [1, 2, 3]),
+      way(2, [1, 4, 3]),
+      way(3, [5, 6, 7, 8, 5]),
+      { type: 'relation', id: 1, tags: { natural: 'water' }, members: [member(1, 'outer'), member(3, 'inner'), member(2, 'outer')] },
+    ]);
+    expect(await roadNames()).toEqual(['Rua Nova']);
+    const [water] = await tileFeatures(community, PORTO, 'water');
+    expect(water.loadGeometry().map((ring) => ring.length)).toEqual([5, 5]);
+    expect([await covered(north(0)), await covered(north(-600))]).toEqual([true, false]);
+    expect(await tileFeatures(community, north(9000), 'road')).toEqual([]);
+  });
+
+  test('two extracts that share a tile both show, and a repeat draws nothing twice', async () => {
+    await load(road(100, 'West', [north(0), north(50)]));
+    await load(road(200, 'East', [east(north(0), 0.004), east(north(50), 0.004)]));
+    await load(road(100, 'West, renamed', [north(0), north(50)]));
+    expect(await roadNames()).toEqual(['East', 'West, renamed']);
+  });
+
+  test('an address outside the map is not found, and glyphs come by range', async () => {
+    const get = (path) => community.app.inject(`/v1/map/${path}`);
+    for (const path of ['tiles/13/0/0', 'tiles/14/16384/0', 'tiles/14/a/0', 'glyphs/Sans/package']) {
+      expect((await get(path)).statusCode).toBe(404);
+    }
+    expect((await get('glyphs/Sans/0-255')).rawPayload.length).toBeGreaterThan(10_000);
+    expect((await get('glyphs/Sans/19968-20223')).rawPayload).toHaveLength(0);
+  });
+});
