@@ -139,6 +139,7 @@ CREATE TABLE "venues" (
 	"address" text DEFAULT '' NOT NULL,
 	"city_id" text NOT NULL,
 	"geo_source_id" text,
+	"imported" jsonb,
 	"cuisines" text[] DEFAULT '{}' NOT NULL,
 	"dietary" text[] DEFAULT '{}' NOT NULL,
 	"dietary_source" text DEFAULT 'diner' NOT NULL,
@@ -273,6 +274,32 @@ CREATE TABLE "search_words" (
 	"spellings" text[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "house_numbers" (
+	"street_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"number" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	CONSTRAINT "house_numbers_street_id_key_pk" PRIMARY KEY("street_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "street_tiles" (
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"gzipped" "bytea" NOT NULL,
+	"squares" smallint[] NOT NULL,
+	CONSTRAINT "street_tiles_x_y_pk" PRIMARY KEY("x","y")
+);
+--> statement-breakpoint
+CREATE TABLE "streets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"city_id" text NOT NULL,
+	"name" text NOT NULL,
+	"terms" "tsvector" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_figures" ADD CONSTRAINT "user_figures_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -320,6 +347,8 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_venue_id_venues_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_dish_id_dishes_id_fk" FOREIGN KEY ("dish_id") REFERENCES "public"."dishes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_dish_id_dishes_id_fk" FOREIGN KEY ("dish_id") REFERENCES "public"."dishes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "house_numbers" ADD CONSTRAINT "house_numbers_street_id_streets_id_fk" FOREIGN KEY ("street_id") REFERENCES "public"."streets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "streets" ADD CONSTRAINT "streets_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle" ON "users" USING btree (lower("handle"));--> statement-breakpoint
 CREATE INDEX "users_withdrawn" ON "users" USING btree ("id") WHERE "users"."deletion_requested_at" is not null or "users"."suspended_at" is not null;--> statement-breakpoint
@@ -378,4 +407,6 @@ CREATE INDEX "reviews_dish_similar" ON "reviews" USING btree ("dish_id","taste_c
 CREATE INDEX "search_entries_terms_index" ON "search_entries" USING gin ("terms") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_entries_venue_id_index" ON "search_entries" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "search_entries_dish_id_index" ON "search_entries" USING btree ("dish_id");--> statement-breakpoint
-CREATE INDEX "search_words_spellings_index" ON "search_words" USING gin ("spellings") WITH (fastupdate=false);
+CREATE INDEX "search_words_spellings_index" ON "search_words" USING gin ("spellings") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "house_numbers_lat_lon_index" ON "house_numbers" USING btree ("lat","lon");--> statement-breakpoint
+CREATE INDEX "streets_terms_index" ON "streets" USING gin ("terms") WITH (fastupdate=false);

@@ -41,7 +41,13 @@ describe('venues', () => {
     ]);
     const rows = await stored();
     expect(rows).toMatchObject([
-      { name: 'A node', kind: 'restaurant', address: 'Rua Nova 5', geoSourceId: 'n1', cityId: PORTO.id },
+      {
+        name: 'A node',
+        kind: 'restaurant',
+        address: 'Rua Nova 5',
+        geoSourceId: 'n1',
+        cityId: PORTO.id,
+      },
       { kind: 'cafe', geoSourceId: 'w1', dietarySource: 'osm' },
       { geoSourceId: 'r1' },
     ]);
@@ -118,7 +124,9 @@ describe('venues', () => {
 });
 
 describe('a bad file changes nothing', () => {
-  const many = Array.from({ length: 9000 }, (_, id) => restaurant(id + 1, north(id), `Venue ${id}`));
+  const many = Array.from({ length: 9000 }, (_, id) =>
+    restaurant(id + 1, north(id), `Venue ${id}`),
+  );
   const whole = encodePbf(many);
   test.each([
     ['empty', Buffer.alloc(0), 'is not an OpenStreetMap extract'],
@@ -134,7 +142,9 @@ describe('a bad file changes nothing', () => {
 
   test('missing, or a folder', async () => {
     const folder = community.services.settings.dataDir;
-    await expect(community.admin('import-osm', `${folder}/none.pbf`)).rejects.toThrow('Cannot open');
+    await expect(community.admin('import-osm', `${folder}/none.pbf`)).rejects.toThrow(
+      'Cannot open',
+    );
     await expect(community.admin('import-osm', folder)).rejects.toThrow('is not an OpenStreetMap');
   });
 });
@@ -190,13 +200,23 @@ describe('geocoding', () => {
     expect((await labels('Cambridge', PORTO))[0]).toMatch(/United Kingdom$/);
   });
 
-  test.each(['', ' ', '%', '_', "'", '"', '\\', "a' | b:* & !(", '🍜🍜', ',,,', '9'.repeat(100), 'r '.repeat(50)])(
-    'the query %j is only text',
-    async (q) => {
-      expect((await ana.send(api.geocode, { query: { q } })).status).toBe(200);
-      expect((await ana.send(api.listCities, { query: { q } })).status).toBe(200);
-    },
-  );
+  test.each([
+    '',
+    ' ',
+    '%',
+    '_',
+    "'",
+    '"',
+    '\\',
+    "a' | b:* & !(",
+    '🍜🍜',
+    ',,,',
+    '9'.repeat(100),
+    'r '.repeat(50),
+  ])('the query %j is only text', async (q) => {
+    expect((await ana.send(api.geocode, { query: { q } })).status).toBe(200);
+    expect((await ana.send(api.listCities, { query: { q } })).status).toBe(200);
+  });
 
   test('a very long query is refused with the limit', async () => {
     const { status, body } = await ana.send(api.geocode, { query: { q: 'a'.repeat(5000) } });
@@ -218,9 +238,12 @@ describe('street tiles', () => {
 
   test('hold roads, and water that several ways enclose around an island', async () => {
     const corners = (id, from, size) =>
-      [north(from), east(north(from), size / 1e5), east(north(from + size), size / 1e5), north(from + size)].map(
-        (position, index) => node(id + index, east(position, from / 1e5)),
-      );
+      [
+        north(from),
+        east(north(from), size / 1e5),
+        east(north(from + size), size / 1e5),
+        north(from + size),
+      ].map((position, index) => node(id + index, east(position, from / 1e5)));
     const member = (ref, role) => ({ type: 'way', ref, role });
     await load([
       ...corners(1, 0, 100),
@@ -229,7 +252,12 @@ describe('street tiles', () => {
       way(1, [1, 2, 3]),
       way(2, [1, 4, 3]),
       way(3, [5, 6, 7, 8, 5]),
-      { type: 'relation', id: 1, tags: { natural: 'water' }, members: [member(1, 'outer'), member(3, 'inner'), member(2, 'outer')] },
+      {
+        type: 'relation',
+        id: 1,
+        tags: { natural: 'water' },
+        members: [member(1, 'outer'), member(3, 'inner'), member(2, 'outer')],
+      },
     ]);
     expect(await roadNames()).toEqual(['Rua Nova']);
     const [water] = await tileFeatures(community, PORTO, 'water');
@@ -247,7 +275,12 @@ describe('street tiles', () => {
 
   test('an address outside the map is not found, and glyphs come by range', async () => {
     const get = (path) => community.app.inject(`/v1/map/${path}`);
-    for (const path of ['tiles/13/0/0', 'tiles/14/16384/0', 'tiles/14/a/0', 'glyphs/Sans/package']) {
+    for (const path of [
+      'tiles/13/0/0',
+      'tiles/14/16384/0',
+      'tiles/14/a/0',
+      'glyphs/Sans/package',
+    ]) {
       expect((await get(path)).statusCode).toBe(404);
     }
     expect((await get('glyphs/Sans/0-255')).rawPayload.length).toBeGreaterThan(10_000);

@@ -12,7 +12,11 @@ let diner;
 let owner;
 let moderator;
 beforeAll(async () => {
-  [diner, owner, moderator] = [await community.diner(), await community.diner(), await community.diner()];
+  [diner, owner, moderator] = [
+    await community.diner(),
+    await community.diner(),
+    await community.diner(),
+  ];
   await community.admin('grant-moderator', moderator.handle);
 });
 
@@ -22,14 +26,23 @@ async function ownedVenue(given) {
   return venue;
 }
 const send = (who, route, { id }, body) => who.send(route, { params: { id }, body });
-const rowOf = async (table, { id }) => (await community.db.select().from(table).where(eq(table.id, id)))[0];
+const rowOf = async (table, { id }) =>
+  (await community.db.select().from(table).where(eq(table.id, id)))[0];
 const photoStatus = async (path) => (await fetchMedia(community, path)).statusCode;
 
 describe('editing a venue', () => {
   test('changes what is sent and nothing else, and the name is filed anew', async () => {
     const venue = await ownedVenue({ dietary: ['halal'] });
-    const { body } = await send(owner, api.editVenue, venue, { name: 'Novo Nome', cuisines: ['greek'] });
-    expect(body).toEqual({ ...venue, name: 'Novo Nome', cuisines: ['greek'], match: { percent: 40, estimate: true } });
+    const { body } = await send(owner, api.editVenue, venue, {
+      name: 'Novo Nome',
+      cuisines: ['greek'],
+    });
+    expect(body).toEqual({
+      ...venue,
+      name: 'Novo Nome',
+      cuisines: ['greek'],
+      match: { percent: 40, estimate: true },
+    });
     expect((await rowOf(searchEntries, venue)).folded).toBe('novo nome');
     const again = await diner.send(api.createVenue, { body: venueBody({ name: 'novo nome' }) });
     expect(again.body.error.venueId).toBe(venue.id);
@@ -37,8 +50,13 @@ describe('editing a venue', () => {
 
   test("is for its owner and moderators, not its creator or another venue's owner", async () => {
     const [owned, unclaimed] = [await ownedVenue(), await addVenue(diner)];
-    const status = async (who, venue) => (await send(who, api.editVenue, venue, { kind: 'cafe' })).status;
-    expect([await status(diner, owned), await status(diner, unclaimed), await status(owner, unclaimed)]).toEqual([403, 403, 403]);
+    const status = async (who, venue) =>
+      (await send(who, api.editVenue, venue, { kind: 'cafe' })).status;
+    expect([
+      await status(diner, owned),
+      await status(diner, unclaimed),
+      await status(owner, unclaimed),
+    ]).toEqual([403, 403, 403]);
     expect([await status(owner, owned), await status(moderator, owned)]).toEqual([200, 200]);
   });
 
@@ -62,11 +80,18 @@ describe('editing a venue', () => {
   });
 
   test("a diner's photo can be kept or dropped, and nobody's upload can be borrowed", async () => {
-    const [first, foreign, own] = [await upload(community, diner), await upload(community, diner), await upload(community, owner)];
+    const [first, foreign, own] = [
+      await upload(community, diner),
+      await upload(community, diner),
+      await upload(community, owner),
+    ];
     const venue = await ownedVenue({ photoPaths: [first] });
     const setPhotos = (photoPaths) => send(owner, api.editVenue, venue, { photoPaths });
     expect((await setPhotos([foreign])).status).toBe(422);
-    expect((await setPhotos([own, first])).body).toMatchObject({ photoPath: own, photoPaths: [own, first] });
+    expect((await setPhotos([own, first])).body).toMatchObject({
+      photoPath: own,
+      photoPaths: [own, first],
+    });
     await setPhotos([own]);
     expect([await photoStatus(own), await photoStatus(first)]).toEqual([200, 404]);
   });
@@ -77,7 +102,9 @@ describe('editing a dish', () => {
     const venue = await ownedVenue();
     const [dish] = [await addDish(diner, venue, 'pho bo'), await addDish(diner, venue, 'Bún chả')];
     expect((await send(owner, api.editDish, dish, { name: 'Phở Bò' })).body.name).toBe('Phở Bò');
-    expect((await send(owner, api.editDish, dish, { name: 'BUN CHA' })).body.error.fields).toHaveProperty('name');
+    expect(
+      (await send(owner, api.editDish, dish, { name: 'BUN CHA' })).body.error.fields,
+    ).toHaveProperty('name');
     expect((await send(diner, api.editDish, dish, { name: 'Mine' })).status).toBe(403);
     expect((await send(diner, api.deleteDish, dish)).status).toBe(403);
   });
@@ -94,16 +121,19 @@ describe('editing a dish', () => {
   test.each([
     ['rated', (taster, dish) => rate(taster, dish, 1)],
     ['reviewed', (taster, dish) => review(taster, dish, { tags: [1, 1, 1, 1, 1, 1] })],
-  ])('a %s dish is kept from its owner; a moderator removes it with its figures and points', async (_, judge) => {
-    const venue = await ownedVenue();
-    const dish = await addDish(diner, venue);
-    const taster = await community.diner();
-    await judge(taster, dish);
-    expect((await send(owner, api.deleteDish, dish)).status).toBe(409);
-    expect((await send(moderator, api.deleteDish, dish)).status).toBe(200);
-    expect((await rowOf(venues, venue)).reviewCount).toBe(0);
-    expect((await taster.call(api.getMe)).points).toBe(0);
-  });
+  ])(
+    'a %s dish is kept from its owner; a moderator removes it with its figures and points',
+    async (_, judge) => {
+      const venue = await ownedVenue();
+      const dish = await addDish(diner, venue);
+      const taster = await community.diner();
+      await judge(taster, dish);
+      expect((await send(owner, api.deleteDish, dish)).status).toBe(409);
+      expect((await send(moderator, api.deleteDish, dish)).status).toBe(200);
+      expect((await rowOf(venues, venue)).reviewCount).toBe(0);
+      expect((await taster.call(api.getMe)).points).toBe(0);
+    },
+  );
 });
 
 describe('filling gaps', () => {
@@ -112,9 +142,14 @@ describe('filling gaps', () => {
 
   test('of two diners at once, the first supplies the cuisine, which changes the match', async () => {
     const venue = await addVenue(diner, bare);
-    const answers = await Promise.all([diner, owner].map((who) => fill(who, venue, { cuisines: ['thai'] })));
+    const answers = await Promise.all(
+      [diner, owner].map((who) => fill(who, venue, { cuisines: ['thai'] })),
+    );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
-    expect([venue.match.percent, answers.find(({ body }) => body.match).body.match.percent]).toEqual([40, 100]);
+    expect([
+      venue.match.percent,
+      answers.find(({ body }) => body.match).body.match.percent,
+    ]).toEqual([40, 100]);
   });
 
   test('a pin is taken once, and only near the city', async () => {

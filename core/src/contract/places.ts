@@ -78,7 +78,9 @@ const dishName = z.object({ name: line(TEXT_LIMITS.name) });
 
 export const geocoded = z.object({
   label: z.string(),
-  precision: z.enum(['address', 'street', 'town']).describe("A town's centre is no pin for a venue"),
+  precision: z
+    .enum(['address', 'street', 'town'])
+    .describe("A town's centre is no pin for a venue"),
   lat: z.number(),
   lon: z.number(),
   address: z.string(),
@@ -119,7 +121,10 @@ export const placesRoutes = {
     body: z
       .object({ ...pin, cuisines: cuisines.min(1, 'Choose at least one cuisine.').optional() })
       .refine(wholePin, PIN_RULE)
-      .refine(({ lat, cuisines }) => typeof lat === 'number' || cuisines, 'Give cuisines or a pin.'),
+      .refine(
+        ({ lat, cuisines }) => typeof lat === 'number' || cuisines,
+        'Give cuisines or a pin.',
+      ),
     response: savedVenue,
   }),
   addDish: route({

@@ -66,7 +66,10 @@ export const dishEndpoints = [
       if (((await dishNamed(db, venue.id, name)) ?? id) !== id) {
         throw invalid({ name: 'Another dish here has this name.' });
       }
-      await db.update(dishes).set({ name, nameKey: nameKey(name) }).where(eq(dishes.id, id));
+      await db
+        .update(dishes)
+        .set({ name, nameKey: nameKey(name) })
+        .where(eq(dishes.id, id));
     }
     if (photoPath !== undefined) {
       await attachMedia(writing, { dishId: id }, photoPath ? [photoPath] : [], 'photoPath');

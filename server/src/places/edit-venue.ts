@@ -1,4 +1,11 @@
-import { api, nameKey, venueDietary, type DietaryFlag, type DietarySource, type SavedVenue } from '@food/core';
+import {
+  api,
+  nameKey,
+  venueDietary,
+  type DietaryFlag,
+  type DietarySource,
+  type SavedVenue,
+} from '@food/core';
 import { eq } from 'drizzle-orm';
 import { only } from '../db/database';
 import { cities, venues } from '../db/schema';
@@ -8,53 +15,70 @@ import { attachMedia } from '../media/attach';
 import { chooseCity, inReach, keepCities } from './city-choice';
 import { gazetteer } from './gazetteer';
 import { pinOf } from './pin';
-import { announce, assertMayEdit, cityOfVenue, lockVenue, savedVenue, type VenueRow } from './stored-venue';
+import {
+  announce,
+  assertMayEdit,
+  cityOfVenue,
+  lockVenue,
+  savedVenue,
+  type VenueRow,
+} from './stored-venue';
 
 /** How far from its city's centre a diner may pin a venue. */
 const PIN_RANGE_METERS = 50_000;
 
 /** A moderator's word is not the owner's, so a flag that they add stays unconfirmed. */
-function dietarySourceAfter({ viewer }: Writing, venue: VenueRow, flags: DietaryFlag[]): DietarySource {
+function dietarySourceAfter(
+  { viewer }: Writing,
+  venue: VenueRow,
+  flags: DietaryFlag[],
+): DietarySource {
   if (venue.ownerId === viewer.id) return 'owner';
   return flags.every((flag) => venue.dietary.includes(flag)) ? venue.dietarySource : 'diner';
 }
 
 async function save(writing: Writing, id: string, changes: Partial<VenueRow>): Promise<SavedVenue> {
-  const venue = only(await writing.db.update(venues).set(changes).where(eq(venues.id, id)).returning());
+  const venue = only(
+    await writing.db.update(venues).set(changes).where(eq(venues.id, id)).returning(),
+  );
   await announce(writing, id);
   return savedVenue(writing, venue);
 }
 
-export const editVenue = preparedWrite(api.editVenue, gazetteer, async (writing, { params, body }) => {
-  const { db, now } = writing;
-  const venue = await lockVenue(writing, params.id);
-  assertMayEdit(writing, venue);
-  const { name, kind, lat, lon, address, cuisines, photoPaths } = body;
-  const changes: Partial<VenueRow> = { name, kind, lat, lon, address, cuisines, editedAt: now };
-  if (name) changes.nameKey = nameKey(name);
-  if (body.dietary) {
-    changes.dietary = venueDietary(body.dietary);
-    changes.dietarySource = dietarySourceAfter(writing, venue, changes.dietary);
-  }
-  if (photoPaths) {
-    changes.photoPaths = [...new Set(photoPaths)];
-    await attachMedia(writing, { venueId: venue.id }, changes.photoPaths, 'photoPaths');
-  }
-  if (body.city ?? body.cityId ?? body.country ?? pinOf(body)) {
-    const current = await cityOfVenue(db, venue);
-    const { city = current.name, country = current.country } = body;
-    const stays = city === current.name && country === current.country;
-    const chosen = await chooseCity(db, {
-      ...pinOf(lat === undefined ? venue : body),
-      city,
-      country,
-      cityId: body.cityId ?? (stays ? current.id : undefined),
-    });
-    await keepCities(db, [chosen]);
-    changes.cityId = chosen.id;
-  }
-  return save(writing, venue.id, changes);
-});
+export const editVenue = preparedWrite(
+  api.editVenue,
+  gazetteer,
+  async (writing, { params, body }) => {
+    const { db, now } = writing;
+    const venue = await lockVenue(writing, params.id);
+    assertMayEdit(writing, venue);
+    const { name, kind, lat, lon, address, cuisines, photoPaths } = body;
+    const changes: Partial<VenueRow> = { name, kind, lat, lon, address, cuisines, editedAt: now };
+    if (name) changes.nameKey = nameKey(name);
+    if (body.dietary) {
+      changes.dietary = venueDietary(body.dietary);
+      changes.dietarySource = dietarySourceAfter(writing, venue, changes.dietary);
+    }
+    if (photoPaths) {
+      changes.photoPaths = [...new Set(photoPaths)];
+      await attachMedia(writing, { venueId: venue.id }, changes.photoPaths, 'photoPaths');
+    }
+    if (body.city ?? body.cityId ?? body.country ?? pinOf(body)) {
+      const current = await cityOfVenue(db, venue);
+      const { city = current.name, country = current.country } = body;
+      const stays = city === current.name && country === current.country;
+      const chosen = await chooseCity(db, {
+        ...pinOf(lat === undefined ? venue : body),
+        city,
+        country,
+        cityId: body.cityId ?? (stays ? current.id : undefined),
+      });
+      await keepCities(db, [chosen]);
+      changes.cityId = chosen.id;
+    }
+    return save(writing, venue.id, changes);
+  },
+);
 
 export const fillVenueGaps = write(api.fillVenueGaps, async (writing, { params, body }) => {
   const venue = await lockVenue(writing, params.id);

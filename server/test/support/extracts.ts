@@ -13,7 +13,14 @@ export const way = (id, refs, tags = undefined) => ({ type: 'way', id, refs, tag
 /** A road with a node at each position; the nodes take the ids that follow the road's own. */
 export function road(id, name, positions) {
   const nodes = positions.map((position, index) => node(id + index, position));
-  return [...nodes, way(id, nodes.map((point) => point.id), { highway: 'residential', name })];
+  return [
+    ...nodes,
+    way(
+      id,
+      nodes.map((point) => point.id),
+      { highway: 'residential', name },
+    ),
+  ];
 }
 
 /** Imports elements, or a file of the given bytes, and resolves to what the command printed. */

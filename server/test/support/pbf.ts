@@ -29,7 +29,8 @@ function framed(type: string, data: Uint8Array): Buffer {
   return Buffer.concat([length, header, blob]);
 }
 
-const deltas = (values: number[]): number[] => values.map((value, i) => value - (values[i - 1] ?? 0));
+const deltas = (values: number[]): number[] =>
+  values.map((value, i) => value - (values[i - 1] ?? 0));
 
 function block(elements: OsmElement[]): Uint8Array {
   const strings = new Map([['', 0]]);
@@ -47,7 +48,10 @@ function block(elements: OsmElement[]): Uint8Array {
       pbf.writePackedSVarint(1, deltas(nodes.map(({ id }) => id)));
       pbf.writePackedSVarint(8, deltas(nodes.map(({ lat }) => Math.round(lat * 1e7))));
       pbf.writePackedSVarint(9, deltas(nodes.map(({ lon }) => Math.round(lon * 1e7))));
-      pbf.writePackedVarint(10, nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(intern), 0]));
+      pbf.writePackedVarint(
+        10,
+        nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(intern), 0]),
+      );
     });
   const way = ({ id, tags, refs }: Of<'way'>): Uint8Array =>
     message((pbf) => {
@@ -57,9 +61,15 @@ function block(elements: OsmElement[]): Uint8Array {
   const relation = ({ id, tags, members }: Of<'relation'>): Uint8Array =>
     message((pbf) => {
       tagged(pbf, id, tags);
-      pbf.writePackedVarint(8, members.map(({ role }) => intern(role)));
+      pbf.writePackedVarint(
+        8,
+        members.map(({ role }) => intern(role)),
+      );
       pbf.writePackedSVarint(9, deltas(members.map(({ ref }) => ref)));
-      pbf.writePackedVarint(10, members.map(({ type }) => MEMBER_TYPES.indexOf(type)));
+      pbf.writePackedVarint(
+        10,
+        members.map(({ type }) => MEMBER_TYPES.indexOf(type)),
+      );
     });
   const group = message((pbf) => {
     const nodes = elements.filter((element) => element.type === 'node');
@@ -79,7 +89,10 @@ function block(elements: OsmElement[]): Uint8Array {
 }
 
 /** The bytes of an `.osm.pbf` file that holds these elements. */
-export function encodePbf(elements: OsmElement[], features = ['OsmSchema-V0.6', 'DenseNodes']): Buffer {
+export function encodePbf(
+  elements: OsmElement[],
+  features = ['OsmSchema-V0.6', 'DenseNodes'],
+): Buffer {
   const header = message((pbf) => {
     for (const feature of features) pbf.writeStringField(4, feature);
   });

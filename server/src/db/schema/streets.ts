@@ -43,7 +43,10 @@ export const houseNumbers = pgTable(
     number: text().notNull(),
     ...position,
   },
-  (table) => [primaryKey({ columns: [table.streetId, table.key] }), index().on(table.lat, table.lon)],
+  (table) => [
+    primaryKey({ columns: [table.streetId, table.key] }),
+    index().on(table.lat, table.lon),
+  ],
 );
 
 export const streetTiles = pgTable(

@@ -11,7 +11,8 @@ import { addressAt, findStreets, type Candidate } from './streets';
 
 const TOWNS_SEARCHED = 20;
 const TOWNS_LISTED = 5;
-const LETTER = /\p{L}/u;
+/** A part without letters, or one such as "21 A". */
+const NUMBER = /^\P{L}*(\d ?[a-z])?$/iu;
 
 function townPlace({ town, city }: Pick<TownMatch, 'town' | 'city'>): Geocoded {
   const { lat, lon, country } = town;
@@ -30,7 +31,11 @@ function townPlace({ town, city }: Pick<TownMatch, 'town' | 'city'>): Geocoded {
 }
 
 /** Towns by name, narrowed by a state or a country among `qualifiers` where that leaves any. */
-async function findTowns(name: string, qualifiers: string[], near: Position | null): Promise<Candidate[]> {
+async function findTowns(
+  name: string,
+  qualifiers: string[],
+  near: Position | null,
+): Promise<Candidate[]> {
   const towns = await gazetteer();
   const matches = await towns.search(name, { limit: TOWNS_SEARCHED, near });
   const qualified = matches.filter(({ town }) =>
@@ -55,8 +60,8 @@ function ranked(candidates: Candidate[], near: Position | null): Geocoded[] {
 /** Reads "street and number, town, state or country", any of which may be missing. */
 async function geocode(db: Db, text: string, near: Position | null): Promise<Geocoded[]> {
   const parts = text.split(/[,，、]/).map((part) => part.trim());
-  const [first = '', ...later] = parts.filter((part) => LETTER.test(part));
-  const numbers = parts.filter((part) => !LETTER.test(part));
+  const [first = '', ...later] = parts.filter((part) => !NUMBER.test(part));
+  const numbers = parts.filter((part) => NUMBER.test(part));
   const [second = '', ...qualifiers] = later.map((part) => part.replace(/[\d-]{3,}/g, '').trim());
 
   const asTown = await findTowns(first, [second, ...qualifiers], near);
@@ -68,7 +73,9 @@ async function geocode(db: Db, text: string, near: Position | null): Promise<Geo
   const inNamedTown = streets.filter(({ place }) => cityIds.includes(place.cityId));
   if (inNamedTown.length > 0) return ranked(inNamedTown, near);
   // With no such street there, the named town is a better answer than that street elsewhere.
-  const namedTowns = asTown.some(({ whole }) => whole) ? [] : townsAfter.filter(({ whole }) => whole);
+  const namedTowns = asTown.some(({ whole }) => whole)
+    ? []
+    : townsAfter.filter(({ whole }) => whole);
   return [...ranked(namedTowns, near), ...ranked([...asTown, ...streets], near)];
 }
 

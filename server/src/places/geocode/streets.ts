@@ -1,9 +1,15 @@
-import { distanceMeters, RADIANS_PER_DEGREE, type Geocoded, type Position } from '@food/core';
+import {
+  distanceMeters,
+  nameKey,
+  RADIANS_PER_DEGREE,
+  type Geocoded,
+  type Position,
+} from '@food/core';
 import { sql } from 'drizzle-orm';
 import { rowsOf, type Db } from '../../db/database';
 import { termsOf } from '../../search/terms';
 import { streetAddress } from '../address';
-import { cheapest } from '../collections';
+import { append, cheapest } from '../collections';
 import { countryName } from '../gazetteer/countries';
 import { degreesAround } from '../pin';
 import type { StreetQuery } from './street-terms';
@@ -42,14 +48,21 @@ function placeOf({ street, number, ...place }: Address): Geocoded {
   };
 }
 
-/** The typed house on a street, where a number in the street's own name is not a house. */
-function houseOn(row: StreetRow, typed: string[]): Address | null {
+/**
+ * The typed house on a street, where a number in the street's own name is not a house. `miss` is 0
+ * for the likeliest number as typed, and grows for the next and for "21 A" found by "21".
+ */
+function houseOn(row: StreetRow, typed: string[]): { address: Address; miss: number } {
   const inName = new Set(termsOf(row.street));
-  for (const key of typed.filter((number) => !inName.delete(number))) {
+  for (const [rank, key] of typed.filter((number) => !inName.delete(number)).entries()) {
     const house = row.houses?.find((candidate) => candidate.key === key);
-    if (house) return { ...row, ...house };
+    if (!house) continue;
+    return {
+      address: { ...row, ...house },
+      miss: rank + (nameKey(house.number) === key ? 0 : 0.5),
+    };
   }
-  return null;
+  return { address: { ...row, number: null }, miss: typed.length };
 }
 
 /** Imported streets by name, each at the typed house number where it has one. */
@@ -80,15 +93,14 @@ export async function findStreets(
       order by remoteness, found.id`,
   );
   const anyNumbered = rows.some(({ numbered }) => numbered);
-  const found = rows.map((row) => ({ row, house: houseOn(row, query.numbers) }));
-  // A long street is several rows: it is listed at each house found, or else once.
-  const listed = new Set(found.flatMap(({ row, house }) => (house ? row.cityId + row.street : [])));
-  return found.flatMap(({ row, house }) => {
-    if (!house && listed.has(row.cityId + row.street)) return [];
-    listed.add(row.cityId + row.street);
+  // A long street is several rows, of which the nearest with the best house stands for it.
+  const byStreet = new Map<string, (Candidate & { miss: number })[]>();
+  for (const row of rows) {
+    const { address, miss } = houseOn(row, query.numbers);
     const whole = row.whole && (row.numbered || !anyNumbered);
-    return { place: placeOf(house ?? { ...row, number: null }), whole };
-  });
+    append(byStreet, `${row.cityId} ${row.street}`, { place: placeOf(address), whole, miss });
+  }
+  return [...byStreet.values()].flatMap((parts) => cheapest(parts, ({ miss }) => miss) ?? []);
 }
 
 /** The imported address at whose door a position lies. */

@@ -11,7 +11,11 @@ import { gzippedTile, hasStreetsAt } from './stored-tiles';
 
 const DAY_SECONDS = 86_400;
 
-const column = z.coerce.number().int().min(0).lt(2 ** STREET_ZOOM);
+const column = z.coerce
+  .number()
+  .int()
+  .min(0)
+  .lt(2 ** STREET_ZOOM);
 const tileAddress = z.object({ z: z.literal(String(STREET_ZOOM)), x: column, y: column });
 const glyphAddress = z.object({ font: z.string(), range: z.string().regex(/^\d{1,6}-\d{1,6}$/) });
 
@@ -52,7 +56,10 @@ export function mountMap(app: FastifyInstance, { db }: Services): void {
     { schema: { summary: "Glyphs for the map's street names", security: [] } },
     async (request, reply) => {
       const { range } = found(glyphAddress.safeParse(request.params).data, 'font');
-      return reply.type('application/x-protobuf').headers(cached).send(await glyphs(range));
+      return reply
+        .type('application/x-protobuf')
+        .headers(cached)
+        .send(await glyphs(range));
     },
   );
 }

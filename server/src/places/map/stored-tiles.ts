@@ -63,7 +63,10 @@ function overlay(fresh: VectorTile, old: VectorTile): Uint8Array {
 
 const decode = (bytes: Uint8Array): VectorTile => new VectorTile(new Pbf(bytes));
 
-const isTile = and(eq(streetTiles.x, sql.placeholder('x')), eq(streetTiles.y, sql.placeholder('y')));
+const isTile = and(
+  eq(streetTiles.x, sql.placeholder('x')),
+  eq(streetTiles.y, sql.placeholder('y')),
+);
 const tileBytes = statement((db) =>
   db.select({ gzipped: streetTiles.gzipped }).from(streetTiles).where(isTile),
 );

@@ -62,7 +62,9 @@ export function streetRows(points: StreetPoint[], cityAt: CityAt): StreetRows {
   for (const [key, group] of groups) {
     const onRoad = group.filter(({ number }) => number === '');
     const centre = middleOf(group.map(({ lat, lon }) => [lon, lat]));
-    const middle = cheapest(onRoad.length > 0 ? onRoad : group, (point) => distanceMeters(centre, point));
+    const middle = cheapest(onRoad.length > 0 ? onRoad : group, (point) =>
+      distanceMeters(centre, point),
+    );
     const name = nameRule.safeParse(middle?.street).data;
     if (!middle || !name) continue;
     // The id follows from the street itself, so importing again finds the same row.

@@ -83,7 +83,10 @@ async function refresh(
   return 'updated';
 }
 
-export async function saveVenues(transaction: Transaction, entries: VenueEntry[]): Promise<VenueCounts> {
+export async function saveVenues(
+  transaction: Transaction,
+  entries: VenueEntry[],
+): Promise<VenueCounts> {
   const { db, now, changedVenues } = transaction;
   const counts = { added: 0, updated: 0, unchanged: 0, kept: 0 };
   if (entries.length === 0) return counts;
