@@ -213,7 +213,7 @@ describe('a draft with photos', () => {
 
   test('finds them after an update moves the documents folder', async () => {
     const moved = new Directory('file:///mock/moved/');
-    moved.create({ idempotent: true });
+    moved.create({ intermediates: true });
     await new Directory(Paths.document, 'unsent').move(moved);
     const document = jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
     await killAndReopen();
