@@ -16,7 +16,7 @@ const SWITCHES = { follow: true, like: true, comment: true, reply: true, offer: 
 
 function notification(changes) {
   const empty = { actor: null, venue: null, dishId: null, postId: null, text: null, detail: null };
-  return { id: 'n', read: false, createdAt: '2026-01-01T12:00:00.000Z', ...empty, ...changes };
+  return { id: VENUE_ID, read: false, createdAt: '2026-01-01T12:00:00.000Z', ...empty, ...changes };
 }
 const actor = account({ handle: 'bruno', displayName: 'Bruno' });
 const follow = (changes) => notification({ type: 'follow', subject: 'profile', actor, ...changes });
@@ -46,7 +46,7 @@ test.each([
   const view = show(<NotificationsScreen />);
   fireEvent.press(await screen.findByText(headline));
   expect(view.visited()).toEqual({ name, params });
-  await waitFor(() => expect(server.requests(api.readNotifications)).toMatchObject([{ body: { throughId: 'n' } }]));
+  await waitFor(() => expect(server.requests(api.readNotifications)).toMatchObject([{ body: { throughId: VENUE_ID } }]));
   expect(screen.getByText('New')).toBeTruthy();
 });
 
