@@ -1,6 +1,6 @@
 import type { Route } from '@food/core';
 import { reportFailedCall } from '@/lib/crash';
-import { useConnection } from '@/stores/connection';
+import { isOnline, useConnection } from '@/stores/connection';
 import { endSession, useSession } from '@/stores/session';
 import { ApiError, noAnswer, signedOut } from './error';
 
@@ -44,6 +44,7 @@ export async function attempt<Result>(
   { retry = true, signal }: AttemptOptions = {},
 ): Promise<Result> {
   const { token } = useSession.getState();
+  const wasOnline = isOnline();
   const checkSignIn = (): void => {
     if (access !== 'public' && useSession.getState().token !== token) throw signedOut();
   };
@@ -65,7 +66,10 @@ export async function attempt<Result>(
         await new Promise((resolve) => setTimeout(resolve, delay));
         continue;
       }
-      reportFailedCall({ method, path, status: error.status, code: error.code });
+      // An outage is reported once, not for every try during it.
+      if (wasOnline || isOnline()) {
+        reportFailedCall({ method, path, status: error.status, code: error.code });
+      }
       if (error.status === 401 && access !== 'public') endSession();
       throw error;
     }

@@ -3,6 +3,8 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from 'react-native';
 import { reportCrash } from '@/lib/crash';
 import { sendQueue, stopSending } from '@/lib/outbox/sender';
+import { rereadUnsent } from '@/lib/outbox/store';
+import { onSavedElsewhere } from '@/lib/storage/otherTabs';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { followSession, restoreSession } from './account';
@@ -27,6 +29,7 @@ export function startDataLayer(): () => void {
     () => network.remove(),
     () => appState.remove(),
     stopSending,
+    onSavedElsewhere((key) => void rereadUnsent(key).catch(reportCrash)),
     keepCacheSaved(reportCrash),
     useSession.subscribe(followSession),
     useSession.subscribe((now, before) => {

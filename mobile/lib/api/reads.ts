@@ -9,7 +9,9 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useContext, useMemo, useState, useSyncExternalStore } from 'react';
 import type { z } from 'zod';
+import { isOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
+import { showToast } from '@/stores/toast';
 import { cachedReads, keyOf, queryClient, viewerOf, type ReadKey } from './cache';
 import { call, request, type Input } from './client';
 import type { ApiError } from './error';
@@ -105,13 +107,15 @@ function useSharedOptions<Data>(
 function useReadState<Data>(
   data: Data | undefined,
   error: ApiError | null,
-  refetch: () => Promise<unknown>,
+  refetch: () => Promise<{ error: ApiError | null }>,
 ): Read<Data> {
   const [refreshing, setRefreshing] = useState(false);
   const refresh = async (): Promise<void> => {
     setRefreshing(true);
-    await refetch();
+    const failure = (await refetch()).error;
     setRefreshing(false);
+    // The old answer stays on screen. Offline, the banner says why.
+    if (failure?.temporary && data !== undefined && isOnline()) showToast(failure.message);
   };
   // A cached answer stands in for a server that is away, never for one that says "gone".
   const shown = error && !error.temporary ? undefined : data;
@@ -185,7 +189,9 @@ export function usePages<R extends ListRoute>(
 
   const read = useReadState(items, isFetchNextPageError ? null : error, () => {
     // Whoever pulls to refresh is at the top, so the pages below need not be fetched again.
-    queryClient.setQueryData<LoadedPages>(shared.queryKey, (old) => old && firstPages(old, 1));
+    if (isOnline()) {
+      queryClient.setQueryData<LoadedPages>(shared.queryKey, (old) => old && firstPages(old, 1));
+    }
     return list.refetch();
   });
   const loadMore = async (): Promise<void> => {

@@ -50,7 +50,7 @@ export async function sendItem(accountId: string, item: QueuedItem): Promise<unk
   try {
     return await deliver(endpoint, { ...input, body }, { idempotencyKey: id, retry: false });
   } catch (error) {
-    const expired = error instanceof ApiError && error.code === 'media_missing';
+    const expired = error instanceof ApiError && 'photoPaths' in error.fields;
     if (!expired || !photos.some((photo) => photo.mediaPath)) throw error;
     // The server clears photos that no record took in time.
     const unsent = photos.map(({ name }) => ({ name }));

@@ -50,7 +50,10 @@ async function settle(accountId: string, item: QueuedItem): Promise<void> {
   } catch (error) {
     if (!(error instanceof ApiError) || error.temporary) throw error;
     // After a 401 the item stays on disk for its account.
-    if (error.status !== 401) await refuse(accountId, item, error);
+    if (error.status === 401) return;
+    // The server keeps keys of successes only: another tab sent this item, with uploads of its own.
+    if ('idempotencyKey' in error.fields) await removeItem(accountId, item.id);
+    else await refuse(accountId, item, error);
   }
 }
 

@@ -91,6 +91,17 @@ export async function openUnsent(accountId: string): Promise<void> {
   dropUnused(accountId, names, useUnsent.getState());
 }
 
+/** Takes over what another browser tab saved, so that the next save here does not undo it. */
+export async function rereadUnsent(changedKey: string): Promise<void> {
+  const { accountId } = useUnsent.getState();
+  if (!accountId || changedKey !== storageKey(accountId)) return;
+  await openPhotos(accountId);
+  const saved = await readJson<Unsent>(changedKey);
+  if (useUnsent.getState().accountId === accountId) {
+    useUnsent.setState({ drafts: {}, queue: [], ...saved });
+  }
+}
+
 export function closeUnsent(): void {
   useUnsent.setState(NOTHING);
 }

@@ -160,6 +160,13 @@ test('what breaks the rules is refused offline too, and never queued', async () 
   expect(pending().current).toEqual([]);
 });
 
+test('an item whose key the server knows has been sent, and does not return as a draft', async () => {
+  server.refuse(api.reviewVenue, 422, { fields: { idempotencyKey: 'Used.' } });
+  const draft = openDraft();
+  await review(draft);
+  expect([draft.current.exists, pending().current]).toEqual([false, []]);
+});
+
 test('a 401 signs out and keeps the item for that account alone', async () => {
   server.refuse(api.rateVenue, 401);
   await rate(4);

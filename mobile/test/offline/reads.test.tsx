@@ -6,7 +6,7 @@ import { signOut, usePages, usePreview, useRead, useRecentVenues, write } from '
 import { restoreSession } from '@/lib/api/account';
 import { queryClient } from '@/lib/api/cache';
 import { account, fakeServer, setConnected, signInAs, TestApi } from '@/test/api';
-import { held, page, venue, VENUE_ID } from './support';
+import { held, page, toast, venue, VENUE_ID } from './support';
 
 const LISBON = { query: { lat: 38.71, lon: -9.14 } };
 const like = () => act(() => write(api.likePost, { params: { id: VENUE_ID } }));
@@ -179,6 +179,13 @@ test('signing out clears the cache, and the next account never sees it', async (
   expect(result.current.items).toEqual([]);
   expect(await savedCache()).toBeNull();
   expect(server.requests(api.signOut)[0].headers.Authorization).toBe('Bearer token-of-ana');
+});
+
+test('a pull to refresh that fails keeps the list and says so', async () => {
+  const { result } = await openFeed();
+  server.refuse(api.forYou, 500, { message: 'Try again.' });
+  await act(() => result.current.refresh());
+  expect([ids(result), toast()]).toEqual([['a', 'b'], 'Try again.']);
 });
 
 test('what the server says is gone is not shown from the cache', async () => {

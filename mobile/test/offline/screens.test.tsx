@@ -12,7 +12,15 @@ import { account, fakeServer, setConnected, signInAs, TestApi } from '@/test/api
 import { renderScreen } from '@/test/support/screen';
 import { page, venue, VENUE_ID } from './support';
 
-const SWITCHES = { follow: true, like: true, comment: true, reply: true, offer: false, claim: true, moderation: true };
+const SWITCHES = {
+  follow: true,
+  like: true,
+  comment: true,
+  reply: true,
+  offer: false,
+  claim: true,
+  moderation: true,
+};
 
 function notification(changes) {
   const empty = { actor: null, venue: null, dishId: null, postId: null, text: null, detail: null };
@@ -36,17 +44,41 @@ test.each([
   ['Bruno started following you', follow(), 'Diner', { handle: 'bruno' }],
   ['Bruno liked your post', { type: 'like', actor, postId: 'p' }, 'Post', { id: 'p' }],
   ['Bruno commented on your post', { type: 'comment', actor, postId: 'p' }, 'Post', { id: 'p' }],
-  ['Venue v replied to your review', { type: 'reply', subject: 'review', venue: venue('v'), dishId: 'd' }, 'Reviews', { venueId: 'v', dishId: 'd' }],
+  [
+    'Venue v replied to your review',
+    { type: 'reply', subject: 'review', venue: venue('v'), dishId: 'd' },
+    'Reviews',
+    { venueId: 'v', dishId: 'd' },
+  ],
   ['Venue v has an offer for you', { type: 'offer', venue: venue('v') }, 'Venue', { id: 'v' }],
-  ['Your claim of Venue v was approved', { type: 'claim', detail: 'approved', venue: venue('v') }, 'ManageVenue', { id: 'v' }],
-  ['Your claim of Venue v was not approved', { type: 'claim', detail: 'rejected', venue: venue('v') }, 'Venue', { id: 'v' }],
-  ['Your post is visible again', { type: 'moderation', subject: 'post', detail: 'restored', postId: 'p' }, 'Post', { id: 'p' }],
+  [
+    'Your claim of Venue v was approved',
+    { type: 'claim', detail: 'approved', venue: venue('v') },
+    'ManageVenue',
+    { id: 'v' },
+  ],
+  [
+    'Your claim of Venue v was not approved',
+    { type: 'claim', detail: 'rejected', venue: venue('v') },
+    'Venue',
+    { id: 'v' },
+  ],
+  [
+    'Your post is visible again',
+    { type: 'moderation', subject: 'post', detail: 'restored', postId: 'p' },
+    'Post',
+    { id: 'p' },
+  ],
 ])('"%s" opens its subject and is marked as read', async (headline, item, name, params) => {
   server.on(api.notifications, page([notification(item)]));
   const view = show(<NotificationsScreen />);
   fireEvent.press(await screen.findByText(headline));
   expect(view.visited()).toEqual({ name, params });
-  await waitFor(() => expect(server.requests(api.readNotifications)).toMatchObject([{ body: { throughId: VENUE_ID } }]));
+  await waitFor(() =>
+    expect(server.requests(api.readNotifications)).toMatchObject([
+      { body: { throughId: VENUE_ID } },
+    ]),
+  );
   expect(screen.getByText('New')).toBeTruthy();
 });
 
@@ -81,7 +113,9 @@ test('a toggle is saved, and goes back when there is no connection', async () =>
   show(<SettingsScreen />);
   fireEvent.press(await screen.findByRole('switch', { name: 'Likes', checked: true }));
   await screen.findByRole('switch', { name: 'Likes', checked: false });
-  await waitFor(() => expect(server.requests(api.switchNotifications)[0].body).toEqual({ like: false }));
+  await waitFor(() =>
+    expect(server.requests(api.switchNotifications)[0].body).toEqual({ like: false }),
+  );
   setConnected(false);
   fireEvent.press(screen.getByRole('switch', { name: 'Comments' }));
   await screen.findByText(/needs a connection/);

@@ -112,6 +112,7 @@ export function createPhone() {
       require('@/lib/api/account'),
       require('@/lib/api/client'),
       require('@/lib/api/lifecycle'),
+      require('@/lib/api/upload'),
       require('@/lib/outbox/publish'),
       require('@/lib/outbox/sender'),
       require('@/lib/outbox/store'),

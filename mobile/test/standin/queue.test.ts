@@ -131,6 +131,18 @@ test.each([
   expect(await myPosts()).toHaveLength(1);
 });
 
+test('a document that was cut off inside a chunk arrives byte for byte', async () => {
+  const original = Buffer.concat([
+    Buffer.from('%PDF-1.7\n'),
+    picture(1_200_000),
+    Buffer.from('\n%%EOF\n'),
+  ]);
+  recordChunks((count) => (count === 2 ? 100_000 : undefined));
+  Network.setConnected(true);
+  const path = await phone.app.uploadFile(pickedPhoto(Uint8Array.from(original)), 'proof');
+  expect((await standIn.download(path, session.token)).equals(original)).toBe(true);
+});
+
 test('an upload that has expired starts again', async () => {
   await standIn.switchOn({ route: 'HEAD /uploads/:id', effect: 'refuse', status: 404 });
   const chunks = recordChunks((count) => (count === 2 ? phone.kill() : undefined));

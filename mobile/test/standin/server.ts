@@ -34,7 +34,7 @@ export async function startStandIn() {
 
   return {
     address,
-    download: (path) => send('GET', `/v1/media/${path}`),
+    download: (path, token) => send('GET', `/v1/media/${path}`, undefined, token),
     async call(route, { params, query, body } = {}, token = undefined) {
       const path = `/v1${pathOf(route, params)}?${Object.entries(query ?? {})
         .map((pair) => pair.join('='))
