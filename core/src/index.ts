@@ -10,3 +10,4 @@ export * from './points';
 export * from './ratings';
 export * from './taste';
 export * from './text';
+export * from './trending';

@@ -184,7 +184,7 @@ describe('bad input', () => {
     const refusal = await diner.send(api.reviewDish, { params: { id: NOWHERE }, body: good });
     expect(refusal).toMatchObject({
       status: 404,
-      body: { error: { message: 'This dish is not available.' } },
+      body: { error: { fields: { dishId: 'This dish is not available.' } } },
     });
   });
 

@@ -2,8 +2,9 @@ import { and, eq, getTableName, isNull, sql, type SQL } from 'drizzle-orm';
 import { CasingCache } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { rowsOf, type Db } from '../db/database';
-import { comments, dishes, likes, ratings, reviews } from '../db/schema';
+import { comments, dishes, follows, likes, ratings, reviews, venues } from '../db/schema';
 import type { Transaction } from '../db/transact';
+import { perServices } from '../services';
 import { tallies, type Figure, type Tally } from './tallies';
 
 /** The rows that a change may touch: a table, and a condition on it. */
@@ -81,14 +82,26 @@ async function apply({ db, changedVenues }: Transaction, share: Share): Promise<
   const tally = tallies[share.tally];
   if (!tally) return;
   const { target, figures } = tally;
-  const ranked = figures.some(({ column }) => column === dishes.tagSums);
   const changes = assignments(figures, (cell, place) => sql`${cell} + ${share.values[place]}`);
-  const returning = ranked ? sql`returning ${dishes.venueId} as id` : sql``;
-  const venues = await rowsOf<{ id: string }>(
+  // Matches follow a dish's tags, and Trending follows every review.
+  const venueId = target === dishes ? dishes.venueId : venues.id;
+  const followed = tally.source === reviews && (target === dishes || target === venues);
+  const changed = await rowsOf<{ id: string }>(
     db,
-    sql`update ${target} set ${changes} where ${target.id} = ${share.key} ${returning}`,
+    sql`update ${target} set ${changes} where ${target.id} = ${share.key}
+      ${followed ? sql`returning ${venueId} as id` : sql``}`,
   );
-  for (const { id } of venues) changedVenues.add(id);
+  for (const { id } of changed) changedVenues.add(id);
+}
+
+/** Counts this process's commits that may have changed who follows whom. */
+export const followChanges = perServices(() => ({ count: 0 }));
+
+function noteFollowChange({ services, afterCommit }: Transaction): void {
+  afterCommit.push(() => {
+    followChanges(services).count += 1;
+    return Promise.resolve();
+  });
 }
 
 /**
@@ -104,6 +117,7 @@ export async function recounting<Result>(
   const result = await change();
   const after = await measure(transaction.db, scope);
   for (const share of differences(before, after)) await apply(transaction, share);
+  if (scope.some(([table]) => table === follows)) noteFollowChange(transaction);
   return result;
 }
 
@@ -124,5 +138,6 @@ export function recountingPerson<Result>(
 ): Promise<Result> {
   const tables = [ratings, reviews, likes, comments];
   const scope: Scope = tables.map((table) => [table, eq(table.authorId, userId)]);
+  noteFollowChange(transaction);
   return recounting(transaction, scope, change);
 }

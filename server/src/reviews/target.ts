@@ -2,7 +2,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { statement, type Db } from '../db/database';
 import { dishes, venues, type ratings, type reviews } from '../db/schema';
 import { dishRefColumns } from '../discovery/cards';
-import { found } from '../http/refusal';
+import { found, notFound, Refusal } from '../http/refusal';
 
 export type TargetKind = 'venue' | 'dish';
 
@@ -40,9 +40,16 @@ const targets = {
   ),
 };
 
+/** It names the field, so that a form shows it beside the chosen dish. */
+function dishGone(): Refusal {
+  const { status, problem } = notFound('dish');
+  return new Refusal(status, { ...problem, fields: { dishId: problem.message } });
+}
+
 export async function findTarget(db: Db, kind: TargetKind, id: string): Promise<Target> {
   const [row] = await targets[kind](db).execute({ id });
-  return { dish: null, ...found(row, kind === 'dish' ? 'dish' : 'place') };
+  if (!row && kind === 'dish') throw dishGone();
+  return { dish: null, ...found(row, 'place') };
 }
 
 /** Names one diner's vote and review on one target. */
