@@ -11,3 +11,9 @@ body {
   outline: 2px solid theme('colors.brand');
   outline-offset: 2px;
 }
+
+/* Tailwind's reset would make placeholders too pale to read. */
+input::placeholder,
+textarea::placeholder {
+  color: theme('colors.ink-muted');
+}

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { useNav } from '@/lib/navigation';
 import { colors, GUTTER } from '@/lib/theme';
 import { Header, type HeaderProps } from './Header';
@@ -68,6 +69,7 @@ export function Screen({
       style={{ flex: 1, backgroundColor: colors.page }}
     >
       <Header {...header} />
+      <OfflineBanner />
       <BottomClearance value={clearance}>
         {scroll ? (
           <ScrollView

@@ -20,18 +20,19 @@ export function Toasts({ edge = 'bottom' }: { edge?: 'top' | 'bottom' }): ReactE
   const id = useId();
   const insets = useSafeAreaInsets();
   const inFront = useHosts(({ ids }) => ids.at(-1) === id);
-  const toast = useToast((state) => (inFront ? state.toast : null));
+  const current = useToast((state) => state.toast);
+  const toast = inFront ? current : null;
 
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
   useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, toast.action ? DECIDING_MS : READING_MS);
+    if (!current) return;
+    const timer = setTimeout(hideToast, current.action ? DECIDING_MS : READING_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
-  useAnnouncement(toast?.message);
+  }, [current]);
+  useAnnouncement(edge === 'bottom' ? current?.message : undefined);
 
   const action = toast?.action;
   return (

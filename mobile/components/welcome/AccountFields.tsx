@@ -1,6 +1,7 @@
 import { TEXT_LIMITS } from '@food/core';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { useHandleCheck } from '@/components/profile/useHandleCheck';
 import { Field, type Form } from '@/components/shared';
 import { t } from '@/lib/i18n';
 
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export function AccountFields({ form, creating, onSubmit }: Props): ReactElement {
+  const handleCheck = useHandleCheck(creating ? form.values.handle : '');
   const handle = useRef<TextInput>(null);
   const email = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
@@ -35,13 +37,14 @@ export function AccountFields({ form, creating, onSubmit }: Props): ReactElement
           <Field
             ref={handle}
             label={t('welcome.handle')}
-            hint={t('welcome.handleHint')}
+            hint={handleCheck.hint}
             icon="at-sign"
             autoComplete="off"
             onSubmitEditing={() => email.current?.focus()}
             {...VERBATIM}
             {...NEXT}
             {...form.field('handle')}
+            error={form.errorOf('handle') ?? handleCheck.error}
           />
         </>
       )}
