@@ -1,0 +1,65 @@
+import type { VenueRef } from '@food/core';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Photo, Text, Touch, type IconName } from '@/components/shared';
+import { FitNote } from './FitNote';
+import { MatchLabel } from './MatchBadge';
+
+/** What the callers of a venue's or a dish's row may set. */
+export interface RowOptions {
+  /** In place of the line of facts. */
+  detail?: string;
+  /** Before the photo, such as a rank. */
+  leading?: ReactNode;
+  /** For a picker: the whole row chooses, and its badge opens nothing. */
+  onPress?: () => void;
+}
+
+interface Props extends RowOptions {
+  item: VenueRef;
+  photoPath: string | null;
+  icon: IconName;
+  onPress: () => void;
+  /** A control beside the row. Left out, the match is shown as part of the row. */
+  badge?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A photo, a name, facts and a match on one line. */
+export function MatchRow({
+  item,
+  photoPath,
+  icon,
+  detail,
+  leading,
+  onPress,
+  badge,
+  children,
+}: Props): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Touch onPress={onPress} className="min-h-14 flex-1 flex-row items-center gap-3">
+        {leading}
+        <Photo path={photoPath} size="thumb" icon={icon} className="h-14 w-14 rounded-control" />
+        <View className="flex-1 gap-0.5">
+          <Text variant="label" numberOfLines={2}>
+            {item.name}
+          </Text>
+          {Boolean(detail) && (
+            <Text variant="caption" numberOfLines={2}>
+              {detail}
+            </Text>
+          )}
+          {children}
+          <FitNote item={item} />
+        </View>
+        {!badge && (
+          <View className="max-w-[38%]">
+            <MatchLabel item={item} />
+          </View>
+        )}
+      </Touch>
+      {badge && <View className="max-w-[38%]">{badge}</View>}
+    </View>
+  );
+}
