@@ -1,4 +1,5 @@
 import type { Routes } from '@/lib/navigation';
+import HomeScreen from './HomeScreen';
 
 export interface MatchParams {
   TasteSetup: undefined;
@@ -8,8 +9,8 @@ export interface MatchParams {
 }
 
 export const matchRoutes: Routes<MatchParams> = {
-  TasteSetup: { path: 'taste' },
-  Home: { path: '' },
-  Venue: { path: 'venues/:id' },
-  Dish: { path: 'dishes/:id' },
+  TasteSetup: { path: 'taste', load: () => import('./TasteSetupScreen') },
+  Home: { path: '', screen: HomeScreen },
+  Venue: { path: 'venues/:id', load: () => import('./VenueScreen') },
+  Dish: { path: 'dishes/:id', load: () => import('./DishScreen') },
 };

@@ -1,0 +1,57 @@
+import { api, dishCard, menuDish } from '@food/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ReviewsSection } from '@/components/reviews/ReviewsSection';
+import { VerdictActions } from '@/components/reviews/VerdictActions';
+import { IconButton, Loaded, Screen } from '@/components/shared';
+import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
+import { DietFacts } from '@/components/venue/DietFacts';
+import { DishHead } from '@/components/venue/DishHead';
+import { HowItTastes } from '@/components/venue/HowItTastes';
+import { usePreview, useRead } from '@/lib/api';
+import { t } from '@/lib/i18n';
+import { useNav, useParams } from '@/lib/navigation';
+import { usePosition } from '@/lib/position';
+
+export default function DishScreen(): ReactElement {
+  const nav = useNav();
+  const { id } = useParams('Dish');
+  const read = useRead(api.getDish, { params: { id }, query: { ...usePosition() } });
+  const card = usePreview(dishCard, { id });
+  const menuRow = usePreview(menuDish, { id });
+  const dish = read.data;
+  const head = dish ?? (read.error?.status === 404 ? undefined : (card ?? menuRow));
+
+  const post = dish && (
+    <IconButton
+      icon="camera"
+      label={t('match.venue.postAbout')}
+      onPress={() => nav.navigate('Compose', { venueId: dish.venueId, dishId: id })}
+    />
+  );
+  const footer = head && !dish?.ownedByMe && (
+    <View className="flex-row-reverse gap-2">
+      <VerdictActions target={{ venueId: dish?.venueId, dishId: id, name: head.name }} />
+    </View>
+  );
+  return (
+    <Screen
+      title={t('match.dish.title')}
+      action={post}
+      footer={footer}
+      onRefresh={read.refresh}
+      refreshing={read.refreshing}
+    >
+      {head ? <DishHead dish={head} /> : read.loading && <HeadSkeleton />}
+      <Loaded read={read} skeleton={<FactsSkeleton />}>
+        {(loaded) => (
+          <>
+            <HowItTastes dish={loaded} />
+            <DietFacts of={loaded} />
+          </>
+        )}
+      </Loaded>
+      {!read.error && <ReviewsSection target={{ dishId: id }} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { api, venueCard } from '@food/core';
+import type { ReactElement } from 'react';
+import { ReviewsSection } from '@/components/reviews/ReviewsSection';
+import { Loaded, Screen, Text } from '@/components/shared';
+import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
+import { DietFacts } from '@/components/venue/DietFacts';
+import { VenueActions } from '@/components/venue/VenueActions';
+import { VenueHead } from '@/components/venue/VenueHead';
+import { WhatToOrder } from '@/components/venue/WhatToOrder';
+import { usePreview, useRead } from '@/lib/api';
+import { t } from '@/lib/i18n';
+import { useParams } from '@/lib/navigation';
+import { usePosition } from '@/lib/position';
+
+export default function VenueScreen(): ReactElement {
+  const { id } = useParams('Venue');
+  const read = useRead(api.getVenue, { params: { id }, query: { ...usePosition() } });
+  const card = usePreview(venueCard, { id });
+  const venue = read.data;
+  const head = venue ?? (read.error?.status === 404 ? undefined : card);
+  return (
+    <Screen
+      title={t('match.venue.title')}
+      footer={head && <VenueActions venue={head} />}
+      onRefresh={read.refresh}
+      refreshing={read.refreshing}
+    >
+      {head ? <VenueHead venue={head} /> : read.loading && <HeadSkeleton />}
+      <Loaded read={read} skeleton={<FactsSkeleton />}>
+        {(loaded) => (
+          <>
+            <WhatToOrder venue={loaded} />
+            <DietFacts of={loaded} />
+          </>
+        )}
+      </Loaded>
+      {!read.error && <ReviewsSection target={{ venueId: id }} />}
+      {venue?.fromOpenStreetMap && (
+        <Text variant="caption" className="text-center">
+          {t('match.venue.osm')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { api, mapDimensions, type Taste } from '@food/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DISH_ICON } from '@/components/match/DishRow';
+import { MatchLabel } from '@/components/match/MatchBadge';
+import { capitalised, distanceWords, gapWords } from '@/components/match/words';
+import { Photo, Text } from '@/components/shared';
+import { useRead } from '@/lib/api';
+import { joinFacts } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { useScope } from '@/lib/scope';
+
+/** Follows the sliders. It is an extra, so without a dish or a connection it draws nothing. */
+export function BestMatchPreview({ taste }: { taste: Taste }): ReactElement | null {
+  const scope = useScope();
+  const query = { ...scope.query, ...mapDimensions((dimension) => taste[dimension]) };
+  const { data } = useRead(
+    api.previewTaste,
+    { query },
+    { keepPrevious: true, enabled: scope.ready },
+  );
+  if (!data?.dish) return null;
+  const { dish, inReach } = data;
+  const { gap } = dish.fit;
+  return (
+    <View accessible role="status" className="flex-row items-center gap-3 pb-1">
+      <Photo
+        path={dish.photoPath}
+        size="thumb"
+        icon={DISH_ICON}
+        className="h-14 w-14 rounded-control"
+      />
+      <View className="flex-1">
+        <Text variant="caption" numberOfLines={1}>
+          {t(inReach || scope.kind === 'none' ? 'match.setup.preview' : 'match.setup.previewFar')}
+        </Text>
+        <Text variant="label" numberOfLines={1}>
+          {dish.name}
+        </Text>
+        <Text variant="caption" tone={gap?.wide ? 'ember' : 'ink-muted'} numberOfLines={1}>
+          {gap?.wide ? capitalised(gapWords(gap)) : joinFacts(dish.venue.name, distanceWords(dish))}
+        </Text>
+      </View>
+      <MatchLabel item={dish} />
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { CUISINES, DIETARY_FLAGS, MAX_CUISINES, type Cuisine, type DietaryFlag } from '@food/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Pill, PillRow, SectionTitle, Text } from '@/components/shared';
+import { t } from '@/lib/i18n';
+
+// prettier-ignore
+const COMMON_CUISINES: readonly Cuisine[] = [
+  'chinese', 'coffee', 'indian', 'italian', 'japanese', 'mexican', 'middle_eastern', 'portuguese',
+  'seafood', 'thai',
+];
+
+interface Props<Choice> {
+  value: Choice[];
+  onChange: (value: Choice[]) => void;
+}
+
+function toggled<Choice>(chosen: Choice[], choice: Choice): Choice[] {
+  return chosen.includes(choice) ? chosen.filter((each) => each !== choice) : [...chosen, choice];
+}
+
+export function CuisineChips({ value, onChange }: Props<Cuisine>): ReactElement {
+  const [shortList] = useState([...COMMON_CUISINES, ...value]);
+  const [showsAll, setShowsAll] = useState(false);
+  const full = value.length >= MAX_CUISINES;
+  const title = t('match.setup.cuisines');
+  return (
+    <View className="gap-1">
+      <SectionTitle title={title}>
+        <Text variant="caption">
+          {t('match.setup.chosen', { chosen: value.length, max: MAX_CUISINES })}
+        </Text>
+      </SectionTitle>
+      <PillRow wrap label={title}>
+        {CUISINES.filter((cuisine) => showsAll || shortList.includes(cuisine)).map((cuisine) => (
+          <Pill
+            key={cuisine}
+            label={t(`common.cuisine.${cuisine}`)}
+            selected={value.includes(cuisine)}
+            disabled={full && !value.includes(cuisine)}
+            onPress={() => onChange(toggled(value, cuisine))}
+          />
+        ))}
+        {!showsAll && (
+          <Pill
+            icon="plus"
+            label={t('match.setup.allCuisines', { total: CUISINES.length })}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </PillRow>
+      {full && (
+        <Text variant="caption" aria-live="polite">
+          {t('match.setup.full', { max: MAX_CUISINES })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function DietaryChips({ value, onChange }: Props<DietaryFlag>): ReactElement {
+  const title = t('match.setup.dietary');
+  return (
+    <View className="gap-1">
+      <SectionTitle title={title} />
+      <PillRow wrap label={title}>
+        {DIETARY_FLAGS.map((flag) => (
+          <Pill
+            key={flag}
+            label={t(`common.dietary.${flag}`)}
+            selected={value.includes(flag)}
+            onPress={() => onChange(toggled(value, flag))}
+          />
+        ))}
+      </PillRow>
+    </View>
+  );
+}

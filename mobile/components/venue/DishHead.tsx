@@ -1,0 +1,42 @@
+import type { DishCard, DishDetail, MenuDish } from '@food/core';
+import type { ReactElement } from 'react';
+import { DISH_ICON } from '@/components/match/DishRow';
+import { FitNote } from '@/components/match/FitNote';
+import { MatchBadge } from '@/components/match/MatchBadge';
+import { Card, LinkButton, Tag, Text } from '@/components/shared';
+import { t } from '@/lib/i18n';
+import { useNav } from '@/lib/navigation';
+import { Hero } from './Hero';
+import { RatingLine } from './RatingLine';
+
+/** It needs only the tapped row, so it stands before the dish's own answer comes. */
+export function DishHead({
+  dish,
+}: {
+  dish: (DishCard | MenuDish) & Partial<DishDetail>;
+}): ReactElement {
+  const nav = useNav();
+  const { venue } = dish;
+  return (
+    <>
+      <Hero name={dish.name} photoPaths={dish.photoPath ? [dish.photoPath] : []} icon={DISH_ICON}>
+        <MatchBadge large dish={dish} />
+        {dish.viral && <Tag tone="blush" icon="trending-up" label={t('match.facts.viral')} />}
+      </Hero>
+      <Card className="gap-1.5">
+        <Text variant="title">{dish.name}</Text>
+        {venue && (
+          <LinkButton
+            icon="map-pin"
+            label={venue.name}
+            onPress={() => nav.navigate('Venue', { id: venue.id })}
+            className="-my-2.5 max-w-full self-start"
+          />
+        )}
+        <RatingLine of={dish} />
+        <FitNote item={dish} />
+        {dish.sample && <Tag tone="grey" icon="info" label={t('match.dish.sample')} />}
+      </Card>
+    </>
+  );
+}

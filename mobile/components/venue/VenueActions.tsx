@@ -1,0 +1,47 @@
+import type { VenueCard, VenueDetail } from '@food/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { RecommendSheet } from '@/components/profile/RecommendSheet';
+import { VerdictActions } from '@/components/reviews/VerdictActions';
+import { Button } from '@/components/shared';
+import { t } from '@/lib/i18n';
+import { useNav } from '@/lib/navigation';
+
+export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail> }): ReactElement {
+  const nav = useNav();
+  const [recommending, setRecommending] = useState(false);
+  const { id, name, myRecommendation } = venue;
+  return (
+    <View className="flex-row gap-2">
+      {venue.ownedByMe ? (
+        <Button
+          icon="bar-chart-2"
+          label={t('match.venue.manage')}
+          onPress={() => nav.navigate('ManageVenue', { id })}
+          className="flex-1"
+        />
+      ) : (
+        <View className="flex-1 flex-row-reverse gap-2">
+          <VerdictActions stacked target={{ venueId: id, name }} />
+        </View>
+      )}
+      <Button
+        stacked
+        variant={myRecommendation ? 'mint' : 'secondary'}
+        icon={myRecommendation ? 'check' : 'bookmark'}
+        label={t(myRecommendation ? 'match.venue.recommended' : 'match.venue.recommend')}
+        onPress={() => setRecommending(true)}
+        className="min-w-24"
+      />
+      <Button
+        stacked
+        variant="secondary"
+        icon="camera"
+        label={t('match.venue.post')}
+        onPress={() => nav.navigate('Compose', { venueId: id })}
+        className="min-w-16"
+      />
+      <RecommendSheet venue={venue} visible={recommending} onClose={() => setRecommending(false)} />
+    </View>
+  );
+}
