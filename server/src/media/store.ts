@@ -1,7 +1,6 @@
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { diskStore } from './disk-store';
-import { s3Store } from './s3-store';
 
 export interface S3Settings {
   endpoint: string;
@@ -23,6 +22,19 @@ export interface MediaStore {
   list(): AsyncIterable<string>;
 }
 
+/** The S3 library is large, so only a server that uses it loads it. */
+function lazyS3Store(settings: S3Settings): MediaStore {
+  const store = import('./s3-store').then(({ s3Store }) => s3Store(settings));
+  return {
+    put: async (key, bytes) => (await store).put(key, bytes),
+    read: async (key) => (await store).read(key),
+    remove: async (keys) => (await store).remove(keys),
+    async *list() {
+      yield* (await store).list();
+    },
+  };
+}
+
 export function openMediaStore(settings: { dataDir: string; s3: S3Settings | null }): MediaStore {
-  return settings.s3 ? s3Store(settings.s3) : diskStore(path.resolve(settings.dataDir, 'media'));
+  return settings.s3 ? lazyS3Store(settings.s3) : diskStore(path.resolve(settings.dataDir, 'media'));
 }

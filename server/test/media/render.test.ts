@@ -1,0 +1,97 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { PHOTO_SIZES } from '@food/core';
+import sharp from 'sharp';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { renderPhoto } from '../../src/media/render';
+import { openMediaStore } from '../../src/media/store';
+import { plainJpeg } from '../support/posts';
+
+const canvas = (width, height, background, channels = 3) =>
+  sharp({ create: { width, height, channels, background } });
+
+async function pixelAt(file, left, top) {
+  return [...(await sharp(file).extract({ left, top, width: 1, height: 1 }).raw().toBuffer())];
+}
+const near = (colour) => colour.map((value) => expect.closeTo(value, -1));
+
+describe('rendering', () => {
+  test('1200×1800 with orientation 6 and a position comes out upright, 3:2 and bare', async () => {
+    const leftEdge = await canvas(300, 1800, 'blue').png().toBuffer();
+    const stored = await canvas(1200, 1800, 'white')
+      .composite([{ input: leftEdge, left: 0, top: 0 }])
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '60/1 8/1 48/1' } })
+      .jpeg()
+      .toBuffer();
+    expect(await sharp(stored).metadata()).toMatchObject({ orientation: 6, exif: expect.any(Buffer) });
+
+    const { files } = await renderPhoto(stored);
+    const headers = await Promise.all(PHOTO_SIZES.map((size) => sharp(files[size]).metadata()));
+    expect(headers.map(({ width, height }) => `${width}×${height}`)).toEqual(['480×320', '1350×900', '1800×1200']);
+    for (const size of PHOTO_SIZES) {
+      // A simple WebP has room for pixels alone.
+      expect(files[size].toString('latin1', 8, 16)).toBe('WEBPVP8 ');
+      expect(await pixelAt(files[size], 400, 10)).toEqual(near([0, 0, 255]));
+    }
+  });
+
+  test.each([
+    ['Display P3', (image) => image.withIccProfile('p3').jpeg({ quality: 100 }), [200, 60, 40]],
+    ['16-bit', (image) => image.toColourspace('rgb16').png(), [200, 60, 40]],
+    ['AVIF', (image) => image.avif({ lossless: true }), [200, 60, 40]],
+    ['GIF', (image) => image.gif(), [200, 60, 40]],
+    ['grey', (image) => image.linear(0, 128).toColourspace('b-w').png(), [128, 128, 128]],
+    ['transparent', (image) => image.ensureAlpha(0).png(), [255, 255, 255]],
+  ])('a %s image keeps its colour in sRGB', async (_, encode, colour) => {
+    const { files } = await renderPhoto(await encode(canvas(64, 64, { r: 200, g: 60, b: 40 })).toBuffer());
+    expect(await pixelAt(files.full, 32, 32)).toEqual(near(colour));
+  });
+
+  test.each([
+    [1, 1, [1, 1]],
+    [9000, 2, [2048, 1]],
+  ])('%i×%i has every size', async (width, height, full) => {
+    const photo = await renderPhoto(await plainJpeg(width, height));
+    expect([photo.width, photo.height]).toEqual(full);
+  });
+
+  test('what is not a whole photo within the limit is refused with its cause', async () => {
+    const noise = { type: 'gaussian', mean: 128, sigma: 30 };
+    const whole = await sharp({ create: { width: 400, height: 400, channels: 3, noise } }).jpeg().toBuffer();
+    const huge = Buffer.from(whole);
+    const frameHeader = huge.indexOf(Buffer.from([0xff, 0xc0]));
+    huge.writeUInt16BE(11_000, frameHeader + 5);
+    huge.writeUInt16BE(11_000, frameHeader + 7);
+
+    await expect(renderPhoto(Buffer.from('Not a photo'))).rejects.toThrow('not a photo');
+    await expect(renderPhoto(Buffer.from('<svg width="9" height="9"/>'))).rejects.toThrow('not a photo');
+    await expect(renderPhoto(whole.subarray(0, whole.length / 2))).rejects.toThrow('cut off');
+    await expect(renderPhoto(whole.subarray(0, 20))).rejects.toThrow('cut off');
+    await expect(renderPhoto(huge)).rejects.toThrow('larger than 120 megapixels');
+  });
+});
+
+test('the disk store lists whole files only, and keeps keys inside its folder', async () => {
+  const dataDir = await mkdtemp(join(tmpdir(), 'media-'));
+  onTestFinished(() => rm(dataDir, { recursive: true }));
+  const store = openMediaStore({ dataDir, s3: null });
+  const keys = async () => {
+    const all = [];
+    for await (const key of store.list()) all.push(key);
+    return all;
+  };
+  expect(await keys()).toEqual([]);
+
+  await store.put('photos/ab/one', Buffer.from('first'));
+  await writeFile(join(dataDir, 'media/photos/ab/.two'), 'left by a crash');
+  expect(await keys()).toEqual(['photos/ab/one']);
+  expect(await text(await store.read('photos/ab/one'))).toBe('first');
+  expect(await store.read('photos/ab/two')).toBeNull();
+  await expect(store.put('../outside', Buffer.from(''))).rejects.toThrow('Not a media key');
+
+  await store.remove(['photos/ab/one', 'photos/ab/two']);
+  expect(await keys()).toEqual([]);
+});
