@@ -36,5 +36,7 @@ function lazyS3Store(settings: S3Settings): MediaStore {
 }
 
 export function openMediaStore(settings: { dataDir: string; s3: S3Settings | null }): MediaStore {
-  return settings.s3 ? lazyS3Store(settings.s3) : diskStore(path.resolve(settings.dataDir, 'media'));
+  return settings.s3
+    ? lazyS3Store(settings.s3)
+    : diskStore(path.resolve(settings.dataDir, 'media'));
 }

@@ -25,7 +25,12 @@ const change = (table, { id }, values) =>
     ),
   );
 const coverOf = async (table, cover, { id }) =>
-  (await community.db.select({ path: cover(moderator.id) }).from(table).where(eq(table.id, id)))[0].path;
+  (
+    await community.db
+      .select({ path: cover(moderator.id) })
+      .from(table)
+      .where(eq(table.id, id))
+  )[0].path;
 
 async function scene() {
   const ana = await community.diner();
@@ -64,10 +69,14 @@ test('a proof is for its claimant and moderators alone, and a PDF only downloads
   const [ana, ben] = [await community.diner(), await community.diner()];
   const pdf = await upload(community, ana, { bytes: Buffer.from('%PDF-1.7'), purpose: 'proof' });
   for (const path of [pdf, await upload(community, ana, { purpose: 'proof' })]) {
-    const statuses = await Promise.all([undefined, ben, ana, moderator].map((as) => statusOf(path, as)));
+    const statuses = await Promise.all(
+      [undefined, ben, ana, moderator].map((as) => statusOf(path, as)),
+    );
     expect(statuses).toEqual([401, 404, 200, 200]);
   }
-  expect((await fetchMedia(community, pdf, { as: ana })).headers['content-disposition']).toMatch(/^attachment/);
+  expect((await fetchMedia(community, pdf, { as: ana })).headers['content-disposition']).toMatch(
+    /^attachment/,
+  );
 });
 
 test('a photo on two posts lasts until both are deleted, and past the week of an unattached one', async () => {
@@ -85,7 +94,10 @@ test('a photo on two posts lasts until both are deleted, and past the week of an
 test('a venue or dish without a photo shows one from its latest visible post', async () => {
   const { ana, venue, dish, post, path } = await scene();
   const later = await addPost(community, ana, venue.id);
-  const covers = async () => [await coverOf(venues, venueCover, venue), await coverOf(dishes, dishCover, dish)];
+  const covers = async () => [
+    await coverOf(venues, venueCover, venue),
+    await coverOf(dishes, dishCover, dish),
+  ];
   expect(await covers()).toEqual([later.photoPaths[0], path]);
   await change(posts, later, { status: 'hidden' });
   expect(await covers()).toEqual([path, path]);
@@ -93,7 +105,7 @@ test('a venue or dish without a photo shows one from its latest visible post', a
   expect(await covers()).toEqual([null, null]);
 });
 
-test("forgetting a person removes every file of theirs, also from a venue that stays", async () => {
+test('forgetting a person removes every file of theirs, also from a venue that stays', async () => {
   const before = await storedKeys(community);
   const { ana, path } = await scene();
   const venuePhoto = await upload(community, ana);
@@ -107,7 +119,9 @@ test("forgetting a person removes every file of theirs, also from a venue that s
 
   await transact(community.services, (transaction) => forgetMediaOf(transaction, ana.id));
   expect(await storedKeys(community)).toEqual(before);
-  expect([await statusOf(path, moderator), await statusOf(venuePhoto, moderator)]).toEqual([404, 404]);
+  expect([await statusOf(path, moderator), await statusOf(venuePhoto, moderator)]).toEqual([
+    404, 404,
+  ]);
   const [kept] = await community.db.select().from(venues).where(eq(venues.id, venue.id));
   expect(kept.photoPaths).toEqual([]);
 });

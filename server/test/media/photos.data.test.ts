@@ -12,7 +12,12 @@ const folder = process.env.TEST_DATA_DIR && join(process.env.TEST_DATA_DIR, 'pho
 const names = folder ? readdirSync(folder).filter((name) => !name.endsWith('.txt')) : [];
 const bytesOf = (name) => readFile(join(folder, name));
 
-const miniature = (image) => image.resize(48, 48, { fit: 'fill' }).flatten({ background: 'white' }).raw().toBuffer();
+const miniature = (image) =>
+  image
+    .resize(48, 48, { fit: 'fill', fastShrinkOnLoad: false })
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer();
 const distance = (one, other) =>
   one.reduce((sum, value, index) => sum + Math.abs(value - other[index]), 0) / one.length;
 
@@ -31,12 +36,15 @@ const P3_TO_SRGB = [
   [-0.0196, -0.0786, 1.0983],
 ];
 const toLight = (value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
-const fromLight = (light) => (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
+const fromLight = (light) =>
+  light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055;
 
 function p3AsSrgb(pixels) {
   return Uint8ClampedArray.from(pixels, (_, index) => {
     const start = index - (index % 3);
-    const terms = P3_TO_SRGB[index % 3].map((weight, channel) => weight * toLight(pixels[start + channel] / 255));
+    const terms = P3_TO_SRGB[index % 3].map(
+      (weight, channel) => weight * toLight(pixels[start + channel] / 255),
+    );
     return 255 * fromLight(terms[0] + terms[1] + terms[2]);
   });
 }
@@ -67,15 +75,20 @@ describe.skipIf(!folder)('real photos', () => {
     }
   });
 
-  test.each(['orientation-1.jpg', 'progressive.jpg', 'iphone-rotated.heic', 'display-p3.webp', 'alpha.png'])(
-    'two thirds of %s are refused',
-    async (name) => {
-      const bytes = await bytesOf(name);
-      const uploadId = await sendBytes(community, ana, bytes.subarray(0, (bytes.length * 2) / 3));
-      const { status, body } = await ana.send(api.createMedia, { body: { uploadId, purpose: 'photo' } });
-      expect([status, body.error.message]).toEqual([422, expect.stringContaining('cut off')]);
-    },
-  );
+  test.each([
+    'orientation-1.jpg',
+    'progressive.jpg',
+    'iphone-rotated.heic',
+    'display-p3.webp',
+    'alpha.png',
+  ])('two thirds of %s are refused', async (name) => {
+    const bytes = await bytesOf(name);
+    const uploadId = await sendBytes(community, ana, bytes.subarray(0, (bytes.length * 2) / 3));
+    const { status, body } = await ana.send(api.createMedia, {
+      body: { uploadId, purpose: 'photo' },
+    });
+    expect([status, body.error.message]).toEqual([422, expect.stringContaining('cut off')]);
+  });
 
   test('a HEIC is decoded off the thread that answers requests', async () => {
     const uploadId = await sendBytes(community, ana, await bytesOf('iphone-rotated.heic'));

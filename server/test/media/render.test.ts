@@ -26,11 +26,18 @@ describe('rendering', () => {
       .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '60/1 8/1 48/1' } })
       .jpeg()
       .toBuffer();
-    expect(await sharp(stored).metadata()).toMatchObject({ orientation: 6, exif: expect.any(Buffer) });
+    expect(await sharp(stored).metadata()).toMatchObject({
+      orientation: 6,
+      exif: expect.any(Buffer),
+    });
 
     const { files } = await renderPhoto(stored);
     const headers = await Promise.all(PHOTO_SIZES.map((size) => sharp(files[size]).metadata()));
-    expect(headers.map(({ width, height }) => `${width}×${height}`)).toEqual(['480×320', '1350×900', '1800×1200']);
+    expect(headers.map(({ width, height }) => `${width}×${height}`)).toEqual([
+      '480×320',
+      '1350×900',
+      '1800×1200',
+    ]);
     for (const size of PHOTO_SIZES) {
       // A simple WebP has room for pixels alone.
       expect(files[size].toString('latin1', 8, 16)).toBe('WEBPVP8 ');
@@ -46,7 +53,9 @@ describe('rendering', () => {
     ['grey', (image) => image.linear(0, 128).toColourspace('b-w').png(), [128, 128, 128]],
     ['transparent', (image) => image.ensureAlpha(0).png(), [255, 255, 255]],
   ])('a %s image keeps its colour in sRGB', async (_, encode, colour) => {
-    const { files } = await renderPhoto(await encode(canvas(64, 64, { r: 200, g: 60, b: 40 })).toBuffer());
+    const { files } = await renderPhoto(
+      await encode(canvas(64, 64, { r: 200, g: 60, b: 40 })).toBuffer(),
+    );
     expect(await pixelAt(files.full, 32, 32)).toEqual(near(colour));
   });
 
@@ -60,14 +69,18 @@ describe('rendering', () => {
 
   test('what is not a whole photo within the limit is refused with its cause', async () => {
     const noise = { type: 'gaussian', mean: 128, sigma: 30 };
-    const whole = await sharp({ create: { width: 400, height: 400, channels: 3, noise } }).jpeg().toBuffer();
+    const whole = await sharp({ create: { width: 400, height: 400, channels: 3, noise } })
+      .jpeg()
+      .toBuffer();
     const huge = Buffer.from(whole);
     const frameHeader = huge.indexOf(Buffer.from([0xff, 0xc0]));
     huge.writeUInt16BE(11_000, frameHeader + 5);
     huge.writeUInt16BE(11_000, frameHeader + 7);
 
     await expect(renderPhoto(Buffer.from('Not a photo'))).rejects.toThrow('not a photo');
-    await expect(renderPhoto(Buffer.from('<svg width="9" height="9"/>'))).rejects.toThrow('not a photo');
+    await expect(renderPhoto(Buffer.from('<svg width="9" height="9"/>'))).rejects.toThrow(
+      'not a photo',
+    );
     await expect(renderPhoto(whole.subarray(0, whole.length / 2))).rejects.toThrow('cut off');
     await expect(renderPhoto(whole.subarray(0, 20))).rejects.toThrow('cut off');
     await expect(renderPhoto(huge)).rejects.toThrow('larger than 120 megapixels');

@@ -46,7 +46,9 @@ async function arrange(followed, wanted) {
       await db.delete(follows);
       if (rows.length > 0) await db.insert(posts).values(rows);
       for (const index of followed) {
-        await db.insert(follows).values({ followerId: reader.id, followeeId: authors[index].id, createdAt: now });
+        await db
+          .insert(follows)
+          .values({ followerId: reader.id, followeeId: authors[index].id, createdAt: now });
       }
     });
   });
@@ -65,10 +67,16 @@ test('25 posts with one timestamp come exactly once in pages of 10', async () =>
 });
 
 test('with the newest 20 of 30 posts hidden, the first page holds the other 10', async () => {
-  const wanted = Array.from({ length: 30 }, (_, minute) => ({ minute, status: minute < 10 ? 'visible' : 'hidden' }));
+  const wanted = Array.from({ length: 30 }, (_, minute) => ({
+    minute,
+    status: minute < 10 ? 'visible' : 'hidden',
+  }));
   const expected = idsOf((await arrange([0], wanted)).slice(20));
   for (const route of [api.followingFeed, api.userPosts]) {
-    const { items, nextCursor } = await reader.call(route, { params: authors[0], query: { limit: 10 } });
+    const { items, nextCursor } = await reader.call(route, {
+      params: authors[0],
+      query: { limit: 10 },
+    });
     expect([idsOf(items), nextCursor]).toEqual([expected, null]);
   }
 });
@@ -100,8 +108,13 @@ test('Following is the visible posts of the followed, newest first, at any page 
 test('Following leaves out those who are blocked or being deleted', async () => {
   const [kept] = await arrange([0, 1, 2], [{ author: 0, minute: 9 }, { author: 1 }, { author: 2 }]);
   const createdAt = new Date();
-  await community.db.insert(blocks).values({ blockerId: authors[1].id, blockedId: reader.id, createdAt });
-  await community.db.update(users).set({ deletionRequestedAt: createdAt }).where(eq(users.id, authors[2].id));
+  await community.db
+    .insert(blocks)
+    .values({ blockerId: authors[1].id, blockedId: reader.id, createdAt });
+  await community.db
+    .update(users)
+    .set({ deletionRequestedAt: createdAt })
+    .where(eq(users.id, authors[2].id));
   expect(await following(20)).toEqual([kept.id]);
 });
 
@@ -119,7 +132,8 @@ test('a page of 50 takes as many statements as a page of 5', async () => {
   const statements = async (route, limit) => {
     spy.mockClear();
     await reader.call(route, { params: authors[0], query: { limit } });
-    return spy.mock.calls.filter(([query]) => /"posts"|"likes"|"users"/.test(query.text ?? query)).length;
+    return spy.mock.calls.filter(([query]) => /"posts"|"likes"|"users"/.test(query.text ?? query))
+      .length;
   };
   for (const route of [api.followingFeed, api.userPosts]) {
     expect([await statements(route, 5), await statements(route, 50)]).toEqual([2, 2]);

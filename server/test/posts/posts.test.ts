@@ -21,7 +21,10 @@ beforeAll(async () => {
 const pointsOf = async (diner) => (await diner.call(api.getMe)).points;
 const at = ({ id }, body) => ({ params: { id }, body });
 const told = (diner, type) =>
-  community.db.$count(notifications, and(eq(notifications.userId, diner.id), eq(notifications.type, type)));
+  community.db.$count(
+    notifications,
+    and(eq(notifications.userId, diner.id), eq(notifications.type, type)),
+  );
 
 async function scene() {
   const [ana, ben] = [await community.diner(), await community.diner()];
@@ -77,9 +80,12 @@ describe('publishing', () => {
   test('a caption takes 500 family emoji, and not 501', async () => {
     const { ana, post } = await scene();
     const body = { venueId: venue.id, photoPaths: post.photoPaths };
-    const publish = (count) => ana.send(api.createPost, { body: { ...body, caption: FAMILY.repeat(count) } });
+    const publish = (count) =>
+      ana.send(api.createPost, { body: { ...body, caption: FAMILY.repeat(count) } });
     expect((await publish(500)).body.caption).toBe(FAMILY.repeat(500));
-    expect((await publish(501)).body.error.fields).toEqual({ caption: 'Use at most 500 characters.' });
+    expect((await publish(501)).body.error.fields).toEqual({
+      caption: 'Use at most 500 characters.',
+    });
   });
 
   test('a bad post is refused at its field, and earns nothing', async () => {
@@ -108,9 +114,14 @@ describe('publishing', () => {
   test('only its author edits a caption, which is marked and earns nothing', async () => {
     const { ana, ben, post } = await scene();
     expect((await ben.send(api.editCaption, at(post, { caption: 'Mine' }))).status).toBe(403);
-    expect((await ana.call(api.editCaption, at(post, { caption: post.caption }))).edited).toBe(false);
+    expect((await ana.call(api.editCaption, at(post, { caption: post.caption }))).edited).toBe(
+      false,
+    );
     await ana.call(api.editCaption, at(post, { caption: 'Dinner' }));
-    expect(await ben.call(api.getPost, at(post))).toMatchObject({ caption: 'Dinner', edited: true });
+    expect(await ben.call(api.getPost, at(post))).toMatchObject({
+      caption: 'Dinner',
+      edited: true,
+    });
     expect(await pointsOf(ana)).toBe(10);
   });
 });
@@ -123,7 +134,9 @@ describe('likes and comments', () => {
     const property = fc.asyncProperty(taps, async (sequence) => {
       const post = await addPost(community, ana, venue.id);
       await Promise.all(
-        sequence.map(([fan, liked]) => fans[fan].call(liked ? api.likePost : api.unlikePost, at(post))),
+        sequence.map(([fan, liked]) =>
+          fans[fan].call(liked ? api.likePost : api.unlikePost, at(post)),
+        ),
       );
       const views = await Promise.all(fans.map((fan) => fan.call(api.getPost, at(post))));
       const standing = views.filter(({ liked }) => liked).length;
@@ -142,7 +155,8 @@ describe('likes and comments', () => {
 
   test('comments list newest first, earn 2 and tell the author', async () => {
     const { ana, ben, post } = await scene();
-    for (const text of ['One', 'Two', FAMILY.repeat(300)]) await ben.call(api.addComment, at(post, { text }));
+    for (const text of ['One', 'Two', FAMILY.repeat(300)])
+      await ben.call(api.addComment, at(post, { text }));
     for (const text of ['  ', FAMILY.repeat(301)]) {
       expect((await ben.send(api.addComment, at(post, { text }))).status).toBe(422);
     }
@@ -166,7 +180,9 @@ describe('likes and comments', () => {
 
   test('a blocked diner can neither see, like nor comment, and no one is told', async () => {
     const { ana, ben, post } = await scene();
-    await community.db.insert(blocks).values({ blockerId: ana.id, blockedId: ben.id, createdAt: new Date() });
+    await community.db
+      .insert(blocks)
+      .values({ blockerId: ana.id, blockedId: ben.id, createdAt: new Date() });
     const answers = [
       await ben.send(api.getPost, at(post)),
       await ben.send(api.likePost, at(post)),
