@@ -12,8 +12,7 @@ const Tab = createBottomTabNavigator();
 const tabs = TABS.flatMap((tab) => screenComponents.filter(({ name }) => name === tab));
 const controls = { menu: <SideMenu />, bell: headerSlots.bell && <headerSlots.bell /> };
 
-export function Tabs(): ReactElement | null {
-  if (tabs.length === 0) return null;
+export function Tabs(): ReactElement {
   return (
     <TabHeaderControls value={controls}>
       <Tab.Navigator tabBar={(bar) => <TabBar {...bar} />} screenOptions={{ headerShown: false }}>

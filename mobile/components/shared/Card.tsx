@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { shadows } from '@/lib/theme';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -23,7 +23,7 @@ export function Card({
 }: CardProps): ReactElement {
   const surface = {
     className: clsx('rounded-card bg-card', padded ? 'p-4' : 'overflow-hidden', className),
-    style: [shadows.card, style],
+    style: StyleSheet.flatten([shadows.card, style]),
     ...rest,
   };
   return onPress ? <Touch onPress={onPress} label={label} {...surface} /> : <View {...surface} />;

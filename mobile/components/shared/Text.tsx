@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Text as PlainText, type TextProps } from 'react-native';
+import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 import { colors, type ColorName } from '@/lib/theme';
 
 interface Variant {
@@ -49,7 +49,8 @@ export function Text({
       {...heading}
       {...rest}
       className={clsx(look.classes, className)}
-      style={[{ color: colors[tone ?? look.tone] }, style]}
+      // On the web NativeWind pushes the classes into a style array, where a memoized one keeps them.
+      style={StyleSheet.flatten([{ color: colors[tone ?? look.tone] }, style])}
     />
   );
 }

@@ -13,7 +13,7 @@ function Mark({ size }: { size: number }): ReactElement {
     <View
       aria-hidden
       className="items-center justify-center bg-brand"
-      style={[{ width: size, height: size, borderRadius: size * 0.28 }, shadows.floating]}
+      style={{ width: size, height: size, borderRadius: size * 0.28, ...shadows.floating }}
     >
       <Svg width={size * 0.8} height={size * 0.8} viewBox={`0 0 ${MARK.size} ${MARK.size}`}>
         <Path d={MARK.bowl} fill={colors.white} />

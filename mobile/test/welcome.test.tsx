@@ -1,0 +1,69 @@
+import { api } from '@food/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import WelcomeScreen from '@/app/welcome/WelcomeScreen';
+import { useSession } from '@/stores/session';
+import { account, fakeServer, TestApi } from '@/test/api';
+import { renderScreen } from '@/test/support/screen';
+
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Tokyo' }] }));
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+function fill(values) {
+  for (const [label, text] of Object.entries(values)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  }
+}
+
+const CREDENTIALS = { Email: 'ana@example.com', Password: 'long enough' };
+let server;
+
+beforeEach(() => {
+  server = fakeServer();
+  server.on(api.checkHandle, { available: true });
+  renderScreen(<WelcomeScreen />, { wrapper: TestApi });
+});
+
+test("sign-up keeps what was typed for sign-in, and sends the phone's time zone", async () => {
+  server.on(api.signUp, { token: 'new', user: account({ taste: null }) });
+  fill(CREDENTIALS);
+  press('Create an account');
+  expect(screen.getByText(/accept the terms/)).toBeOnTheScreen();
+  fill({ Name: 'Ana', Handle: 'ana' });
+  press('Create account');
+  await waitFor(() => expect(useSession.getState().token).toBe('new'));
+  expect(server.requests(api.signUp)[0].body).toMatchObject({
+    email: 'ana@example.com',
+    handle: 'ana',
+    timeZone: 'Asia/Tokyo',
+  });
+});
+
+test('a bad field is named without a request, until it is edited', async () => {
+  fill({ Email: 'ana' });
+  press('Sign in');
+  await screen.findByText(/Enter an email address/);
+  fill({ Email: 'ana@' });
+  expect(screen.queryByText(/Enter an email address/)).toBeNull();
+  expect(screen.getByText('Enter a password.')).toBeOnTheScreen();
+  expect(server.requests(api.signIn)).toEqual([]);
+});
+
+test.each([401, 403])('a %d shows on the form and keeps the typing', async (status) => {
+  server.refuse(api.signIn, status, { message: 'Not this time.' });
+  fill(CREDENTIALS);
+  press('Sign in');
+  expect(await screen.findByText('Not this time.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('long enough');
+});
+
+test.each([
+  [409, 'handle'],
+  [422, 'timeZone'],
+])('a %d about %s shows once, whether or not it has a field', async (status, field) => {
+  server.refuse(api.signUp, status, { message: 'Change it.', fields: { [field]: 'Change it.' } });
+  press('Create an account');
+  fill({ ...CREDENTIALS, Name: 'Ana', Handle: 'ana' });
+  press('Create account');
+  expect(await screen.findAllByText('Change it.')).toHaveLength(1);
+});
