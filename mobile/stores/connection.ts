@@ -9,7 +9,7 @@ export interface Connection {
 
 export const useConnection = create<Connection>(() => ({ network: true, server: true }));
 
-export function isOnline({ network, server }: Connection = useConnection.getState()): boolean {
+export function isOnline({ network, server } = useConnection.getState()): boolean {
   return network && server;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { UnsentItems } from '@/components/offline/UnsentItems';
+import { HomeCityRow } from '@/components/settings/HomeCityRow';
 import { NotificationToggles } from '@/components/settings/NotificationToggles';
 import { Button, Card, ListRow, Screen, SectionTitle } from '@/components/shared';
 import { askToSignOut } from '@/lib/api';
@@ -20,6 +21,7 @@ export default function SettingsScreen(): ReactElement {
           hint={taste?.cuisines.map((cuisine) => t(`common.cuisine.${cuisine}`)).join(', ')}
           onPress={() => nav.navigate('TasteSetup')}
         />
+        <HomeCityRow />
       </Card>
       <NotificationToggles />
       <Card>

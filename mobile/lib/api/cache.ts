@@ -13,7 +13,7 @@ export const queryClient = new QueryClient({
 export type ReadKey = readonly [viewer: string, path: string, input: Input, shape: 'one' | 'pages'];
 
 /** Every percentage depends on who looks and on their taste, so answers are filed under both. */
-export function viewerOf({ me }: Session = useSession.getState()): string {
+export function viewerOf({ me } = useSession.getState()): string {
   return JSON.stringify([me?.id, me?.taste]);
 }
 

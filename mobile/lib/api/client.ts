@@ -56,5 +56,5 @@ export function call<R extends Route>(
   input: Sent<R>,
   options?: CallOptions,
 ): Promise<Answer<R>> {
-  return request(route, input as Input, options) as Promise<Answer<R>>;
+  return request(route, input, options) as Promise<Answer<R>>;
 }

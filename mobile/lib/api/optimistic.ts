@@ -42,12 +42,12 @@ function mapObjects(value: unknown, change: (found: object) => unknown): unknown
   return change(Object.fromEntries(parts) as object);
 }
 
-function editAnswers(route: Route, change: (answers: never[], input: never) => unknown[]): void {
+function editAnswers<R extends Route>(route: R, change: (answers: Answer<R>[], input: Sent<R>) => unknown[]): void {
   for (const read of cachedReads(route)) {
     const [, , input, shape] = keyOf(read);
     const list = read.state.data as LoadedPages;
     const answers = shape === 'pages' ? list.pages : [read.state.data];
-    const changed = change(answers as never[], input as never);
+    const changed = change(answers as Answer<R>[], input as Sent<R>);
     edit(read, shape === 'pages' ? { ...list, pages: changed } : changed[0]);
   }
 }
@@ -57,7 +57,8 @@ const editor: CacheEditor = {
     editAnswers(route, (answers, input) => answers.map((answer) => change(answer, input)));
   },
   updateItems(route, change) {
-    editAnswers(route, (pages: Page<unknown>[], input) => {
+    editAnswers(route, (answers, input) => {
+ const pages = answers as Page<unknown>[];
       const items = change(distinctItems(pages) as never[], input);
       return pages.map((page, index) => ({ ...page, items: index === 0 ? items : [] }));
     });

@@ -134,7 +134,7 @@ export function useRead<R extends Route>(
   options: ReadOptions = {},
 ): Read<Answer<R>> {
   const { data, error, refetch } = useQuery<unknown, ApiError>({
-    ...useSharedOptions<unknown>(route, input as Input, 'one', options),
+    ...useSharedOptions<unknown>(route, input, 'one', options),
     queryFn: ({ signal }) => call(route, input, { signal }),
   });
   return useReadState(data as Answer<R> | undefined, error, refetch);

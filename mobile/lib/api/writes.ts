@@ -99,12 +99,12 @@ export async function write<R extends Route>(
   route: R,
   input: Sent<R>,
   { errors = 'toast', optimistic, refresh }: WriteOptions<R> = {},
-  idempotencyKey: string = randomUUID(),
+  idempotencyKey = randomUUID(),
 ): Promise<Written<R>> {
   const { token } = useSession.getState();
   const send = async (): Promise<unknown> => {
     if (useSession.getState().token !== token) throw signedOut();
-    return deliver(route, input as Input, { idempotencyKey, refresh });
+    return deliver(route, input, { idempotencyKey, refresh });
   };
   try {
     const invalid = checkBody(route, (input as Input).body);
@@ -130,14 +130,15 @@ export function useWrite<R extends Route>(route: R, options: WriteOptions<R> = {
 
   const run = async (input: Sent<R>): Promise<Written<R>> => {
     const action = JSON.stringify([route.method, route.path, input]);
-    const repeated = !options.optimistic && undecided.current?.action === action;
-    const key = (repeated && undecided.current?.key) || randomUUID();
-    undecided.current = { action, key };
+    const earlier = options.optimistic ? null : undecided.current;
+    const key = earlier?.action === action ? earlier.key : randomUUID();
+    const attempt = { action, key };
+    undecided.current = attempt;
     setError(null);
     setRunning((count) => count + 1);
     const result = await write(route, input, options, key);
     const decided = result.ok || !result.error.temporary;
-    if (decided && undecided.current?.key === key) undecided.current = null;
+    if (decided && undecided.current === attempt) undecided.current = null;
     setRunning((count) => count - 1);
     if (!result.ok) setError(result.error);
     return result;

@@ -100,5 +100,5 @@ export function publish<R extends Route>(
   input: Sent<R>,
   options: PublishOptions,
 ): Promise<Outcome<Answer<R>>> {
-  return enqueue(route, input as Input, options) as Promise<Outcome<Answer<R>>>;
+  return enqueue(route, input, options) as Promise<Outcome<Answer<R>>>;
 }

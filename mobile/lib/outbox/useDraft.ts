@@ -116,7 +116,7 @@ export function useDraft<Value extends object>(key: string, blank: Value): Draft
       }).catch(warnNotSaved);
     },
     publish: (route, input, options) => {
-      underWay.current ??= send(route, input as Input, options);
+      underWay.current ??= send(route, input, options);
       return underWay.current as Promise<Outcome<never>>;
     },
   };
