@@ -1,6 +1,6 @@
 import type { Route } from '@food/core';
 import { QueryClient, type Query } from '@tanstack/react-query';
-import { useSession, type Session } from '@/stores/session';
+import { useSession } from '@/stores/session';
 import type { Input } from './client';
 
 export const queryClient = new QueryClient({
