@@ -1,9 +1,14 @@
 import { api } from '@food/core';
 import { expect, expectAccessible, screenshot, test } from './support';
 
-test('a follow rings the bell, opens the follower, and can be switched off', async ({ page, diner, openAs }) => {
+test('a follow rings the bell, opens the follower, and can be switched off', async ({
+  page,
+  diner,
+  openAs,
+}) => {
   const ana = await diner({ handle: 'ana' });
-  const follow = async (details) => (await diner(details)).call(api.follow, { params: { handle: 'ana' } });
+  const follow = async (details) =>
+    (await diner(details)).call(api.follow, { params: { handle: 'ana' } });
   await follow({ handle: 'bruno', displayName: 'Bruno' });
 
   await openAs(ana);
@@ -24,12 +29,23 @@ test('a follow rings the bell, opens the follower, and can be switched off', asy
   expect(await ana.call(api.unreadNotifications)).toEqual({ count: 0 });
 });
 
-test('Settings chooses a home city, shows the credits, and signs out', async ({ page, diner, openAs }) => {
+test('Settings chooses a home city, shows the credits, and signs out', async ({
+  page,
+  diner,
+  openAs,
+}) => {
   const ana = await diner();
   await openAs(ana, '/settings');
   await page.getByRole('button', { name: /Home city/ }).click();
-  await page.getByRole('dialog').getByRole('searchbox').or(page.getByRole('dialog').getByRole('textbox')).fill('porto');
-  await page.getByRole('button', { name: /^Porto.*Portugal/ }).first().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('searchbox')
+    .or(page.getByRole('dialog').getByRole('textbox'))
+    .fill('porto');
+  await page
+    .getByRole('button', { name: /^Porto.*Portugal/ })
+    .first()
+    .click();
   await expect(page.getByRole('button', { name: /Home city.*Porto/ })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'settings');

@@ -42,7 +42,10 @@ function mapObjects(value: unknown, change: (found: object) => unknown): unknown
   return change(Object.fromEntries(parts) as object);
 }
 
-function editAnswers<R extends Route>(route: R, change: (answers: Answer<R>[], input: Sent<R>) => unknown[]): void {
+function editAnswers<R extends Route>(
+  route: R,
+  change: (answers: Answer<R>[], input: Sent<R>) => unknown[],
+): void {
   for (const read of cachedReads(route)) {
     const [, , input, shape] = keyOf(read);
     const list = read.state.data as LoadedPages;
@@ -58,7 +61,7 @@ const editor: CacheEditor = {
   },
   updateItems(route, change) {
     editAnswers(route, (answers, input) => {
- const pages = answers as Page<unknown>[];
+      const pages = answers as Page<unknown>[];
       const items = change(distinctItems(pages) as never[], input);
       return pages.map((page, index) => ({ ...page, items: index === 0 ? items : [] }));
     });

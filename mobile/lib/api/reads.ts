@@ -64,7 +64,9 @@ function useInFront(): boolean {
 }
 
 function withoutPosition([viewer, path, input, shape]: ReadKey): string {
-  const query = { ...input.query, lat: undefined, lon: undefined };
+  const query: Input['query'] = { ...input.query, lat: undefined, lon: undefined };
+  // Where there is no signal there is often no position either, and lists turn to the home city.
+  if (!isOnline() && query.cityId === useSession.getState().me?.homeCity?.id) delete query.cityId;
   return hashKey([viewer, path, { ...input, query }, shape]);
 }
 

@@ -142,6 +142,14 @@ test('offline after a cold start, the feed and its venues are there, and refresh
   await waitFor(() => expect(ids(result)).toEqual(['fresh']));
 });
 
+test('offline and without a position, the home city shows the saved feed; another city does not', async () => {
+  await signInAs({ homeCity: { id: 'lisbon', name: 'Lisbon' } });
+  await openFeed();
+  setConnected(false);
+  expect(ids((await openFeed({ query: { cityId: 'lisbon' } })).result)).toEqual(['a', 'b']);
+  expect(ids((await openFeed({ query: { cityId: 'porto' } })).result)).toEqual([]);
+});
+
 test("the saved cache is bounded, and holds one's own profile but nobody else's", async () => {
   server.on(api.forYou, ({ query }) =>
     page([venue(`page-${query.cursor ?? 0}`)], String(Number(query.cursor ?? 0) + 1)),
