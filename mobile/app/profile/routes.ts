@@ -8,8 +8,8 @@ export interface ProfileParams {
 }
 
 export const profileRoutes: Routes<ProfileParams> = {
-  Profile: { path: 'profile' },
-  Diner: { path: 'diners/:handle' },
-  People: { path: 'diners/:handle/people/:list' },
-  ProfileForm: { path: 'profile/edit' },
+  Profile: { path: 'profile', load: () => import('./ProfileScreen') },
+  Diner: { path: 'diners/:handle', load: () => import('./DinerScreen') },
+  People: { path: 'diners/:handle/people/:list', load: () => import('./PeopleScreen') },
+  ProfileForm: { path: 'profile/edit', load: () => import('./ProfileFormScreen') },
 };

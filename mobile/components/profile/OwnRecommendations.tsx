@@ -1,0 +1,167 @@
+import type { Recommendation } from '@food/core';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { View, type FlatList } from 'react-native';
+import ReorderableList from 'react-native-reorderable-list';
+import {
+  ActionSheet,
+  EmptyState,
+  KEYBOARD_SCROLLING,
+  LeaveGuard,
+  LinkButton,
+  Loaded,
+  MoreFooter,
+  pullToRefresh,
+  Text,
+  useBottomClearance,
+  type SheetAction,
+} from '@/components/shared';
+import { t } from '@/lib/i18n';
+import { openTab } from '@/lib/navigation';
+import { useMe } from '@/stores/session';
+import { showToast } from '@/stores/toast';
+import { DragSurface } from './DragSurface';
+import { moveEntry, removeEntry } from './listChanges';
+import { OwnEntry } from './OwnEntry';
+import { shareRecommendations } from './sharing';
+import type { DinerListProps } from './TabbedLists';
+import { useDragGesture } from './useDragGesture';
+import { useRecommendations } from './useRecommendations';
+
+/** A lifted row tilts by itself, in place of the list's own fading. */
+const NO_CELL_ANIMATIONS = { opacity: 1, transform: [] };
+
+/** Everything that a drag or a swipe does, for those who cannot make one. */
+function actionsFor(
+  items: Recommendation[],
+  id: string | undefined,
+  edit: (item: Recommendation) => void,
+): (SheetAction | false)[] {
+  const from = items.findIndex((item) => item.id === id);
+  const item = items[from];
+  if (!item) return [];
+  const moveTo = (to: number) => (): void => {
+    moveEntry(items, from, to);
+    showToast(t('profile.list.moved', { name: item.venue.name, rank: to + 1 }));
+  };
+  return [
+    from > 1 && { icon: 'chevrons-up', label: t('profile.list.moveTop'), onPress: moveTo(0) },
+    from > 0 && { icon: 'arrow-up', label: t('profile.list.moveUp'), onPress: moveTo(from - 1) },
+    from + 1 < items.length && {
+      icon: 'arrow-down',
+      label: t('profile.list.moveDown'),
+      onPress: moveTo(from + 1),
+    },
+    { icon: 'edit-2', label: t('profile.list.editNote'), onPress: () => edit(item) },
+    {
+      icon: 'trash-2',
+      label: t('common.remove'),
+      danger: true,
+      onPress: () => removeEntry(item.venue),
+    },
+  ];
+}
+
+function Toolbar(): ReactElement {
+  const me = useMe();
+  return (
+    <View className="-mt-3 flex-row items-center justify-between gap-3">
+      <Text variant="caption" className="shrink">
+        {t('profile.list.hint')}
+      </Text>
+      <LinkButton
+        icon="share"
+        label={t('common.share')}
+        aria-label={t('profile.share.list')}
+        onPress={() => shareRecommendations(me)}
+      />
+    </View>
+  );
+}
+
+export function OwnRecommendations(props: DinerListProps): ReactElement {
+  const { attach, top, contentStyle, tabsHeight } = props.frame;
+  const pages = useRecommendations(props);
+  const { items } = pages;
+  const { touching, lifted, listProps } = useDragGesture();
+  const clearance = useBottomClearance();
+  const [menu, setMenu] = useState<{ item: Recommendation; visible: boolean }>();
+  // Kept here because a row that scrolls far away is unmounted.
+  const [typed, setTyped] = useState<Record<string, string | undefined>>({});
+
+  const list = useRef<FlatList<Recommendation>>(null);
+  const keepList = useCallback(
+    (mounted: FlatList<Recommendation> | null) => {
+      list.current = mounted;
+      attach(mounted);
+    },
+    [attach],
+  );
+
+  const type = (id: string, text: string | undefined): void =>
+    setTyped((others) => ({ ...others, [id]: text }));
+  const edit = (item: Recommendation): void => {
+    type(item.id, typed[item.id] ?? item.note);
+    // At the top, the editor and its buttons stay clear of the keyboard.
+    list.current?.scrollToItem({ item, viewOffset: tabsHeight });
+  };
+
+  const empty = (): ReactElement => (
+    <EmptyState
+      icon="bookmark"
+      title={t('profile.list.emptyOwn')}
+      hint={t('profile.list.emptyOwnHint')}
+      action={{ label: t('profile.list.find'), onPress: () => openTab('Search') }}
+    />
+  );
+  return (
+    <>
+      <DragSurface lifted={lifted}>
+        <ReorderableList
+          ref={keepList}
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => (
+            <OwnEntry
+              item={item}
+              touching={touching}
+              typed={typed[item.id]}
+              onType={(text) => type(item.id, text)}
+              onEdit={() => edit(item)}
+              onMenu={() => setMenu({ item, visible: true })}
+            />
+          )}
+          onReorder={({ from, to }) => moveEntry(items, from, to)}
+          shouldUpdateActiveItem
+          cellAnimations={NO_CELL_ANIMATIONS}
+          autoscrollThresholdOffset={{ start: tabsHeight, end: clearance }}
+          ListHeaderComponent={
+            <>
+              {top}
+              {items.length > 0 && <Toolbar />}
+            </>
+          }
+          ListEmptyComponent={
+            <View>
+              <Loaded read={pages}>{empty}</Loaded>
+            </View>
+          }
+          ListFooterComponent={<MoreFooter pages={pages} />}
+          onEndReached={() => !pages.moreError && pages.loadMore()}
+          onEndReachedThreshold={1}
+          windowSize={7}
+          refreshControl={pullToRefresh(pages.refreshing, pages.refresh)}
+          contentContainerStyle={contentStyle}
+          {...KEYBOARD_SCROLLING}
+          {...listProps}
+        />
+      </DragSurface>
+      <ActionSheet
+        visible={menu?.visible ?? false}
+        title={menu?.item.venue.name}
+        actions={actionsFor(items, menu?.item.id, edit)}
+        onClose={() => setMenu(menu && { ...menu, visible: false })}
+      />
+      <LeaveGuard when={items.some(({ id, note }) => (typed[id] ?? note) !== note)} />
+    </>
+  );
+}
