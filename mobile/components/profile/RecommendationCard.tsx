@@ -1,6 +1,7 @@
 import type { Recommendation } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
 import { Card, Photo, Stars, StarShape, Text, Touch } from '@/components/shared';
 import { formatDistance, joinFacts } from '@/lib/format';
@@ -45,7 +46,7 @@ export function Note({ note }: { note: string }): ReactElement {
 interface Props {
   item: Recommendation;
   /** The one control at the right. */
-  control?: ReactNode;
+  control: ReactNode;
   /** The note, or its editor. */
   children?: ReactNode;
   lifted?: boolean;
@@ -62,7 +63,7 @@ export function RecommendationCard({ item, control, children, lifted, onLongPres
           onPress={() => nav.push('Venue', { id: venue.id })}
           onLongPress={onLongPress}
           delayLongPress={300}
-          className={`flex-1 flex-row items-center gap-2.5 py-3 pl-2 ${control ? '' : 'pr-3'}`}
+          className="flex-1 flex-row items-center gap-2.5 py-3 pl-2 pr-1"
         >
           <Text variant="figure" tone="brand" className="min-w-5 text-center">
             {item.rank}
@@ -77,9 +78,10 @@ export function RecommendationCard({ item, control, children, lifted, onLongPres
             </Text>
             {stars !== null && <Stars value={stars} size={12} />}
             {topDish && <TopDish dish={topDish} />}
+            <FitNote item={venue} />
           </View>
-          <MatchBadge match={venue.match} />
         </Touch>
+        <MatchBadge venue={venue} />
         {control}
       </View>
       {children}

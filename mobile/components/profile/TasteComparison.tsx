@@ -10,7 +10,7 @@ import {
 } from '@food/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MatchBadge } from '@/components/match/MatchBadge';
+import { MatchLabel } from '@/components/match/MatchBadge';
 import {
   LinkButton,
   ListRow,
@@ -135,7 +135,7 @@ export function TasteComparison({ profile, visible, onClose }: Props): ReactElem
           leading={
             <Photo path={venue.photoPath} size="thumb" icon="coffee" className="h-11 w-11 rounded-tag" />
           }
-          trailing={<MatchBadge match={venue.match} />}
+          trailing={<MatchLabel item={venue} />}
           onPress={() => {
             onClose();
             nav.push('Venue', { id: venue.id });

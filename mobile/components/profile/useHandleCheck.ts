@@ -1,19 +1,12 @@
 import { api, handle as handleField, TEXT_LIMITS } from '@food/core';
-import { useEffect, useState } from 'react';
 import { useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
+import { useSettled } from '@/lib/useSettled';
 import { useSession } from '@/stores/session';
-
-const TYPING_PAUSE_MS = 350;
 
 /** What to say beneath a handle field. Nothing is called wrong until the typing pauses. */
 export function useHandleCheck(text: string): { error?: string; hint?: string } {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
+  const settled = useSettled(text);
   const ownHandle = useSession((session) => session.me?.handle);
   const { data: handle = '', error } = handleField.safeParse(text);
   const paused = settled === text;

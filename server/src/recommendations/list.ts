@@ -4,7 +4,9 @@ import { z } from 'zod';
 import { sqlStatement, statement } from '../db/database';
 import { cities, dishes, ratings, recommendations, venues } from '../db/schema';
 import { venueVisible } from '../db/visibility';
-import { dishRefColumns, dishRefOf, venueCards, venueRefs } from '../discovery/cards';
+import { dishRefColumns, dishRefOf, venueCards } from '../discovery/cards';
+import { venueMatcher } from '../discovery/matches';
+import { originOf } from '../discovery/scope';
 import { voteCounted } from '../figures/tallies';
 import type { Reading } from '../http/endpoint';
 import { cutPage, readCursor } from '../http/paging';
@@ -67,15 +69,9 @@ async function pageOfEntries(
 
   const [below, after] = readCursor(cursor, z.tuple([z.int(), z.int()]), [Infinity, START]);
   const entries = await entriesAfter(db, { ...filter, after: START, rows: null });
-  const refOf = await venueRefs(
-    reading,
-    entries.map(({ venueId }) => venueId),
-  );
+  const matchOf = venueMatcher(reading);
   const ranked = entries
-    .map((entry) => ({
-      ...entry,
-      percent: refOf({ id: entry.venueId, name: '' }).match.percent ?? 0,
-    }))
+    .map((entry) => ({ ...entry, percent: matchOf(entry.venueId) ?? 0 }))
     .filter(({ percent, position }) => percent < below || (percent === below && position > after))
     .sort((one, other) => other.percent - one.percent || one.position - other.position);
   return cutPage(ranked, limit, ({ percent, position }) => [percent, position]);
@@ -88,9 +84,8 @@ export async function listRecommendations(
 ): Promise<Page<Recommendation>> {
   const { items: entries, nextCursor } = await pageOfEntries(reading, authorId, query);
   const venueIds = entries.map(({ venueId }) => venueId);
-  const { lat, lon } = query;
   const [cards, votes] = await Promise.all([
-    venueCards(reading, venueIds, lat === undefined || lon === undefined ? null : { lat, lon }),
+    venueCards(reading, venueIds, originOf(query)),
     votesAt(reading.db).execute({ authorId, venueIds }),
   ]);
   const items = entries.flatMap((entry) => {
