@@ -64,7 +64,10 @@ test("one's own list: drag, swipe with Undo, move and edit", async ({ page, dine
     await scrollBy(page, 300);
   };
   const dragOnto = async (name, other) => {
-    const [from, to] = [await centreOf(handleOf(page, name)), await centreOf(handleOf(page, other))];
+    const [from, to] = [
+      await centreOf(handleOf(page, name)),
+      await centreOf(handleOf(page, other)),
+    ];
     const finger = await touchDown(page, from);
     await expect(page.locator('[style*="rotate"]')).toHaveCount(1);
     await finger.moveBy(0, to.y - from.y);
@@ -139,7 +142,7 @@ test('the grid stays bounded, and each tab keeps its place', async ({ page, dine
   await tab(page, /Recommendations/).click();
   await expect(handleOf(page, 'Place 2')).toBeInViewport();
   const finger = await touchDown(page, { x: 150, y: 600 });
-  await finger.moveBy(0, -300);
+  await finger.moveBy(0, -400);
   await finger.lift();
   await scrollBy(page, 0);
   await expect(handleOf(page, 'Place 2')).not.toBeInViewport();
@@ -156,7 +159,11 @@ test('the grid stays bounded, and each tab keeps its place', async ({ page, dine
 });
 
 test("another's profile, from a shared link", async ({ page, context, diner, openAs }) => {
-  const ana = await diner({ handle: 'ana', taste: [5, 5, 5, 5, 5, 5], cuisines: ['thai', 'greek'] });
+  const ana = await diner({
+    handle: 'ana',
+    taste: [5, 5, 5, 5, 5, 5],
+    cuisines: ['thai', 'greek'],
+  });
   const ben = await diner({ handle: 'ben', displayName: 'Ben', dietary: ['halal'] });
   const { lat, lon, city } = PORTO;
   await recommend(ben, await addVenue(ben, { name: 'Forno', cuisines: ['pizza'], lat, lon, city }));

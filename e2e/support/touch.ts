@@ -8,7 +8,8 @@ export async function centreOf(element: Locator) {
 /** A finger on the screen. The browser treats it as a real one, and may scroll with it. */
 export async function touchDown(page: Page, start: { x: number; y: number }) {
   const browser = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const send = (type, touchPoints) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints });
   await send('touchStart', [start]);
   return {
     async moveBy(dx: number, dy: number, steps = 16) {

@@ -17,7 +17,12 @@ export default function DinerScreen(): ReactElement {
       title={`@${read.data?.handle ?? handle}`}
       action={read.data && <DinerMenu profile={read.data} />}
     >
-      <DinerPage key={`${handle} ${params.tab}`} handle={handle} read={read} initialTab={params.tab} />
+      <DinerPage
+        key={`${handle} ${params.tab}`}
+        handle={handle}
+        read={read}
+        initialTab={params.tab}
+      />
     </Screen>
   );
 }

@@ -40,7 +40,13 @@ function Portrait({ person }: { person: Person }): ReactElement {
   );
 }
 
-function Identity({ person, followsViewer }: { person: Person; followsViewer?: boolean }): ReactElement {
+function Identity({
+  person,
+  followsViewer,
+}: {
+  person: Person;
+  followsViewer?: boolean;
+}): ReactElement {
   return (
     <View className="flex-row items-center gap-4">
       <Portrait person={person} />
@@ -83,7 +89,10 @@ function Figures({ profile, own }: { profile: Profile; own: boolean }): ReactEle
       )}
       <StatTile
         value={profile.points}
-        label={[t('profile.points'), own && pending > 0 && t('profile.pendingPoints', { count: pending })]
+        label={[
+          t('profile.points'),
+          own && pending > 0 && t('profile.pendingPoints', { count: pending }),
+        ]
           .filter(Boolean)
           .join('\n')}
         onPress={own ? () => nav.navigate('Points') : undefined}

@@ -18,7 +18,11 @@ export function DragSurface({ lifted, children }: DragSurfaceProps): ReactElemen
     return () => element?.removeEventListener('touchmove', keepTouch);
   }, [lifted]);
 
-  const press = ({ clientX, clientY, currentTarget: { style } }: PointerEvent<HTMLElement>): void => {
+  const press = ({
+    clientX,
+    clientY,
+    currentTarget: { style },
+  }: PointerEvent<HTMLElement>): void => {
     start.current = { x: clientX, y: clientY };
     // The list learns where its rows are from `onLayout`, which a browser sends on a change of size
     // and not of place. An invisible change of width has every row report again.

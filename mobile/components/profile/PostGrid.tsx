@@ -2,15 +2,7 @@ import { api, type Post } from '@food/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  EmptyState,
-  Icon,
-  PagedList,
-  Photo,
-  Skeleton,
-  Text,
-  Touch,
-} from '@/components/shared';
+import { EmptyState, Icon, PagedList, Photo, Skeleton, Text, Touch } from '@/components/shared';
 import { usePages } from '@/lib/api';
 import { formatDate } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -71,7 +63,11 @@ interface RowProps {
 function Row({ first, last, cell }: RowProps): ReactElement {
   return (
     <View
-      className={clsx('flex-row overflow-hidden', first && 'rounded-t-card', last && 'rounded-b-card')}
+      className={clsx(
+        'flex-row overflow-hidden',
+        first && 'rounded-t-card',
+        last && 'rounded-b-card',
+      )}
       style={{ gap: SEAM }}
     >
       {COLUMNS.map((column) => (
@@ -110,7 +106,13 @@ interface Props extends DinerListProps {
   onSeeRecommendations: (() => void) | undefined;
 }
 
-export function PostGrid({ handle, frame, onRefresh, own, onSeeRecommendations }: Props): ReactElement {
+export function PostGrid({
+  handle,
+  frame,
+  onRefresh,
+  own,
+  onSeeRecommendations,
+}: Props): ReactElement {
   const nav = useNav();
   const posts = usePages(api.userPosts, { params: { handle }, query: { limit: POSTS_PER_PAGE } });
   const queued = usePending('post');

@@ -12,7 +12,12 @@ import { shadows } from '@/lib/theme';
 /** From further away, the city says more than the distance. */
 const NEARBY_METERS = 25_000;
 
-function factsOf({ cuisines: [cuisine], kind, city, distanceMeters }: Recommendation['venue']): string {
+function factsOf({
+  cuisines: [cuisine],
+  kind,
+  city,
+  distanceMeters,
+}: Recommendation['venue']): string {
   const near = distanceMeters !== null && distanceMeters <= NEARBY_METERS;
   return joinFacts(
     cuisine ? t(`common.cuisine.${cuisine}`) : t(`common.kind.${kind}`),
@@ -53,7 +58,13 @@ interface Props {
   onLongPress?: () => void;
 }
 
-export function RecommendationCard({ item, control, children, lifted, onLongPress }: Props): ReactElement {
+export function RecommendationCard({
+  item,
+  control,
+  children,
+  lifted,
+  onLongPress,
+}: Props): ReactElement {
   const nav = useNav();
   const { venue, stars, topDish } = item;
   return (
@@ -68,7 +79,12 @@ export function RecommendationCard({ item, control, children, lifted, onLongPres
           <Text variant="figure" tone="brand" className="min-w-5 text-center">
             {item.rank}
           </Text>
-          <Photo path={venue.photoPath} size="thumb" icon="coffee" className="h-14 w-14 rounded-control" />
+          <Photo
+            path={venue.photoPath}
+            size="thumb"
+            icon="coffee"
+            className="h-14 w-14 rounded-control"
+          />
           <View className="flex-1 gap-0.5">
             <Text variant="name" numberOfLines={2}>
               {venue.name}

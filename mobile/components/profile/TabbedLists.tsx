@@ -96,7 +96,11 @@ export function TabbedLists({ header, initial, renderTabs, renderList }: Props):
       </View>
     ),
     // Even an empty list must be long enough to scroll the header away.
-    contentStyle: { minHeight: viewHeight + headerHeight, paddingHorizontal: GUTTER, paddingBottom },
+    contentStyle: {
+      minHeight: viewHeight + headerHeight,
+      paddingHorizontal: GUTTER,
+      paddingBottom,
+    },
     tabsHeight,
     opened: switched || index === initial,
   });

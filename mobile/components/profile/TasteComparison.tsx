@@ -60,7 +60,15 @@ function Bar({ tone, value }: { tone: typeof MINE | typeof THEIRS; value: number
   );
 }
 
-function Values({ mine, theirs, name }: { mine: Taste; theirs: Taste; name: string }): ReactElement {
+function Values({
+  mine,
+  theirs,
+  name,
+}: {
+  mine: Taste;
+  theirs: Taste;
+  name: string;
+}): ReactElement {
   return (
     <View className="gap-2">
       <View aria-hidden className="flex-row justify-end gap-4">
@@ -133,7 +141,12 @@ export function TasteComparison({ profile, visible, onClose }: Props): ReactElem
           title={venue.name}
           hint={venue.city}
           leading={
-            <Photo path={venue.photoPath} size="thumb" icon="coffee" className="h-11 w-11 rounded-tag" />
+            <Photo
+              path={venue.photoPath}
+              size="thumb"
+              icon="coffee"
+              className="h-11 w-11 rounded-tag"
+            />
           }
           trailing={<MatchLabel item={venue} />}
           onPress={() => {

@@ -59,7 +59,9 @@ function held(route) {
 }
 
 const order = () =>
-  screen.getAllByLabelText(/^Move or remove/).map(({ props }) => props.accessibilityLabel.slice(15));
+  screen
+    .getAllByLabelText(/^Move or remove/)
+    .map(({ props }) => props.accessibilityLabel.slice(15));
 
 describe("another's profile", () => {
   const ben = { handle: 'ben', displayName: 'Ben' };
