@@ -5,5 +5,5 @@ export interface PlacesParams {
 }
 
 export const placesRoutes: Routes<PlacesParams> = {
-  AddVenue: { path: 'add-place' },
+  AddVenue: { path: 'add-place', load: () => import('./AddVenueScreen') },
 };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Db } from '../../db/database';
 import { read } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
+import { findCity } from '../city-choice';
 import { gazetteer, type TownMatch } from '../gazetteer';
 import { countryName } from '../gazetteer/countries';
 import { pinOf } from '../pin';
@@ -82,8 +83,9 @@ async function geocode(db: Db, text: string, near: Position | null): Promise<Geo
 const rankKey = z.tuple([z.int().min(0)]);
 
 export const geocodeEndpoints = [
-  read(api.geocode, async ({ db }, { query }) => {
-    const places = await geocode(db, query.q ?? '', pinOf(query));
+  read(api.geocode, async ({ db, viewer: { homeCityId } }, { query }) => {
+    const near = pinOf(query) ?? (homeCityId ? pinOf((await findCity(db, homeCityId)) ?? {}) : null);
+    const places = await geocode(db, query.q ?? '', near);
     const [start] = readCursor(query.cursor, rankKey, [0]);
     return cutPage(places.slice(start), query.limit, () => [start + query.limit]);
   }),

@@ -1,0 +1,97 @@
+import { api } from '@food/core';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { AlreadyListed } from '@/components/places/AlreadyListed';
+import { EMPTY_VENUE } from '@/components/places/venue-form';
+import { VenueFields } from '@/components/places/VenueFields';
+import { PhotoPicker } from '@/components/posts/PhotoPicker';
+import { Button, Card, FormProblem, LeaveGuard, Screen, useForm } from '@/components/shared';
+import { ApiError, uploadFile, useWrite } from '@/lib/api';
+import { t } from '@/lib/i18n';
+import { useNav, useParams } from '@/lib/navigation';
+import type { LocalPhoto } from '@/lib/photos/choose';
+import { showToast } from '@/stores/toast';
+
+/** A photo keeps its path once uploaded, so that a second try does not send it again. */
+type Photo = LocalPhoto & { path?: string };
+
+export default function AddVenueScreen(): ReactElement {
+  const nav = useNav();
+  const name = useParams('AddVenue')?.name ?? '';
+  const scroller = useRef<ScrollView>(null);
+  const create = useWrite(api.createVenue, { errors: 'form' });
+  const twinId = create.error?.venueId;
+  const form = useForm({ ...EMPTY_VENUE, name }, twinId ? null : create.error);
+  const [photos, setPhotos] = useState<Photo[]>([]);
+  const [photoError, setPhotoError] = useState<string | null>(null);
+  const [uploading, setUploading] = useState(false);
+  const [addedId, setAddedId] = useState<string | null>(null);
+
+  // A render later, when the guard has let go.
+  useEffect(() => {
+    if (addedId) nav.replace('Venue', { id: addedId });
+  }, [addedId, nav]);
+
+  const uploadPhoto = async (): Promise<string[] | null> => {
+    const [photo] = photos;
+    if (!photo) return [];
+    setUploading(true);
+    setPhotoError(null);
+    const path =
+      photo.path ??
+      (await uploadFile(photo, 'photo').catch((error: unknown) => {
+        if (!(error instanceof ApiError)) throw error;
+        setPhotoError(error.message);
+        scroller.current?.scrollToEnd();
+      }));
+    setUploading(false);
+    if (!path) return null;
+    setPhotos([{ ...photo, path }]);
+    return [path];
+  };
+
+  const submit = async (differentPlace: boolean): Promise<void> => {
+    create.reset();
+    const photoPaths = await uploadPhoto();
+    if (!photoPaths) return;
+    const result = await create.run({ body: { ...form.values, photoPaths, differentPlace } });
+    if (result.ok) {
+      showToast(t('places.add.added', { name: result.answer.name }));
+      setAddedId(result.answer.id);
+    } else if (result.error.fields.photoPaths) {
+      setPhotos(photos.map((photo) => ({ ...photo, path: undefined })));
+    } else if (result.error.status === 422) {
+      scroller.current?.scrollTo({ y: 0 });
+    }
+  };
+
+  return (
+    <Screen
+      title={t('places.add.title')}
+      scrollRef={scroller}
+      footer={
+        <>
+          <FormProblem form={form} />
+          <Button
+            label={t('places.add.submit')}
+            busy={uploading || create.pending}
+            onPress={() => void submit(false)}
+          />
+        </>
+      }
+    >
+      <VenueFields form={form} />
+      <Card>
+        <PhotoPicker
+          label={t('places.add.photo')}
+          limit={1}
+          photos={photos}
+          onChange={setPhotos}
+          error={photoError}
+        />
+      </Card>
+      <AlreadyListed venueId={twinId} onClose={create.reset} onDifferent={() => void submit(true)} />
+      <LeaveGuard when={(form.dirty || photos.length > 0) && !addedId} />
+    </Screen>
+  );
+}

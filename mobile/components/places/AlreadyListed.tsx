@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { afterOverlays, Button, Dialog, Text } from '@/components/shared';
+import { t } from '@/lib/i18n';
+import { useNav } from '@/lib/navigation';
+
+interface Props {
+  /** The venue that the new one seems to repeat; without it the dialog is closed. */
+  venueId: string | undefined;
+  onClose: () => void;
+  onDifferent: () => void;
+}
+
+export function AlreadyListed({ venueId, onClose, onDifferent }: Props): ReactElement {
+  const nav = useNav();
+  const open = (): void => {
+    onClose();
+    // Pushed, so that the form is still there if it turns out to be another branch.
+    if (venueId) afterOverlays(() => nav.push('Venue', { id: venueId }));
+  };
+  return (
+    <Dialog visible={venueId !== undefined} onClose={onClose} title={t('places.listed.title')}>
+      <Text>{t('places.listed.hint')}</Text>
+      <Button label={t('places.listed.open')} onPress={open} />
+      <Button variant="secondary" label={t('places.listed.different')} onPress={onDifferent} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,21 @@
+import { Camera, Map } from '@maplibre/maplibre-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CanvasProps } from './view';
+
+export function Canvas({ view: { style, center, zoom }, onFail }: CanvasProps): ReactElement {
+  return (
+    <Map
+      style={StyleSheet.absoluteFill}
+      mapStyle={style}
+      // Android clips a texture to the card's corners, but not its default surface.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      onDidFailLoadingMap={onFail}
+    >
+      <Camera center={center} zoom={zoom} duration={0} />
+    </Map>
+  );
+}

@@ -1,0 +1,3 @@
+export function hasMapEngine(): boolean {
+  return true;
+}
