@@ -43,7 +43,11 @@ test.describe('at a position 100 m from a listed place', () => {
     expect(page.url()).not.toContain(listed.id);
   });
 
-  test('with geocoding down a place is typed, unverified, and its gaps are filled later', async ({ page, diner, openAs }) => {
+  test('with geocoding down a place is typed, unverified, and its gaps are filled later', async ({
+    page,
+    diner,
+    openAs,
+  }) => {
     const ana = await diner({ cuisines: ['greek'] });
     await page.route('**/v1/geocode?*', (route) =>
       route.fulfill({ status: 500, json: { error: { code: 'server_fault', message: 'Down' } } }),
@@ -54,13 +58,20 @@ test.describe('at a position 100 m from a listed place', () => {
     await field(page, 'Location').fill('Rua Augusta');
     await expect(page.getByText('The search is not answering')).toBeVisible({ timeout: 15_000 });
     await screenshot(page, 'add-venue-failing');
-    const typed = { Name: 'Tasca Nova', Address: 'Rua Augusta 9', City: 'lisboa', Country: 'Portugal' };
+    const typed = {
+      Name: 'Tasca Nova',
+      Address: 'Rua Augusta 9',
+      City: 'lisboa',
+      Country: 'Portugal',
+    };
     for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
     await page.getByRole('checkbox', { name: 'Vegan' }).click();
     await page.getByRole('button', { name: /^Add (a )?photo/ }).click();
     const choosing = page.waitForEvent('filechooser');
     await page.getByRole('button', { name: /library/i }).click();
-    await (await choosing).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg() });
+    await (
+      await choosing
+    ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg() });
     await expect(page.getByRole('button', { name: /^Photo 1/ })).toBeVisible();
     await button(page, 'Add place').click();
 
@@ -91,7 +102,12 @@ test.describe('at a position 100 m from a listed place', () => {
 
 const porto = join(process.env.TEST_DATA_DIR ?? '', 'osm', 'porto.osm.pbf');
 
-test('in imported Porto, an address is found and streets lie under its pin', async ({ page, diner, openAs, server }) => {
+test('in imported Porto, an address is found and streets lie under its pin', async ({
+  page,
+  diner,
+  openAs,
+  server,
+}) => {
   test.skip(!existsSync(porto), 'TEST_DATA_DIR has no Porto extract');
   await server.admin('import-osm', porto);
   await openAs(await diner(), '/add-place?name=Tasca%20Nova');
@@ -100,7 +116,9 @@ test('in imported Porto, an address is found and streets lie under its pin', asy
   await expect(result).toBeVisible({ timeout: 20_000 });
   await screenshot(page, 'add-venue-search');
   await result.click();
-  const tile = page.waitForResponse((response) => response.url().includes('/map/tiles/') && response.status() === 200);
+  const tile = page.waitForResponse(
+    (response) => response.url().includes('/map/tiles/') && response.status() === 200,
+  );
   await button(page, 'Add place').click();
   await tile;
   await expectMapDrawn(page, '© OpenStreetMap contributors');

@@ -11,11 +11,17 @@ test.each([
   ['Helsinki', [60.15, 60.2], [24.9, 24.98]],
   ['New York City', [40.7, 40.76], [-74.0, -73.95]],
   ['Lisbon', [38.705, 38.755], [-9.18, -9.11]],
-])('every position in the middle of %s is that city, never a neighbourhood', async (name, lats, lons) => {
-  const towns = await gazetteer();
-  const positions = fc.record({ lat: between(...lats), lon: between(...lons) });
-  fc.assert(fc.property(positions, (position) => towns.cityAt(position).name === name), SEEDED);
-});
+])(
+  'every position in the middle of %s is that city, never a neighbourhood',
+  async (name, lats, lons) => {
+    const towns = await gazetteer();
+    const positions = fc.record({ lat: between(...lats), lon: between(...lons) });
+    fc.assert(
+      fc.property(positions, (position) => towns.cityAt(position).name === name),
+      SEEDED,
+    );
+  },
+);
 
 test('a city across a state line keeps its own centre', async () => {
   expect((await gazetteer()).cityAt({ lat: 40.728, lon: -74.078 }).name).toBe('Jersey City');

@@ -197,9 +197,14 @@ describe('geocoding', () => {
     expect(await labels('rua de sao joao', PORTO)).toEqual(both);
     expect(await labels('rua de sao joao', BRAGA)).toEqual(both.toReversed());
     const local = await community.diner();
-    for (const [cityId, label] of [[PORTO.id, both[0]], ['2742032', both[1]]]) {
+    for (const [cityId, label] of [
+      [PORTO.id, both[0]],
+      ['2742032', both[1]],
+    ]) {
       await local.call(api.saveHomeCity, { body: { cityId } });
-      expect((await local.call(api.geocode, { query: { q: 'rua de sao joao' } })).items[0].label).toBe(label);
+      expect(
+        (await local.call(api.geocode, { query: { q: 'rua de sao joao' } })).items[0].label,
+      ).toBe(label);
     }
     expect((await labels('Cambridge', NEW_YORK))[0]).toMatch(/United States$/);
     expect((await labels('Cambridge', PORTO))[0]).toMatch(/United Kingdom$/);

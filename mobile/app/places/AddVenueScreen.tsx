@@ -17,7 +17,7 @@ type Photo = LocalPhoto & { path?: string };
 
 export default function AddVenueScreen(): ReactElement {
   const nav = useNav();
-  const name = useParams('AddVenue')?.name ?? '';
+  const { name = '' } = useParams('AddVenue');
   const scroller = useRef<ScrollView>(null);
   const create = useWrite(api.createVenue, { errors: 'form' });
   const twinId = create.error?.venueId;
@@ -90,7 +90,11 @@ export default function AddVenueScreen(): ReactElement {
           error={photoError}
         />
       </Card>
-      <AlreadyListed venueId={twinId} onClose={create.reset} onDifferent={() => void submit(true)} />
+      <AlreadyListed
+        venueId={twinId}
+        onClose={create.reset}
+        onDifferent={() => void submit(true)}
+      />
       <LeaveGuard when={(form.dirty || photos.length > 0) && !addedId} />
     </Screen>
   );

@@ -47,7 +47,8 @@ export function LocationSearch({ onPick, pinsOnly, initialText = '' }: Props): R
     setLocating(true);
     const pin = await exactPosition();
     if (typeof pin === 'string') setPositionProblem(pin);
-    else pick({ pin, place: await fetchRead(api.reverseGeocode, { query: pin }).catch(() => null) });
+    else
+      pick({ pin, place: await fetchRead(api.reverseGeocode, { query: pin }).catch(() => null) });
     setLocating(false);
   };
 

@@ -44,7 +44,11 @@ export function VenueFields({ form }: { form: Form<VenueForm> }): ReactElement {
               onPress={() => form.set('cuisines', toggled(cuisines, cuisine))}
             />
           ))}
-          <Pill icon="plus" label={t('places.form.chooseCuisines')} onPress={() => setChoosing(true)} />
+          <Pill
+            icon="plus"
+            label={t('places.form.chooseCuisines')}
+            onPress={() => setChoosing(true)}
+          />
         </PillRow>
         <Text variant="label" className="mt-2">
           {t('places.form.dietary')}

@@ -34,7 +34,12 @@ export function VenueGaps({ venue }: Props): ReactElement {
   const footer = (label: string, body: Parameters<typeof save>[0] | null): ReactElement => (
     <>
       <FieldNote error={fill.error?.message} />
-      <Button label={label} disabled={!body} busy={fill.pending} onPress={() => void save(body ?? undefined)} />
+      <Button
+        label={label}
+        disabled={!body}
+        busy={fill.pending}
+        onPress={() => void save(body ?? undefined)}
+      />
     </>
   );
   const place = spot?.place?.address || t('places.gaps.yourPosition');

@@ -33,7 +33,10 @@ function PinnedMap({ name, lat, lon }: Position & { name: string }): ReactElemen
         className="flex-1 items-center justify-center"
       >
         <Canvas view={view} onFail={onFail} />
-        <View className="h-6 w-6 rounded-full border-4 border-white bg-brand" style={shadows.floating} />
+        <View
+          className="h-6 w-6 rounded-full border-4 border-white bg-brand"
+          style={shadows.floating}
+        />
       </View>
       <View className="absolute bottom-0 right-0 rounded-tl-tag bg-card px-2 py-0.5">
         <Text variant="caption">{t(`places.map.${view.base}Credit`)}</Text>
@@ -51,7 +54,12 @@ export function VenueMap({ venue: { name, lat, lon, address, city } }: Props): R
       <View className="px-4 py-2">
         <ListRow icon="map-pin" title={address || city} hint={address && city} />
         {!pinned && (
-          <Tag tone="peach" icon="alert-circle" label={t('places.map.unverified')} className="mb-2" />
+          <Tag
+            tone="peach"
+            icon="alert-circle"
+            label={t('places.map.unverified')}
+            className="mb-2"
+          />
         )}
       </View>
     </Card>

@@ -12,7 +12,14 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
-const porto = { lat: 41.1, lon: -8.6, city: 'Porto', cityId: '2735943', country: 'PT', countryName: 'Portugal' };
+const porto = {
+  lat: 41.1,
+  lon: -8.6,
+  city: 'Porto',
+  cityId: '2735943',
+  country: 'PT',
+  countryName: 'Portugal',
+};
 const house = { ...porto, label: 'Rua Nova 5, Porto', precision: 'address', address: 'Rua Nova 5' };
 const town = { ...porto, label: 'Porto, Portugal', precision: 'town', address: '' };
 
@@ -25,7 +32,11 @@ async function open() {
       : refusal(409, { code: 'already_listed', message: 'Listed', venueId: 'old' }),
   );
   await signInAs();
-  const view = renderScreen(<AddVenueScreen />, { name: 'AddVenue', params: { name: 'Tasca' }, wrapper: TestApi });
+  const view = renderScreen(<AddVenueScreen />, {
+    name: 'AddVenue',
+    params: { name: 'Tasca' },
+    wrapper: TestApi,
+  });
   await screen.findByLabelText('Name');
   return { ...view, sent: () => server.requests(api.createVenue).map(({ body }) => body) };
 }
@@ -44,7 +55,13 @@ test('an address sets the pin, and a branch is added after the question', async 
   await press('Mine is a different place');
   await waitFor(() => expect(visited()).toEqual({ name: 'Venue', params: { id: 'new' } }));
   expect(sent()).toMatchObject([
-    { name: 'Tasca', lat: 41.1, address: 'Rua Nova 5', cityId: porto.cityId, differentPlace: false },
+    {
+      name: 'Tasca',
+      lat: 41.1,
+      address: 'Rua Nova 5',
+      cityId: porto.cityId,
+      differentPlace: false,
+    },
     { differentPlace: true },
   ]);
 });
@@ -63,11 +80,16 @@ test("a town's centre is no pin, and a retyped city forgets the chosen one", asy
 test.each([
   [false, 5, /Location is switched off/],
   [true, 2000, /not exact enough/],
-])('with the permission %s and a fix good to %i m, no pin is set', async (granted, accuracy, message) => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted });
-  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 1, longitude: 2, accuracy } });
-  await open();
-  await press('Use my position');
-  expect(await screen.findByText(message)).toBeTruthy();
-  expect(screen.queryByText('Pinned on the map')).toBeNull();
-});
+])(
+  'with the permission %s and a fix good to %i m, no pin is set',
+  async (granted, accuracy, message) => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted });
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { latitude: 1, longitude: 2, accuracy },
+    });
+    await open();
+    await press('Use my position');
+    expect(await screen.findByText(message)).toBeTruthy();
+    expect(screen.queryByText('Pinned on the map')).toBeNull();
+  },
+);

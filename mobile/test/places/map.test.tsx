@@ -23,7 +23,8 @@ async function show(given, { engine = true, online = true } = {}) {
   await screen.findByText('Rua Nova 5');
 }
 
-const drawnStyle = async () => (await screen.findByTestId('map', {}, { timeout: 20_000 })).props.mapStyle;
+const drawnStyle = async () =>
+  (await screen.findByTestId('map', {}, { timeout: 20_000 })).props.mapStyle;
 
 test('streets come from our server alone, with their credit', async () => {
   await show();

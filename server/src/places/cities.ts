@@ -31,7 +31,7 @@ async function countVenues({ db }: Services): Promise<City[]> {
     .select({ city: cities, venueCount: counts.venueCount })
     .from(counts)
     .innerJoin(cities, eq(cities.id, counts.cityId));
-  return rows.map(({ city, venueCount }) => cityOf(city, Number(venueCount)));
+  return rows.map(({ city, venueCount }) => cityOf(city, venueCount));
 }
 
 /** Counting reads every venue, so the keystrokes of a search share one count. */

@@ -55,7 +55,11 @@ const LAYERS: LayerSpecification[] = [
       'text-font': ['NotoSans'],
       'text-size': 11,
     },
-    paint: { 'text-color': MAP_COLORS.label, 'text-halo-color': MAP_COLORS.road, 'text-halo-width': 1.5 },
+    paint: {
+      'text-color': MAP_COLORS.label,
+      'text-halo-color': MAP_COLORS.road,
+      'text-halo-width': 1.5,
+    },
   },
 ];
 

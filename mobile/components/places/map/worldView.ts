@@ -57,7 +57,11 @@ function source(layer: Layer, pin: Position): { type: 'geojson'; data: FeatureCo
     .features.flatMap(({ geometry }) => partsOf(geometry))
     .map((part) => part.map(continuous))
     .filter(([edge]) => edge && isNear(edge, pin))
-    .map((coordinates): Feature => ({ type: 'Feature', properties: {}, geometry: { type, coordinates } }));
+    .map((coordinates): Feature => ({
+      type: 'Feature',
+      properties: {},
+      geometry: { type, coordinates },
+    }));
   return { type: 'geojson', data: { type: 'FeatureCollection', features } };
 }
 
@@ -79,9 +83,24 @@ export function worldView(pin: Position): MapView {
       layers: [
         { id: 'sea', type: 'background', paint: { 'background-color': water } },
         { id: 'land', type: 'fill', source: 'countries', paint: { 'fill-color': land } },
-        { id: 'states', type: 'line', source: 'subunits', paint: { 'line-color': border, 'line-width': 0.3 } },
-        { id: 'borders', type: 'line', source: 'countries', paint: { 'line-color': border, 'line-width': 0.6 } },
-        { id: 'rivers', type: 'line', source: 'rivers', paint: { 'line-color': water, 'line-width': 1.5 } },
+        {
+          id: 'states',
+          type: 'line',
+          source: 'subunits',
+          paint: { 'line-color': border, 'line-width': 0.3 },
+        },
+        {
+          id: 'borders',
+          type: 'line',
+          source: 'countries',
+          paint: { 'line-color': border, 'line-width': 0.6 },
+        },
+        {
+          id: 'rivers',
+          type: 'line',
+          source: 'rivers',
+          paint: { 'line-color': water, 'line-width': 1.5 },
+        },
         { id: 'lakes', type: 'fill', source: 'lakes', paint: { 'fill-color': water } },
       ],
     },

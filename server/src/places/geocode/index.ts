@@ -84,7 +84,8 @@ const rankKey = z.tuple([z.int().min(0)]);
 
 export const geocodeEndpoints = [
   read(api.geocode, async ({ db, viewer: { homeCityId } }, { query }) => {
-    const near = pinOf(query) ?? (homeCityId ? pinOf((await findCity(db, homeCityId)) ?? {}) : null);
+    const near =
+      pinOf(query) ?? (homeCityId ? pinOf((await findCity(db, homeCityId)) ?? {}) : null);
     const places = await geocode(db, query.q ?? '', near);
     const [start] = readCursor(query.cursor, rankKey, [0]);
     return cutPage(places.slice(start), query.limit, () => [start + query.limit]);
