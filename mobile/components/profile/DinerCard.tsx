@@ -14,7 +14,6 @@ import {
   Text,
   TierTag,
 } from '@/components/shared';
-import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { usePendingPoints } from '@/lib/outbox';
@@ -53,10 +52,11 @@ function Identity({
       <View className="flex-1 gap-1">
         <Text variant="heading">{person.displayName}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="caption" className="shrink">
-            {joinFacts(`@${person.handle}`, followsViewer && t('profile.followsYou'))}
+          <Text variant="caption" className="max-w-full">
+            @{person.handle}
           </Text>
           <TierTag tier={person.tier} />
+          {followsViewer && <Text variant="caption">{t('profile.followsYou')}</Text>}
           {person.sample && <Tag tone="grey" label={t('common.sample')} />}
         </View>
       </View>
@@ -103,7 +103,7 @@ function Figures({ profile, own }: { profile: Profile; own: boolean }): ReactEle
 
 function OwnButtons({ profile }: { profile: Profile }): ReactElement {
   const nav = useNav();
-  const look = { size: 'small', variant: 'secondary', className: 'flex-1' } as const;
+  const look = { size: 'small', variant: 'secondary', className: 'grow' } as const;
   return (
     <View className="flex-row gap-2">
       <Button {...look} label={t('profile.edit')} onPress={() => nav.navigate('ProfileForm')} />

@@ -12,10 +12,12 @@ interface Props {
   text: string;
   /** `undefined` closes the editor. */
   onChange: (text: string | undefined) => void;
+  autoFocus: boolean;
+  onBlur: () => void;
 }
 
 /** It stays open until the server has the note, so a failure loses nothing. */
-export function NoteEditor({ venueId, text, onChange }: Props): ReactElement {
+export function NoteEditor({ venueId, text, onChange, ...focus }: Props): ReactElement {
   const save = useWrite(api.recommend, {
     errors: 'form',
     optimistic: (_, cache) => showNote(cache, venueId, text.trim()),
@@ -27,7 +29,7 @@ export function NoteEditor({ venueId, text, onChange }: Props): ReactElement {
   return (
     <View className="gap-2 px-3 pb-3">
       <NoteField
-        autoFocus
+        {...focus}
         value={text}
         error={save.error?.message}
         onChangeText={(typed) => {

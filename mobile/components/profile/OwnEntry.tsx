@@ -1,13 +1,12 @@
 import type { Recommendation } from '@food/core';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon, IconButton, Text, Touch } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { removeEntry } from './listChanges';
-import { NoteEditor } from './NoteEditor';
 import { Note, RecommendationCard } from './RecommendationCard';
 
 const REMOVING_SWIPE = 110;
@@ -28,22 +27,28 @@ function RemovalGround({ progress }: { progress: SharedValue<number> }): ReactEl
 
 interface Props {
   item: Recommendation;
-  /** The note as it is being typed, while its editor is open. */
-  typed: string | undefined;
-  onType: (text: string | undefined) => void;
+  /** Stands in place of the note while it is being changed. */
+  editor: ReactElement | null;
   onEdit: () => void;
   onMenu: () => void;
   /** A tap can be over before JavaScript hears that it began, and must not start a drag then. */
   touching: SharedValue<boolean>;
 }
 
-export function OwnEntry({ item, typed, onType, onEdit, onMenu, touching }: Props): ReactElement {
+export function OwnEntry({ item, editor, onEdit, onMenu, touching }: Props): ReactElement {
   const drag = useReorderableDrag();
   const lifted = useIsActive();
   const { note, venue } = item;
   const { name } = venue;
   const lift = (): void => {
     if (touching.get()) drag();
+  };
+
+  const swipe = useRef<SwipeableMethods>(null);
+  const remove = async (): Promise<void> => {
+    await removeEntry(venue);
+    // A refusal or an Undo can come before the row has left the list.
+    swipe.current?.close();
   };
 
   const handle = (
@@ -60,16 +65,17 @@ export function OwnEntry({ item, typed, onType, onEdit, onMenu, touching }: Prop
   return (
     <View className="pb-3" style={lifted ? TILT : undefined}>
       <Swipeable
-        enabled={typed === undefined && !lifted}
+        ref={swipe}
+        enabled={!editor && !lifted}
         dragOffsetFromLeftEdge={NEVER}
         rightThreshold={REMOVING_SWIPE}
         overshootRight={false}
         containerStyle={{ overflow: 'visible' }}
         renderRightActions={(progress) => <RemovalGround progress={progress} />}
-        onSwipeableWillOpen={() => removeEntry(venue)}
+        onSwipeableWillOpen={() => void remove()}
       >
         <RecommendationCard item={item} control={handle} lifted={lifted} onLongPress={lift}>
-          {typed === undefined ? (
+          {editor ?? (
             <Touch
               label={
                 note
@@ -83,8 +89,6 @@ export function OwnEntry({ item, typed, onType, onEdit, onMenu, touching }: Prop
             >
               {note ? <Note note={note} /> : <Text tone="brand">{t('profile.list.addNote')}</Text>}
             </Touch>
-          ) : (
-            <NoteEditor venueId={venue.id} text={typed} onChange={onType} />
           )}
         </RecommendationCard>
       </Swipeable>

@@ -1,5 +1,5 @@
 import type { Recommendation } from '@food/core';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { cloneElement, useCallback, useRef, useState, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import {
@@ -25,6 +25,7 @@ import { OwnEntry } from './OwnEntry';
 import { shareRecommendations } from './sharing';
 import type { DinerListProps } from './TabbedLists';
 import { useDragGesture } from './useDragGesture';
+import { useNoteEditors } from './useNoteEditors';
 import { useRecommendations } from './useRecommendations';
 
 /** A lifted row tilts by itself, in place of the list's own fading. */
@@ -56,7 +57,7 @@ function actionsFor(
       icon: 'trash-2',
       label: t('common.remove'),
       danger: true,
-      onPress: () => removeEntry(item.venue),
+      onPress: () => void removeEntry(item.venue),
     },
   ];
 }
@@ -82,11 +83,9 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
   const { attach, top, contentStyle, tabsHeight } = props.frame;
   const pages = useRecommendations(props);
   const { items } = pages;
-  const { touching, lifted, listProps } = useDragGesture();
+  const { touching, lifted, dragging, listProps } = useDragGesture();
   const clearance = useBottomClearance();
   const [menu, setMenu] = useState<{ item: Recommendation; visible: boolean }>();
-  // Kept here because a row that scrolls far away is unmounted.
-  const [typed, setTyped] = useState<Record<string, string | undefined>>({});
 
   const list = useRef<FlatList<Recommendation>>(null);
   const keepList = useCallback(
@@ -97,13 +96,14 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
     [attach],
   );
 
-  const type = (id: string, text: string | undefined): void =>
-    setTyped((others) => ({ ...others, [id]: text }));
-  const edit = (item: Recommendation): void => {
-    type(item.id, typed[item.id] ?? item.note);
-    // At the top, the editor and its buttons stay clear of the keyboard.
-    list.current?.scrollToItem({ item, viewOffset: tabsHeight });
-  };
+  const notes = useNoteEditors((id) => {
+    const item = items.find((other) => other.id === id);
+    if (item) list.current?.scrollToItem({ item, viewOffset: tabsHeight });
+  });
+  // On Android, pulling a lifted row down would also pull the list to refresh.
+  const refreshControl = cloneElement(pullToRefresh(pages.refreshing, pages.refresh), {
+    enabled: !dragging,
+  });
 
   const empty = (): ReactElement => (
     <EmptyState
@@ -124,9 +124,8 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
             <OwnEntry
               item={item}
               touching={touching}
-              typed={typed[item.id]}
-              onType={(text) => type(item.id, text)}
-              onEdit={() => edit(item)}
+              editor={notes.editorOf(item)}
+              onEdit={() => notes.open(item)}
               onMenu={() => setMenu({ item, visible: true })}
             />
           )}
@@ -149,7 +148,7 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
           onEndReached={() => !pages.moreError && pages.loadMore()}
           onEndReachedThreshold={1}
           windowSize={7}
-          refreshControl={pullToRefresh(pages.refreshing, pages.refresh)}
+          refreshControl={refreshControl}
           contentContainerStyle={contentStyle}
           {...KEYBOARD_SCROLLING}
           {...listProps}
@@ -158,10 +157,10 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
       <ActionSheet
         visible={menu?.visible ?? false}
         title={menu?.item.venue.name}
-        actions={actionsFor(items, menu?.item.id, edit)}
+        actions={actionsFor(items, menu?.item.id, notes.open)}
         onClose={() => setMenu(menu && { ...menu, visible: false })}
       />
-      <LeaveGuard when={items.some(({ id, note }) => (typed[id] ?? note) !== note)} />
+      <LeaveGuard when={items.some(notes.isUnsaved)} />
     </>
   );
 }

@@ -35,7 +35,7 @@ export function RecommendSheet({ venue, visible, onClose }: Props): ReactElement
   };
   const remove = (): void => {
     onClose();
-    removeEntry(venue);
+    void removeEntry(venue);
   };
 
   const buttons = (

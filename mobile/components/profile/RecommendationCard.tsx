@@ -1,33 +1,23 @@
 import type { Recommendation } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
+import { cuisineWords, distanceWords } from '@/components/match/words';
 import { Card, Photo, Stars, StarShape, Text, Touch } from '@/components/shared';
-import { formatDistance, joinFacts } from '@/lib/format';
+import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { shadows } from '@/lib/theme';
 
-/** From further away, the city says more than the distance. */
-const NEARBY_METERS = 25_000;
-
-function factsOf({
-  cuisines: [cuisine],
-  kind,
-  city,
-  distanceMeters,
-}: Recommendation['venue']): string {
-  const near = distanceMeters !== null && distanceMeters <= NEARBY_METERS;
-  return joinFacts(
-    cuisine ? t(`common.cuisine.${cuisine}`) : t(`common.kind.${kind}`),
-    near ? formatDistance(distanceMeters) : city,
-  );
-}
+/** Under this width, at the ordinary text size, the badge leaves the name's line. */
+const ROOMY_WIDTH = 350;
+/** Wraps "40% estimate", so that the name keeps its room. */
+const BADGE_WIDTH = 80;
 
 function TopDish({ dish }: { dish: NonNullable<Recommendation['topDish']> }): ReactElement {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <Text variant="caption" numberOfLines={1} className="shrink">
         {t('profile.list.topDish', { dish: dish.name })}
       </Text>
@@ -67,6 +57,14 @@ export function RecommendationCard({
 }: Props): ReactElement {
   const nav = useNav();
   const { venue, stars, topDish } = item;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOMY_WIDTH;
+  const remarked = topDish !== null || venue.fit.gap !== null || venue.fit.unconfirmed.length > 0;
+  const badge = (
+    <View style={{ maxWidth: BADGE_WIDTH * fontScale }}>
+      <MatchBadge venue={venue} />
+    </View>
+  );
   return (
     <Card padded={false} style={lifted && shadows.floating}>
       <View className="flex-row items-center">
@@ -82,7 +80,7 @@ export function RecommendationCard({
           <Photo
             path={venue.photoPath}
             size="thumb"
-            icon="coffee"
+            icon={venue.kind === 'cafe' ? 'coffee' : 'map-pin'}
             className="h-14 w-14 rounded-control"
           />
           <View className="flex-1 gap-0.5">
@@ -90,16 +88,25 @@ export function RecommendationCard({
               {venue.name}
             </Text>
             <Text variant="caption" numberOfLines={1}>
-              {factsOf(venue)}
+              {joinFacts(cuisineWords(venue), distanceWords(venue) ?? venue.city)}
             </Text>
             {stars !== null && <Stars value={stars} size={12} />}
-            {topDish && <TopDish dish={topDish} />}
-            <FitNote item={venue} />
           </View>
         </Touch>
-        <MatchBadge venue={venue} />
+        {roomy && badge}
         {control}
       </View>
+      {(remarked || !roomy) && (
+        <View className="-mt-1 flex-row items-center gap-2 px-3 pb-2.5">
+          {!roomy && badge}
+          <View className="flex-1 flex-row flex-wrap gap-x-3">
+            {topDish && <TopDish dish={topDish} />}
+            <View className="max-w-full">
+              <FitNote item={venue} />
+            </View>
+          </View>
+        </View>
+      )}
       {children}
     </Card>
   );

@@ -144,7 +144,7 @@ export function TasteComparison({ profile, visible, onClose }: Props): ReactElem
             <Photo
               path={venue.photoPath}
               size="thumb"
-              icon="coffee"
+              icon="map-pin"
               className="h-11 w-11 rounded-tag"
             />
           }

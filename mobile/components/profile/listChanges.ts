@@ -50,7 +50,7 @@ export function moveEntry(items: Recommendation[], from: number, to: number): vo
 }
 
 /** Removes a venue from the list, with an Undo that brings back its place and its points. */
-export function removeEntry(venue: Place): void {
+export async function removeEntry(venue: Place): Promise<void> {
   const input = { params: { venueId: venue.id } };
   let removed: Recommendation | undefined;
   const takeOut = (_: unknown, cache: CacheEditor): void => {
@@ -68,7 +68,7 @@ export function removeEntry(venue: Place): void {
     label: t('common.undo'),
     onPress: () => void write(api.restoreRecommendation, input, { optimistic: putBack }),
   });
-  void write(api.removeRecommendation, input, { optimistic: takeOut });
+  await write(api.removeRecommendation, input, { optimistic: takeOut });
 }
 
 export function showNote(cache: CacheEditor, venueId: string, note: string): void {

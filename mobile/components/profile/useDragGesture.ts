@@ -1,11 +1,13 @@
-import { useMemo } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useMemo, useState } from 'react';
+import { Gesture, State, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 interface DragGesture {
   touching: SharedValue<boolean>;
   lifted: SharedValue<boolean>;
-  listProps: { panGesture: PanGesture; onDragStart: () => void };
+  dragging: boolean;
+  listProps: { panGesture: PanGesture; onDragStart: () => void; onDragEnd: () => void };
 }
 
 /**
@@ -15,7 +17,8 @@ interface DragGesture {
 export function useDragGesture(): DragGesture {
   const touching = useSharedValue(false);
   const lifted = useSharedValue(false);
-  return useMemo(() => {
+  const [dragging, setDragging] = useState(false);
+  const listProps = useMemo(() => {
     const release = (): void => {
       'worklet';
       touching.set(false);
@@ -25,11 +28,10 @@ export function useDragGesture(): DragGesture {
       .onTouchesDown(() => {
         'worklet';
         touching.set(true);
-        lifted.set(false);
       })
-      .onTouchesMove((_, gesture) => {
+      .onTouchesMove(({ state }, gesture) => {
         'worklet';
-        if (lifted.get()) gesture.activate();
+        if (lifted.get() && state !== State.ACTIVE) gesture.activate();
       })
       .onTouchesUp(release)
       .onTouchesCancelled(release);
@@ -38,7 +40,14 @@ export function useDragGesture(): DragGesture {
     const onDragStart = (): void => {
       'worklet';
       lifted.set(true);
+      scheduleOnRN(setDragging, true);
     };
-    return { touching, lifted, listProps: { panGesture, onDragStart } };
+    const onDragEnd = (): void => {
+      'worklet';
+      lifted.set(false);
+      scheduleOnRN(setDragging, false);
+    };
+    return { panGesture, onDragStart, onDragEnd };
   }, [touching, lifted]);
+  return { touching, lifted, dragging, listProps };
 }
