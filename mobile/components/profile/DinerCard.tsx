@@ -103,7 +103,7 @@ function Figures({ profile, own }: { profile: Profile; own: boolean }): ReactEle
 
 function OwnButtons({ profile }: { profile: Profile }): ReactElement {
   const nav = useNav();
-  const look = { size: 'small', variant: 'secondary', className: 'grow' } as const;
+  const look = { size: 'small', variant: 'secondary', className: 'shrink grow' } as const;
   return (
     <View className="flex-row gap-2">
       <Button {...look} label={t('profile.edit')} onPress={() => nav.navigate('ProfileForm')} />

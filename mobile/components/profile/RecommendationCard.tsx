@@ -1,4 +1,4 @@
-import type { Recommendation } from '@food/core';
+import { NEARBY_METERS, type Recommendation } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FitNote } from '@/components/match/FitNote';
@@ -14,6 +14,13 @@ import { shadows } from '@/lib/theme';
 const ROOMY_WIDTH = 350;
 /** Wraps "40% estimate", so that the name keeps its room. */
 const BADGE_WIDTH = 80;
+
+/** From further away, the city says more than the distance. */
+function factsOf(venue: Recommendation['venue']): string {
+  const near = (venue.distanceMeters ?? Infinity) <= NEARBY_METERS;
+  const cuisine = cuisineWords({ ...venue, cuisines: venue.cuisines.slice(0, 1) });
+  return joinFacts(cuisine, near ? distanceWords(venue) : venue.city);
+}
 
 function TopDish({ dish }: { dish: NonNullable<Recommendation['topDish']> }): ReactElement {
   return (
@@ -61,7 +68,7 @@ export function RecommendationCard({
   const roomy = width / fontScale >= ROOMY_WIDTH;
   const remarked = topDish !== null || venue.fit.gap !== null || venue.fit.unconfirmed.length > 0;
   const badge = (
-    <View style={{ maxWidth: BADGE_WIDTH * fontScale }}>
+    <View style={roomy && { maxWidth: BADGE_WIDTH * fontScale }}>
       <MatchBadge venue={venue} />
     </View>
   );
@@ -88,7 +95,7 @@ export function RecommendationCard({
               {venue.name}
             </Text>
             <Text variant="caption" numberOfLines={1}>
-              {joinFacts(cuisineWords(venue), distanceWords(venue) ?? venue.city)}
+              {factsOf(venue)}
             </Text>
             {stars !== null && <Stars value={stars} size={12} />}
           </View>
