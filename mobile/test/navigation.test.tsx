@@ -14,7 +14,10 @@ jest.mock('expo-linking', () => ({
 // The real shell, with screens that only name themselves.
 jest.mock('@/app/routes', () => {
   const { Screen } = require('@/components/shared');
-  const named = (title, tab) => () => <Screen title={title} tab={tab} />;
+  const named = (title, tab) =>
+    function Named() {
+      return <Screen title={title} tab={tab} />;
+    };
   const screens = [
     ['Welcome', { path: 'welcome', screen: named('Welcome'), open: true }],
     ['TasteSetup', { path: 'taste', screen: named('Your taste') }],

@@ -56,7 +56,8 @@ export function Navigation(): ReactElement {
   useEffect(() => {
     if (!inside) return holdLinks();
     // A phone has every screen in its bundle already.
-    const timer = Platform.OS === 'web' ? setTimeout(preloadScreens, PRELOAD_AFTER_MS) : undefined;
+    const timer =
+      Platform.OS === 'web' ? setTimeout(() => void preloadScreens(), PRELOAD_AFTER_MS) : undefined;
     return () => {
       clearTimeout(timer);
       forgetLink();

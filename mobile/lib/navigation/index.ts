@@ -19,6 +19,7 @@ export function useNav(): Nav {
 type ParamsOf<Name extends ScreenName> = NonNullable<ScreenParams[Name]>;
 
 /** The params of the screen that this is drawn in. The name only selects their type. */
+// eslint-disable-next-line @typescript-eslint/no-unused-vars
 export function useParams<Name extends ScreenName>(_name: Name): ParamsOf<Name> {
   return (useRoute().params ?? {}) as ParamsOf<Name>;
 }
@@ -29,4 +30,4 @@ export function openTab<Name extends TabName>(screen: Name, params?: ScreenParam
 }
 
 /** Navigates from outside a screen. */
-export const openScreen = navigationRef.navigate;
+export const openScreen = navigationRef.navigate.bind(navigationRef);
