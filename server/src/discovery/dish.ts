@@ -4,6 +4,7 @@ import { sqlStatement } from '../db/database';
 import { venueVisible } from '../db/visibility';
 import { read } from '../http/endpoint';
 import { found } from '../http/refusal';
+import { viralDishes } from '../trending/viral';
 import { standingsOf } from './matches';
 import { menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
 import { originOf } from './scope';
@@ -29,7 +30,7 @@ export const getDish = read(api.getDish, async (reading, { params, query }) => {
   const { match, fit, distanceMeters } = standingOf(venueId);
   return {
     ...dish,
-    ...menuDishOf(viewer, dish, { fit }, false),
+    ...menuDishOf(viewer, dish, { fit }, viralDishes(reading, venueId).has(dish.id)),
     venue: { id: venueId, name: dish.venueName, match, fit },
     distanceMeters,
     tasteAvg: tagCount === 0 ? null : mapDimensions((_, at) => (tagSums[at] ?? 0) / tagCount),

@@ -16,6 +16,7 @@ import { itemVisible, personVisible, venueVisible } from '../db/visibility';
 import { read } from '../http/endpoint';
 import { found } from '../http/refusal';
 import { venuePhotos } from '../posts/covers';
+import { viralDishes } from '../trending/viral';
 import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
 import { positionOf } from './ranking/sphere';
 import { originOf } from './scope';
@@ -65,8 +66,9 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
     gap: taste && widestGap(toValues(taste), tasted),
     unconfirmed: unconfirmedNeeds(taste, venue.dietary),
   };
+  const viral = viralDishes(reading, venue.id);
   const dishes = venue.menu
-    .map((dish) => menuDishOf(viewer, dish, { fit }, false))
+    .map((dish) => menuDishOf(viewer, dish, { fit }, viral.has(dish.id)))
     .sort(inOrderOfMatch);
   const bestDish = dishes.find((dish) => dish.match.percent !== null) ?? null;
   const photos = [...new Set([...venue.photoPaths, ...venue.postPhotos])];

@@ -3,6 +3,7 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { subHours } from 'date-fns/subHours';
 import { lt, sql } from 'drizzle-orm';
 import { only, sqlStatement } from '../../db/database';
+import { Reloads } from '../../db/reloads';
 import { venueChanges } from '../../db/schema';
 import { perServices, type Services } from '../../services';
 import { loadAllVenues, loadVenues } from './load';
@@ -32,17 +33,17 @@ const changesSince = sqlStatement<Changes>(sql`select
   where transaction_id >= ${sql.placeholder('horizon')}::bigint
     and transaction_id <> all(${sql.placeholder('seen')}::bigint[])`);
 
-/** Keeps the index equal to the database. Its loads run one at a time, so none undoes a later one. */
+/** Keeps the index equal to the database. */
 class Follower {
+  readonly loads: Reloads;
   private readonly services: Services;
-  private readonly stale = new Set<string>();
-  private loading: Promise<unknown> = Promise.resolve();
   private horizon = 0;
   private seen: number[] = [];
   private lastLook = 0;
 
   constructor(services: Services) {
     this.services = services;
+    this.loads = new Reloads((ids) => loadVenues(services.db, rankingIndex(services), ids));
   }
 
   async rebuild(): Promise<void> {
@@ -51,25 +52,10 @@ class Follower {
     const { horizon } = only(
       await changesSince(db, { horizon: Number.MAX_SAFE_INTEGER, seen: [] }),
     );
-    await this.inTurn(() => loadAllVenues(db, rankingIndex(this.services)));
+    await this.loads.inTurn(() => loadAllVenues(db, rankingIndex(this.services)));
     this.horizon = horizon;
     this.lastLook = startedAt;
   }
-
-  /** Writes that finish together share one load. After a failed load, the next makes up for it. */
-  readonly reload = (venueIds: string[]): Promise<void> => {
-    for (const id of venueIds) this.stale.add(id);
-    return this.inTurn(async () => {
-      const ids = [...this.stale];
-      this.stale.clear();
-      try {
-        await loadVenues(this.services.db, rankingIndex(this.services), ids);
-      } catch (error) {
-        for (const id of ids) this.stale.add(id);
-        throw error;
-      }
-    });
-  };
 
   /** Takes in other processes' changes until the signal is aborted. */
   async follow(signal: AbortSignal): Promise<void> {
@@ -85,35 +71,36 @@ class Follower {
     }
   }
 
+  private async announce(venueIds: string[]): Promise<void> {
+    await Promise.all([...this.services.venueListeners].map((listener) => listener(venueIds)));
+  }
+
   private async catchUp(): Promise<void> {
     const lookedAt = Date.now();
     const mayHaveMissed = lookedAt - this.lastLook > hoursToMilliseconds(CHANGES_KEPT_HOURS / 2);
-    if (mayHaveMissed) return this.rebuild();
+    if (mayHaveMissed) {
+      await this.rebuild();
+      return this.announce([...rankingIndex(this.services).venueIds()]);
+    }
     const { horizon, seen } = this;
     const changes = only(await changesSince(this.services.db, { horizon, seen }));
-    await this.reload(changes.venueIds);
+    await this.announce(changes.venueIds);
     this.horizon = changes.horizon;
     this.seen = [...seen, ...changes.transactions].filter((id) => id >= changes.horizon);
     this.lastLook = lookedAt;
-  }
-
-  private inTurn(load: () => Promise<void>): Promise<void> {
-    const turn = this.loading.then(load);
-    this.loading = Promise.allSettled([turn]);
-    return turn;
   }
 }
 
 /** Builds the index and keeps it current. Resolves to the function that stops. */
 export async function openRanking(services: Services): Promise<() => Promise<void>> {
   const follower = new Follower(services);
-  services.venueListeners.add(follower.reload);
+  services.venueListeners.add(follower.loads.reload);
   await follower.rebuild();
   const stop = new AbortController();
   // The embedded database admits one process, so there is nobody else to follow.
   const following = services.settings.databaseUrl ? follower.follow(stop.signal) : null;
   return async () => {
-    services.venueListeners.delete(follower.reload);
+    services.venueListeners.delete(follower.loads.reload);
     stop.abort();
     await following;
   };
