@@ -1,8 +1,20 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dishPercent, explainDish, explainVenue, fromValues, splitDimensions, widestGap } from '../src';
+import {
+  dishPercent,
+  explainDish,
+  explainVenue,
+  fromValues,
+  splitDimensions,
+  widestGap,
+} from '../src';
 
-const tasteOf = (values, more) => ({ ...fromValues(values), cuisines: ['thai'], dietary: [], ...more });
+const tasteOf = (values, more) => ({
+  ...fromValues(values),
+  cuisines: ['thai'],
+  dietary: [],
+  ...more,
+});
 const total = (numbers) => numbers.reduce((sum, number) => sum + number, 0);
 
 function dishOf(tags) {
@@ -21,12 +33,16 @@ test.each([
   [0, [3, 3, 3], { direction: 'more', wide: true }],
   [5, [1, 2, 3], { direction: 'less', wide: true }],
 ])('a diner at spice %i and tags of %j have the gap %j', (own, heats, gap) => {
-  expect(widestGap([own, 2, 2, 2, 2, 2], [spiced(...heats)])).toEqual(gap && { dimension: 'spicy', ...gap });
+  expect(widestGap([own, 2, 2, 2, 2, 2], [spiced(...heats)])).toEqual(
+    gap && { dimension: 'spicy', ...gap },
+  );
 });
 
 test("a venue's gap is that of its average dish, even where floats would miss the threshold", () => {
   const mild = [0, 2, 2, 2, 2, 2];
-  expect(widestGap(mild, [spiced(5, 5, 5), spiced(0, 0, 0), spiced(0, 0, 0), spiced(0, 0, 0)])).toBeNull();
+  expect(
+    widestGap(mild, [spiced(5, 5, 5), spiced(0, 0, 0), spiced(0, 0, 0), spiced(0, 0, 0)]),
+  ).toBeNull();
   expect(widestGap(mild, [spiced(2, 2, 3), spiced(5, 5, 4), spiced(2, 2, 2)])?.wide).toBe(true);
 });
 
@@ -60,11 +76,21 @@ test("a dish's costs add up to what its match lacks", () => {
 test("a venue's parts, as shown, round to its match", () => {
   const cuisine = fc.constantFrom('thai', 'greek');
   fc.assert(
-    fc.property(values, fc.array(dish), cuisine, fc.subarray(['halal']), (own, menu, served, dietary) => {
-      const why = explainVenue(tasteOf(own, { dietary }), { cuisines: [served], dietary: [] }, menu);
-      expect(Math.round(why.dishPart + why.cuisinePart)).toBe(why.uncapped);
-      expect(why.percent).toBe(Math.min(why.uncapped, dietary.length > 0 ? 50 : 100));
-    }),
+    fc.property(
+      values,
+      fc.array(dish),
+      cuisine,
+      fc.subarray(['halal']),
+      (own, menu, served, dietary) => {
+        const why = explainVenue(
+          tasteOf(own, { dietary }),
+          { cuisines: [served], dietary: [] },
+          menu,
+        );
+        expect(Math.round(why.dishPart + why.cuisinePart)).toBe(why.uncapped);
+        expect(why.percent).toBe(Math.min(why.uncapped, dietary.length > 0 ? 50 : 100));
+      },
+    ),
     { seed: 3, numRuns: 300 },
   );
 });

@@ -18,7 +18,9 @@ const CITIES = {
 const idOf = (number) => `ffffffff-0000-7000-8000-${number.toString(16).padStart(12, '0')}`;
 
 const values = fc.array(fc.nat(5), { minLength: 6, maxLength: 6 });
-const cuisines = fc.subarray([CUISINES[0], CUISINES[31], CUISINES[32], CUISINES.at(-1)], { maxLength: 2 });
+const cuisines = fc.subarray([CUISINES[0], CUISINES[31], CUISINES[32], CUISINES.at(-1)], {
+  maxLength: 2,
+});
 const cityId = fc.constantFrom(...Object.keys(CITIES));
 const offset = fc.integer({ min: -4, max: 4 }).map((steps) => steps * 0.07);
 const spot = fc.tuple(cityId, offset, offset).map(([id, north, east]) => {
@@ -40,7 +42,11 @@ const changes = fc.array(fc.tuple(fc.nat(80), fc.option(venue, { freq: 8 })), {
   maxLength: 200,
   size: 'max',
 });
-const taste = fc.record({ values, cuisines, dietary: fc.subarray([...DIETARY_FLAGS], { maxLength: 1 }) });
+const taste = fc.record({
+  values,
+  cuisines,
+  dietary: fc.subarray([...DIETARY_FLAGS], { maxLength: 1 }),
+});
 const ranking = fc.record({
   scope: fc.oneof(
     spot.map(({ pin }) => ({ cityId: null, origin: pin })),
@@ -67,7 +73,10 @@ function everyPage(pageAfter) {
   for (let page = pageAfter(null); page.length > 0; page = pageAfter(page.at(-1))) {
     ranks.push(...page);
   }
-  return ranks.map((rank) => ({ ...rank, meters: rank.meters === NO_DISTANCE ? null : rank.meters }));
+  return ranks.map((rank) => ({
+    ...rank,
+    meters: rank.meters === NO_DISTANCE ? null : rank.meters,
+  }));
 }
 
 test('after any changes, every page of the index equals a plain exact sort', () => {
@@ -106,5 +115,7 @@ test('every cuisine and dietary flag has a bit of its own', () => {
     ...DIETARY_FLAGS.map((flag) => ({ cuisines: [], dietary: [flag] })),
     { cuisines: [], dietary: [] },
   ];
-  expect(new Set(holders.map((holder) => JSON.stringify(traitsOf(holder)))).size).toBe(holders.length);
+  expect(new Set(holders.map((holder) => JSON.stringify(traitsOf(holder)))).size).toBe(
+    holders.length,
+  );
 });

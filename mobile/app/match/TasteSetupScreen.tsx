@@ -67,8 +67,9 @@ export default function TasteSetupScreen(): ReactElement {
           />
         ))}
       </Card>
-      <CuisineChips value={taste.cuisines} onChange={(cuisines) => change({ cuisines })} />
+      {/* Before the cuisines, which Save waits for, so that nobody saves without seeing them. */}
       <DietaryChips value={taste.dietary} onChange={(dietary) => change({ dietary })} />
+      <CuisineChips value={taste.cuisines} onChange={(cuisines) => change({ cuisines })} />
       <Notice tone="grey" icon="lock">
         {t('match.setup.privacy')}
       </Notice>

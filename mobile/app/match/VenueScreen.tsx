@@ -1,5 +1,7 @@
 import { api, venueCard } from '@food/core';
 import type { ReactElement } from 'react';
+import { VenueGaps } from '@/components/places/VenueGaps';
+import { VenueMap } from '@/components/places/VenueMap';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { Loaded, Screen, Text } from '@/components/shared';
 import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
@@ -31,6 +33,8 @@ export default function VenueScreen(): ReactElement {
           <>
             <WhatToOrder venue={loaded} />
             <DietFacts of={loaded} />
+            <VenueGaps venue={loaded} />
+            <VenueMap venue={loaded} />
           </>
         )}
       </Loaded>

@@ -2,16 +2,18 @@ import type { DishCard } from '@food/core';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { DISH_ICON } from '@/components/match/DishRow';
-import { FitNote } from '@/components/match/FitNote';
+import { FitNote, hasFitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
+import { distanceWords, starWords } from '@/components/match/words';
 import { Card, Photo, SectionTitle, Skeleton, Text, Touch } from '@/components/shared';
+import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 
 function DishTile({ dish }: { dish: DishCard }): ReactElement {
   const nav = useNav();
   return (
-    <Card padded={false} className="w-36">
+    <Card padded={false} className="w-40">
       <Touch onPress={() => nav.push('Dish', { id: dish.id })} className="grow">
         <Photo path={dish.photoPath} icon={DISH_ICON} className="h-24" />
         <View className="px-3 pb-3 pt-2">
@@ -21,7 +23,13 @@ function DishTile({ dish }: { dish: DishCard }): ReactElement {
           <Text variant="caption" numberOfLines={1}>
             {dish.venue.name}
           </Text>
-          <FitNote item={dish} />
+          {hasFitNote(dish) ? (
+            <FitNote item={dish} />
+          ) : (
+            <Text variant="caption" numberOfLines={1}>
+              {joinFacts(distanceWords(dish), starWords(dish))}
+            </Text>
+          )}
         </View>
       </Touch>
       <MatchBadge dish={dish} className="absolute left-2 top-0" />
@@ -43,7 +51,7 @@ export function DishRail({ dishes }: { dishes: DishCard[] | undefined }): ReactE
           <View className="flex-row gap-3 px-4 py-2.5">
             {dishes?.map((dish) => <DishTile key={dish.id} dish={dish} />) ??
               [0, 1, 2].map((place) => (
-                <Skeleton key={place} className="h-[153px] w-36 rounded-card" />
+                <Skeleton key={place} className="h-[170px] w-40 rounded-card" />
               ))}
           </View>
         </ScrollView>

@@ -1,18 +1,31 @@
 import type { VenueRef } from '@food/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Text } from '@/components/shared';
-import { joinFacts } from '@/lib/format';
 import { capitalised, gapWords, unconfirmedWords } from './words';
 
+type Fitted = Pick<VenueRef, 'fit'>;
+
+export function hasFitNote({ fit }: Fitted): boolean {
+  return fit.gap !== null || fit.unconfirmed.length > 0;
+}
+
 /** What a percentage alone would hide. It draws nothing where there is no such thing. */
-export function FitNote({ item }: { item: Pick<VenueRef, 'fit'> }): ReactElement | null {
+export function FitNote({ item }: { item: Fitted }): ReactElement | null {
+  if (!hasFitNote(item)) return null;
   const { gap, unconfirmed } = item.fit;
-  const lacking = unconfirmed.length > 0;
-  if (!gap && !lacking) return null;
-  const warns = lacking || gap?.wide;
   return (
-    <Text variant={warns ? 'tag' : 'caption'} tone={warns ? 'ember' : 'ink-muted'}>
-      {joinFacts(gap && capitalised(gapWords(gap)), lacking && unconfirmedWords(unconfirmed))}
-    </Text>
+    <View>
+      {gap && (
+        <Text variant={gap.wide ? 'tag' : 'caption'} tone={gap.wide ? 'ember' : 'ink-muted'}>
+          {capitalised(gapWords(gap))}
+        </Text>
+      )}
+      {unconfirmed.length > 0 && (
+        <Text variant="caption" tone="ember">
+          {unconfirmedWords(unconfirmed)}
+        </Text>
+      )}
+    </View>
   );
 }

@@ -36,30 +36,35 @@ export function MatchRow({
   badge,
   children,
 }: Props): ReactElement {
+  // Beside a badge there is room for a few words, and dietary needs take more.
+  const noteBelow = item.fit.unconfirmed.length > 0;
   return (
-    <View className="flex-row items-center gap-2">
-      <Touch onPress={onPress} className="min-h-14 flex-1 flex-row items-center gap-3">
-        {leading}
-        <Photo path={photoPath} size="thumb" icon={icon} className="h-14 w-14 rounded-control" />
-        <View className="flex-1 gap-0.5">
-          <Text variant="label" numberOfLines={2}>
-            {item.name}
-          </Text>
-          {Boolean(detail) && (
-            <Text variant="caption" numberOfLines={2}>
-              {detail}
+    <View className="gap-1.5">
+      <View className="flex-row items-center gap-2">
+        <Touch onPress={onPress} className="min-h-14 flex-1 flex-row items-center gap-3">
+          {leading}
+          <Photo path={photoPath} size="thumb" icon={icon} className="h-14 w-14 rounded-control" />
+          <View className="flex-1 gap-0.5">
+            <Text variant="label" numberOfLines={2}>
+              {item.name}
             </Text>
-          )}
-          {children}
-          <FitNote item={item} />
-        </View>
-        {!badge && (
-          <View className="max-w-[38%]">
-            <MatchLabel item={item} />
+            {Boolean(detail) && (
+              <Text variant="caption" numberOfLines={2}>
+                {detail}
+              </Text>
+            )}
+            {children}
+            {!noteBelow && <FitNote item={item} />}
           </View>
-        )}
-      </Touch>
-      {badge && <View className="max-w-[38%]">{badge}</View>}
+          {!badge && (
+            <View className="max-w-[38%]">
+              <MatchLabel item={item} />
+            </View>
+          )}
+        </Touch>
+        {badge && <View className="max-w-[38%]">{badge}</View>}
+      </View>
+      {noteBelow && <FitNote item={item} />}
     </View>
   );
 }

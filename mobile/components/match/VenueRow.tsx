@@ -18,7 +18,7 @@ export function VenueRow({
   const facts = joinFacts(
     cuisineWords(venue),
     distanceWords(venue) ?? venue.city,
-    starWords(venue) ?? t('match.facts.noRatings'),
+    starWords(venue),
     venue.sample && t('common.sample'),
   );
   return (
@@ -32,10 +32,13 @@ export function VenueRow({
         onPress={onPress ?? (() => nav.push('Venue', { id: venue.id }))}
         badge={!onPress && <MatchBadge venue={venue} />}
       >
-        {venue.bestDish && !onPress && (
-          <Text variant="caption" tone="brand" numberOfLines={1}>
+        {venue.bestDish && !onPress ? (
+          <Text variant="tag" tone="brand" numberOfLines={1}>
             {t('match.facts.order', { dish: venue.bestDish.name })}
           </Text>
+        ) : (
+          !detail &&
+          venue.avgRating === null && <Text variant="caption">{t('match.facts.noRatings')}</Text>
         )}
       </MatchRow>
     </Card>

@@ -1,29 +1,30 @@
 import { CUISINES, DIETARY_FLAGS, MAX_CUISINES, type Cuisine, type DietaryFlag } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { toggled } from '@/components/places/toggled';
 import { Pill, PillRow, SectionTitle, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
 
 // prettier-ignore
 const COMMON_CUISINES: readonly Cuisine[] = [
   'chinese', 'coffee', 'indian', 'italian', 'japanese', 'mexican', 'middle_eastern', 'portuguese',
-  'seafood', 'thai',
+  'thai',
 ];
 
 interface Props<Choice> {
+  title?: string;
   value: Choice[];
   onChange: (value: Choice[]) => void;
 }
 
-function toggled<Choice>(chosen: Choice[], choice: Choice): Choice[] {
-  return chosen.includes(choice) ? chosen.filter((each) => each !== choice) : [...chosen, choice];
-}
-
-export function CuisineChips({ value, onChange }: Props<Cuisine>): ReactElement {
+export function CuisineChips({
+  title = t('match.setup.cuisines'),
+  value,
+  onChange,
+}: Props<Cuisine>): ReactElement {
   const [shortList] = useState([...COMMON_CUISINES, ...value]);
   const [showsAll, setShowsAll] = useState(false);
   const full = value.length >= MAX_CUISINES;
-  const title = t('match.setup.cuisines');
   return (
     <View className="gap-1">
       <SectionTitle title={title}>
@@ -32,7 +33,9 @@ export function CuisineChips({ value, onChange }: Props<Cuisine>): ReactElement 
         </Text>
       </SectionTitle>
       <PillRow wrap label={title}>
-        {CUISINES.filter((cuisine) => showsAll || shortList.includes(cuisine)).map((cuisine) => (
+        {CUISINES.filter(
+          (cuisine) => showsAll || shortList.includes(cuisine) || value.includes(cuisine),
+        ).map((cuisine) => (
           <Pill
             key={cuisine}
             label={t(`common.cuisine.${cuisine}`)}
@@ -58,8 +61,11 @@ export function CuisineChips({ value, onChange }: Props<Cuisine>): ReactElement 
   );
 }
 
-export function DietaryChips({ value, onChange }: Props<DietaryFlag>): ReactElement {
-  const title = t('match.setup.dietary');
+export function DietaryChips({
+  title = t('match.setup.dietary'),
+  value,
+  onChange,
+}: Props<DietaryFlag>): ReactElement {
   return (
     <View className="gap-1">
       <SectionTitle title={title} />

@@ -1,5 +1,6 @@
 import type { DishCard, DishDetail, MenuDish } from '@food/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
@@ -21,7 +22,13 @@ export function DishHead({
     <>
       <Hero name={dish.name} photoPaths={dish.photoPath ? [dish.photoPath] : []} icon={DISH_ICON}>
         <MatchBadge large dish={dish} />
-        {dish.viral && <Tag tone="blush" icon="trending-up" label={t('match.facts.viral')} />}
+        {dish.viral && (
+          <View className="rounded-full bg-blush px-4 py-2">
+            <Text variant="label" tone="berry">
+              {t('match.facts.viral')}
+            </Text>
+          </View>
+        )}
       </Hero>
       <Card className="gap-1.5">
         <Text variant="title">{dish.name}</Text>

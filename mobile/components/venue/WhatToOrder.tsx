@@ -28,8 +28,8 @@ export function WhatToOrder({ venue }: { venue: VenueDetail }): ReactElement {
   const total = venue.dishes.length;
   const shown = showsAll ? venue.dishes : venue.dishes.slice(0, SHOWN_AT_FIRST);
   return (
-    <Card className="gap-2">
-      <SectionTitle title={t('match.venue.menu')} className="-mb-1 -mt-2">
+    <Card className="gap-3">
+      <SectionTitle title={t('match.venue.menu')} className="-my-2">
         <LinkButton label={t('match.venue.addDish')} onPress={() => setAdding(true)} />
       </SectionTitle>
       {total === 0 && <Text tone="ink-muted">{t('match.venue.noDishes')}</Text>}

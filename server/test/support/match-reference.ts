@@ -51,7 +51,11 @@ export function venueRanking(taste, venues, { scope, kind, tastedOnly }) {
   return inOrder(
     inReach(venues, scope, kind)
       .filter(({ venue }) => !(tastedOnly && venueMatch(taste, venue).estimate))
-      .map(({ venue, meters }) => ({ id: venue.id, percent: venueMatch(taste, venue).percent, meters })),
+      .map(({ venue, meters }) => ({
+        id: venue.id,
+        percent: venueMatch(taste, venue).percent,
+        meters,
+      })),
   );
 }
 
@@ -59,7 +63,11 @@ export function dishRanking(taste, venues, { scope, kind }) {
   return inOrder(
     inReach(venues, scope, kind)
       .flatMap(({ venue, meters }) =>
-        venue.dishes.map(({ id, tags }) => ({ id, percent: dishMatch(taste.values, tags), meters })),
+        venue.dishes.map(({ id, tags }) => ({
+          id,
+          percent: dishMatch(taste.values, tags),
+          meters,
+        })),
       )
       .filter(({ percent }) => percent !== null),
   );
