@@ -54,7 +54,7 @@ async function rewindTo(db: Db, migrations: MigrationMeta[]): Promise<void> {
 export async function restore(
   { db: database, media }: Services,
   file: string,
-  migrations: MigrationMeta[] = readMigrationFiles(MIGRATIONS),
+  migrations = readMigrationFiles(MIGRATIONS),
 ): Promise<Totals> {
   const entries = readArchive(file);
   const stored: string[] = [];

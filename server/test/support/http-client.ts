@@ -24,36 +24,43 @@ export function httpClient(url: string, token: string | null = null) {
   }
 
   /** The answer; anything but a success is thrown. */
-  async function call<R extends Route>(route: R, input?: Sent<R>): Promise<Answer<R>> {
-    const { status, body } = await send(route, input);
+  async function call<R extends Route>(route: R, input?: Sent<R>, headers = {}): Promise<Answer<R>> {
+    const { status, body } = await send(route, input, headers);
     if (status === 200) return body;
     throw new Error(`${route.method} ${route.path} answered ${status}: ${JSON.stringify(body)}`);
   }
 
-  /** Uploads a file in one piece, and resolves to its media path. */
-  async function upload(bytes: Uint8Array, purpose = 'photo'): Promise<string> {
-    const headers = { authorization: `Bearer ${token}`, 'tus-resumable': '1.0.0' };
-    const created = await fetch(`${url}/v1/uploads`, {
-      method: 'POST',
-      headers: { ...headers, 'upload-length': String(bytes.length) },
+  async function tus(method: string, path: string, headers = {}, body?: Uint8Array) {
+    const response = await fetch(`${url}/v1/uploads${path}`, {
+      method,
+      headers: { authorization: `Bearer ${token}`, 'tus-resumable': '1.0.0', ...headers },
+      body,
     });
-    if (!created.ok) throw new Error(`The upload answered ${created.status}`);
-    const uploadId = created.headers.get('location').split('/').pop();
-    const sent = await fetch(`${url}/v1/uploads/${uploadId}`, {
-      method: 'PATCH',
-      headers: {
-        ...headers,
-        'upload-offset': '0',
-        'content-type': 'application/offset+octet-stream',
-      },
-      body: bytes,
-    });
-    if (!sent.ok) throw new Error(`The upload answered ${sent.status}`);
-    const finish = Object.values(api).find(({ path }) => path === '/media');
-    return (await call(finish, { body: { uploadId, purpose } })).path;
+    if (!response.ok) throw new Error(`${method} /uploads answered ${response.status}`);
+    return response.headers;
   }
 
-  return { token, send, call, upload };
+  async function beginUpload(length: number): Promise<string> {
+    return (await tus('POST', '', { 'upload-length': length })).get('location').split('/').pop();
+  }
+
+  async function uploadOffset(uploadId: string): Promise<number> {
+    return Number((await tus('HEAD', `/${uploadId}`)).get('upload-offset'));
+  }
+
+  async function sendChunk(uploadId: string, offset: number, bytes: Uint8Array): Promise<void> {
+    const headers = { 'upload-offset': offset, 'content-type': 'application/offset+octet-stream' };
+    await tus('PATCH', `/${uploadId}`, headers, bytes);
+  }
+
+  /** Uploads a file in one piece, and resolves to its media path. */
+  async function upload(bytes: Uint8Array, purpose = 'photo'): Promise<string> {
+    const uploadId = await beginUpload(bytes.length);
+    await sendChunk(uploadId, 0, bytes);
+    return (await call(api.createMedia, { body: { uploadId, purpose } })).path;
+  }
+
+  return { token, send, call, upload, beginUpload, uploadOffset, sendChunk };
 }
 
 let dinerCount = 0;
