@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { api, fromValues } from '@food/core';
 import fc from 'fast-check';
-import pLimit from 'p-limit';
 import { sql } from 'drizzle-orm';
 import { rowsOf } from '../../src/db/database';
 import { httpClient, signUpAt } from '../support/http-client';
@@ -110,7 +109,7 @@ export async function gatherCrowd(addresses: string[], size: number) {
     }
   }
 
-  const diners = await pLimit(8).map(Array.from({ length: size }), async () => {
+  async function enrol() {
     const { id, handle, token, call } = await signUpAt(addresses[0]);
     return {
       ...{ id, handle, call, facts: new Map(), posts: [] },
@@ -123,7 +122,10 @@ export async function gatherCrowd(addresses: string[], size: number) {
         return answer;
       },
     };
-  });
+  }
+
+  const diners = [];
+  while (diners.length < size) diners.push(await enrol());
   const hosts = diners.slice(0, 5);
   const venues = await Promise.all(hosts.map((host) => addVenue(host)));
   const dishes = await Promise.all(hosts.map((host, index) => addDish(host, venues[index])));
