@@ -3,6 +3,35 @@ import type { ExpoConfig } from 'expo/config';
 // `colors.brand`. Expo reads this file without compiling the modules that it imports.
 const BRAND = '#296C24';
 
+const { API_URL, APP_ID = 'app.fooddiscovery', BUGSNAG_API_KEY, BUILD_NUMBER = '1' } = process.env;
+
+// The app checks this too, but by then it is on someone's phone.
+if (process.env.NODE_ENV === 'production' && API_URL && !/^https:\/\//i.test(API_URL.trim())) {
+  throw new Error('A release build needs an API_URL that starts with https://.');
+}
+
+/** Each plugin asks for every permission that its module can use, unless told `false`. */
+const permissionPlugins: ExpoConfig['plugins'] = [
+  [
+    'expo-image-picker',
+    {
+      photosPermission: 'Choose photos for your posts, your profile and the places you add.',
+      cameraPermission: 'Take photos for your posts, your profile and the places you add.',
+      microphonePermission: false,
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: 'See places near you, and how far away each one is.',
+      locationAlwaysPermission: false,
+      locationAlwaysAndWhenInUsePermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+];
+
 const config: ExpoConfig = {
   name: 'Food Discovery',
   slug: 'food-discovery',
@@ -11,9 +40,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.fooddiscovery' },
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER },
   android: {
-    package: 'app.fooddiscovery',
+    package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
@@ -28,9 +59,11 @@ const config: ExpoConfig = {
     themeColor: BRAND,
   },
   plugins: [
+    ...permissionPlugins,
+    '@maplibre/maplibre-react-native',
+    '@react-native-community/datetimepicker',
     'expo-font',
     'expo-localization',
-    'expo-secure-store',
     'expo-web-browser',
     [
       'expo-splash-screen',
@@ -38,10 +71,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: {
-    apiUrl: process.env.API_URL,
-    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
-  },
+  extra: { apiUrl: API_URL, bugsnagApiKey: BUGSNAG_API_KEY },
 };
 
 export default config;

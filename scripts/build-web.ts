@@ -34,7 +34,7 @@ export function buildWeb(): Promise<void> {
     const options = ['--platform=web', `--output-dir=${folder}`, ...(fast ? ['--no-minify'] : [])];
     const built = await runNode([EXPO_CLI, 'export', ...options], {
       cwd: join(ROOT, 'mobile'),
-      env: { ...process.env, ...EXPO_SETTINGS },
+      env: { ...process.env, ...EXPO_SETTINGS, API_URL: undefined },
       stdio: ['ignore', process.stderr, process.stderr],
     });
     if (!built) throw new Error('The web build failed.');

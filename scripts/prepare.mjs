@@ -8,5 +8,8 @@ const startedIn = realpathSync(process.env.INIT_CWD ?? '.') + sep;
 const inCheckout = startedIn.startsWith(realpathSync('.') + sep);
 
 if (process.env.npm_command === 'pack' || !inCheckout) {
-  execSync('npm run -s build', { env: { ...process.env, FAST_BUILD: '' }, stdio: ['ignore', process.stderr, process.stderr] });
+  execSync('npm run -s build', {
+    env: { ...process.env, FAST_BUILD: '' },
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
 }

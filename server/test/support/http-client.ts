@@ -24,7 +24,11 @@ export function httpClient(url: string, token: string | null = null) {
   }
 
   /** The answer; anything but a success is thrown. */
-  async function call<R extends Route>(route: R, input?: Sent<R>, headers = {}): Promise<Answer<R>> {
+  async function call<R extends Route>(
+    route: R,
+    input?: Sent<R>,
+    headers = {},
+  ): Promise<Answer<R>> {
     const { status, body } = await send(route, input, headers);
     if (status === 200) return body;
     throw new Error(`${route.method} ${route.path} answered ${status}: ${JSON.stringify(body)}`);

@@ -135,7 +135,9 @@ export async function gatherCrowd(addresses: string[], size: number) {
     tally,
     facts: () =>
       diners
-        .flatMap(({ handle, facts }) => [...facts].map((fact) => [handle, ...fact].join(' ').trim()))
+        .flatMap(({ handle, facts }) =>
+          [...facts].map((fact) => [handle, ...fact].join(' ').trim()),
+        )
         .sort(),
 
     /** Keeps everyone working until `trouble` ends. It gets a way to wait for more writes. */
@@ -151,7 +153,9 @@ export async function gatherCrowd(addresses: string[], size: number) {
         const wanted = tally.acknowledged + count;
         while (working && tally.acknowledged < wanted) await sleep(5);
       }
-      const all = [...work, trouble(moreWrites)].map((part) => part.finally(() => (working = false)));
+      const all = [...work, trouble(moreWrites)].map((part) =>
+        part.finally(() => (working = false)),
+      );
       await Promise.allSettled(all);
       await Promise.all(all);
     },

@@ -20,42 +20,51 @@ async function clusterForTest() {
   return { cluster, settings: await dataForTest(false, { DATABASE_URL: cluster.url }) };
 }
 
-test.runIf(postgresBin)('two servers lose nothing while one is killed and PostgreSQL restarts', async () => {
-  const { cluster, settings } = await clusterForTest();
-  const servers = await Promise.all([serverForTest(settings), serverForTest(settings)]);
-  const addresses = servers.map(({ url }) => url);
-  const crowd = await gatherCrowd(addresses, DINERS);
+test.runIf(postgresBin)(
+  'two servers lose nothing while one is killed and PostgreSQL restarts',
+  async () => {
+    const { cluster, settings } = await clusterForTest();
+    const servers = await Promise.all([serverForTest(settings), serverForTest(settings)]);
+    const addresses = servers.map(({ url }) => url);
+    const crowd = await gatherCrowd(addresses, DINERS);
 
-  await crowd.workThrough(async (moreWrites) => {
-    for (const mode of full ? ['immediate', 'fast', 'immediate', 'fast'] : ['immediate']) {
+    await crowd.workThrough(async (moreWrites) => {
+      for (const mode of full ? ['immediate', 'fast', 'immediate', 'fast'] : ['immediate']) {
+        await moreWrites(DINERS * 3);
+        await servers[1].stop('SIGKILL');
+        await moreWrites(DINERS);
+        servers[1] = await serverForTest(settings);
+        addresses[1] = servers[1].url;
+        await moreWrites(DINERS * 3);
+        await cluster.stop(mode);
+        await cluster.start();
+      }
       await moreWrites(DINERS * 3);
-      await servers[1].stop('SIGKILL');
-      await moreWrites(DINERS);
-      servers[1] = await serverForTest(settings);
-      addresses[1] = servers[1].url;
-      await moreWrites(DINERS * 3);
-      await cluster.stop(mode);
-      await cluster.start();
-    }
-    await moreWrites(DINERS * 3);
-  });
+    });
 
-  // Both are the processes that saw the last restart.
-  expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
-  await expectNothingLostOrDoubled(crowd, settings);
-});
+    // Both are the processes that saw the last restart.
+    expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
+    await expectNothingLostOrDoubled(crowd, settings);
+  },
+);
 
-test.runIf(postgresBin)('a server answers 503 while PostgreSQL is away, and then carries on', async () => {
-  const { cluster, settings } = await clusterForTest();
-  const server = await serverForTest(settings);
-  const diner = await signUpAt(server.url);
+test.runIf(postgresBin)(
+  'a server answers 503 while PostgreSQL is away, and then carries on',
+  async () => {
+    const { cluster, settings } = await clusterForTest();
+    const server = await serverForTest(settings);
+    const diner = await signUpAt(server.url);
 
-  await cluster.stop('fast');
-  expect((await fetch(`${server.url}/health`)).status).toBe(503);
-  expect(await diner.send(api.getMe)).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
-  await cluster.start();
-  expect((await diner.call(api.getMe)).id).toBe(diner.id);
-});
+    await cluster.stop('fast');
+    expect((await fetch(`${server.url}/health`)).status).toBe(503);
+    expect(await diner.send(api.getMe)).toMatchObject({
+      status: 503,
+      body: { error: { code: 'unavailable' } },
+    });
+    await cluster.start();
+    expect((await diner.call(api.getMe)).id).toBe(diner.id);
+  },
+);
 
 test('the embedded database loses nothing when its server is killed again and again', async () => {
   const settings = await dataForTest(false);

@@ -22,38 +22,42 @@ async function npm(cwd, ...words) {
 }
 
 const SOURCES = {
-  'its tarball': async (folder) => join(folder, await npm(ROOT, 'pack', '--pack-destination', folder)),
+  'its tarball': async (folder) =>
+    join(folder, await npm(ROOT, 'pack', '--pack-destination', folder)),
   // This installs every tool and builds the last commit anew, which takes minutes.
   ...(full && { 'a git URL': async () => `git+${pathToFileURL(ROOT).href.replace(/\/$/, '')}` }),
 };
 
-test.each(Object.keys(SOURCES))('installed elsewhere from %s, the package ranks venues', async (source) => {
-  const folder = await mkdtemp(join(tmpdir(), 'food-package-'));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  await writeFile(join(folder, 'package.json'), '{}');
-  await npm(folder, 'install', '--prefer-offline', await SOURCES[source](folder));
-  const executable = [join(folder, 'node_modules/.bin/food-discovery')];
+test.each(Object.keys(SOURCES))(
+  'installed elsewhere from %s, the package ranks venues',
+  async (source) => {
+    const folder = await mkdtemp(join(tmpdir(), 'food-package-'));
+    onTestFinished(() => rm(folder, { recursive: true, force: true }));
+    await writeFile(join(folder, 'package.json'), '{}');
+    await npm(folder, 'install', '--prefer-offline', await SOURCES[source](folder));
+    const executable = [join(folder, 'node_modules/.bin/food-discovery')];
 
-  const settings = await dataForTest(false);
-  const server = await serverForTest(settings, executable);
-  const diner = await signUpAt(server.url, { taste: [5, 5, 5, 5, 5, 5] });
-  await addVenue(diner, { name: 'Pizzeria', cuisines: ['italian'] });
-  const dish = await addDish(diner, await addVenue(diner, { name: 'Tasted' }));
-  for (const taster of [diner, await signUpAt(server.url), await signUpAt(server.url)]) {
-    await review(taster, dish, { tags: [3, 3, 3, 3, 3, 3] });
-  }
-  const { items } = await diner.call(api.forYou, { query: { cityId: LISBON.id } });
-  expect(items.map(({ name, match }) => [name, match.percent])).toEqual([
-    ['Tasted', 72],
-    ['Pizzeria', 40],
-  ]);
+    const settings = await dataForTest(false);
+    const server = await serverForTest(settings, executable);
+    const diner = await signUpAt(server.url, { taste: [5, 5, 5, 5, 5, 5] });
+    await addVenue(diner, { name: 'Pizzeria', cuisines: ['italian'] });
+    const dish = await addDish(diner, await addVenue(diner, { name: 'Tasted' }));
+    for (const taster of [diner, await signUpAt(server.url), await signUpAt(server.url)]) {
+      await review(taster, dish, { tags: [3, 3, 3, 3, 3, 3] });
+    }
+    const { items } = await diner.call(api.forYou, { query: { cityId: LISBON.id } });
+    expect(items.map(({ name, match }) => [name, match.percent])).toEqual([
+      ['Tasted', 72],
+      ['Pizzeria', 40],
+    ]);
 
-  const script = /src="([^"]+\.js)"/.exec(await (await fetch(server.url)).text())[1];
-  const photo = await diner.upload(await plainJpeg());
-  for (const path of [script, `/v1/media/${photo}`, '/v1/openapi.json']) {
-    expect((await fetch(server.url + path)).status, path).toBe(200);
-  }
+    const script = /src="([^"]+\.js)"/.exec(await (await fetch(server.url)).text())[1];
+    const photo = await diner.upload(await plainJpeg());
+    for (const path of [script, `/v1/media/${photo}`, '/v1/openapi.json']) {
+      expect((await fetch(server.url + path)).status, path).toBe(200);
+    }
 
-  expect(await server.stop()).toBe(0);
-  expect(await runAdmin(settings, ['verify'], executable)).toContain('equals its recount');
-});
+    expect(await server.stop()).toBe(0);
+    expect(await runAdmin(settings, ['verify'], executable)).toContain('equals its recount');
+  },
+);

@@ -27,7 +27,8 @@ export async function startCluster() {
 
   const [port] = await freePorts();
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''`;
-  const start = () => tool('pg_ctl', 'start', '-t', '300', '-l', join(folder, 'log'), '-o', options);
+  const start = () =>
+    tool('pg_ctl', 'start', '-t', '300', '-l', join(folder, 'log'), '-o', options);
   await tool('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await start();
   return {

@@ -41,7 +41,9 @@ export async function expectSound(settings) {
       for (const key of keysOfMedia(files.find((file) => file.path === path))) {
         const file = await store.read(key);
         expect(file, key).not.toBeNull();
-        await sharp(await buffer(file)).raw().toBuffer();
+        await sharp(await buffer(file))
+          .raw()
+          .toBuffer();
       }
     }
     return paths.length;

@@ -15,7 +15,11 @@ const KEYS = { accessKey: 'tests', secretKey: 'tests-secret' };
 /** A real S3 store on loopback, which checks signatures. */
 export async function startSeaweed() {
   const folder = await mkdtemp(join(tmpdir(), 'food-seaweed-'));
-  const identity = { name: 'tests', credentials: [KEYS], actions: ['Admin', 'Read', 'Write', 'List'] };
+  const identity = {
+    name: 'tests',
+    credentials: [KEYS],
+    actions: ['Admin', 'Read', 'Write', 'List'],
+  };
   await writeFile(join(folder, 's3.json'), JSON.stringify({ identities: [identity] }));
 
   const ports = await freePorts(8);

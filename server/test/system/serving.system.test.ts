@@ -20,26 +20,37 @@ test('production refuses to start without PostgreSQL and HTTPS, and creates noth
   expect(existsSync(join(settings.DATA_DIR, 'database'))).toBe(false);
 });
 
-test.runIf(postgresUrl)('production serves HTTPS with its own certificate, and no sample', async () => {
-  const settings = await dataForTest(true, { MODE: 'production', SAMPLE_DATA: '1' });
-  const [cert, key] = ['cert.pem', 'key.pem'].map((name) => join(settings.DATA_DIR, name));
-  const selfSigned = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync('openssl', [...selfSigned.split(' '), '-out', cert, '-keyout', key], { stdio: 'ignore' });
+test.runIf(postgresUrl)(
+  'production serves HTTPS with its own certificate, and no sample',
+  async () => {
+    const settings = await dataForTest(true, { MODE: 'production', SAMPLE_DATA: '1' });
+    const [cert, key] = ['cert.pem', 'key.pem'].map((name) => join(settings.DATA_DIR, name));
+    const selfSigned =
+      'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+    execFileSync('openssl', [...selfSigned.split(' '), '-out', cert, '-keyout', key], {
+      stdio: 'ignore',
+    });
 
-  const wrong = await runExecutable({ ...settings, TLS_CERT_FILE: key, TLS_KEY_FILE: key });
-  expect(wrong.output).toMatch(/^Cannot use TLS_CERT_FILE/);
+    const wrong = await runExecutable({ ...settings, TLS_CERT_FILE: key, TLS_KEY_FILE: key });
+    expect(wrong.output).toMatch(/^Cannot use TLS_CERT_FILE/);
 
-  const server = await serverForTest({ ...settings, TLS_CERT_FILE: cert, TLS_KEY_FILE: key });
-  const [response] = await once(get(`${server.url}/v1/me`, { ca: readFileSync(cert) }), 'response');
-  expect((await json(response)).error.code).toBe('not_signed_in');
-  expect(response.headers['strict-transport-security']).toBeDefined();
-  expect(await inspect(settings, ({ db }) => db.$count(users))).toBe(0);
-});
+    const server = await serverForTest({ ...settings, TLS_CERT_FILE: cert, TLS_KEY_FILE: key });
+    const [response] = await once(
+      get(`${server.url}/v1/me`, { ca: readFileSync(cert) }),
+      'response',
+    );
+    expect((await json(response)).error.code).toBe('not_signed_in');
+    expect(response.headers['strict-transport-security']).toBeDefined();
+    expect(await inspect(settings, ({ db }) => db.$count(users))).toBe(0);
+  },
+);
 
 test('a second server is told why it cannot have the same data or port', async () => {
   const settings = await dataForTest(false);
   const { port } = await serverForTest(settings);
-  expect((await runExecutable({ ...settings, PORT: '0' })).output).toContain('in use by another process');
+  expect((await runExecutable({ ...settings, PORT: '0' })).output).toContain(
+    'in use by another process',
+  );
   expect(await runExecutable(await dataForTest(undefined, { PORT: port }))).toEqual({
     code: 1,
     output: `Port ${port} is in use. Stop what uses it, or set PORT to another.\n`,
@@ -51,12 +62,20 @@ test('asked to stop, a server takes no new connection, finishes its request and 
   const { token } = await signUpAt(server.url);
   const slow = request(`${server.url}/v1/me/profile`, {
     method: 'PATCH',
-    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json', expect: '100-continue' },
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
   });
   await once(slow, 'continue');
 
   const exited = server.stop('SIGTERM');
-  const accepts = () => fetch(`${server.url}/health`).then(() => true, () => false);
+  const accepts = () =>
+    fetch(`${server.url}/health`).then(
+      () => true,
+      () => false,
+    );
   await expect.poll(accepts, { timeout: 8000 }).toBe(false);
   slow.end(JSON.stringify({ bio: 'Last words' }));
   const [response] = await once(slow, 'response');
