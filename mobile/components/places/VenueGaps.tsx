@@ -1,10 +1,10 @@
 import { api, type Cuisine, type Sent, type VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, FieldNote, ListRow, SectionTitle, Sheet } from '@/components/shared';
+import { CuisineChips } from '@/components/taste/TasteChips';
 import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
-import { CuisineSheet } from './CuisineSheet';
 import { LocationSearch, type Spot } from './LocationSearch';
 
 interface Props {
@@ -60,13 +60,14 @@ export function VenueGaps({ venue }: Props): ReactElement {
           ))}
         </Card>
       )}
-      <CuisineSheet
+      <Sheet
         visible={open === 'cuisine'}
         onClose={close}
-        chosen={cuisines}
-        onChange={setCuisines}
+        title={t('places.gaps.cuisine')}
         footer={footer(t('common.save'), cuisines.length > 0 ? { cuisines } : null)}
-      />
+      >
+        <CuisineChips title={t('places.form.cuisines')} value={cuisines} onChange={setCuisines} />
+      </Sheet>
       <Sheet
         visible={open === 'pin'}
         onClose={close}
