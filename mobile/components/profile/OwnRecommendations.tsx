@@ -148,6 +148,8 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
           onEndReached={() => !pages.moreError && pages.loadMore()}
           onEndReachedThreshold={1}
           windowSize={7}
+          // Scrolling to a row that is not yet measured would throw; the focus reveals it anyway.
+          onScrollToIndexFailed={() => undefined}
           refreshControl={refreshControl}
           contentContainerStyle={contentStyle}
           {...KEYBOARD_SCROLLING}

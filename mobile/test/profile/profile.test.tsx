@@ -1,12 +1,20 @@
 import { api } from '@food/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import DinerScreen from '@/app/profile/DinerScreen';
 import ProfileFormScreen from '@/app/profile/ProfileFormScreen';
-import { publish } from '@/lib/outbox';
+import { useUnsent } from '@/lib/outbox/store';
 import { account, fakeServer, refusal, setConnected, signInAs, TestApi } from '@/test/api';
 import { renderScreen } from '@/test/support/screen';
+
+// Phones bundle the source, whose callbacks all become worklets; Jest would take the CommonJS build.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+// Jest's scroll views have no native tag to follow, which Reanimated would warn of in each test.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const page = (items) => ({ items, nextCursor: null });
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -120,8 +128,9 @@ describe("one's own profile", () => {
   test('shows a queued post, and its points as pending', async () => {
     await openDiner({ handle: 'ana' });
     setConnected(false);
-    const body = { venueId: entries[0].venue.id, photoPaths: ['a'] };
-    await act(() => publish(api.createPost, { body }, { kind: 'post', title: 'Alba' }));
+    const queued = { id: 'queued', kind: 'post', title: 'Alba', earns: true };
+    const sending = { endpoint: api.createPost, input: {}, photos: [{ name: 'lunch.jpg' }] };
+    act(() => useUnsent.setState({ queue: [{ ...queued, ...sending }] }));
     expect(await screen.findByLabelText('Post at Alba, pending')).toBeTruthy();
     expect(screen.getByText(/\+10 pending/)).toBeTruthy();
   });
