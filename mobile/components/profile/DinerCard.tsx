@@ -7,6 +7,7 @@ import {
   Card,
   Icon,
   IconButton,
+  LinkButton,
   Loading,
   Skeleton,
   StatTile,
@@ -14,6 +15,7 @@ import {
   Text,
   TierTag,
 } from '@/components/shared';
+import type { Read } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { usePendingPoints } from '@/lib/outbox';
@@ -143,11 +145,12 @@ function VisitorButtons({ profile }: { profile: Profile }): ReactElement {
 interface Props {
   /** What is known before the profile arrives. */
   person: Person | undefined;
-  profile: Profile | undefined;
+  read: Read<Profile>;
   own: boolean;
 }
 
-export function DinerCard({ person, profile, own }: Props): ReactElement {
+export function DinerCard({ person, read, own }: Props): ReactElement {
+  const { data: profile, error } = read;
   const shown = profile ?? person;
   return (
     <Card className="gap-3">
@@ -168,6 +171,13 @@ export function DinerCard({ person, profile, own }: Props): ReactElement {
           <Figures profile={profile} own={own} />
           {own ? <OwnButtons profile={profile} /> : <VisitorButtons profile={profile} />}
         </>
+      ) : error ? (
+        <View role="alert" className="flex-row items-center gap-3">
+          <Text tone="ink-muted" className="flex-1">
+            {error.message}
+          </Text>
+          <LinkButton label={t('common.retry')} onPress={() => void read.refresh()} />
+        </View>
       ) : (
         <Loading>
           <Skeleton className="h-5 w-4/5" />

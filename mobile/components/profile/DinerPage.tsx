@@ -29,17 +29,18 @@ export function DinerPage({ handle, read, initialTab }: Props): ReactElement {
   const me = useMe();
   const own = handle === me.handle;
   const seen = usePreview(person, { handle });
+  const known = own ? me : seen;
   const { data: profile, error, refresh } = read;
 
   if (error?.status === 404) {
     return <EmptyState icon="user-x" title={error.message} hint={t('profile.goneHint')} />;
   }
-  if (error) return <ErrorState message={error.message} onRetry={refresh} />;
+  if (error && !known) return <ErrorState message={error.message} onRetry={refresh} />;
 
   return (
     <TabbedLists
       initial={initialTab === 'recommendations' ? 1 : 0}
-      header={<DinerCard person={own ? me : seen} profile={profile} own={own} />}
+      header={<DinerCard person={known} read={read} own={own} />}
       renderTabs={(chosen, choose) => (
         <Segments
           value={chosen === 0 ? 'posts' : 'recommendations'}

@@ -114,10 +114,11 @@ export function PostGrid({
   onSeeRecommendations,
 }: Props): ReactElement {
   const nav = useNav();
+  const { attach, top, contentStyle, opened } = frame;
   const posts = usePages(api.userPosts, { params: { handle }, query: { limit: POSTS_PER_PAGE } });
   const queued = usePending('post');
   const tiles = [...(own ? [...queued].reverse() : []), ...posts.items];
-  const rows = frame.opened && (posts.data || tiles.length > 0) ? rowsOf(tiles) : undefined;
+  const rows = opened && (posts.data || tiles.length > 0) ? rowsOf(tiles) : undefined;
 
   const empty = own ? (
     <EmptyState
@@ -141,7 +142,7 @@ export function PostGrid({
   );
   return (
     <PagedList
-      ref={frame.attach}
+      ref={attach}
       pages={{ ...posts, data: rows, refresh: () => Promise.all([posts.refresh(), onRefresh()]) }}
       keyOf={([tile]) => tile?.id ?? ''}
       renderItem={(row, index) => (
@@ -154,8 +155,8 @@ export function PostGrid({
       gap={SEAM}
       empty={empty}
       skeleton={<GridSkeleton />}
-      ListHeaderComponent={frame.top}
-      contentContainerStyle={frame.contentStyle}
+      ListHeaderComponent={top}
+      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { api } from '@food/core';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Button, LinkButton, Loaded, Sheet, Skeleton } from '@/components/shared';
 import { useRead, useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
@@ -20,6 +20,7 @@ export function RecommendSheet({ venue, visible, onClose }: Props): ReactElement
   const save = useWrite(api.recommend, { errors: 'form' });
   // What was typed outlasts a closed sheet.
   const [typed, setTyped] = useState<Record<string, string | undefined>>({});
+  const finished = useRef(false);
   const note = typed[venue.id] ?? own.data?.note ?? '';
   const saved = own.data?.saved;
 
@@ -30,10 +31,12 @@ export function RecommendSheet({ venue, visible, onClose }: Props): ReactElement
   const submit = async (): Promise<void> => {
     const result = await save.run({ params, body: { note } });
     if (!result.ok) return;
+    finished.current = true;
     if (!result.answer.earned) showToast(t('profile.recommend.saved'));
     onClose();
   };
   const remove = (): void => {
+    finished.current = true;
     onClose();
     void removeEntry(venue);
   };
@@ -54,7 +57,8 @@ export function RecommendSheet({ venue, visible, onClose }: Props): ReactElement
       onClose={onClose}
       onClosed={() => {
         save.reset();
-        if (note.trim() === own.data?.note) type(undefined);
+        if (finished.current) type(undefined);
+        finished.current = false;
       }}
       title={t(saved ? 'profile.recommend.titleSaved' : 'profile.recommend.title', {
         name: venue.name,

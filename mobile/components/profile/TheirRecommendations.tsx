@@ -32,7 +32,8 @@ function TheirEntry({ item, onAdd }: { item: Recommendation; onAdd: () => void }
 }
 
 export function TheirRecommendations(props: DinerListProps): ReactElement {
-  const { handle, frame } = props;
+  const { handle } = props;
+  const { attach, top, contentStyle } = props.frame;
   const [sort, setSort] = useState<RecommendationSort>('order');
   const [city, setCity] = useState<ListCity | null>(null);
   const [adding, setAdding] = useState<{ venue: Recommendation['venue']; visible: boolean }>();
@@ -69,7 +70,7 @@ export function TheirRecommendations(props: DinerListProps): ReactElement {
   return (
     <>
       <PagedList
-        ref={frame.attach}
+        ref={attach}
         pages={pages}
         keyOf={(item) => item.id}
         renderItem={(item) => (
@@ -78,11 +79,11 @@ export function TheirRecommendations(props: DinerListProps): ReactElement {
         empty={empty}
         ListHeaderComponent={
           <>
-            {frame.top}
+            {top}
             {(pages.items.length > 0 || city !== null) && filters}
           </>
         }
-        contentContainerStyle={frame.contentStyle}
+        contentContainerStyle={contentStyle}
       />
       {adding && (
         <RecommendSheet {...adding} onClose={() => setAdding({ ...adding, visible: false })} />

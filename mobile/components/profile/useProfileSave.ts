@@ -25,12 +25,13 @@ export function useProfileSave(): ProfileSave {
   const sent = useRef<{ uri: string; path: string }>(null);
 
   const pathOf = async (avatar: AvatarChoice): Promise<string | null> => {
-    if (avatar === null || 'path' in avatar) return avatar?.path ?? null;
-    if (sent.current?.uri !== avatar.uri) {
-      setProgress(0);
-      sent.current = { uri: avatar.uri, path: await uploadFile(avatar, 'photo', setProgress) };
-    }
-    return sent.current.path;
+    if (avatar === null) return null;
+    if ('path' in avatar) return avatar.path;
+    if (sent.current?.uri === avatar.uri) return sent.current.path;
+    setProgress(0);
+    const path = await uploadFile(avatar, 'photo', setProgress);
+    sent.current = { uri: avatar.uri, path };
+    return path;
   };
 
   const send = async (before: ProfileValues, after: ProfileValues): Promise<ApiError | null> => {

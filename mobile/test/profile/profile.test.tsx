@@ -1,10 +1,13 @@
 import { api } from '@food/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Platform, Share } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
 import DinerScreen from '@/app/profile/DinerScreen';
 import ProfileFormScreen from '@/app/profile/ProfileFormScreen';
+import { RecommendSheet } from '@/components/profile/RecommendSheet';
+import { Button } from '@/components/shared';
 import { useUnsent } from '@/lib/outbox/store';
 import { account, fakeServer, refusal, setConnected, signInAs, TestApi } from '@/test/api';
 import { renderScreen } from '@/test/support/screen';
@@ -188,4 +191,39 @@ test('the form sends only what changed, and shows a refusal beside its field', a
   server.on(api.changeProfile, account({ handle: 'ana_eats' }));
   await press('Save');
   await waitFor(() => expect(visited()).toEqual({ name: 'Before' }));
+});
+
+test('a note typed in the sheet outlasts closing it, and gives way once it is saved', async () => {
+  server = fakeServer();
+  server.on(api.ownRecommendation, { saved: false, note: '' });
+  server.on(api.recommend, { earned: { points: 5, capped: false } });
+  await signInAs();
+  function Opener() {
+    const [visible, setVisible] = useState(true);
+    return (
+      <>
+        <Button label="Open" onPress={() => setVisible(true)} />
+        <RecommendSheet
+          venue={entries[0].venue}
+          visible={visible}
+          onClose={() => setVisible(false)}
+        />
+      </>
+    );
+  }
+  const reopen = async () => {
+    await waitFor(() => expect(screen.queryByLabelText('Your note')).toBeNull(), { timeout: 5000 });
+    await press('Open');
+  };
+  renderScreen(<Opener />, { wrapper: TestApi });
+  fireEvent.changeText(await screen.findByLabelText('Your note'), 'The broth');
+  await press('Close');
+  await reopen();
+  await press('Add to Recommendations');
+  await waitFor(() =>
+    expect(server.requests(api.recommend)[0].body).toEqual({ note: 'The broth' }),
+  );
+  server.on(api.ownRecommendation, { saved: true, note: 'Changed elsewhere' });
+  await reopen();
+  expect(await screen.findByDisplayValue('Changed elsewhere')).toBeTruthy();
 });
