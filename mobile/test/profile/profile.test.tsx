@@ -219,11 +219,11 @@ test('a note typed in the sheet outlasts closing it, and gives way once it is sa
   fireEvent.changeText(await screen.findByLabelText('Your note'), 'The broth');
   await press('Close');
   await reopen();
+  server.on(api.ownRecommendation, { saved: true, note: 'Changed elsewhere' });
   await press('Add to Recommendations');
   await waitFor(() =>
     expect(server.requests(api.recommend)[0].body).toEqual({ note: 'The broth' }),
   );
-  server.on(api.ownRecommendation, { saved: true, note: 'Changed elsewhere' });
   await reopen();
   expect(await screen.findByDisplayValue('Changed elsewhere')).toBeTruthy();
 });
