@@ -17,3 +17,9 @@ input::placeholder,
 textarea::placeholder {
   color: theme('colors.ink-muted');
 }
+
+/* A covered screen keeps its layout: without one, its list measures empty rows and loses its place. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

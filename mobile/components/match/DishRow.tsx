@@ -8,7 +8,7 @@ import { MatchBadge } from './MatchBadge';
 import { MatchRow, type RowOptions } from './MatchRow';
 import { distanceWords, starWords } from './words';
 
-export const DISH_ICON = 'disc';
+export const DISH_ICON = 'dish';
 
 interface Props extends RowOptions {
   dish: DishCard;
