@@ -9,7 +9,7 @@ export interface ReviewsParams {
 
 export const reviewsRoutes: Routes<ReviewsParams> = {
   Reviews: { path: 'venues/:venueId/reviews', load: () => import('./ReviewsScreen') },
-  WriteReview: { path: 'review' },
-  DinerReviews: { path: 'diners/:handle/reviews' },
-  Points: { path: 'points' },
+  WriteReview: { path: 'review', load: () => import('./WriteReviewScreen') },
+  DinerReviews: { path: 'diners/:handle/reviews', load: () => import('./DinerReviewsScreen') },
+  Points: { path: 'points', load: () => import('./PointsScreen') },
 };

@@ -5,5 +5,5 @@ export interface TrendingParams {
 }
 
 export const trendingRoutes: Routes<TrendingParams> = {
-  Trending: { path: 'trending' },
+  Trending: { path: 'trending', load: () => import('./TrendingScreen') },
 };

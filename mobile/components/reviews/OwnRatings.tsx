@@ -1,0 +1,51 @@
+import { api, type PlacedRating } from '@food/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, EmptyState, PagedList, Stars } from '@/components/shared';
+import { usePages } from '@/lib/api';
+import { formatAgo } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { openTab } from '@/lib/navigation';
+import { PlaceHeading } from './PlaceHeading';
+import { RateSheet } from './RateSheet';
+import { SplitFooter } from './SplitFooter';
+import type { Target } from './target';
+
+/** The diner's ratings that have no review. */
+export function OwnRatings({ header }: { header: ReactNode }): ReactElement {
+  const pages = usePages(api.ownRatings, {});
+  // The sheet outlives its row, which leaves the list when the rating is removed.
+  const [chosen, setChosen] = useState<Target | null>(null);
+  const [open, setOpen] = useState(false);
+  const change = ({ venue, dish }: PlacedRating): void => {
+    setChosen({ venueId: venue.id, dishId: dish?.id, name: (dish ?? venue).name });
+    setOpen(true);
+  };
+  return (
+    <>
+      <PagedList
+        pages={pages}
+        header={header}
+        keyOf={(rating) => rating.id}
+        renderItem={(rating) => (
+          <Card padded={false}>
+            <View className="gap-2 px-4 pb-4 pt-3">
+              <PlaceHeading venue={rating.venue} dish={rating.dish} when={formatAgo(rating.createdAt)} />
+              <Stars value={rating.stars} size={16} />
+            </View>
+            <SplitFooter actions={[{ icon: 'star', label: t('reviews.rate.change'), onPress: () => change(rating) }]} />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon="star"
+            title={t('reviews.diner.noRatings')}
+            hint={t('reviews.diner.noRatingsHint')}
+            action={{ label: t('reviews.diner.findPlace'), onPress: () => openTab('Home') }}
+          />
+        }
+      />
+      {chosen && <RateSheet key={chosen.dishId ?? chosen.venueId} target={chosen} visible={open} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

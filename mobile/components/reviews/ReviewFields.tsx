@@ -1,0 +1,98 @@
+import { creditFor, DAILY_POINT_CAP, TEXT_LIMITS, textLength } from '@food/core';
+import { useState, type ReactElement } from 'react';
+import { Card, ConfirmDialog, Field, FieldNote, LinkButton, Notice, Tag } from '@/components/shared';
+import { joinFacts } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { usePendingPoints } from '@/lib/outbox';
+import { useMe } from '@/stores/session';
+import { StarPicker, verdictOf } from './StarPicker';
+import { TasteSteps } from './TasteSteps';
+import type { ReviewDraft } from './useReviewDraft';
+
+function textHint({ value, exists }: ReviewDraft): string {
+  const length = textLength(value.text);
+  const count = TEXT_LIMITS.review.min - length;
+  const needed = count > 0 && t(length === 0 ? 'reviews.write.minimum' : 'reviews.write.toGo', { count });
+  return joinFacts(needed, exists && t('reviews.write.draftSaved'));
+}
+
+/** What publishing will really earn, after today's points and those that wait to be sent. */
+function PointsHint({ draft }: { draft: ReviewDraft }): ReactElement {
+  const spent = useMe().pointsToday + usePendingPoints();
+  // Publishing puts this very review among the waiting ones, which must not change the hint.
+  const [held, setHeld] = useState(spent);
+  if (!draft.publishing && held !== spent) setHeld(spent);
+  if (draft.editing) {
+    return (
+      <Notice tone="grey" icon="edit-3">
+        {t('reviews.write.replaces')}
+      </Notice>
+    );
+  }
+  const { points, capped } = creditFor('review', held);
+  const figures = { count: points, cap: DAILY_POINT_CAP };
+  const earns = t(capped ? 'reviews.write.earnsCapped' : 'reviews.write.earns', figures);
+  return (
+    <Notice tone={capped ? 'peach' : 'mint'} icon="award">
+      {points === 0 ? t('reviews.write.earnsNone', figures) : earns}
+    </Notice>
+  );
+}
+
+function DiscardDraft({ draft }: { draft: ReviewDraft }): ReactElement {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      {draft.exists && !draft.publishing && (
+        <LinkButton icon="trash-2" tone="danger" label={t('reviews.write.discard')} onPress={() => setAsking(true)} />
+      )}
+      <ConfirmDialog
+        danger
+        visible={asking}
+        onClose={() => setAsking(false)}
+        title={t('reviews.write.discardTitle')}
+        message={t('reviews.write.discardMessage')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        onConfirm={() => {
+          setAsking(false);
+          draft.discard();
+        }}
+      />
+    </>
+  );
+}
+
+export function ReviewFields({ draft, ofDish }: { draft: ReviewDraft; ofDish: boolean }): ReactElement {
+  const { stars, text, tasteTags } = draft.value;
+  const errors = draft.refusal?.fields ?? {};
+  return (
+    <>
+      <Card className="items-center gap-1.5 py-3">
+        <StarPicker value={stars} onChange={(chosen) => draft.update({ stars: chosen })} />
+        {errors.stars ? (
+          <FieldNote error={errors.stars} />
+        ) : (
+          <Tag tone={stars > 0 ? 'mint' : 'grey'} label={stars > 0 ? verdictOf(stars) : t('reviews.rate.prompt')} />
+        )}
+      </Card>
+      <Card>
+        <Field
+          multiline
+          label={t('reviews.write.text')}
+          placeholder={t(ofDish ? 'reviews.write.dishPrompt' : 'reviews.write.venuePrompt')}
+          value={text}
+          onChangeText={(typed) => draft.update({ text: typed })}
+          limit={TEXT_LIMITS.review}
+          hint={textHint(draft)}
+          error={errors.text}
+        />
+      </Card>
+      {ofDish && (
+        <TasteSteps tags={tasteTags} onChange={(tags) => draft.update({ tasteTags: tags })} error={errors.tasteTags} />
+      )}
+      <PointsHint draft={draft} />
+      <DiscardDraft draft={draft} />
+    </>
+  );
+}

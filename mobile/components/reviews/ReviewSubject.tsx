@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DishPicker } from '@/components/match/DishPicker';
+import { Card, FieldNote, Pill, PillRow, Text } from '@/components/shared';
+import { t } from '@/lib/i18n';
+
+interface Props {
+  venue: { id: string; name: string };
+  /** `null` while the review is of the venue itself. */
+  dishName: string | null;
+  error?: string;
+  onChange: (dishId: string | undefined) => void;
+}
+
+/** What the review is of: the place, or a dish that is chosen or added on the spot. */
+export function ReviewSubject({ venue, dishName, error, onChange }: Props): ReactElement {
+  const [picking, setPicking] = useState(false);
+  return (
+    <Card className="gap-1 py-3">
+      <Text variant="name">{venue.name}</Text>
+      <PillRow wrap single label={t('reviews.write.subject')}>
+        <Pill label={t('reviews.write.wholePlace')} selected={dishName === null} onPress={() => onChange(undefined)} />
+        <Pill
+          icon="chevron-down"
+          label={dishName ?? t('reviews.write.chooseDish')}
+          accessibilityHint={t('reviews.write.chooseDishHint')}
+          selected={dishName !== null}
+          onPress={() => setPicking(true)}
+        />
+      </PillRow>
+      <View>
+        <FieldNote error={error} />
+      </View>
+      <DishPicker venueId={venue.id} visible={picking} onClose={() => setPicking(false)} onPick={({ id }) => onChange(id)} />
+    </Card>
+  );
+}

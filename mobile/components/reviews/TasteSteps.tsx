@@ -1,0 +1,85 @@
+import { DIMENSIONS, type Dimension, type Taste } from '@food/core';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, FieldNote, LinkButton, SectionTitle, Text, Touch } from '@/components/shared';
+import { joinFacts } from '@/lib/format';
+import { t } from '@/lib/i18n';
+
+const STEPS = [0, 1, 2, 3, 4, 5] as const;
+
+interface RowProps {
+  dimension: Dimension;
+  value: number | undefined;
+  missing: boolean;
+  onChange: (step: number) => void;
+}
+
+function StepRow({ dimension, value, missing, onChange }: RowProps): ReactElement {
+  const name = t(`common.dimension.${dimension}`);
+  const examples = STEPS.map((step) => t(`match.setup.examples.${dimension}.${step}`));
+  return (
+    <View className="gap-1">
+      <View aria-hidden className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="label" tone={missing ? 'danger' : 'ink'}>
+          {name}
+        </Text>
+        <Text variant="caption" tone={missing ? 'danger' : 'brand'}>
+          {value === undefined ? missing && t('reviews.tags.missing') : examples[value]}
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label={name} className="flex-row gap-1">
+        {STEPS.map((step) => (
+          <Touch
+            key={step}
+            role="radio"
+            aria-checked={step === value}
+            label={t('reviews.tags.step', { dimension: name, step, example: examples[step] })}
+            onPress={() => onChange(step)}
+            className={clsx(
+              'min-h-11 flex-1 items-center justify-center rounded-tag',
+              step === value ? 'bg-brand' : 'bg-field',
+            )}
+          >
+            <Text variant={step === value ? 'label' : 'body'} tone={step === value ? 'white' : undefined}>
+              {step}
+            </Text>
+          </Touch>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  tags: Partial<Taste>;
+  onChange: (tags: Partial<Taste>) => void;
+  error?: string;
+}
+
+/** A dish's six taste tags. They start unset, so that a default never counts as data. */
+export function TasteSteps({ tags, onChange, error }: Props): ReactElement {
+  const count = Object.keys(tags).length;
+  return (
+    <Card className="gap-3">
+      <SectionTitle title={t('reviews.tags.title')}>
+        <Text variant="caption">
+          {joinFacts(t('reviews.tags.optional'), count > 0 && t('reviews.tags.progress', { count }))}
+        </Text>
+      </SectionTitle>
+      {DIMENSIONS.map((dimension) => (
+        <StepRow
+          key={dimension}
+          dimension={dimension}
+          value={tags[dimension]}
+          missing={Boolean(error) && tags[dimension] === undefined}
+          onChange={(step) => onChange({ ...tags, [dimension]: step })}
+        />
+      ))}
+      <FieldNote error={error} hint={t('reviews.tags.hint')} />
+      {count > 0 && (
+        <LinkButton icon="x" label={t('reviews.tags.clear')} onPress={() => onChange({})} className="-my-2 self-start" />
+      )}
+    </Card>
+  );
+}
