@@ -75,10 +75,12 @@ export async function summarize(
   const { db, viewer } = reading;
   const target = await findTarget(db, kind, id);
   const key = verdictKey(viewer.id, target);
+  const ownVenue = target.venue.ownerId === viewer.id;
   const [venue, alike, vote, menu] = await Promise.all([
     venueRefOf(reading, target),
     alikeAverage(reading, target),
-    ownVote(db, key),
+    // What an owner said before their claim was approved no longer counts.
+    ownVenue ? undefined : ownVote(db, key),
     kind === 'venue' ? mostReviewedDishes(db).execute({ id }) : [],
   ]);
   const review = vote && (await ownReview(db, key));
@@ -92,6 +94,6 @@ export async function summarize(
     reviewedDishes: menu.map((dish) => ({ ...dish, ...dishRefOf(viewer, dish, venue) })),
     myRating: vote?.stars ?? null,
     myReview: review ? reviewOf(viewer, review, venue) : null,
-    ownVenue: target.venue.ownerId === viewer.id,
+    ownVenue,
   };
 }
