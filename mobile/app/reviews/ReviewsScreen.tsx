@@ -65,7 +65,7 @@ export default function ReviewsScreen(): ReactElement {
       skeleton={<ReviewSkeletons />}
       header={
         <>
-          {words === null && (
+          {words === null && data.ratingCount + data.reviewCount > 0 && (
             <RatingsCard
               summary={data}
               chosen={choice.stars}

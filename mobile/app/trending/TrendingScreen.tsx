@@ -34,7 +34,7 @@ export default function TrendingScreen(): ReactElement {
 
   return (
     <Screen tab title={t('common.tabs.Trending')} scroll={false}>
-      <View className="-mb-1.5 gap-2 px-4 pt-3">
+      <View className="gap-2 px-4 pt-3">
         <Segments
           value={tab}
           onChange={(chosen) => nav.setParams({ tab: chosen })}

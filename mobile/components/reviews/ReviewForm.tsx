@@ -36,7 +36,7 @@ export function ReviewForm({ target, onRetarget, onPublished }: Props): ReactEle
   const seenVenue = usePreview(venueRef, { id: venueId });
   const seenTarget = usePreview(venueRef, paramsOf(target));
   const venueName = (summary?.venue ?? seenVenue)?.name ?? t('reviews.write.thisPlace');
-  const dishName = (summary?.dish ?? seenTarget)?.name ?? t('reviews.write.thisDish');
+  const dishName = (summary?.dish ?? seenTarget)?.name ?? t('reviews.write.chooseDish');
   const name = target.dishId ? dishName : venueName;
   const draft = useReviewDraft({ ...target, name }, summary);
   const { refusal } = draft;
@@ -59,7 +59,8 @@ export function ReviewForm({ target, onRetarget, onPublished }: Props): ReactEle
     });
   };
 
-  const title = draft.editing ? t('reviews.write.editTitle') : t('reviews.write.title', { name });
+  const heading = (summary ?? seenTarget) ? t('reviews.write.title', { name }) : t('reviews.writeOne');
+  const title = draft.editing ? t('reviews.write.editTitle') : heading;
   if (summary?.ownVenue) {
     return (
       <Screen title={title}>

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { DishPicker } from '@/components/match/DishPicker';
 import { Card, FieldNote, Pill, PillRow, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
@@ -28,9 +27,7 @@ export function ReviewSubject({ venue, dishName, error, onChange }: Props): Reac
           onPress={() => setPicking(true)}
         />
       </PillRow>
-      <View>
-        <FieldNote error={error} />
-      </View>
+      <FieldNote error={error} />
       <DishPicker venueId={venue.id} visible={picking} onClose={() => setPicking(false)} onPick={({ id }) => onChange(id)} />
     </Card>
   );
