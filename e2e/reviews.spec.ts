@@ -16,14 +16,20 @@ const textField = (page) => page.getByRole('textbox', { name: 'Your review' });
 
 /** The cards of a list, from the top of the screen down. */
 function cards(page) {
-  return page.getByRole('article').evaluateAll((elements) =>
-    elements
-      .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
-      .map((element) => /Told by (\w+)/.exec(element.textContent)?.[1]),
-  );
+  return page
+    .getByRole('article')
+    .evaluateAll((elements) =>
+      elements
+        .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
+        .map((element) => /Told by (\w+)/.exec(element.textContent)?.[1]),
+    );
 }
 
-test('check 6: re-rating keeps one rating, moves the average and earns nothing', async ({ page, diner, openAs }) => {
+test('check 6: re-rating keeps one rating, moves the average and earns nothing', async ({
+  page,
+  diner,
+  openAs,
+}) => {
   const ana = await diner();
   const venue = await addVenue(ana, { name: 'Red Lantern' });
   await rate(await diner(), venue, 4);
@@ -52,10 +58,15 @@ test('check 6: re-rating keeps one rating, moves the average and earns nothing',
   expect(items.map(({ points }) => points)).toEqual([-5, 5]);
 });
 
-test('check 5: a review at 95 points credits 5, and the history notes the cap', async ({ page, diner, openAs }) => {
+test('check 5: a review at 95 points credits 5, and the history notes the cap', async ({
+  page,
+  diner,
+  openAs,
+}) => {
   const ana = await diner();
   const venue = await addVenue(ana, { name: 'Red Lantern' });
-  for (let count = 0; count < 19; count += 1) await rate(ana, await addDish(ana, venue, `Dish ${count}`), 4);
+  for (let count = 0; count < 19; count += 1)
+    await rate(ana, await addDish(ana, venue, `Dish ${count}`), 4);
   await openAs(ana, `/review?venueId=${venue.id}`);
   await expect(shown(page, "Earns 5 points, which reaches today's limit of 100.")).toBeVisible();
 
@@ -74,12 +85,18 @@ test('check 5: a review at 95 points credits 5, and the history notes the cap', 
 
   await page.goto('/points');
   await expect(page.getByRole('group', { name: '100 points' })).toBeVisible();
-  await expect(page.getByRole('article').filter({ hasText: 'Daily limit of 100 reached' })).toHaveText(/Review.*\+5$/);
+  await expect(
+    page.getByRole('article').filter({ hasText: 'Daily limit of 100 reached' }),
+  ).toHaveText(/Review.*\+5$/);
   await expectAccessible(page);
   await screenshot(page, 'points');
 });
 
-test('on a small phone, a draft follows its dish, survives a reload and unlocks the match', async ({ page, diner, openAs }) => {
+test('on a small phone, a draft follows its dish, survives a reload and unlocks the match', async ({
+  page,
+  diner,
+  openAs,
+}) => {
   await page.setViewportSize({ width: 375, height: 667 });
   const ana = await diner({ taste: FIVES });
   const venue = await addVenue(ana, { name: 'Red Lantern' });
@@ -90,7 +107,10 @@ test('on a small phone, a draft follows its dish, survives a reload and unlocks 
   await button(page, 'Create').click();
   await button(page, /Rate a place or a dish/).click();
   await page.getByRole('dialog').getByRole('textbox').fill('red lan');
-  await page.getByRole('dialog').getByRole('button', { name: /Red Lantern/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Red Lantern/ })
+    .click();
   await radio(page, /^5 stars/).click();
   await textField(page).fill(text);
   await radio(page, 'A dish').click();
@@ -130,7 +150,11 @@ test('on a small phone, a draft follows its dish, survives a reload and unlocks 
   await expect(shown(page, 'No reviews yet')).toBeVisible();
 });
 
-test('reviews sort by taste and filter by stars, dish, words and people followed', async ({ page, diner, openAs }) => {
+test('reviews sort by taste and filter by stars, dish, words and people followed', async ({
+  page,
+  diner,
+  openAs,
+}) => {
   await page.setViewportSize({ width: 390, height: 1600 });
   const ana = await diner({ taste: FIVES });
   const venue = await addVenue(ana, { name: 'Red Lantern' });
@@ -170,7 +194,11 @@ test('reviews sort by taste and filter by stars, dish, words and people followed
   await expectCards('Friend');
 });
 
-test('Trending ranks places, dishes and people, and filters them by taste', async ({ page, diner, openAs }) => {
+test('Trending ranks places, dishes and people, and filters them by taste', async ({
+  page,
+  diner,
+  openAs,
+}) => {
   const ana = await diner({ taste: FIVES });
   await ana.call(api.saveHomeCity, { body: { cityId: LISBON.id } });
   const bistro = await addVenue(ana, { name: 'Le Bistro', cuisines: ['french'] });

@@ -33,7 +33,16 @@ test('two taste codes differ in as many bits as the tastes are apart', () => {
 
 describe('random rates, reviews, edits, deletions and hidings', () => {
   const step = fc.record({
-    action: fc.constantFrom('rate', 'rate', 'review', 'review', 'review', 'unrate', 'delete', 'hide'),
+    action: fc.constantFrom(
+      'rate',
+      'rate',
+      'review',
+      'review',
+      'review',
+      'unrate',
+      'delete',
+      'hide',
+    ),
     diner: fc.nat(2),
     target: fc.nat(2),
     stars: fc.integer({ min: 1, max: 5 }),
@@ -59,7 +68,11 @@ describe('random rates, reviews, edits, deletions and hidings', () => {
     async delete(diner, _, said) {
       if (!said.review) return;
       await deleteReview(diner, said.review);
-      Object.assign(said, { review: null, hidden: false, stars: said.ratedFirst ? said.stars : null });
+      Object.assign(said, {
+        review: null,
+        hidden: false,
+        stars: said.ratedFirst ? said.stars : null,
+      });
     },
     async hide(_, __, said) {
       if (!said.review) return;
@@ -70,13 +83,22 @@ describe('random rates, reviews, edits, deletions and hidings', () => {
 
   async function expectFigures(reader, target, own, listed) {
     const shown = own.filter((said) => !said.hidden);
-    const starCounts = [1, 2, 3, 4, 5].map((stars) => shown.filter((said) => said.stars === stars).length);
+    const starCounts = [1, 2, 3, 4, 5].map(
+      (stars) => shown.filter((said) => said.stars === stars).length,
+    );
     const reviewCount = listed.filter((said) => said.review && !said.hidden).length;
-    expect(await summaryOf(reader, target)).toMatchObject({ starCounts, reviewCount, ...ratingFigures(starCounts) });
-    expect(await allPages(reader, routesOf(target).list, { params: { id: target.id } })).toHaveLength(reviewCount);
+    expect(await summaryOf(reader, target)).toMatchObject({
+      starCounts,
+      reviewCount,
+      ...ratingFigures(starCounts),
+    });
+    expect(
+      await allPages(reader, routesOf(target).list, { params: { id: target.id } }),
+    ).toHaveLength(reviewCount);
     if (!('tagCount' in target)) return;
     const tags = shown.filter((said) => said.review && said.tags).map((said) => said.tags);
-    const sums = (power) => [0, 1, 2, 3, 4, 5].map((at) => tags.reduce((sum, set) => sum + set[at] ** power, 0));
+    const sums = (power) =>
+      [0, 1, 2, 3, 4, 5].map((at) => tags.reduce((sum, set) => sum + set[at] ** power, 0));
     expect(await community.db.select().from(dishes).where(eq(dishes.id, target.id))).toMatchObject([
       { tagCount: tags.length, tagSums: sums(1), tagSquares: sums(2) },
     ]);
@@ -92,14 +114,22 @@ describe('random rates, reviews, edits, deletions and hidings', () => {
         const targets = await menu(diners[0]);
         const said = diners.map(() => targets.map(() => ({})));
         for (const next of steps) {
-          await ACTIONS[next.action](diners[next.diner], targets[next.target], said[next.diner][next.target], next);
+          await ACTIONS[next.action](
+            diners[next.diner],
+            targets[next.target],
+            said[next.diner][next.target],
+            next,
+          );
         }
         for (const [at, target] of targets.entries()) {
           const own = said.map((each) => each[at]);
           await expectFigures(diners[0], target, own, at === 0 ? said.flat() : own);
         }
         for (const [at, diner] of diners.entries()) {
-          const worth = said[at].reduce((sum, each) => sum + (each.review ? 15 : 0) + (each.ratedFirst ? 5 : 0), 0);
+          const worth = said[at].reduce(
+            (sum, each) => sum + (each.review ? 15 : 0) + (each.ratedFirst ? 5 : 0),
+            0,
+          );
           expect((await diner.call(api.getMe, {})).pointsToday).toBe(worth);
         }
         await community.admin('verify');
@@ -117,15 +147,32 @@ describe('admin verify', () => {
     await review(diner, dish, { tags: [1, 2, 3, 4, 5, 0] });
     const shift = async (by) => {
       const { db } = community;
-      await db.update(venues).set({ reviewCount: sql`review_count + ${by}` }).where(eq(venues.id, venue.id));
-      await db.execute(sql`update dishes set tag_sums[6] = tag_sums[6] + ${by} where id = ${dish.id}`);
-      await db.update(users).set({ points: sql`points + ${by}` }).where(eq(users.id, diner.id));
-      await db.update(ratings).set({ tasteCode: sql`taste_code + ${by}` }).where(eq(ratings.dishId, dish.id));
+      await db
+        .update(venues)
+        .set({ reviewCount: sql`review_count + ${by}` })
+        .where(eq(venues.id, venue.id));
+      await db.execute(
+        sql`update dishes set tag_sums[6] = tag_sums[6] + ${by} where id = ${dish.id}`,
+      );
+      await db
+        .update(users)
+        .set({ points: sql`points + ${by}` })
+        .where(eq(users.id, diner.id));
+      await db
+        .update(ratings)
+        .set({ tasteCode: sql`taste_code + ${by}` })
+        .where(eq(ratings.dishId, dish.id));
     };
     await shift(1);
     const report = await community.admin('verify').catch((error) => error.message);
     await shift(-1);
-    expect(report.split('\n').map((line) => line.split(' ')[0])).toEqual(['Figures', 'venues', 'dishes', 'users', 'ratings']);
+    expect(report.split('\n').map((line) => line.split(' ')[0])).toEqual([
+      'Figures',
+      'venues',
+      'dishes',
+      'users',
+      'ratings',
+    ]);
     expect(report).toContain(`users ${diner.id} (points): stored 16, counted 15`);
   });
 });
@@ -145,9 +192,17 @@ describe.runIf(postgresUrl)('writers at the same moment', () => {
       }),
     );
     expect(await community.db.select().from(dishes).where(eq(dishes.id, dish.id))).toMatchObject([
-      { starCounts: [0, 0, 0, 0, 40], reviewCount: 40, tagCount: 40, tagSums: tags.map((tag) => tag * 40) },
+      {
+        starCounts: [0, 0, 0, 0, 40],
+        reviewCount: 40,
+        tagCount: 40,
+        tagSums: tags.map((tag) => tag * 40),
+      },
     ]);
-    expect(await summaryOf(writers[0], venue)).toMatchObject({ starCounts: [0, 50, 0, 0, 0], reviewCount: 40 });
+    expect(await summaryOf(writers[0], venue)).toMatchObject({
+      starCounts: [0, 50, 0, 0, 0],
+      reviewCount: 40,
+    });
     // A deadlock would have run a write a second time.
     expect(transactions).toHaveBeenCalledTimes(4 * writers.length);
     transactions.mockRestore();

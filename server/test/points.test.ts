@@ -10,7 +10,8 @@ const dishes = [];
 beforeAll(async () => {
   const cook = await community.diner();
   const venue = await addVenue(cook);
-  for (let count = 0; count < 30; count += 1) dishes.push(await addDish(cook, venue, `Dish ${count}`));
+  for (let count = 0; count < 30; count += 1)
+    dishes.push(await addDish(cook, venue, `Dish ${count}`));
 });
 
 afterEach(() => community.setTime(null));
@@ -70,7 +71,10 @@ describe('reversal', () => {
   test('takes back what was credited, not the full value', async () => {
     const { diner, next } = await dinerAt95();
     await deleteReview(diner, await review(diner, next()));
-    expect((await diner.call(api.pointEvents, {})).items[0]).toMatchObject({ kind: 'review', points: -5 });
+    expect((await diner.call(api.pointEvents, {})).items[0]).toMatchObject({
+      kind: 'review',
+      points: -5,
+    });
     expect(await accountOf(diner)).toMatchObject({ points: 95, pointsToday: 95 });
   });
 

@@ -45,7 +45,10 @@ describe('orders', () => {
       const likeness = taste && similarity(fromValues(FIVES), fromValues(taste));
       community.setTime(start - (count % 3) * 1000);
       for (const target of Object.values(targets)) {
-        written.push({ ...(await review(author, target, { stars: 1 + (count % 5 > 2) + 2 * (count % 2) })), likeness });
+        written.push({
+          ...(await review(author, target, { stars: 1 + (count % 5 > 2) + 2 * (count % 2) })),
+          likeness,
+        });
       }
     }
     community.setTime(null);
@@ -56,14 +59,17 @@ describe('orders', () => {
     return written.filter(kept).toSorted((one, other) => (key(one) < key(other) ? 1 : -1));
   }
 
-  test.each(REVIEW_ORDERS)('%s pages through ties with nothing skipped or repeated', async (sort) => {
-    for (const limit of [1, 4, 28]) {
-      expect(ids(await listed(targets.venue, { sort }, { limit }))).toEqual(ids(expected(sort)));
-    }
-    const ofDish = ids(expected(sort, ({ dish }) => dish !== null));
-    expect(ids(await listed(targets.dish, { sort }, { limit: 3 }))).toEqual(ofDish);
-    expect(ids(await listed(targets.venue, { sort, dishId: targets.dish.id }))).toEqual(ofDish);
-  });
+  test.each(REVIEW_ORDERS)(
+    '%s pages through ties with nothing skipped or repeated',
+    async (sort) => {
+      for (const limit of [1, 4, 28]) {
+        expect(ids(await listed(targets.venue, { sort }, { limit }))).toEqual(ids(expected(sort)));
+      }
+      const ofDish = ids(expected(sort, ({ dish }) => dish !== null));
+      expect(ids(await listed(targets.dish, { sort }, { limit: 3 }))).toEqual(ofDish);
+      expect(ids(await listed(targets.venue, { sort, dishId: targets.dish.id }))).toEqual(ofDish);
+    },
+  );
 
   test.each(REVIEW_ORDERS)('%s keeps its order under a filter of stars', async (sort) => {
     expect(ids(await listed(targets.venue, { sort, stars: 3 }, { limit: 2 }))).toEqual(
@@ -73,12 +79,16 @@ describe('orders', () => {
 
   test("each review carries its author's similarity, and none without a taste", async () => {
     const items = await listed(targets.venue, { sort: 'similar' });
-    expect(items.map((item) => item.similarity)).toEqual(expected('similar').map((item) => item.likeness));
+    expect(items.map((item) => item.similarity)).toEqual(
+      expected('similar').map((item) => item.likeness),
+    );
   });
 
   test('without a taste of one’s own, "similar" is the newest first', async () => {
     const as = await community.diner({ taste: null });
-    expect(ids(await listed(targets.venue, { sort: 'similar' }, { as, limit: 5 }))).toEqual(ids(expected('newest')));
+    expect(ids(await listed(targets.venue, { sort: 'similar' }, { as, limit: 5 }))).toEqual(
+      ids(expected('newest')),
+    );
   });
 
   test('a new taste moves its author’s reviews at once', async () => {
@@ -87,21 +97,32 @@ describe('orders', () => {
     await review(changing, venue);
     await review(await community.diner(), venue);
     await changing.call(api.saveTaste, { body: { ...fromValues(FIVES), cuisines: ['thai'] } });
-    expect((await listed(venue, { sort: 'similar' })).map((item) => item.similarity)).toEqual([100, 60]);
+    expect((await listed(venue, { sort: 'similar' })).map((item) => item.similarity)).toEqual([
+      100, 60,
+    ]);
   });
 
-  test.each([{ sort: 'best' }, { stars: 6 }, { cursor: 'nonsense' }, { q: 'a'.repeat(101) }, { q: 'a\0' }])(
-    '%j is refused on its field',
-    async (query) => {
-      const refusal = await viewer.send(api.venueReviews, { params: { id: targets.venue.id }, query });
-      expect(refusal.status).toBe(422);
-      expect(Object.keys(refusal.body.error.fields)).toEqual(Object.keys(query));
-    },
-  );
+  test.each([
+    { sort: 'best' },
+    { stars: 6 },
+    { cursor: 'nonsense' },
+    { q: 'a'.repeat(101) },
+    { q: 'a\0' },
+  ])('%j is refused on its field', async (query) => {
+    const refusal = await viewer.send(api.venueReviews, {
+      params: { id: targets.venue.id },
+      query,
+    });
+    expect(refusal.status).toBe(422);
+    expect(Object.keys(refusal.body.error.fields)).toEqual(Object.keys(query));
+  });
 
   test("another venue's dish is no filter", async () => {
     const { id } = await addVenue(viewer);
-    const refusal = await viewer.send(api.venueReviews, { params: { id }, query: { dishId: targets.dish.id } });
+    const refusal = await viewer.send(api.venueReviews, {
+      params: { id },
+      query: { dishId: targets.dish.id },
+    });
     expect(refusal.status).toBe(404);
   });
 });
@@ -136,7 +157,10 @@ describe('words', () => {
     const [author, place] = [await community.diner(), await addVenue(viewer)];
     await review(author, place, { text: RICE });
     await review(author, place, { text: PRICE });
-    expect([await texts(place, { q: 'rice' }), await texts(place, { q: 'fair' })]).toEqual([[], [PRICE]]);
+    expect([await texts(place, { q: 'rice' }), await texts(place, { q: 'fair' })]).toEqual([
+      [],
+      [PRICE],
+    ]);
   });
 });
 
@@ -160,10 +184,14 @@ describe('who is listed', () => {
     await hideReview(community, published[3]);
     await withdraw(community, authors[4]);
     await makeOwner(community, authors[5], venue);
-    await community.db.insert(blocks).values({ blockerId: authors[6].id, blockedId: viewer.id, createdAt: new Date() });
+    await community.db
+      .insert(blocks)
+      .values({ blockerId: authors[6].id, blockedId: viewer.id, createdAt: new Date() });
 
     for (const sort of REVIEW_ORDERS) {
-      expect(ids(await listed(venue, { sort }, { limit: 1 })).sort()).toEqual(ids(published.slice(0, 3)));
+      expect(ids(await listed(venue, { sort }, { limit: 1 })).sort()).toEqual(
+        ids(published.slice(0, 3)),
+      );
     }
     expect(await summaryOf(viewer, venue)).toMatchObject({
       starCounts: [1, 0, 0, 2, 1],
@@ -194,11 +222,19 @@ describe("a diner's own lists", () => {
     const author = await community.diner();
     const venue = await addVenue(author);
     const dish = await addDish(author, venue);
-    const published = [await review(author, venue), await review(author, dish), await review(author, await addVenue(author))];
+    const published = [
+      await review(author, venue),
+      await review(author, dish),
+      await review(author, await addVenue(author)),
+    ];
     await hideReview(community, published[2]);
     const input = { params: { handle: author.handle.toUpperCase() } };
     expect(await allPages(viewer, api.dinerReviews, input, 1)).toMatchObject([
-      { id: published[1].id, venue: { name: venue.name, match: { percent: 100 } }, dish: { name: dish.name } },
+      {
+        id: published[1].id,
+        venue: { name: venue.name, match: { percent: 100 } },
+        dish: { name: dish.name },
+      },
       { id: published[0].id, dish: null },
     ]);
     expect(await allPages(author, api.dinerReviews, input, 1)).toHaveLength(3);
@@ -209,7 +245,10 @@ describe("a diner's own lists", () => {
   test('ratings list only those without a review', async () => {
     const author = await community.diner();
     const venue = await addVenue(author);
-    const [soup, tart] = [await addDish(author, venue, 'Soup'), await addDish(author, venue, 'Tart')];
+    const [soup, tart] = [
+      await addDish(author, venue, 'Soup'),
+      await addDish(author, venue, 'Tart'),
+    ];
     await rate(author, venue, 2);
     await rate(author, soup, 3);
     await review(author, tart);

@@ -22,11 +22,18 @@ export default function DinerReviewsScreen(): ReactElement {
   const name = (pages.items[0]?.author ?? seen)?.displayName ?? `@${handle}`;
 
   const segments = own && (
-    <Segments value={list} onChange={setList} options={LISTS.map((value) => ({ value, label: t(`reviews.diner.${value}`) }))} />
+    <Segments
+      value={list}
+      onChange={setList}
+      options={LISTS.map((value) => ({ value, label: t(`reviews.diner.${value}`) }))}
+    />
   );
   const write = { label: t('reviews.writeOne'), onPress: (): void => nav.navigate('WriteReview') };
   return (
-    <Screen title={own ? t('common.menu.reviews') : t('reviews.diner.title', { name })} scroll={false}>
+    <Screen
+      title={own ? t('common.menu.reviews') : t('reviews.diner.title', { name })}
+      scroll={false}
+    >
       {own && list === 'ratings' ? (
         <OwnRatings header={segments} />
       ) : (
@@ -38,7 +45,9 @@ export default function DinerReviewsScreen(): ReactElement {
             <ReviewEntry
               review={review}
               venueName={review.venue.name}
-              heading={<PlaceHeading venue={review.venue} dish={review.dish} when={dateLine(review)} />}
+              heading={
+                <PlaceHeading venue={review.venue} dish={review.dish} when={dateLine(review)} />
+              }
             />
           )}
           skeleton={<ReviewSkeletons />}

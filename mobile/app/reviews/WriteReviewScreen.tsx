@@ -1,31 +1,21 @@
 import type { PublishedReview } from '@food/core';
 import { useState, type ReactElement } from 'react';
-import { VenuePicker } from '@/components/posts/VenuePicker';
 import { ReviewForm } from '@/components/reviews/ReviewForm';
 import { ReviewOutcome } from '@/components/reviews/ReviewOutcome';
 import type { TargetIds } from '@/components/reviews/target';
 import { afterOverlays, EmptyState, Screen } from '@/components/shared';
 import { t } from '@/lib/i18n';
-import { useNav, useParams } from '@/lib/navigation';
+import { openTab, useNav, useParams } from '@/lib/navigation';
 import { showToast } from '@/stores/toast';
 
-function PlaceChoice({ onChoose }: { onChoose: (venueId: string) => void }): ReactElement {
-  const [picking, setPicking] = useState(true);
+function PlaceChoice(): ReactElement {
   return (
     <Screen title={t('reviews.writeOne')}>
       <EmptyState
         icon="map-pin"
         title={t('reviews.write.placeTitle')}
         hint={t('reviews.write.placeHint')}
-        action={{ label: t('reviews.write.choosePlace'), onPress: () => setPicking(true) }}
-      />
-      <VenuePicker
-        visible={picking}
-        onClose={() => setPicking(false)}
-        onPick={({ id }) => {
-          setPicking(false);
-          onChoose(id);
-        }}
+        action={{ label: t('reviews.write.choosePlace'), onPress: () => openTab('Home') }}
       />
     </Screen>
   );
@@ -51,9 +41,16 @@ export default function WriteReviewScreen(): ReactElement {
   };
 
   if (published) {
-    return <ReviewOutcome review={published} onNextDish={(id) => openPicked({ venueId: published.venueId, dishId: id })} />;
+    return (
+      <ReviewOutcome
+        review={published}
+        onNextDish={(id) => openPicked({ venueId: published.venueId, dishId: id })}
+      />
+    );
   }
   const target = dishId ? { venueId, dishId } : venueId && { venueId };
-  if (!target) return <PlaceChoice onChoose={(id) => openPicked({ venueId: id })} />;
-  return <ReviewForm key={dishId ?? venueId} target={target} onRetarget={open} onPublished={conclude} />;
+  if (!target) return <PlaceChoice />;
+  return (
+    <ReviewForm key={dishId ?? venueId} target={target} onRetarget={open} onPublished={conclude} />
+  );
 }

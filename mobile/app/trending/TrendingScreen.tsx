@@ -24,12 +24,26 @@ export default function TrendingScreen(): ReactElement {
     if (local && scope.kind === 'none') return <NothingInReach />;
     if (filters.matchMyTaste || filters.following) {
       const clear = { label: t('trending.clear'), onPress: (): void => setFilters(UNFILTERED) };
-      return <EmptyState icon="filter" title={t('trending.noneFits')} hint={t('trending.noneFitsHint')} action={clear} />;
+      return (
+        <EmptyState
+          icon="filter"
+          title={t('trending.noneFits')}
+          hint={t('trending.noneFitsHint')}
+          action={clear}
+        />
+      );
     }
     const action = local
       ? { label: t('reviews.writeOne'), onPress: (): void => nav.navigate('WriteReview') }
       : { label: t('trending.findPeople'), onPress: (): void => openTab('Search') };
-    return <EmptyState icon="trending-up" title={t('trending.quiet')} hint={t(`trending.quietHint.${tab}`)} action={action} />;
+    return (
+      <EmptyState
+        icon="trending-up"
+        title={t('trending.quiet')}
+        hint={t(`trending.quietHint.${tab}`)}
+        action={action}
+      />
+    );
   };
 
   return (
@@ -52,7 +66,11 @@ export default function TrendingScreen(): ReactElement {
           ))}
         </PillRow>
       </View>
-      <Chart query={{ ...filters, ...(local && scope.query) }} enabled={scope.ready} empty={empty()} />
+      <Chart
+        query={{ ...filters, ...(local && scope.query) }}
+        enabled={scope.ready}
+        empty={empty()}
+      />
     </Screen>
   );
 }

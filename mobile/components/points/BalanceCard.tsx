@@ -15,7 +15,12 @@ export function BalanceCard(): ReactElement {
   return (
     <Card className="gap-3">
       <View className="items-center gap-1">
-        <View accessible role="group" aria-label={t('common.menu.balance', { count: points })} className="items-center">
+        <View
+          accessible
+          role="group"
+          aria-label={t('common.menu.balance', { count: points })}
+          className="items-center"
+        >
           <Text variant="caption">{t('points.balance')}</Text>
           <Text variant="display" tone="brand-deep">
             {formatNumber(points)}
@@ -23,22 +28,33 @@ export function BalanceCard(): ReactElement {
         </View>
         <View className="flex-row flex-wrap justify-center gap-2">
           <TierTag tier={tier} />
-          {pending > 0 && <Tag tone="peach" icon="clock" label={t('points.pending', { count: pending })} />}
+          {pending > 0 && (
+            <Tag tone="peach" icon="clock" label={t('points.pending', { count: pending })} />
+          )}
         </View>
       </View>
       <ProgressBar value={next ? (points - floor) / (TIER_POINTS[next] - floor) : 1} />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="label">
           {next
-            ? t('points.toNext', { count: TIER_POINTS[next] - points, tier: t(`common.tier.${next}`) })
+            ? t('points.toNext', {
+                count: TIER_POINTS[next] - points,
+                tier: t(`common.tier.${next}`),
+              })
             : t('points.topTier')}
         </Text>
-        <Text tone="ink-muted">{t('points.today', { count: pointsToday, cap: DAILY_POINT_CAP })}</Text>
+        <Text tone="ink-muted">
+          {t('points.today', { count: pointsToday, cap: DAILY_POINT_CAP })}
+        </Text>
       </View>
       <Divider />
       <View role="group" aria-label={t('points.earning')} className="flex-row flex-wrap gap-1.5">
         {POINT_KINDS.map((kind) => (
-          <Tag key={kind} tone="grey" label={t('points.value', { kind: t(`points.kind.${kind}`), count: POINT_VALUES[kind] })} />
+          <Tag
+            key={kind}
+            tone="grey"
+            label={t('points.value', { kind: t(`points.kind.${kind}`), count: POINT_VALUES[kind] })}
+          />
         ))}
       </View>
     </Card>

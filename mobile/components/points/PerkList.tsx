@@ -19,7 +19,10 @@ export function PerkList(): ReactElement {
           key={perk}
           icon={ICONS[perk]}
           title={t(`points.perk.${perk}`)}
-          hint={t('points.perkTier', { tier: t(`common.tier.${PERKS[perk]}`), count: TIER_POINTS[PERKS[perk]] })}
+          hint={t('points.perkTier', {
+            tier: t(`common.tier.${PERKS[perk]}`),
+            count: TIER_POINTS[PERKS[perk]],
+          })}
           trailing={
             hasPerk(tier, perk) ? (
               <Tag icon="check" label={t('points.unlocked')} />

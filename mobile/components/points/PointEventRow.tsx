@@ -21,7 +21,10 @@ export function PointEventRow({ event }: { event: PointEvent }): ReactElement {
       <ListRow
         icon={reversed ? 'rotate-ccw' : ICONS[event.kind]}
         title={reversed ? t('points.reversed', { kind }) : kind}
-        hint={joinFacts(formatAgo(createdAt), capped && t('points.capped', { cap: DAILY_POINT_CAP }))}
+        hint={joinFacts(
+          formatAgo(createdAt),
+          capped && t('points.capped', { cap: DAILY_POINT_CAP }),
+        )}
         trailing={
           <Text variant="figure" tone={points > 0 ? 'brand' : 'ink-muted'}>
             {`${reversed ? '−' : '+'}${Math.abs(points)}`}

@@ -30,10 +30,18 @@ export function OwnRatings({ header }: { header: ReactNode }): ReactElement {
         renderItem={(rating) => (
           <Card padded={false}>
             <View className="gap-2 px-4 pb-4 pt-3">
-              <PlaceHeading venue={rating.venue} dish={rating.dish} when={formatAgo(rating.createdAt)} />
+              <PlaceHeading
+                venue={rating.venue}
+                dish={rating.dish}
+                when={formatAgo(rating.createdAt)}
+              />
               <Stars value={rating.stars} size={16} />
             </View>
-            <SplitFooter actions={[{ icon: 'star', label: t('reviews.rate.change'), onPress: () => change(rating) }]} />
+            <SplitFooter
+              actions={[
+                { icon: 'star', label: t('reviews.rate.change'), onPress: () => change(rating) },
+              ]}
+            />
           </Card>
         )}
         empty={
@@ -45,7 +53,14 @@ export function OwnRatings({ header }: { header: ReactNode }): ReactElement {
           />
         }
       />
-      {chosen && <RateSheet key={chosen.dishId ?? chosen.venueId} target={chosen} visible={open} onClose={() => setOpen(false)} />}
+      {chosen && (
+        <RateSheet
+          key={chosen.dishId ?? chosen.venueId}
+          target={chosen}
+          visible={open}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,14 @@
 import { creditFor, DAILY_POINT_CAP, TEXT_LIMITS, textLength } from '@food/core';
 import { useState, type ReactElement } from 'react';
-import { Card, ConfirmDialog, Field, FieldNote, LinkButton, Notice, Tag } from '@/components/shared';
+import {
+  Card,
+  ConfirmDialog,
+  Field,
+  FieldNote,
+  LinkButton,
+  Notice,
+  Tag,
+} from '@/components/shared';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { usePendingPoints } from '@/lib/outbox';
@@ -12,7 +20,8 @@ import type { ReviewDraft } from './useReviewDraft';
 function textHint({ value, exists }: ReviewDraft): string {
   const length = textLength(value.text);
   const count = TEXT_LIMITS.review.min - length;
-  const needed = count > 0 && t(length === 0 ? 'reviews.write.minimum' : 'reviews.write.toGo', { count });
+  const needed =
+    count > 0 && t(length === 0 ? 'reviews.write.minimum' : 'reviews.write.toGo', { count });
   return joinFacts(needed, exists && t('reviews.write.draftSaved'));
 }
 
@@ -44,7 +53,12 @@ function DiscardDraft({ draft }: { draft: ReviewDraft }): ReactElement {
   return (
     <>
       {draft.exists && !draft.publishing && (
-        <LinkButton icon="trash-2" tone="danger" label={t('reviews.write.discard')} onPress={() => setAsking(true)} />
+        <LinkButton
+          icon="trash-2"
+          tone="danger"
+          label={t('reviews.write.discard')}
+          onPress={() => setAsking(true)}
+        />
       )}
       <ConfirmDialog
         danger
@@ -63,7 +77,13 @@ function DiscardDraft({ draft }: { draft: ReviewDraft }): ReactElement {
   );
 }
 
-export function ReviewFields({ draft, ofDish }: { draft: ReviewDraft; ofDish: boolean }): ReactElement {
+export function ReviewFields({
+  draft,
+  ofDish,
+}: {
+  draft: ReviewDraft;
+  ofDish: boolean;
+}): ReactElement {
   const { stars, text, tasteTags } = draft.value;
   const errors = draft.refusal?.fields ?? {};
   return (
@@ -73,7 +93,10 @@ export function ReviewFields({ draft, ofDish }: { draft: ReviewDraft; ofDish: bo
         {errors.stars ? (
           <FieldNote error={errors.stars} />
         ) : (
-          <Tag tone={stars > 0 ? 'mint' : 'grey'} label={stars > 0 ? verdictOf(stars) : t('reviews.rate.prompt')} />
+          <Tag
+            tone={stars > 0 ? 'mint' : 'grey'}
+            label={stars > 0 ? verdictOf(stars) : t('reviews.rate.prompt')}
+          />
         )}
       </Card>
       <Card>
@@ -89,7 +112,11 @@ export function ReviewFields({ draft, ofDish }: { draft: ReviewDraft; ofDish: bo
         />
       </Card>
       {ofDish && (
-        <TasteSteps tags={tasteTags} onChange={(tags) => draft.update({ tasteTags: tags })} error={errors.tasteTags} />
+        <TasteSteps
+          tags={tasteTags}
+          onChange={(tags) => draft.update({ tasteTags: tags })}
+          error={errors.tasteTags}
+        />
       )}
       <PointsHint draft={draft} />
       <DiscardDraft draft={draft} />

@@ -1,7 +1,15 @@
 import { venueRef, type PublishedReview } from '@food/core';
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
-import { afterOverlays, Button, EmptyState, FormProblem, Loading, Screen, Skeleton } from '@/components/shared';
+import {
+  afterOverlays,
+  Button,
+  EmptyState,
+  FormProblem,
+  Loading,
+  Screen,
+  Skeleton,
+} from '@/components/shared';
 import { useOnline, usePreview } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
@@ -59,12 +67,17 @@ export function ReviewForm({ target, onRetarget, onPublished }: Props): ReactEle
     });
   };
 
-  const heading = (summary ?? seenTarget) ? t('reviews.write.title', { name }) : t('reviews.writeOne');
+  const heading =
+    (summary ?? seenTarget) ? t('reviews.write.title', { name }) : t('reviews.writeOne');
   const title = draft.editing ? t('reviews.write.editTitle') : heading;
   if (summary?.ownVenue) {
     return (
       <Screen title={title}>
-        <EmptyState icon="briefcase" title={t('reviews.write.ownVenue')} hint={t('reviews.write.ownVenueHint')} />
+        <EmptyState
+          icon="briefcase"
+          title={t('reviews.write.ownVenue')}
+          hint={t('reviews.write.ownVenueHint')}
+        />
       </Screen>
     );
   }

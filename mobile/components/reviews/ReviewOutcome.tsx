@@ -4,26 +4,56 @@ import { View } from 'react-native';
 import { DishPicker } from '@/components/match/DishPicker';
 import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
-import { Button, Card, IconTile, Screen, Stars, Tag, Text, useAnnouncement } from '@/components/shared';
+import {
+  Button,
+  Card,
+  IconTile,
+  Screen,
+  Stars,
+  Tag,
+  Text,
+  useAnnouncement,
+} from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 
 /** What the review did to the dish's match, or `null` if it had no part in it. */
-function matchNews({ matchBefore: before, tasteTags }: PublishedReview, dish: DishRef): [string, string] | null {
+function matchNews(
+  { matchBefore: before, tasteTags }: PublishedReview,
+  dish: DishRef,
+): [string, string] | null {
   const { name, tagCount } = dish;
   const after = dish.match.percent;
   if (after === null) {
     const count = MIN_TAGS - tagCount;
-    return [t('reviews.published.needsMore', { name }), t('reviews.published.needsMoreHint', { count })];
+    return [
+      t('reviews.published.needsMore', { name }),
+      t('reviews.published.needsMoreHint', { count }),
+    ];
   }
-  if (before === null) return [t('reviews.published.unlocked', { name }), t('reviews.published.unlockedHint')];
+  if (before === null)
+    return [t('reviews.published.unlocked', { name }), t('reviews.published.unlockedHint')];
   if (before !== after) {
-    return [t('reviews.published.moved', { name }), t('reviews.published.movedHint', { before, after })];
+    return [
+      t('reviews.published.moved', { name }),
+      t('reviews.published.movedHint', { before, after }),
+    ];
   }
-  return tasteTags && [t('reviews.published.steady', { name }), t('reviews.published.steadyHint', { count: tagCount })];
+  return (
+    tasteTags && [
+      t('reviews.published.steady', { name }),
+      t('reviews.published.steadyHint', { count: tagCount }),
+    ]
+  );
 }
 
-function MatchNews({ review, dish }: { review: PublishedReview; dish: DishRef }): ReactElement | null {
+function MatchNews({
+  review,
+  dish,
+}: {
+  review: PublishedReview;
+  dish: DishRef;
+}): ReactElement | null {
   const news = matchNews(review, dish);
   if (!news) return null;
   return (
@@ -55,7 +85,10 @@ export function ReviewOutcome({ review, onNextDish }: Props): ReactElement {
       title={dish?.name ?? t('reviews.yours')}
       footer={
         <>
-          <Button label={t(dish ? 'reviews.published.another' : 'reviews.published.aDish')} onPress={() => setPicking(true)} />
+          <Button
+            label={t(dish ? 'reviews.published.another' : 'reviews.published.aDish')}
+            onPress={() => setPicking(true)}
+          />
           <Button variant="secondary" label={t('common.done')} onPress={() => nav.goBack()} />
         </>
       }
@@ -69,10 +102,17 @@ export function ReviewOutcome({ review, onNextDish }: Props): ReactElement {
         <Text tone="ink-muted" className="text-center">
           {t('reviews.published.thanks')}
         </Text>
-        {earned !== null && earned.points > 0 && <Tag icon="award" label={t('points.gained', { count: earned.points })} />}
+        {earned !== null && earned.points > 0 && (
+          <Tag icon="award" label={t('points.gained', { count: earned.points })} />
+        )}
       </View>
       {dish && <MatchNews review={review} dish={dish} />}
-      <DishPicker venueId={review.venueId} visible={picking} onClose={() => setPicking(false)} onPick={({ id }) => onNextDish(id)} />
+      <DishPicker
+        venueId={review.venueId}
+        visible={picking}
+        onClose={() => setPicking(false)}
+        onPick={({ id }) => onNextDish(id)}
+      />
     </Screen>
   );
 }

@@ -18,7 +18,11 @@ export function ReviewSubject({ venue, dishName, error, onChange }: Props): Reac
     <Card className="gap-1 py-3">
       <Text variant="name">{venue.name}</Text>
       <PillRow wrap single label={t('reviews.write.subject')}>
-        <Pill label={t('reviews.write.wholePlace')} selected={dishName === null} onPress={() => onChange(undefined)} />
+        <Pill
+          label={t('reviews.write.wholePlace')}
+          selected={dishName === null}
+          onPress={() => onChange(undefined)}
+        />
         <Pill
           icon="chevron-down"
           label={dishName ?? t('reviews.write.chooseDish')}
@@ -28,7 +32,12 @@ export function ReviewSubject({ venue, dishName, error, onChange }: Props): Reac
         />
       </PillRow>
       <FieldNote error={error} />
-      <DishPicker venueId={venue.id} visible={picking} onClose={() => setPicking(false)} onPick={({ id }) => onChange(id)} />
+      <DishPicker
+        venueId={venue.id}
+        visible={picking}
+        onClose={() => setPicking(false)}
+        onPick={({ id }) => onChange(id)}
+      />
     </Card>
   );
 }

@@ -41,7 +41,10 @@ function StepRow({ dimension, value, missing, onChange }: RowProps): ReactElemen
               step === value ? 'bg-brand' : 'bg-field',
             )}
           >
-            <Text variant={step === value ? 'label' : 'body'} tone={step === value ? 'white' : undefined}>
+            <Text
+              variant={step === value ? 'label' : 'body'}
+              tone={step === value ? 'white' : undefined}
+            >
               {step}
             </Text>
           </Touch>
@@ -64,7 +67,10 @@ export function TasteSteps({ tags, onChange, error }: Props): ReactElement {
     <Card className="gap-3">
       <SectionTitle title={t('reviews.tags.title')}>
         <Text variant="caption">
-          {joinFacts(t('reviews.tags.optional'), count > 0 && t('reviews.tags.progress', { count }))}
+          {joinFacts(
+            t('reviews.tags.optional'),
+            count > 0 && t('reviews.tags.progress', { count }),
+          )}
         </Text>
       </SectionTitle>
       {DIMENSIONS.map((dimension) => (
@@ -78,7 +84,12 @@ export function TasteSteps({ tags, onChange, error }: Props): ReactElement {
       ))}
       <FieldNote error={error} hint={t('reviews.tags.hint')} />
       {count > 0 && (
-        <LinkButton icon="x" label={t('reviews.tags.clear')} onPress={() => onChange({})} className="-my-2 self-start" />
+        <LinkButton
+          icon="x"
+          label={t('reviews.tags.clear')}
+          onPress={() => onChange({})}
+          className="-my-2 self-start"
+        />
       )}
     </Card>
   );

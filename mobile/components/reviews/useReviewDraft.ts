@@ -1,4 +1,10 @@
-import { api, type PublishedReview, type ReviewBody, type ReviewSummary, type Taste } from '@food/core';
+import {
+  api,
+  type PublishedReview,
+  type ReviewBody,
+  type ReviewSummary,
+  type Taste,
+} from '@food/core';
 import { useDraft, type Draft, type Outcome } from '@/lib/outbox';
 import { paramsOf, useOwnStars, useUnsentVerdict, type Target, type TargetIds } from './target';
 
@@ -36,10 +42,15 @@ export function useReviewDraft(target: Target, summary: ReviewSummary | undefine
     const { stars, text, tasteTags } = draft.value;
     const params = paramsOf(target);
     const options = { kind: 'review', title: target.name, earns: !editing } as const;
-    if (!target.dishId) return draft.publish(api.reviewVenue, { params, body: { stars, text } }, options);
+    if (!target.dishId)
+      return draft.publish(api.reviewVenue, { params, body: { stars, text } }, options);
     // The route's schema refuses a set that is not whole, with the message for the field.
     const tags = Object.keys(tasteTags).length > 0 ? (tasteTags as Taste) : null;
-    return draft.publish(api.reviewDish, { params, body: { stars, text, tasteTags: tags } }, options);
+    return draft.publish(
+      api.reviewDish,
+      { params, body: { stars, text, tasteTags: tags } },
+      options,
+    );
   };
   return { ...draft, editing, send };
 }

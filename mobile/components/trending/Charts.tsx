@@ -19,7 +19,11 @@ const PODIUM = 3;
 
 function Rank({ index }: { index: number }): ReactElement {
   return (
-    <Text variant="figure" tone={index < PODIUM ? 'brand' : 'ink-muted'} className="min-w-5 text-center">
+    <Text
+      variant="figure"
+      tone={index < PODIUM ? 'brand' : 'ink-muted'}
+      className="min-w-5 text-center"
+    >
       {index + 1}
     </Text>
   );

@@ -17,7 +17,14 @@ const ref = (id, name, percent) => ({
 const VENUE = ref('venue-1', 'Red Lantern', 80);
 const DISH = { ...ref('dish-1', 'Mapo tofu', 60), tagCount: 3 };
 const TEXT = 'Proper numbing heat and the tofu holds its shape.';
-const BEN = { id: 'ben', handle: 'ben', displayName: 'Ben', avatarPath: null, tier: 'gold', sample: false };
+const BEN = {
+  id: 'ben',
+  handle: 'ben',
+  displayName: 'Ben',
+  avatarPath: null,
+  tier: 'gold',
+  sample: false,
+};
 
 const summary = (changes) => ({
   venue: VENUE,
@@ -93,15 +100,23 @@ describe('the reviews of a venue', () => {
   test("show one's own once and on top, with each author's tier, similarity and reply", async () => {
     const mine = review({ id: 'mine', author: me, text: 'My own words about this place.' });
     server.on(api.venueReviewSummary, summary({ myReview: mine, reviewCount: 2 }));
-    server.on(api.venueReviews, { items: [review({ edited: true, ownerReply: 'Thank you.' }), mine], nextCursor: null });
+    server.on(api.venueReviews, {
+      items: [review({ edited: true, ownerReply: 'Thank you.' }), mine],
+      nextCursor: null,
+    });
     const view = draw(<ReviewsSection target={{ venueId: VENUE.id }} />);
 
     expect(await screen.findByText('93% like you')).toBeVisible();
-    expect(screen.getAllByText(/own words|numbing/).map((text) => text.props.children)).toEqual([mine.text, TEXT]);
+    expect(screen.getAllByText(/own words|numbing/).map((text) => text.props.children)).toEqual([
+      mine.text,
+      TEXT,
+    ]);
     expect(screen.getByText('Gold · Just now · Edited')).toBeVisible();
     expect(screen.getByText('Thank you.')).toBeVisible();
     expect(screen.getByText('4.3')).toBeVisible();
-    expect(screen.getByLabelText('From 3 people who taste like you: 4.8 out of 5 stars')).toBeVisible();
+    expect(
+      screen.getByLabelText('From 3 people who taste like you: 4.8 out of 5 stars'),
+    ).toBeVisible();
 
     fireEvent.press(screen.getByRole('checkbox', { name: '5 stars, 2 ratings' }));
     expect(view.visited()).toMatchObject({ name: 'Reviews', params: { stars: '5' } });
@@ -128,11 +143,19 @@ describe('Write Review', () => {
 
   test('starts from the rating, sends no tags unless they are set, and tells how the match moved', async () => {
     const moved = { ...DISH, match: { percent: 64, estimate: false } };
-    server.on(api.reviewDish, { ...review({ dish: moved }), matchBefore: 60, earned: { points: 15, capped: false } });
+    server.on(api.reviewDish, {
+      ...review({ dish: moved }),
+      matchBefore: 60,
+      earned: { points: 15, capped: false },
+    });
     await fillIn();
     await press('Publish review');
     expect(await screen.findByText('For you, it went from 60% to 64%.')).toBeVisible();
-    expect(server.requests(api.reviewDish)[0].body).toEqual({ stars: 4, text: TEXT, tasteTags: null });
+    expect(server.requests(api.reviewDish)[0].body).toEqual({
+      stars: 4,
+      text: TEXT,
+      tasteTags: null,
+    });
   });
 
   test.each([
@@ -171,9 +194,15 @@ test('Points & Perks shows what is pending, and which perks are unlocked', async
   await signInAs({ points: 210, tier: 'silver' });
   server.on(api.pointEvents, { items: [], nextCursor: null });
   server.on(api.rateVenue, NO_ANSWER);
-  await publish(api.rateVenue, { params: { id: VENUE.id }, body: { stars: 4 } }, { kind: 'rating', title: VENUE.name });
+  await publish(
+    api.rateVenue,
+    { params: { id: VENUE.id }, body: { stars: 4 } },
+    { kind: 'rating', title: VENUE.name },
+  );
   draw(<PointsScreen />);
   expect(await screen.findByText('+5 pending')).toBeVisible();
   expect(screen.getByText('540 points to Gold')).toBeVisible();
-  expect([screen.getAllByText('Unlocked').length, screen.getAllByText('Locked').length]).toEqual([1, 2]);
+  expect([screen.getAllByText('Unlocked').length, screen.getAllByText('Locked').length]).toEqual([
+    1, 2,
+  ]);
 });
