@@ -6,6 +6,6 @@ export interface PostsParams {
 }
 
 export const postsRoutes: Routes<PostsParams> = {
-  Post: { path: 'posts/:id' },
-  Compose: { path: 'compose' },
+  Post: { path: 'posts/:id', load: () => import('./PostScreen') },
+  Compose: { path: 'compose', load: () => import('./ComposeScreen') },
 };

@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { backupIsRunning } from '../backup/running';
 import { media, mediaUses, uploads } from '../db/schema';
 import type { Services } from '../services';
 import { keysOfMedia, keysOfUpload } from './files';
@@ -29,7 +30,7 @@ export async function sweepMedia(services: Services, paths?: string[]): Promise<
       .from(media)
       .where(and(among, isNull(media.ownerId)))
       .limit(BATCH);
-    if (rows.length === 0) return;
+    if (rows.length === 0 || (await backupIsRunning(db))) return;
     await services.media.remove(rows.flatMap(keysOfMedia));
     await db.delete(media).where(
       inArray(
@@ -46,7 +47,7 @@ export async function sweepUploads(services: Services, condition: SQL | undefine
   if (condition) await db.update(uploads).set({ ownerId: null }).where(condition);
   for (;;) {
     const rows = await db.select().from(uploads).where(isNull(uploads.ownerId)).limit(BATCH);
-    if (rows.length === 0) return;
+    if (rows.length === 0 || (await backupIsRunning(db))) return;
     await services.media.remove(rows.flatMap(keysOfUpload));
     await db.delete(uploads).where(
       inArray(

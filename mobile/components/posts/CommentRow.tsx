@@ -1,0 +1,50 @@
+import { api, type PostComment } from '@food/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, ConfirmDialog, MoreMenu, Text } from '@/components/shared';
+import { write } from '@/lib/api';
+import { t } from '@/lib/i18n';
+import { useMe } from '@/stores/session';
+import { AuthorLine } from './AuthorLine';
+
+function deleteComment(id: string): void {
+  void write(
+    api.deleteComment,
+    { params: { id } },
+    { optimistic: (_, cache) => cache.updateItems(api.postComments, (items) => items.filter((item) => item.id !== id)) },
+  );
+}
+
+export function CommentRow({ comment, onOwnPost }: { comment: PostComment; onOwnPost: boolean }): ReactElement {
+  const own = useMe().id === comment.author.id;
+  const [asking, setAsking] = useState<'delete' | null>(null);
+  return (
+    <Card padded={false} className="pb-3 pl-4 pr-1 pt-1.5">
+      <View className="flex-row items-center">
+        <AuthorLine of={comment} avatarSize={32} />
+        <MoreMenu
+          plain
+          label={t('posts.comments.options', { name: comment.author.displayName })}
+          actions={[
+            (own || onOwnPost) && { icon: 'trash-2', label: t('posts.comments.delete'), danger: true, onPress: () => setAsking('delete') },
+          ]}
+        />
+      </View>
+      <Text selectable className="pr-3">
+        {comment.text}
+      </Text>
+      <ConfirmDialog
+        danger
+        visible={asking === 'delete'}
+        onClose={() => setAsking(null)}
+        title={t('posts.comments.deleteTitle')}
+        message={t('posts.comments.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => {
+          setAsking(null);
+          deleteComment(comment.id);
+        }}
+      />
+    </Card>
+  );
+}
