@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_PHOTOS, TEXT_LIMITS } from '../limits';
-import { dishRef, venueRef } from './cards';
-import { byHandle, byId, id, mediaPath, pageQuery, prose } from './fields';
+import { dishRef, venueCard, venueRef } from './cards';
+import { byHandle, byId, id, mediaPath, pageQuery, prose, scopeQuery } from './fields';
 import { photo } from './media';
 import { route } from './route';
 import { done, earned, pageOf, person } from './shapes';
@@ -56,6 +56,13 @@ export const postsRoutes = {
     summary: 'Publish a post',
     body: newPost,
     response: post.extend({ earned }),
+  }),
+  nearbyVenues: route({
+    method: 'GET',
+    path: '/feed/nearby',
+    summary: 'Where a diner is likely to be: the nearest venues, or the most reviewed of a city',
+    query: scopeQuery,
+    response: z.object({ venues: z.array(venueCard) }),
   }),
   getPost: route({
     method: 'GET',

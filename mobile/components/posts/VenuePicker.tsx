@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueRow } from '@/components/match/VenueRow';
 import { afterOverlays, Button, EmptyState, Loaded, MoreFooter, Notice, SearchField, Sheet, SkeletonRows, Text } from '@/components/shared';
-import { useOnline, usePages, useRecentVenues } from '@/lib/api';
+import { useOnline, usePages, useRead, useRecentVenues } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { usePosition } from '@/lib/position';
@@ -29,9 +29,9 @@ function Rows({ title, venues, onPick }: { title?: string; venues: VenueCard[]; 
 function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }): ReactElement {
   const scope = useScope();
   const inReach = scope.kind !== 'none';
-  const nearest = usePages(api.nearbyVenues, { query: scope.query }, { enabled: scope.ready && inReach });
+  const nearest = useRead(api.nearbyVenues, { query: scope.query }, { enabled: scope.ready && inReach });
   const latest = recent.slice(0, RECENT_SHOWN);
-  const others = nearest.items.filter((venue) => !latest.some(({ id }) => id === venue.id));
+  const others = (nearest.data?.venues ?? []).filter((venue) => !latest.some(({ id }) => id === venue.id));
   return (
     <>
       <Rows title={t('posts.venue.recent')} venues={latest} onPick={onPick} />

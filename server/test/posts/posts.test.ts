@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { blocks, notifications } from '../../src/db/schema';
 import { allPages, sharedCommunity } from '../support/community';
-import { addDish, addVenue } from '../support/places';
+import { addDish, addVenue, metersNorth, PORTO } from '../support/places';
 import { addPost, fetchMedia, plainJpeg, storedKeys, upload } from '../support/posts';
 
 const FAMILY = '👨‍👩‍👧‍👦';
@@ -124,6 +124,18 @@ describe('publishing', () => {
     });
     expect(await pointsOf(ana)).toBe(10);
   });
+});
+
+test('the venues offered for a post are those in reach, nearest first', async () => {
+  const ana = await community.diner();
+  const { lat, lon, city, country } = PORTO;
+  for (const meters of [900, 30_000, -40, 300]) {
+    await addVenue(ana, { name: `At ${Math.abs(meters)}`, city, country, ...metersNorth(PORTO, meters) });
+  }
+  const namesFor = async (query) => (await ana.call(api.nearbyVenues, { query })).venues.map(({ name }) => name);
+  expect(await namesFor({ lat, lon })).toEqual(['At 40', 'At 300', 'At 900']);
+  expect(await namesFor({ cityId: PORTO.id })).toContain('At 900');
+  expect(await namesFor({})).toEqual([]);
 });
 
 describe('likes and comments', () => {
