@@ -7,7 +7,18 @@ import { ChoiceField } from '@/components/posts/ChoiceField';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
 import { named, usePostDraft } from '@/components/posts/usePostDraft';
 import { VenuePicker } from '@/components/posts/VenuePicker';
-import { Button, Card, ConfirmDialog, Field, FormProblem, IconButton, LinkButton, Notice, Screen, Text } from '@/components/shared';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  Field,
+  FormProblem,
+  IconButton,
+  LinkButton,
+  Notice,
+  Screen,
+  Text,
+} from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { openTab, useNav } from '@/lib/navigation';
 import { usePending } from '@/lib/outbox';
@@ -30,7 +41,11 @@ export default function ComposeScreen(): ReactElement {
     Keyboard.dismiss();
     scroller.current?.scrollTo({ y: 0 });
     const body = { venueId: venue?.id ?? '', dishId: dish?.id, caption };
-    const { status } = await draft.publish(api.createPost, { body }, { kind: 'post', title: venue?.name ?? '' });
+    const { status } = await draft.publish(
+      api.createPost,
+      { body },
+      { kind: 'post', title: venue?.name ?? '' },
+    );
     if (status !== 'refused' && nav.isFocused()) openTab('Home', { segment: 'following' });
   };
 
@@ -39,8 +54,13 @@ export default function ComposeScreen(): ReactElement {
       title={t('posts.compose.title')}
       scrollRef={scroller}
       action={
-        draft.exists && !publishing && (
-          <IconButton icon="trash-2" label={t('posts.compose.discard')} onPress={() => setOpen('discard')} />
+        draft.exists &&
+        !publishing && (
+          <IconButton
+            icon="trash-2"
+            label={t('posts.compose.discard')}
+            onPress={() => setOpen('discard')}
+          />
         )
       }
       footer={
@@ -56,7 +76,9 @@ export default function ComposeScreen(): ReactElement {
     >
       {draft.offered ? (
         <Notice tone="peach" icon="edit-3">
-          <Text tone="ember-deep">{t('posts.compose.draftElsewhere', { draft: (dish ?? venue)?.name })}</Text>
+          <Text tone="ember-deep">
+            {t('posts.compose.draftElsewhere', { draft: (dish ?? venue)?.name })}
+          </Text>
           <LinkButton
             tone="ember-deep"
             label={t('posts.compose.switchPlace', { name: draft.offered.name })}
@@ -74,7 +96,11 @@ export default function ComposeScreen(): ReactElement {
           photos={photos}
           onChange={(changed) => void draft.setPhotos(changed)}
           error={photoError}
-          progress={publishing ? photos.map((_, index) => (sending ? (sending.photos[index]?.progress ?? 0) : 0)) : undefined}
+          progress={
+            publishing
+              ? photos.map((_, index) => (sending ? (sending.photos[index]?.progress ?? 0) : 0))
+              : undefined
+          }
         />
       </Card>
       <Card className="gap-3">
@@ -94,7 +120,10 @@ export default function ComposeScreen(): ReactElement {
             chosen={dish?.name}
             placeholder={t('posts.compose.chooseDish')}
             onPress={() => setOpen('dish')}
-            clear={{ label: t('posts.compose.clearDish'), onPress: () => draft.update({ dish: null }) }}
+            clear={{
+              label: t('posts.compose.clearDish'),
+              onPress: () => draft.update({ dish: null }),
+            }}
             error={errors.dishId}
             disabled={publishing}
           />
@@ -113,7 +142,9 @@ export default function ComposeScreen(): ReactElement {
       <VenuePicker
         visible={open === 'venue'}
         onClose={close}
-        onPick={(picked) => draft.update({ venue: named(picked), dish: picked.id === venue?.id ? dish : null })}
+        onPick={(picked) =>
+          draft.update({ venue: named(picked), dish: picked.id === venue?.id ? dish : null })
+        }
       />
       {venue && (
         <DishPicker

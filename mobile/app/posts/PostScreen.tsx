@@ -10,7 +10,16 @@ import { PhotoPager } from '@/components/posts/PhotoPager';
 import { PostMenu } from '@/components/posts/PostMenu';
 import { Reactions } from '@/components/posts/Reactions';
 import { Subject } from '@/components/posts/Subject';
-import { Card, EmptyState, Loaded, PagedList, Screen, SectionTitle, SkeletonRows, Text } from '@/components/shared';
+import {
+  Card,
+  EmptyState,
+  Loaded,
+  PagedList,
+  Screen,
+  SectionTitle,
+  SkeletonRows,
+  Text,
+} from '@/components/shared';
 import { usePages, usePreview, useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { openTab, useParams } from '@/lib/navigation';
@@ -75,7 +84,10 @@ export default function PostScreen(): ReactElement {
   }
 
   const showNewest = (): void =>
-    list.current?.scrollToOffset({ offset: list.current.getFirstItemOffset() - HEADING_ROOM, animated: true });
+    list.current?.scrollToOffset({
+      offset: list.current.getFirstItemOffset() - HEADING_ROOM,
+      animated: true,
+    });
   return (
     <Screen
       title={title}
@@ -88,7 +100,9 @@ export default function PostScreen(): ReactElement {
         gap={8}
         pages={{ ...comments, refresh: () => Promise.all([read.refresh(), comments.refresh()]) }}
         keyOf={(comment) => comment.id}
-        renderItem={(comment) => <CommentRow key={comment.id} comment={comment} onOwnPost={post.author.id === me.id} />}
+        renderItem={(comment) => (
+          <CommentRow key={comment.id} comment={comment} onOwnPost={post.author.id === me.id} />
+        )}
         header={<PostBody post={post} onComment={() => field.current?.focus()} />}
         skeleton={<SkeletonRows count={Math.min(3, post.commentCount)} />}
         empty={

@@ -12,7 +12,10 @@ interface Props {
 }
 
 /** Who wrote a post or comment, and when. It opens their profile. */
-export function AuthorLine({ of: { author, createdAt, edited }, avatarSize = 40 }: Props): ReactElement {
+export function AuthorLine({
+  of: { author, createdAt, edited },
+  avatarSize = 40,
+}: Props): ReactElement {
   const nav = useNav();
   return (
     <Touch
@@ -26,7 +29,11 @@ export function AuthorLine({ of: { author, createdAt, edited }, avatarSize = 40 
           {author.displayName}
         </Text>
         <Text variant="caption">
-          {joinFacts(author.sample && t('common.sample'), formatAgo(createdAt), edited && t('posts.post.edited'))}
+          {joinFacts(
+            author.sample && t('common.sample'),
+            formatAgo(createdAt),
+            edited && t('posts.post.edited'),
+          )}
         </Text>
       </View>
     </Touch>

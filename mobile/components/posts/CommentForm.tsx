@@ -35,7 +35,9 @@ export function CommentForm({ postId, onSent, fieldRef }: Props): ReactElement {
         hideLabel
         multiline
         // A phone's field grows with its text by itself; a browser's needs to be told its rows.
-        numberOfLines={Platform.OS === 'web' ? (length > 28 || text.includes('\n') ? 3 : 1) : undefined}
+        numberOfLines={
+          Platform.OS === 'web' ? (length > 28 || text.includes('\n') ? 3 : 1) : undefined
+        }
         style={{ minHeight: HEIGHT.least, maxHeight: HEIGHT.most }}
         label={t('posts.comments.field')}
         placeholder={t('posts.comments.field')}
@@ -48,7 +50,12 @@ export function CommentForm({ postId, onSent, fieldRef }: Props): ReactElement {
         error={add.error?.message}
         className="flex-1"
       />
-      <Button label={t('posts.comments.send')} busy={add.pending} disabled={length === 0} onPress={() => void send()} />
+      <Button
+        label={t('posts.comments.send')}
+        busy={add.pending}
+        disabled={length === 0}
+        onPress={() => void send()}
+      />
       <LeaveGuard when={length > 0} />
     </View>
   );

@@ -11,11 +11,20 @@ function deleteComment(id: string): void {
   void write(
     api.deleteComment,
     { params: { id } },
-    { optimistic: (_, cache) => cache.updateItems(api.postComments, (items) => items.filter((item) => item.id !== id)) },
+    {
+      optimistic: (_, cache) =>
+        cache.updateItems(api.postComments, (items) => items.filter((item) => item.id !== id)),
+    },
   );
 }
 
-export function CommentRow({ comment, onOwnPost }: { comment: PostComment; onOwnPost: boolean }): ReactElement {
+export function CommentRow({
+  comment,
+  onOwnPost,
+}: {
+  comment: PostComment;
+  onOwnPost: boolean;
+}): ReactElement {
   const own = useMe().id === comment.author.id;
   const [asking, setAsking] = useState<'delete' | null>(null);
   return (
@@ -26,7 +35,12 @@ export function CommentRow({ comment, onOwnPost }: { comment: PostComment; onOwn
           plain
           label={t('posts.comments.options', { name: comment.author.displayName })}
           actions={[
-            (own || onOwnPost) && { icon: 'trash-2', label: t('posts.comments.delete'), danger: true, onPress: () => setAsking('delete') },
+            (own || onOwnPost) && {
+              icon: 'trash-2',
+              label: t('posts.comments.delete'),
+              danger: true,
+              onPress: () => setAsking('delete'),
+            },
           ]}
         />
       </View>

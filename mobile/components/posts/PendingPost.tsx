@@ -15,7 +15,11 @@ export function PendingPost({ item }: { item: PendingItem }): ReactElement {
         <Text variant="name" numberOfLines={2} className="flex-1">
           {item.title}
         </Text>
-        <Tag tone="peach" icon="clock" label={t(online ? 'posts.post.sending' : 'posts.post.pending')} />
+        <Tag
+          tone="peach"
+          icon="clock"
+          label={t(online ? 'posts.post.sending' : 'posts.post.pending')}
+        />
       </View>
       <View className="flex-row gap-1.5">
         {item.photos.map(({ uri, progress }, index) => (

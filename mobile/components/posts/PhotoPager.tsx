@@ -15,12 +15,21 @@ interface Props {
   opens?: { label: string; onPress: () => void };
 }
 
-function Arrow({ side, onPress }: { side: 'previous' | 'next'; onPress: () => void }): ReactElement {
+function Arrow({
+  side,
+  onPress,
+}: {
+  side: 'previous' | 'next';
+  onPress: () => void;
+}): ReactElement {
   return (
     <Touch
       label={t(`posts.photos.${side}`)}
       onPress={onPress}
-      className={clsx('absolute top-1/2 -mt-[22px] h-11 w-11 items-center justify-center', side === 'next' ? 'right-1' : 'left-1')}
+      className={clsx(
+        'absolute top-1/2 -mt-[22px] h-11 w-11 items-center justify-center',
+        side === 'next' ? 'right-1' : 'left-1',
+      )}
     >
       <View className="h-8 w-8 items-center justify-center rounded-full bg-card/90">
         <Icon name={side === 'next' ? 'chevron-right' : 'chevron-left'} size={18} />
@@ -36,7 +45,10 @@ export function PhotoPager({ photos, opens }: Props): ReactElement {
   const [shown, setShown] = useState(0);
   const count = photos.length;
   const first = photos[0] ?? { width: 1, height: 1 };
-  const aspectRatio = Math.min(WIDEST, Math.max(TALLEST[opens ? 'feed' : 'detail'], first.width / first.height));
+  const aspectRatio = Math.min(
+    WIDEST,
+    Math.max(TALLEST[opens ? 'feed' : 'detail'], first.width / first.height),
+  );
   const frame = { width, height: width / aspectRatio };
   const turnTo = (index: number): void => scroller.current?.scrollTo({ x: index * width });
 
@@ -76,13 +88,19 @@ export function PhotoPager({ photos, opens }: Props): ReactElement {
         scrollEnabled={count > 1}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width) || 0)}
+        onScroll={({ nativeEvent }) =>
+          setShown(Math.round(nativeEvent.contentOffset.x / width) || 0)
+        }
         tabIndex={Platform.OS === 'web' && count > 1 && !opens ? 0 : undefined}
       >
         {photos.map(page)}
       </ScrollView>
       {count > 1 && (
-        <Tag tone="grey" label={t('posts.photos.position', { number: shown + 1, count })} className="absolute right-3 top-3" />
+        <Tag
+          tone="grey"
+          label={t('posts.photos.position', { number: shown + 1, count })}
+          className="absolute right-3 top-3"
+        />
       )}
       {!opens && shown > 0 && <Arrow side="previous" onPress={() => turnTo(shown - 1)} />}
       {!opens && shown < count - 1 && <Arrow side="next" onPress={() => turnTo(shown + 1)} />}

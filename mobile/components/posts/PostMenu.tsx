@@ -13,7 +13,10 @@ async function deletePost(id: string): Promise<void> {
   const { ok } = await write(
     api.deletePost,
     { params: { id } },
-    { optimistic: (_, cache) => cache.updateItems(api.userPosts, (items) => items.filter((item) => item.id !== id)) },
+    {
+      optimistic: (_, cache) =>
+        cache.updateItems(api.userPosts, (items) => items.filter((item) => item.id !== id)),
+    },
   );
   if (ok) showToast(t('posts.post.deleted'));
 }
@@ -27,8 +30,17 @@ export function PostMenu({ post }: { post: Post }): ReactElement {
     <>
       <MoreMenu
         actions={[
-          own && { icon: 'edit-2', label: t('posts.post.editCaption'), onPress: () => setOpen('caption') },
-          own && { icon: 'trash-2', label: t('posts.post.delete'), danger: true, onPress: () => setOpen('delete') },
+          own && {
+            icon: 'edit-2',
+            label: t('posts.post.editCaption'),
+            onPress: () => setOpen('caption'),
+          },
+          own && {
+            icon: 'trash-2',
+            label: t('posts.post.delete'),
+            danger: true,
+            onPress: () => setOpen('delete'),
+          },
         ]}
       />
       <CaptionSheet post={post} visible={open === 'caption'} onClose={close} />

@@ -18,7 +18,9 @@ function setLike(id: string, liked: boolean): void {
       refresh: 'later',
       optimistic: (_, cache) =>
         cache.updateEverywhere(postShape, { id }, (post) =>
-          post.liked === liked ? post : { ...post, liked, likeCount: post.likeCount + (liked ? 1 : -1) },
+          post.liked === liked
+            ? post
+            : { ...post, liked, likeCount: post.likeCount + (liked ? 1 : -1) },
         ),
     },
   );
@@ -26,7 +28,13 @@ function setLike(id: string, liked: boolean): void {
 
 const CONTROL = 'min-h-11 min-w-11 flex-row items-center gap-1.5 pr-4';
 
-export function Reactions({ post, onComment }: { post: Post; onComment: () => void }): ReactElement {
+export function Reactions({
+  post,
+  onComment,
+}: {
+  post: Post;
+  onComment: () => void;
+}): ReactElement {
   const { id, liked, likeCount, commentCount } = post;
   return (
     <View className="flex-row">
@@ -46,7 +54,11 @@ export function Reactions({ post, onComment }: { post: Post; onComment: () => vo
           {formatCount(likeCount)}
         </Text>
       </Touch>
-      <Touch label={t('posts.post.comments', { count: commentCount })} onPress={onComment} className={CONTROL}>
+      <Touch
+        label={t('posts.post.comments', { count: commentCount })}
+        onPress={onComment}
+        className={CONTROL}
+      >
         <Icon name="message-circle" size={22} tone="ink-body" />
         <Text variant="label" tone="ink-body">
           {formatCount(commentCount)}

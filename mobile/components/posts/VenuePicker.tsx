@@ -1,8 +1,19 @@
-import { api, fold, type VenueCard } from '@food/core';
+import { api, fold, venueSearch, type VenueCard } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueRow } from '@/components/match/VenueRow';
-import { afterOverlays, Button, EmptyState, Loaded, MoreFooter, Notice, SearchField, Sheet, SkeletonRows, Text } from '@/components/shared';
+import {
+  afterOverlays,
+  Button,
+  EmptyState,
+  Loaded,
+  MoreFooter,
+  Notice,
+  SearchField,
+  Sheet,
+  SkeletonRows,
+  Text,
+} from '@/components/shared';
 import { useOnline, usePages, useRead, useRecentVenues } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
@@ -14,11 +25,23 @@ type Choose = (venue: VenueCard) => void;
 
 const RECENT_SHOWN = 3;
 
-function Rows({ title, venues, onPick }: { title?: string; venues: VenueCard[]; onPick: Choose }): ReactElement | null {
+function Rows({
+  title,
+  venues,
+  onPick,
+}: {
+  title?: string;
+  venues: VenueCard[];
+  onPick: Choose;
+}): ReactElement | null {
   if (venues.length === 0) return null;
   return (
     <View className="gap-2">
-      {title !== undefined && <Text variant="tag" tone="ink-muted">{title}</Text>}
+      {title !== undefined && (
+        <Text variant="tag" tone="ink-muted">
+          {title}
+        </Text>
+      )}
       {venues.map((venue) => (
         <VenueRow key={venue.id} venue={venue} onPress={() => onPick(venue)} />
       ))}
@@ -29,16 +52,26 @@ function Rows({ title, venues, onPick }: { title?: string; venues: VenueCard[]; 
 function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }): ReactElement {
   const scope = useScope();
   const inReach = scope.kind !== 'none';
-  const nearest = useRead(api.nearbyVenues, { query: scope.query }, { enabled: scope.ready && inReach });
+  const nearest = useRead(
+    api.nearbyVenues,
+    { query: scope.query },
+    { enabled: scope.ready && inReach },
+  );
   const latest = recent.slice(0, RECENT_SHOWN);
-  const others = (nearest.data?.venues ?? []).filter((venue) => !latest.some(({ id }) => id === venue.id));
+  const others = (nearest.data?.venues ?? []).filter(
+    (venue) => !latest.some(({ id }) => id === venue.id),
+  );
   return (
     <>
       <Rows title={t('posts.venue.recent')} venues={latest} onPick={onPick} />
       {inReach && nearest.loading ? (
         <SkeletonRows count={3} />
       ) : latest.length + others.length === 0 ? (
-        <EmptyState icon="map-pin" title={t('posts.venue.start')} hint={t('posts.venue.startHint')} />
+        <EmptyState
+          icon="map-pin"
+          title={t('posts.venue.start')}
+          hint={t('posts.venue.startHint')}
+        />
       ) : (
         <Rows
           title={t(scope.kind === 'near' ? 'posts.venue.nearby' : 'posts.venue.inCity')}
@@ -52,17 +85,26 @@ function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }
 
 function Found({ name, onPick }: { name: string; onPick: Choose }): ReactElement {
   const query = { q: name, type: 'venue', ...usePosition() } as const;
-  const found = usePages(api.search, { query }, { keepPrevious: true });
+  const found = usePages(venueSearch, { query }, { keepPrevious: true });
   return (
     <Loaded read={found}>
       {(items) =>
         items.length === 0 ? (
-          <EmptyState icon="search" title={t('posts.venue.none')} hint={t('posts.venue.noneHint')} />
+          <EmptyState
+            icon="search"
+            title={t('posts.venue.none')}
+            hint={t('posts.venue.noneHint')}
+          />
         ) : (
           <>
-            <Rows venues={items.filter((item) => 'kind' in item)} onPick={onPick} />
+            <Rows venues={items} onPick={onPick} />
             {found.hasMore && !found.loadingMore && (
-              <Button variant="secondary" size="small" label={t('posts.venue.more')} onPress={found.loadMore} />
+              <Button
+                variant="secondary"
+                size="small"
+                label={t('posts.venue.more')}
+                onPress={found.loadMore}
+              />
             )}
             <MoreFooter pages={found} />
           </>
@@ -72,13 +114,21 @@ function Found({ name, onPick }: { name: string; onPick: Choose }): ReactElement
   );
 }
 
-function Choices({ onPick, onAdd }: { onPick: Choose; onAdd: (name: string) => void }): ReactElement {
+function Choices({
+  onPick,
+  onAdd,
+}: {
+  onPick: Choose;
+  onAdd: (name: string) => void;
+}): ReactElement {
   const [typed, setTyped] = useState('');
   const name = useSettled(typed).trim();
   const online = useOnline();
   const recent = useRecentVenues();
   const words = fold(typed).split(' ');
-  const remembered = recent.filter((venue) => words.every((word) => fold(venue.name).includes(word)));
+  const remembered = recent.filter((venue) =>
+    words.every((word) => fold(venue.name).includes(word)),
+  );
   return (
     <>
       <SearchField label={t('posts.venue.search')} value={typed} onChangeText={setTyped} />
@@ -86,7 +136,9 @@ function Choices({ onPick, onAdd }: { onPick: Choose; onAdd: (name: string) => v
         <View className="gap-3 px-4 pb-2 pt-1">
           {!online ? (
             <>
-              <Notice tone="grey" icon="wifi-off">{t('posts.venue.offline')}</Notice>
+              <Notice tone="grey" icon="wifi-off">
+                {t('posts.venue.offline')}
+              </Notice>
               <Rows venues={remembered} onPick={onPick} />
             </>
           ) : name === '' ? (
@@ -97,7 +149,13 @@ function Choices({ onPick, onAdd }: { onPick: Choose; onAdd: (name: string) => v
         </View>
       </ScrollView>
       {online && (
-        <Button variant="mint" size="small" icon="plus" label={t('posts.venue.add')} onPress={() => onAdd(typed.trim())} />
+        <Button
+          variant="mint"
+          size="small"
+          icon="plus"
+          label={t('posts.venue.add')}
+          onPress={() => onAdd(typed.trim())}
+        />
       )}
     </>
   );
@@ -114,7 +172,12 @@ interface Props {
 export function VenuePicker({ visible, onClose, onPick, title }: Props): ReactElement {
   const nav = useNav();
   return (
-    <Sheet visible={visible} onClose={onClose} title={title ?? t('posts.venue.title')} scroll={false}>
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={title ?? t('posts.venue.title')}
+      scroll={false}
+    >
       <Choices
         onPick={(venue) => {
           onClose();

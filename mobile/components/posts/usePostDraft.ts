@@ -58,7 +58,10 @@ export function usePostDraft(): PostDraft {
     ...draft,
     value,
     restored: earlier !== null,
-    offered: differs && earlier && untouched ? { name: wanted.name, accept: () => draft.update(openedOn) } : null,
+    offered:
+      differs && earlier && untouched
+        ? { name: wanted.name, accept: () => draft.update(openedOn) }
+        : null,
     update: (change) => draft.update({ ...(openedOn.venue && topic), ...change }),
     setPhotos: (photos) => {
       if (openedOn.venue) draft.update(topic);

@@ -130,9 +130,15 @@ test('the venues offered for a post are those in reach, nearest first', async ()
   const ana = await community.diner();
   const { lat, lon, city, country } = PORTO;
   for (const meters of [900, 30_000, -40, 300]) {
-    await addVenue(ana, { name: `At ${Math.abs(meters)}`, city, country, ...metersNorth(PORTO, meters) });
+    await addVenue(ana, {
+      name: `At ${Math.abs(meters)}`,
+      city,
+      country,
+      ...metersNorth(PORTO, meters),
+    });
   }
-  const namesFor = async (query) => (await ana.call(api.nearbyVenues, { query })).venues.map(({ name }) => name);
+  const namesFor = async (query) =>
+    (await ana.call(api.nearbyVenues, { query })).venues.map(({ name }) => name);
   expect(await namesFor({ lat, lon })).toEqual(['At 40', 'At 300', 'At 900']);
   expect(await namesFor({ cityId: PORTO.id })).toContain('At 900');
   expect(await namesFor({})).toEqual([]);
