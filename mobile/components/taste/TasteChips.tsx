@@ -1,7 +1,6 @@
 import { CUISINES, DIETARY_FLAGS, MAX_CUISINES, type Cuisine, type DietaryFlag } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { toggled } from '@/components/places/toggled';
 import { Pill, PillRow, SectionTitle, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
 
@@ -15,6 +14,10 @@ interface Props<Choice> {
   title?: string;
   value: Choice[];
   onChange: (value: Choice[]) => void;
+}
+
+function toggled<Choice>(chosen: Choice[], choice: Choice): Choice[] {
+  return chosen.includes(choice) ? chosen.filter((each) => each !== choice) : [...chosen, choice];
 }
 
 export function CuisineChips({
