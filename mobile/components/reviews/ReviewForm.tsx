@@ -51,8 +51,9 @@ export function ReviewForm({ target, onRetarget, onPublished }: Props): ReactEle
 
   const send = async (): Promise<void> => {
     const outcome = await draft.send();
-    if (outcome.status === 'sent') return onPublished(outcome.answer);
-    if (outcome.status === 'queued') return nav.isFocused() ? nav.goBack() : undefined;
+    if (outcome.status === 'sent') onPublished(outcome.answer);
+    if (outcome.status === 'queued' && nav.isFocused()) nav.goBack();
+    if (outcome.status !== 'refused') return;
     const onlyTags = Object.keys(outcome.error.fields).join() === 'tasteTags';
     if (onlyTags) scroller.current?.scrollToEnd();
     else scroller.current?.scrollTo({ y: 0 });

@@ -42,7 +42,8 @@ export function useRating(target: Target, summary: ReviewSummary | undefined): R
     if (outcome.status === 'refused')
       setResult({ status: 'refused', message: outcome.error.message });
     if (outcome.status !== 'sent') return;
-    const { earned = null }: { avgRating: unknown; earned?: Earned | null } = outcome.answer;
+    const answer: { avgRating: number | null; earned?: Earned | null } = outcome.answer;
+    const earned = answer.earned ?? null;
     setResult(stars === null ? { status: 'removed' } : { status: 'saved', earned });
   };
 

@@ -62,7 +62,7 @@ function ofPerson(
   source: PgTable,
   key: PgColumn,
   column: PgColumn,
-  counted: SQL = everyRow,
+  counted = everyRow,
 ): Tally {
   return { source, counted, key, target: userFigures, figures: [count(column)] };
 }
