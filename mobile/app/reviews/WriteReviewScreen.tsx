@@ -1,21 +1,28 @@
 import type { PublishedReview } from '@food/core';
 import { useState, type ReactElement } from 'react';
+import { VenuePicker } from '@/components/posts/VenuePicker';
 import { ReviewForm } from '@/components/reviews/ReviewForm';
 import { ReviewOutcome } from '@/components/reviews/ReviewOutcome';
 import type { TargetIds } from '@/components/reviews/target';
 import { afterOverlays, EmptyState, Screen } from '@/components/shared';
 import { t } from '@/lib/i18n';
-import { openTab, useNav, useParams } from '@/lib/navigation';
+import { useNav, useParams } from '@/lib/navigation';
 import { showToast } from '@/stores/toast';
 
-function PlaceChoice(): ReactElement {
+function PlaceChoice({ onChoose }: { onChoose: (venueId: string) => void }): ReactElement {
+  const [picking, setPicking] = useState(true);
   return (
     <Screen title={t('reviews.writeOne')}>
       <EmptyState
         icon="map-pin"
         title={t('reviews.write.placeTitle')}
         hint={t('reviews.write.placeHint')}
-        action={{ label: t('reviews.write.choosePlace'), onPress: () => openTab('Home') }}
+        action={{ label: t('reviews.write.choosePlace'), onPress: () => setPicking(true) }}
+      />
+      <VenuePicker
+        visible={picking}
+        onClose={() => setPicking(false)}
+        onPick={({ id }) => onChoose(id)}
       />
     </Screen>
   );
@@ -49,7 +56,7 @@ export default function WriteReviewScreen(): ReactElement {
     );
   }
   const target = dishId ? { venueId, dishId } : venueId && { venueId };
-  if (!target) return <PlaceChoice />;
+  if (!target) return <PlaceChoice onChoose={(id) => openPicked({ venueId: id })} />;
   return (
     <ReviewForm key={dishId ?? venueId} target={target} onRetarget={open} onPublished={conclude} />
   );

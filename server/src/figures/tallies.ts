@@ -58,12 +58,7 @@ export const voteShown = sql`not exists (select from reviews hidden where hidden
 export const voteCounted = sql`(${personVisible(null, ratings.authorId)} and ${notByOwner(ratings)}
   and ${voteShown})`;
 
-function ofPerson(
-  source: PgTable,
-  key: PgColumn,
-  column: PgColumn,
-  counted = everyRow,
-): Tally {
+function ofPerson(source: PgTable, key: PgColumn, column: PgColumn, counted = everyRow): Tally {
   return { source, counted, key, target: userFigures, figures: [count(column)] };
 }
 
