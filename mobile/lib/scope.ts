@@ -34,17 +34,23 @@ export function useScope(): Scope {
 
 /** Without a position it becomes the home city; with one, it is only visited. */
 export async function lookInCity({ id, name }: { id: string; name: string }): Promise<void> {
-  if (locationAccess() === 'granted') return setBrowsing({ city: { id, name } });
-  const saved = await write(api.saveHomeCity, { body: { cityId: id } });
-  if (saved.ok) setBrowsing({ city: null });
+  if (locationAccess() === 'granted') {
+    setBrowsing({ city: { id, name } });
+  } else if ((await write(api.saveHomeCity, { body: { cityId: id } })).ok) {
+    setBrowsing({ city: null });
+  }
 }
 
 export async function lookNearby(): Promise<void> {
-  if (await askForPosition()) return setBrowsing({ city: null });
-  if (locationAccess() === 'unavailable') return showToast(t('match.scope.unavailable'));
-  const settings = {
-    label: t('match.scope.openSettings'),
-    onPress: () => void Linking.openSettings(),
-  };
-  showToast(t('match.scope.denied'), Platform.OS === 'web' ? undefined : settings);
+  if (await askForPosition()) {
+    setBrowsing({ city: null });
+  } else if (locationAccess() === 'unavailable') {
+    showToast(t('match.scope.unavailable'));
+  } else {
+    const settings = {
+      label: t('match.scope.openSettings'),
+      onPress: () => void Linking.openSettings(),
+    };
+    showToast(t('match.scope.denied'), Platform.OS === 'web' ? undefined : settings);
+  }
 }

@@ -1,8 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { ForYou } from '@/components/home/ForYou';
-import { Screen } from '@/components/shared';
+import { FollowingFeed } from '@/components/posts/FollowingFeed';
+import { Screen, Segments } from '@/components/shared';
 import { t } from '@/lib/i18n';
+import { openTab, useParams } from '@/lib/navigation';
 import { refreshPosition } from '@/lib/position';
 
 /** While the app was away, the diner may have moved or changed the permission. */
@@ -14,10 +16,20 @@ function followPosition(): () => void {
 }
 
 export default function HomeScreen(): ReactElement {
+  const segment = useParams('Home').segment === 'following' ? 'following' : 'forYou';
   useEffect(followPosition, []);
   return (
     <Screen tab title={t('common.tabs.Home')} scroll={false}>
-      <ForYou />
+      <Segments
+        value={segment}
+        onChange={(chosen) => openTab('Home', { segment: chosen })}
+        options={[
+          { value: 'following', label: t('match.home.following') },
+          { value: 'forYou', label: t('match.home.forYou') },
+        ]}
+        className="mx-4 mb-1 mt-3"
+      />
+      {segment === 'following' ? <FollowingFeed /> : <ForYou />}
     </Screen>
   );
 }
