@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { VerdictActions } from '@/components/reviews/VerdictActions';
-import { IconButton, Loaded, Screen } from '@/components/shared';
+import { Loaded, MoreMenu, Screen } from '@/components/shared';
 import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
 import { DietFacts } from '@/components/venue/DietFacts';
 import { DishHead } from '@/components/venue/DishHead';
 import { HowItTastes } from '@/components/venue/HowItTastes';
 import { usePreview, useRead } from '@/lib/api';
+import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
-import { useNav, useParams } from '@/lib/navigation';
+import { linkTo, useNav, useParams } from '@/lib/navigation';
 import { usePosition } from '@/lib/position';
+import { shareLink } from '@/lib/share';
 
 export default function DishScreen(): ReactElement {
   const nav = useNav();
@@ -22,11 +24,22 @@ export default function DishScreen(): ReactElement {
   const dish = read.data;
   const head = dish ?? (read.error?.status === 404 ? undefined : (card ?? menuRow));
 
-  const post = dish && (
-    <IconButton
-      icon="camera"
-      label={t('match.venue.postAbout')}
-      onPress={() => nav.navigate('Compose', { venueId: dish.venueId, dishId: id })}
+  const menu = dish && (
+    <MoreMenu
+      title={dish.name}
+      actions={[
+        {
+          icon: 'camera',
+          label: t('match.venue.postAbout'),
+          onPress: () => nav.navigate('Compose', { venueId: dish.venueId, dishId: id }),
+        },
+        {
+          icon: 'share',
+          label: t('common.share'),
+          onPress: () =>
+            void shareLink(joinFacts(dish.name, dish.venue.name), linkTo('Dish', { id })),
+        },
+      ]}
     />
   );
   const footer = head && !dish?.ownedByMe && (
@@ -37,7 +50,7 @@ export default function DishScreen(): ReactElement {
   return (
     <Screen
       title={t('match.dish.title')}
-      action={post}
+      action={menu}
       footer={footer}
       onRefresh={read.refresh}
       refreshing={read.refreshing}

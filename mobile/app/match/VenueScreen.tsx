@@ -8,6 +8,7 @@ import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
 import { DietFacts } from '@/components/venue/DietFacts';
 import { VenueActions } from '@/components/venue/VenueActions';
 import { VenueHead } from '@/components/venue/VenueHead';
+import { VenueMenu } from '@/components/venue/VenueMenu';
 import { WhatToOrder } from '@/components/venue/WhatToOrder';
 import { usePreview, useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
@@ -23,6 +24,7 @@ export default function VenueScreen(): ReactElement {
   return (
     <Screen
       title={t('match.venue.title')}
+      action={venue && <VenueMenu venue={venue} />}
       footer={head && <VenueActions venue={head} />}
       onRefresh={read.refresh}
       refreshing={read.refreshing}

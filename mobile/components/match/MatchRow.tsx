@@ -39,7 +39,7 @@ export function MatchRow({
   // Beside a badge there is room for a few words, and dietary needs take more.
   const noteBelow = item.fit.unconfirmed.length > 0;
   return (
-    <View className="gap-1.5">
+    <View>
       <View className="flex-row items-center gap-2">
         <Touch onPress={onPress} className="min-h-14 flex-1 flex-row items-center gap-3">
           {leading}
@@ -64,7 +64,11 @@ export function MatchRow({
         </Touch>
         {badge && <View className="max-w-[38%]">{badge}</View>}
       </View>
-      {noteBelow && <FitNote item={item} />}
+      {noteBelow && (
+        <View className="pl-[68px]">
+          <FitNote item={item} />
+        </View>
+      )}
     </View>
   );
 }

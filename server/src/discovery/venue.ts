@@ -29,7 +29,7 @@ type VenueRow = Pick<VenueDetail,
   | 'id' | 'name' | 'kind' | 'lat' | 'lon' | 'address' | 'cityId' | 'city' | 'country' | 'timeZone'
   | 'geoSourceId' | 'cuisines' | 'photoPaths' | 'ownerId' | 'createdBy' | 'starCounts'
   | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource'
-  | 'sample' | 'myRecommendation' | 'createdAt'
+  | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed'
 > & { postPhotos: string[]; menu: MenuRow[] };
 
 const venueRow =
@@ -38,7 +38,7 @@ const venueRow =
     venues.geo_source_id as "geoSourceId", venues.cuisines, ${venuePhotos} as "photoPaths",
     case when ${personVisible(null, sql`venues.owner_id`)} then venues.owner_id end as "ownerId",
     case when ${personVisible(viewerId, sql`venues.created_by`)} then venues.created_by end as "createdBy",
-    to_json(venues.created_at) as "createdAt",
+    venues.owner_id is not null as claimed, to_json(venues.created_at) as "createdAt",
     venues.star_counts as "starCounts", venues.review_count as "reviewCount",
     ${verdictColumns(sql`dish_id is null`)},
     (select json_build_object('note', note) from recommendations
@@ -87,7 +87,6 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
     distanceMeters: origin && pin && distanceMeters(origin, pin),
     locationUnverified: pin === null,
     fromOpenStreetMap: venue.geoSourceId !== null,
-    claimed: venue.ownerId !== null,
     createdAt: new Date(venue.createdAt).toISOString(),
   };
 });
