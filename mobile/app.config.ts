@@ -23,7 +23,7 @@ const permissionPlugins: ExpoConfig['plugins'] = [
   [
     'expo-location',
     {
-      locationWhenInUsePermission: 'See places near you, and how far away each one is.',
+      locationWhenInUsePermission: 'Rank the places near you, and pin a place that you add.',
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
       motionUsagePermission: false,

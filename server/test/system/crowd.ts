@@ -9,6 +9,7 @@ import { addDish, addVenue, LISBON } from '../support/places';
 import { plainJpeg } from '../support/posts';
 
 const RETRY_MS = 200;
+/** How long the whole crowd may go without one write getting through. */
 const GIVE_UP_MS = 180_000;
 const photo = await plainJpeg();
 
@@ -93,16 +94,16 @@ const ACTIONS = [
 export async function gatherCrowd(addresses: string[], size: number) {
   const tally = { acknowledged: 0, retried: 0 };
   let turn = 0;
+  let lastProgress = Date.now();
 
   async function persist(token, attempt) {
-    const deadline = Date.now() + GIVE_UP_MS;
     for (;;) {
       turn += 1;
       try {
         return await attempt(httpClient(addresses[turn % addresses.length], token));
       } catch (error) {
         const isAway = / answered 503|^fetch failed|^terminated/.test(error.message);
-        if (!isAway || Date.now() > deadline) throw error;
+        if (!isAway || Date.now() > lastProgress + GIVE_UP_MS) throw error;
         tally.retried += 1;
         await sleep(RETRY_MS);
       }
@@ -119,6 +120,7 @@ export async function gatherCrowd(addresses: string[], size: number) {
         const headers = { 'idempotency-key': randomUUID() };
         const answer = await persist(token, (client) => client.call(route, input, headers));
         tally.acknowledged += 1;
+        lastProgress = Date.now();
         return answer;
       },
     };
