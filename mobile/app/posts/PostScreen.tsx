@@ -5,7 +5,6 @@ import { View, type TextInput } from 'react-native';
 import { AuthorLine } from '@/components/posts/AuthorLine';
 import { CommentForm } from '@/components/posts/CommentForm';
 import { CommentRow } from '@/components/posts/CommentRow';
-import { PostSkeleton } from '@/components/posts/FeedPost';
 import { PhotoPager } from '@/components/posts/PhotoPager';
 import { PostMenu } from '@/components/posts/PostMenu';
 import { Reactions } from '@/components/posts/Reactions';
@@ -17,6 +16,7 @@ import {
   PagedList,
   Screen,
   SectionTitle,
+  Skeleton,
   SkeletonRows,
   Text,
 } from '@/components/shared';
@@ -34,6 +34,10 @@ function PostBody({ post, onComment }: { post: Post; onComment: () => void }): R
       <View className="-mx-4 -mt-3">
         <PhotoPager photos={post.photos} />
       </View>
+      <Card padded={false} className="gap-1 px-4 py-3">
+        <Subject venue={post.venue} />
+        {post.dish && <Subject dish={post.dish} />}
+      </Card>
       <Card padded={false} className="gap-1 px-4 pb-1 pt-3">
         <AuthorLine of={post} />
         {post.caption !== '' && (
@@ -43,11 +47,16 @@ function PostBody({ post, onComment }: { post: Post; onComment: () => void }): R
         )}
         <Reactions post={post} onComment={onComment} />
       </Card>
-      <Card padded={false} className="gap-1 px-4 py-3">
-        <Subject venue={post.venue} />
-        {post.dish && <Subject dish={post.dish} />}
-      </Card>
       <SectionTitle title={t('posts.comments.title')} className="pt-1" />
+    </>
+  );
+}
+
+function BodySkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton className="-mx-4 -mt-3 aspect-[4/3] rounded-none" />
+      <SkeletonRows count={2} />
     </>
   );
 }
@@ -75,7 +84,7 @@ export default function PostScreen(): ReactElement {
             action={{ label: t('posts.post.home'), onPress: () => openTab('Home') }}
           />
         ) : (
-          <Loaded read={read} skeleton={<PostSkeleton />}>
+          <Loaded read={read} skeleton={<BodySkeleton />}>
             {() => null}
           </Loaded>
         )}

@@ -31,7 +31,8 @@ const permit = (granted) => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
 };
 const photosOf = (...uris) => uris.map((uri) => ({ uri }));
-const pick = (...uris) => ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: photosOf(...uris) });
+const pick = (...uris) =>
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: photosOf(...uris) });
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function open(photos) {
@@ -83,5 +84,7 @@ test('a photo can be moved without dragging', async () => {
   const onChange = open(photosOf('a', 'b', 'c'));
   await press('Photo 3 of 3');
   await press('Make it the cover');
-  await waitFor(() => expect(onChange).toHaveBeenCalledWith(photosOf('c', 'a', 'b')), { timeout: 5000 });
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith(photosOf('c', 'a', 'b')), {
+    timeout: 5000,
+  });
 });

@@ -6,7 +6,14 @@ import { renderScreen } from '@/test/support/screen';
 
 const post = {
   id: 'post-1',
-  author: { id: 'ben', handle: 'ben', displayName: 'Ben', avatarPath: null, tier: 'bronze', sample: false },
+  author: {
+    id: 'ben',
+    handle: 'ben',
+    displayName: 'Ben',
+    avatarPath: null,
+    tier: 'bronze',
+    sample: false,
+  },
   venue: {
     id: 'venue-1',
     name: 'Red Lantern',
