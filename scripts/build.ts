@@ -3,5 +3,10 @@ import { buildServer } from './build-server';
 import { buildWeb } from './build-web';
 
 const named = process.argv[2];
-if (named !== 'web') await buildServer();
-if (named !== 'server') await buildWeb();
+try {
+  if (named !== 'web') await buildServer();
+  if (named !== 'server') await buildWeb();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
