@@ -227,6 +227,9 @@ test.describe('with a position', () => {
     await expect(page.getByRole('heading', { name: 'Tasca 45' })).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).click();
     await expect(last).toBeInViewport();
+    await page.getByRole('tab', { name: 'Trending' }).click();
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await expect(last).toBeInViewport();
     expect((await ana.call(api.getMe)).homeCity).toBeNull();
   });
 });

@@ -244,6 +244,20 @@ test('the preview follows unsaved values, and looks further when nothing is in r
   });
 });
 
+test('a server that starts later ranks as one that followed every change', async () => {
+  const ana = await community.diner({ taste: [4, 1, 4, 2, 3, 4] });
+  const { position, place } = newTown();
+  await addVenue(ana, place);
+  await tastedDish(ana, await addVenue(ana, place), 'Soup', all(2));
+  const app = await buildApp({ ...community.services, venueListeners: new Set() });
+  const body = { email: ana.email, password: PASSWORD };
+  const later = localClient(app, (await community.stranger.call(api.signIn, { body })).token);
+
+  const ranked = await allPages(later, api.forYou, { query: position }).finally(() => app.close());
+  expect(ranked).toHaveLength(2);
+  expect(ranked).toEqual(await allPages(ana, api.forYou, { query: position }));
+});
+
 test('changes are forgotten after a day', async () => {
   await addVenue(await community.diner(), newTown().place);
   await community.runJob('prune-venue-changes');

@@ -1,7 +1,6 @@
 import { MIN_TAGS } from '@food/core';
 import { sql, type SQL } from 'drizzle-orm';
 import { sqlStatement, type Db } from '../../db/database';
-import { FIRST_ID } from '../../http/paging';
 import type { RankedVenue, VenueIndex } from './venue-index';
 
 const BATCH = 1000;
@@ -23,10 +22,8 @@ const byIds = sqlStatement<RankedVenue>(
   sql`${rankedVenues} where v.id = any(${sql.placeholder('ids')}::uuid[])`,
 );
 
-const afterId = sqlStatement<RankedVenue>(
-  sql`${rankedVenues} where v.id > ${sql.placeholder('id')}::uuid
-    order by v.id limit ${sql.raw(String(BATCH))}`,
-);
+/** City by city, so that the venues of one scan lie together in memory. */
+const allIds = sqlStatement<{ id: string }>(sql`select id from venues order by city_id, id`);
 
 /** Brings these venues up to date, dropping those that are gone. */
 export async function loadVenues(db: Db, index: VenueIndex, venueIds: string[]): Promise<void> {
@@ -42,15 +39,6 @@ export async function loadVenues(db: Db, index: VenueIndex, venueIds: string[]):
 }
 
 export async function loadAllVenues(db: Db, index: VenueIndex): Promise<void> {
-  const gone = new Set(index.venueIds());
-  let id: string | undefined = FIRST_ID;
-  while (id) {
-    const batch: RankedVenue[] = await afterId(db, { id });
-    for (const venue of batch) {
-      index.put(venue);
-      gone.delete(venue.id);
-    }
-    id = batch[BATCH - 1]?.id;
-  }
-  for (const venueId of gone) index.remove(venueId);
+  const stored = (await allIds(db)).map(({ id }) => id);
+  await loadVenues(db, index, [...new Set([...stored, ...index.venueIds()])]);
 }
