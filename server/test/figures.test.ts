@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { dishes, ratings, users, venues } from '../src/db/schema';
-import { tasteCode } from '../src/figures/taste-code';
+import { codesNear, tasteCode } from '../src/figures/taste-code';
 import { allPages, sharedCommunity } from './support/community';
 import { postgresUrl } from './support/database';
 import { addDish, addVenue } from './support/places';
@@ -26,6 +26,17 @@ test('two taste codes differ in as many bits as the tastes are apart', () => {
       const differing = (tasteCode(fromValues(one)) ^ tasteCode(fromValues(other))).toString(2);
       const distance = differing.replaceAll('0', '').length;
       expect(Math.round(100 - (100 * distance) / 30)).toBe(closeness(one, other, 1));
+    }),
+    { seed: SEED },
+  );
+});
+
+test('the codes near a taste are those of every taste within the distance', () => {
+  fc.assert(
+    fc.property(sixValues, sixValues, fc.nat(12), (one, other, limit) => {
+      const distance = one.reduce((sum, value, at) => sum + Math.abs(value - other[at]), 0);
+      const near = codesNear(fromValues(one), limit);
+      expect(near.includes(tasteCode(fromValues(other)))).toBe(distance <= limit);
     }),
     { seed: SEED },
   );

@@ -1,6 +1,7 @@
 import { api, fromValues, REVIEW_ORDERS, similarity } from '@food/core';
+import { eq, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { blocks } from '../src/db/schema';
+import { blocks, venues } from '../src/db/schema';
 import { allPages, sharedCommunity } from './support/community';
 import { addDish, addVenue } from './support/places';
 import { rate, review, routesOf, summaryOf } from './support/reviews';
@@ -91,6 +92,21 @@ describe('orders', () => {
     );
   });
 
+  test('a crowded venue, where the nearest tastes are tried first, has the same order', async () => {
+    const as = await community.diner({ taste: [4, 5, 0, 1, 5, 4] });
+    const pad = (count) =>
+      community.db
+        .update(venues)
+        .set({ reviewCount: sql`review_count + ${count}` })
+        .where(eq(venues.id, targets.venue.id));
+    const plain = await listed(targets.venue, { sort: 'similar' }, { as });
+    await pad(5000);
+    const crowded = await listed(targets.venue, { sort: 'similar' }, { as, limit: 3 });
+    await pad(-5000);
+    expect([plain[0].similarity, plain.at(-5).similarity]).toEqual([93, 83]);
+    expect(crowded).toEqual(plain);
+  });
+
   test('a new taste moves its author’s reviews at once', async () => {
     const venue = await addVenue(viewer);
     const changing = await community.diner({ taste: [0, 0, 0, 0, 0, 0] });
@@ -165,6 +181,18 @@ describe('words', () => {
 });
 
 describe('who is listed', () => {
+  test("a hidden venue's lists and summaries answer 404, and an unreviewed one's are empty", async () => {
+    const venue = await addVenue(viewer);
+    const dish = await addDish(viewer, venue);
+    expect(await listed(dish)).toEqual([]);
+    await review(viewer, dish);
+    await community.db.update(venues).set({ status: 'hidden' }).where(eq(venues.id, venue.id));
+    for (const target of [venue, dish]) {
+      await expect(listed(target)).rejects.toThrow(/not available/);
+      await expect(summaryOf(viewer, target)).rejects.toThrow(/not available/);
+    }
+  });
+
   test('"following" keeps the reviews of people whom the viewer follows', async () => {
     const [venue, friend] = [await addVenue(viewer), await community.diner()];
     await viewer.call(api.follow, { params: { handle: friend.handle } });
@@ -242,7 +270,7 @@ describe("a diner's own lists", () => {
     expect((await viewer.send(api.dinerReviews, input)).status).toBe(404);
   });
 
-  test('ratings list only those without a review', async () => {
+  test('ratings come newest first, those of reviews too', async () => {
     const author = await community.diner();
     const venue = await addVenue(author);
     const [soup, tart] = [
@@ -253,6 +281,7 @@ describe("a diner's own lists", () => {
     await rate(author, soup, 3);
     await review(author, tart);
     expect(await allPages(author, api.ownRatings, {}, 1)).toMatchObject([
+      { stars: 4, dish: { name: 'Tart' } },
       { stars: 3, dish: { name: 'Soup' } },
       { stars: 2, dish: null, venue: { id: venue.id } },
     ]);

@@ -164,7 +164,7 @@ export const reviewsRoutes = {
   ownRatings: route({
     method: 'GET',
     path: '/me/ratings',
-    summary: 'Your ratings that have no review, newest first',
+    summary: 'Your ratings, with or without a review, newest first',
     query: pageQuery,
     response: pageOf(placedRating),
   }),

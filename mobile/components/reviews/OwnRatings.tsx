@@ -11,7 +11,6 @@ import { RateSheet } from './RateSheet';
 import { SplitFooter } from './SplitFooter';
 import type { Target } from './target';
 
-/** The diner's ratings that have no review. */
 export function OwnRatings({ header }: { header: ReactNode }): ReactElement {
   const pages = usePages(api.ownRatings, {});
   // The sheet outlives its row, which leaves the list when the rating is removed.
@@ -47,7 +46,7 @@ export function OwnRatings({ header }: { header: ReactNode }): ReactElement {
         empty={
           <EmptyState
             icon="star"
-            title={t('reviews.diner.noRatings')}
+            title={t('reviews.noRatings')}
             hint={t('reviews.diner.noRatingsHint')}
             action={{ label: t('reviews.diner.findPlace'), onPress: () => openTab('Home') }}
           />

@@ -3,15 +3,35 @@ import { and, eq, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-o
 import type { Db } from '../db/database';
 import { ratings, reviews, users } from '../db/schema';
 
+function bitsOf(value: number, index: number): number {
+  return ((1 << value) - 1) << (TASTE_MAX * index);
+}
+
 /**
  * Six values in one integer: five bits for each, of which a value of n sets the lowest n. The
  * distance between two tastes is then the number of bits in which their codes differ.
  */
 export function tasteCode(taste: Taste): number {
-  return toValues(taste).reduce(
-    (code, value, index) => code | (((1 << value) - 1) << (TASTE_MAX * index)),
-    0,
-  );
+  return toValues(taste).reduce((code, value, index) => code | bitsOf(value, index), 0);
+}
+
+/** The code of every taste that is at most `distance` from this one. */
+export function codesNear(taste: Taste, distance: number): number[] {
+  const values = toValues(taste);
+  const codes: number[] = [];
+  const extend = (code: number, index: number, slack: number): void => {
+    const own = values[index];
+    if (own === undefined) return void codes.push(code);
+    for (
+      let value = Math.max(0, own - slack);
+      value <= Math.min(TASTE_MAX, own + slack);
+      value += 1
+    ) {
+      extend(code | bitsOf(value, index), index + 1, slack - Math.abs(value - own));
+    }
+  };
+  extend(0, 0, distance);
+  return codes;
 }
 
 export function codeDistance(one: SQLWrapper, other: SQLWrapper): SQL {

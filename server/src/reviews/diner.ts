@@ -57,10 +57,6 @@ export const dinerReviews = read(api.dinerReviews, async (reading, { params, que
   };
 });
 
-const unreviewed = sql`not exists (select from ${reviews}
-  where ${reviews.authorId} = ${ratings.authorId} and ${reviews.venueId} = ${ratings.venueId}
-    and ${reviews.dishId} is not distinct from ${ratings.dishId})`;
-
 const ratingsOfAuthor = statement((db) =>
   db
     .select({
@@ -73,7 +69,7 @@ const ratingsOfAuthor = statement((db) =>
     .from(ratings)
     .innerJoin(venues, eq(venues.id, ratings.venueId))
     .leftJoin(dishes, eq(dishes.id, ratings.dishId))
-    .where(and(nextOfAuthor(ratings), unreviewed))
+    .where(nextOfAuthor(ratings))
     .orderBy(desc(ratings.createdAt), desc(ratings.id))
     .limit(given('rows')),
 );

@@ -29,7 +29,11 @@ export interface ReviewRow extends Pick<typeof reviews.$inferSelect, keyof typeo
   dish: DishFacts | null;
 }
 
-export function reviewOf(viewer: Viewer, row: ReviewRow, venue: VenueRef): Review {
+export function reviewOf(
+  viewer: Viewer,
+  row: ReviewRow,
+  venue: Pick<VenueRef, 'id' | 'fit'>,
+): Review {
   const { id, stars, text, ownerReply, author, dish } = row;
   return {
     id,
