@@ -1,9 +1,12 @@
 // Serves the API on the local network, and starts Expo's development server pointed at it.
 import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { lanNetwork } from 'lan-network';
+import type * as LanNetwork from 'lan-network';
 import { EXPO_CLI, EXPO_SETTINGS, ROOT, SERVER_BUNDLE } from './project';
 
+// Expo finds its own address with this library, which is CommonJS only.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network') as typeof LanNetwork;
 const { address } = await lanNetwork();
 const apiUrl = process.env.API_URL ?? `http://${address}:${process.env.PORT ?? '4000'}`;
 console.log(`The app will use ${apiUrl}, unencrypted. Stay on a network that you trust.`);

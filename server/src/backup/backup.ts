@@ -45,7 +45,7 @@ async function* batchesOf(db: Db, { name, columns }: Table): AsyncGenerator<stri
 
 async function* mediaEntries(media: MediaStore): AsyncGenerator<Entry> {
   for await (const key of media.list()) {
-    const file = await media.read(key);
+    const file = key.startsWith('uploads/') ? null : await media.read(key);
     if (file) yield { name: `media/${key}`, bytes: await buffer(file) };
   }
 }

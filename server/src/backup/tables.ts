@@ -1,9 +1,9 @@
 import { getTableName, sql, type SQL } from 'drizzle-orm';
 import { rowsOf, type Db } from '../db/database';
-import { jobRuns, venueChanges } from '../db/schema';
+import { jobRuns, uploads, venueChanges } from '../db/schema';
 
-/** These describe one running installation, and mean nothing in another. */
-const TRANSIENT: string[] = [venueChanges, jobRuns].map(getTableName);
+/** These describe one running installation. The app begins an upload again when it is gone. */
+const TRANSIENT: string[] = [venueChanges, jobRuns, uploads].map(getTableName);
 
 export interface Table {
   name: string;
