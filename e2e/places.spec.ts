@@ -48,7 +48,7 @@ test.describe('at a position 100 m from a listed place', () => {
     diner,
     openAs,
   }) => {
-    const ana = await diner({ cuisines: ['seafood'] });
+    const ana = await diner({ cuisines: ['mexican'] });
     await page.route('**/v1/geocode?*', (route) =>
       route.fulfill({ status: 500, json: { error: { code: 'server_fault', message: 'Down' } } }),
     );
@@ -78,7 +78,7 @@ test.describe('at a position 100 m from a listed place', () => {
     await page.getByText('Location unverified', { exact: true }).scrollIntoViewIfNeeded();
     await screenshot(page, 'venue-gaps');
     await page.getByRole('button', { name: /^Add its cuisine/ }).click();
-    await page.getByRole('checkbox', { name: 'Seafood' }).click();
+    await page.getByRole('checkbox', { name: 'Mexican' }).click();
     await screenshot(page, 'gap-cuisine');
     await button(page, 'Save').click();
     await page.getByRole('button', { name: /^Pin it on the map/ }).click();
@@ -92,7 +92,7 @@ test.describe('at a position 100 m from a listed place', () => {
     expect(await ana.call(api.getVenue, { params: { id } })).toMatchObject({
       city: 'Lisbon',
       lat,
-      cuisines: ['seafood'],
+      cuisines: ['mexican'],
       dietary: ['vegetarian', 'vegan'],
       photoPaths: [expect.any(String)],
       match: { percent: 100 },

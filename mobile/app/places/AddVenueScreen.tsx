@@ -15,6 +15,9 @@ import { showToast } from '@/stores/toast';
 /** A photo keeps its path once uploaded, so that a second try does not send it again. */
 type Photo = LocalPhoto & { path?: string };
 
+/** About where the address, city and country begin, so that their errors come into view. */
+const ADDRESS_FIELDS_Y = 280;
+
 export default function AddVenueScreen(): ReactElement {
   const nav = useNav();
   const { name = '' } = useParams('AddVenue');
@@ -61,7 +64,7 @@ export default function AddVenueScreen(): ReactElement {
     } else if (result.error.fields.photoPaths) {
       setPhotos(photos.map((photo) => ({ ...photo, path: undefined })));
     } else if (result.error.status === 422) {
-      scroller.current?.scrollTo({ y: 0 });
+      scroller.current?.scrollTo({ y: result.error.fields.name ? 0 : ADDRESS_FIELDS_Y });
     }
   };
 
