@@ -1,6 +1,5 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { fold } from '@food/core';
-import { append } from '../collections';
 import { TAB, type TownTable } from './town-table';
 
 export interface NameHit {
@@ -14,6 +13,25 @@ export interface NameHit {
 const ROWS_PER_TURN = 200;
 const ONE = '1'.charCodeAt(0);
 
+/** Text that is bytes from the start: a million strings kept meanwhile would swell the heap for good. */
+class GrowingText {
+  private bytes = Buffer.allocUnsafe(0);
+  private length = 0;
+
+  add(text: string): void {
+    const needed = this.length + Buffer.byteLength(text);
+    if (needed > this.bytes.length) this.bytes = Buffer.concat([this.bytes], needed * 2);
+    this.length += this.bytes.write(text, this.length);
+  }
+
+  toBuffer(): Buffer {
+    // Not from Node's shared pool, where it would keep its dead neighbours alive.
+    const exact = Buffer.allocUnsafeSlow(this.length);
+    this.bytes.copy(exact);
+    return exact;
+  }
+}
+
 /**
  * One country's folded names, by first letter, as lines of `name <tab> row <tab> own` in buffers,
  * where a prefix is one native search for a newline and the prefix.
@@ -22,16 +40,19 @@ export class NameIndex {
   private constructor(private readonly shelves: Map<string, Buffer>) {}
 
   static async build(table: TownTable, country: string): Promise<NameIndex> {
-    const lines = new Map<string, string[]>();
+    const lines = new Map<string, GrowingText>();
     for (const [done, row] of table.largestFirst(country).entries()) {
       if (done % ROWS_PER_TURN === 0) await breathe();
       const keys = [...new Set([...new Set(table.names(row))].map(fold))];
       keys.forEach((key, rank) => {
-        if (key) append(lines, key.charAt(0), `${key}\t${row}\t${rank === 0 ? 1 : 0}`);
+        if (!key) return;
+        const shelf = lines.get(key.charAt(0)) ?? new GrowingText();
+        lines.set(key.charAt(0), shelf);
+        shelf.add(`\n${key}\t${row}\t${rank === 0 ? 1 : 0}`);
       });
     }
     const shelves = new Map<string, Buffer>();
-    for (const [letter, group] of lines) shelves.set(letter, Buffer.from(`\n${group.join('\n')}`));
+    for (const [letter, text] of lines) shelves.set(letter, text.toBuffer());
     return new NameIndex(shelves);
   }
 

@@ -47,12 +47,19 @@ export class TownTable {
   /** The rows of each country, which the file keeps together. */
   readonly countries = new Map<string, { from: number; to: number }>();
   private readonly cells = new Map<number, number[]>();
-  private readonly starts: number[] = [0];
-  private readonly lats: number[] = [];
-  private readonly lons: number[] = [];
-  private readonly populations: number[] = [];
+  private readonly starts: Uint32Array;
+  private readonly lats: Float64Array;
+  private readonly lons: Float64Array;
+  private readonly populations: Uint32Array;
 
-  private constructor(private readonly bytes: Buffer) {}
+  private constructor(private readonly bytes: Buffer) {
+    let rows = 1;
+    for (let at = 0; (at = bytes.indexOf(NEWLINE, at) + 1) > 0; ) rows += 1;
+    this.starts = new Uint32Array(rows + 1);
+    this.lats = new Float64Array(rows);
+    this.lons = new Float64Array(rows);
+    this.populations = new Uint32Array(rows);
+  }
 
   /** Reads the file in short turns, so that requests are answered meanwhile. */
   static async load(): Promise<TownTable> {
@@ -75,10 +82,10 @@ export class TownTable {
       bytes.toString('latin1', edges[column], (edges[column + 1] ?? at) - 1);
     const lat = Number(field(COLUMN.lat));
     const lon = Number(field(COLUMN.lon));
-    this.starts.push(at + 1);
-    this.lats.push(lat);
-    this.lons.push(lon);
-    this.populations.push(Number(field(COLUMN.population)));
+    this.starts[row + 1] = at + 1;
+    this.lats[row] = lat;
+    this.lons[row] = lon;
+    this.populations[row] = Number(field(COLUMN.population));
     append(this.cells, cellOf(lat, lon), row);
     const country = field(COLUMN.country);
     this.countries.set(country, { from: this.countries.get(country)?.from ?? row, to: row + 1 });
