@@ -54,7 +54,7 @@ export class TownTable {
 
   private constructor(private readonly bytes: Buffer) {
     let rows = 1;
-    for (let at = 0; (at = bytes.indexOf(NEWLINE, at) + 1) > 0; ) rows += 1;
+    for (let at = 0; (at = bytes.indexOf(NEWLINE, at) + 1) > 0;) rows += 1;
     this.starts = new Uint32Array(rows + 1);
     this.lats = new Float64Array(rows);
     this.lons = new Float64Array(rows);
