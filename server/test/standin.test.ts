@@ -53,7 +53,9 @@ test('a switch that makes no sense is refused with the reason', async () => {
 
 test('the ordinary server has no switches', async () => {
   const ordinary = await openCommunity();
-  const answer = await ordinary.app.inject({ method: 'GET', url: FAULTS_PATH });
+  const payload = { route: '*', effect: 'refuse', status: 500 };
+  const answer = await ordinary.app.inject({ method: 'POST', url: FAULTS_PATH, payload });
+  const next = await ordinary.stranger.send(api.getMe);
   await ordinary.close();
-  expect(answer.statusCode).toBe(404);
+  expect([answer.statusCode, next.status]).toEqual([404, 401]);
 });
