@@ -39,7 +39,10 @@ export function PhotoSourceSheet({
     const message = denied
       ? t(`posts.photos.denied.${source}`)
       : problem && t(`posts.photos.problem.${problem}`, { count: limit });
-    if (photos.length === 0) return setFailure(message ? { message, denied } : null);
+    if (photos.length === 0) {
+      if (message) setFailure({ message, denied });
+      return;
+    }
     onChoose(photos);
     onClose();
     if (message) showToast(message);

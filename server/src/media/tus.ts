@@ -3,10 +3,10 @@ import { MAX_UPLOAD_MEGABYTES, maxUploadBytes } from '@food/core';
 import { ERRORS, MemoryLocker, Server } from '@tus/server';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { authenticate } from '../auth/viewer';
-import { conflict, notFound, Refusal } from '../http/refusal';
+import { notFound, Refusal } from '../http/refusal';
 import { contextOf, type Services } from '../services';
 import { unguessableName } from './files';
-import { UploadStore } from './upload-store';
+import { UploadStore, wrongOffset } from './upload-store';
 
 const PATH = '/v1/uploads';
 
@@ -41,7 +41,7 @@ function webRequest({ method, headers, params, raw }: FastifyRequest): Request {
 /** tus's refusals, in the API's shape. It calls an extension that we lack a server fault. */
 function refusalOf(status: number, text: string): Refusal {
   if (status === 404) return notFound('upload');
-  if (status === 409) return conflict('wrong_offset', 'Ask where the upload stands, then go on.');
+  if (status === 409) return wrongOffset();
   if (status === 413) {
     const message = `A file can be ${MAX_UPLOAD_MEGABYTES.photo} MB at most, and no longer than announced.`;
     return new Refusal(413, { code: 'too_large', message });

@@ -1,9 +1,9 @@
 import type { Readable } from 'node:stream';
-import { DataStore, ERRORS, Upload } from '@tus/server';
+import { DataStore, Upload } from '@tus/server';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
 import { uploads } from '../db/schema';
-import { Refusal } from '../http/refusal';
+import { conflict, notFound, Refusal } from '../http/refusal';
 import type { Context } from '../services';
 import { partKey } from './files';
 import { sweepUploads } from './sweep';
@@ -13,6 +13,10 @@ const MOST_OPEN_UPLOADS = 100;
 const MOST_PARTS = 2000;
 /** A longer request is stored as it arrives, so that it never sits in memory whole. */
 const PART_BYTES = 1024 * 1024;
+
+export function wrongOffset(): Refusal {
+  return conflict('wrong_offset', 'Ask where the upload stands, then go on.');
+}
 
 /** The uploads of one account that have not expired. */
 export function uploadsOf(ownerId: string, now: Date): SQL | undefined {
@@ -54,7 +58,7 @@ export class UploadStore extends DataStore {
 
   override async getUpload(id: string): Promise<Upload> {
     const [row] = await this.#context.db.select().from(uploads).where(this.#mine(id));
-    if (!row) throw ERRORS.FILE_NOT_FOUND;
+    if (!row) throw notFound('upload');
     return new Upload({ id, size: row.size, offset: row.received });
   }
 
@@ -86,7 +90,7 @@ export class UploadStore extends DataStore {
       .set({ partsBegun: sql`least(${uploads.partsBegun}, ${MOST_PARTS}) + 1` })
       .where(atOffset)
       .returning({ part: uploads.partsBegun });
-    if (!begun) throw ERRORS.INVALID_OFFSET;
+    if (!begun) throw wrongOffset();
     if (begun.part > MOST_PARTS) {
       const message = `Send a file in at most ${MOST_PARTS} chunks.`;
       throw new Refusal(422, { code: 'too_many_chunks', message });
@@ -103,7 +107,7 @@ export class UploadStore extends DataStore {
       .returning({ id: uploads.id });
     if (appended.length > 0) return;
     await services.media.remove([key]);
-    throw ERRORS.INVALID_OFFSET;
+    throw wrongOffset();
   }
 
   override async remove(id: string): Promise<void> {
