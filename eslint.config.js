@@ -46,6 +46,8 @@ export default defineConfig(
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
     rules: { 'no-undef': 'off' },
   },
+  // Node reads this file, so nothing in it waits for Metro to fill in a variable.
+  { files: ['mobile/app.config.ts'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['server/**/*.ts'], rules: keptApartFrom('mobile') },
   {
     files: SOURCE,

@@ -14,7 +14,10 @@ export async function admin(settings: Settings, [name, ...rest]: string[]): Prom
     'Without a command, food-discovery serves. The commands are:',
     ...commands.map(usage),
   ].join('\n');
-  if (name === '--help' || name === 'help') return console.log(help);
+  if (name === '--help' || name === 'help') {
+    console.log(help);
+    return;
+  }
   const command = commands.find((candidate) => candidate.name === name);
   if (!command || rest.length !== (command.argument ? 1 : 0)) {
     throw new Error(help);

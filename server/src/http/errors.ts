@@ -40,9 +40,8 @@ export function refuse(reply: FastifyReply, { status, problem }: Refusal): void 
 export function answerErrors(app: FastifyInstance, services: Services): void {
   app.setErrorHandler<FastifyError>((error, _request, reply) => {
     const refusal = refusalFor(error);
-    if (refusal) return refuse(reply, refusal);
-    services.logFault(error);
-    refuse(reply, isOutage(error) ? UNAVAILABLE : SERVER_FAULT);
+    if (!refusal) services.logFault(error);
+    refuse(reply, refusal ?? (isOutage(error) ? UNAVAILABLE : SERVER_FAULT));
   });
   app.setNotFoundHandler(() => {
     throw notFound('address');
