@@ -132,6 +132,29 @@ test('a draft keeps its caption and its dragged photos when the app is killed', 
     .toMatchObject([{ venue: { id: venue.id }, photos: [{ width: 300 }, { width: 200 }] }]);
 });
 
+test('offline, the place picker searches the venues that were seen', async ({
+  page,
+  context,
+  diner,
+  openAs,
+}) => {
+  const ana = await diner();
+  for (const name of ['Phở Đức', 'Red Lantern']) await addVenue(ana, { name });
+  await openAs(ana, '/compose');
+  await button(page, /^Place/).click();
+  await expect(button(page, /Red Lantern/)).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await context.setOffline(true);
+  await button(page, /^Place/).click();
+  await page.getByRole('textbox', { name: 'Search by name' }).fill('pho duc');
+  await expect(button(page, /Red Lantern/)).toHaveCount(0);
+  await screenshot(page, 'picker-offline');
+  await button(page, /Phở Đức/).click();
+  await expect(button(page, 'Place: Phở Đức')).toBeVisible();
+});
+
 test('check 7: an empty Following leads to Trending', async ({ page, diner, openAs }) => {
   await openAs(await diner());
   await page.getByRole('tab', { name: 'Following' }).click();

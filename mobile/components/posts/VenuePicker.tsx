@@ -51,10 +51,12 @@ function Rows({
 
 function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }): ReactElement {
   const scope = useScope();
+  // The position leads even while the lists are set to another city.
+  const position = usePosition();
   const inReach = scope.kind !== 'none';
   const nearest = useRead(
     api.nearbyVenues,
-    { query: scope.query },
+    { query: position ?? scope.query },
     { enabled: scope.ready && inReach },
   );
   const latest = recent.slice(0, RECENT_SHOWN);
@@ -74,7 +76,7 @@ function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }
         />
       ) : (
         <Rows
-          title={t(scope.kind === 'near' ? 'posts.venue.nearby' : 'posts.venue.inCity')}
+          title={t(position ? 'posts.venue.nearby' : 'posts.venue.inCity')}
           venues={others}
           onPick={onPick}
         />
