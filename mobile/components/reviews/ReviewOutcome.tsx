@@ -84,13 +84,14 @@ export function ReviewOutcome({ review, onNextDish }: Props): ReactElement {
     <Screen
       title={dish?.name ?? t('reviews.yours')}
       footer={
-        <>
+        <View className="flex-row gap-2">
+          <Button variant="secondary" label={t('common.done')} onPress={() => nav.goBack()} />
           <Button
             label={t(dish ? 'reviews.published.another' : 'reviews.published.aDish')}
             onPress={() => setPicking(true)}
+            className="flex-1"
           />
-          <Button variant="secondary" label={t('common.done')} onPress={() => nav.goBack()} />
-        </>
+        </View>
       }
     >
       <View className="items-center gap-2 px-4 pb-4 pt-8">

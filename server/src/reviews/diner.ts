@@ -1,10 +1,10 @@
-import { api } from '@food/core';
+import { api, type Page, type VenueRef } from '@food/core';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { visibleDiner } from '../auth/people';
 import { statement } from '../db/database';
 import { dishes, ratings, reviews, users, venues } from '../db/schema';
 import { dishRefColumns, dishRefOf, venueRefs } from '../discovery/cards';
-import { read } from '../http/endpoint';
+import { read, type Reading } from '../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
 import { reviewColumns, reviewOf } from './shape';
 
@@ -20,6 +20,27 @@ function nextOfAuthor(table: typeof ratings | typeof reviews): SQL | undefined {
     sql`${venues.status} = 'visible'`,
     sql`${venues.ownerId} is distinct from ${table.authorId}`,
   );
+}
+
+interface PlacedRow {
+  id: string;
+  createdAt: Date;
+  venue: { id: string; name: string };
+}
+
+/** A page of rows, each shaped with the viewer's match for its venue. */
+async function placedPage<Row extends PlacedRow, Item>(
+  reading: Reading,
+  rows: Row[],
+  limit: number,
+  shape: (row: Row, venue: VenueRef) => Item,
+): Promise<Page<Item>> {
+  const { items, nextCursor } = cutPage(rows, limit, timeKeyOf);
+  const refOf = await venueRefs(
+    reading,
+    items.map((row) => row.venue.id),
+  );
+  return { items: items.map((row) => shape(row, refOf(row.venue))), nextCursor };
 }
 
 const reviewsOfAuthor = statement((db) =>
@@ -43,18 +64,10 @@ export const dinerReviews = read(api.dinerReviews, async (reading, { params, que
     own: author.id === viewer.id,
     rows: query.limit + 1,
   });
-  const { items, nextCursor } = cutPage(rows, query.limit, timeKeyOf);
-  const refOf = await venueRefs(
-    reading,
-    items.map((row) => row.venue.id),
-  );
-  return {
-    items: items.map((row) => {
-      const venue = refOf(row.venue);
-      return { ...reviewOf(viewer, row, venue), venue };
-    }),
-    nextCursor,
-  };
+  return placedPage(reading, rows, query.limit, (row, venue) => ({
+    ...reviewOf(viewer, row, venue),
+    venue,
+  }));
 });
 
 const ratingsOfAuthor = statement((db) =>
@@ -81,17 +94,10 @@ export const ownRatings = read(api.ownRatings, async (reading, { query }) => {
     authorId: viewer.id,
     rows: query.limit + 1,
   });
-  const { items, nextCursor } = cutPage(rows, query.limit, timeKeyOf);
-  const refOf = await venueRefs(
-    reading,
-    items.map((row) => row.venue.id),
-  );
-  return {
-    items: items.map((row) => {
-      const venue = refOf(row.venue);
-      const dish = row.dish && dishRefOf(viewer, row.dish, venue);
-      return { ...row, venue, dish, createdAt: row.createdAt.toISOString() };
-    }),
-    nextCursor,
-  };
+  return placedPage(reading, rows, query.limit, (row, venue) => ({
+    ...row,
+    venue,
+    dish: row.dish && dishRefOf(viewer, row.dish, venue),
+    createdAt: row.createdAt.toISOString(),
+  }));
 });
