@@ -42,7 +42,7 @@ export function useProfileSave(): ProfileSave {
     if (after.avatarPath !== before.avatarPath) body.avatarPath = await pathOf(after.avatarPath);
     const result = await write(api.changeProfile, { body }, { errors: 'form' });
     if (result.ok) return null;
-    if (result.error.fields?.avatarPath) sent.current = null;
+    if (result.error.fields.avatarPath) sent.current = null;
     return result.error;
   };
 
