@@ -1,3 +1,33 @@
+import { api } from '@food/core';
 import type { Feature } from '../feature';
+import { open } from '../http/endpoint';
+import { contextOf } from '../services';
+import { purgeCommand, purgeDueAccounts, requestDeletion } from './deletion';
+import { exportMyData } from './export';
+import { passwordEndpoints, resetPasswordCommand } from './passwords';
+import { dropLapsedAttempts, mountCallback, socialEndpoints } from './social';
 
-export const accountFeature: Feature = {};
+const getService = open(api.getService, ({ services }) => {
+  const { mail, providers, termsUrl, privacyUrl, contactEmail } = services.settings.account;
+  return Promise.resolve({
+    providers: providers.map(({ id, name }) => ({ id, name })),
+    sendsMail: mail !== null,
+    termsUrl,
+    privacyUrl,
+    contactEmail,
+  });
+});
+
+export const accountFeature: Feature = {
+  endpoints: [getService, ...passwordEndpoints, ...socialEndpoints, exportMyData, requestDeletion],
+  mount: mountCallback,
+  jobs: [
+    { name: 'purge-accounts', cron: '20 * * * *', run: purgeDueAccounts },
+    {
+      name: 'drop-lapsed-sign-ins',
+      cron: '25 * * * *',
+      run: (services) => dropLapsedAttempts(contextOf(services)),
+    },
+  ],
+  commands: [resetPasswordCommand, purgeCommand],
+};

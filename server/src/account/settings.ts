@@ -1,22 +1,82 @@
 import { z } from 'zod';
 
+/** Apple has no fixed client secret: each one is signed with this key. */
+export interface AppleKey {
+  teamId: string;
+  keyId: string;
+  privateKey: string;
+}
+
+export interface Provider {
+  id: string;
+  name: string;
+  issuer: URL;
+  clientId: string;
+  credential: string | AppleKey;
+  /** This server as browsers reach it. */
+  publicUrl: string;
+}
+
 export interface AccountSettings {
   termsUrl: string | null;
   privacyUrl: string | null;
   contactEmail: string | null;
+  mail: { smtpUrl: string; from: string } | null;
+  providers: Provider[];
 }
 
-const environment = z.object({
-  TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
-  PRIVACY_URL: z.url({ protocol: /^https?$/ }).optional(),
-  CONTACT_EMAIL: z.email().optional(),
-});
+type Variables = NodeJS.ProcessEnv;
 
-export function readAccountSettings(variables: NodeJS.ProcessEnv): AccountSettings {
-  const values = environment.parse(variables);
+const text = z.string();
+const webUrl = z.url({ protocol: /^https?$/, error: 'an http or https address' });
+const smtpUrl = z.url({ protocol: /^smtps?$/, error: 'an smtp or smtps address' });
+const issuerUrl = webUrl.regex(
+  /^https:|^http:\/\/(localhost|127\.0\.0\.1)[:/]/,
+  'an https address, unless it is on this machine',
+);
+
+function optional(variables: Variables, name: string, shape: z.ZodType<string>): string | null {
+  const value = variables[name]?.trim();
+  if (!value) return null;
+  const { error } = shape.safeParse(value);
+  if (error) throw new Error(`${name} must be ${error.issues[0]?.message}.`);
+  return value;
+}
+
+function required(variables: Variables, name: string, shape: z.ZodType<string> = text): string {
+  const value = optional(variables, name, shape);
+  if (value === null) throw new Error(`${name} is not set.`);
+  return value;
+}
+
+function readProvider(variables: Variables, id: string): Provider {
+  const prefix = `OIDC_${id.toUpperCase()}_`;
+  const setting = (name: string): string => required(variables, prefix + name);
   return {
-    termsUrl: values.TERMS_URL ?? null,
-    privacyUrl: values.PRIVACY_URL ?? null,
-    contactEmail: values.CONTACT_EMAIL ?? null,
+    id,
+    name: optional(variables, `${prefix}NAME`, text) ?? id.replace(/^./, (c) => c.toUpperCase()),
+    issuer: new URL(required(variables, `${prefix}ISSUER`, issuerUrl)),
+    clientId: setting('CLIENT_ID'),
+    credential:
+      id === 'apple'
+        ? {
+            teamId: setting('TEAM_ID'),
+            keyId: setting('KEY_ID'),
+            privateKey: setting('PRIVATE_KEY').replaceAll('\\n', '\n'),
+          }
+        : setting('CLIENT_SECRET'),
+    publicUrl: new URL(required(variables, 'PUBLIC_URL', webUrl)).origin,
+  };
+}
+
+export function readAccountSettings(variables: Variables): AccountSettings {
+  const smtp = optional(variables, 'SMTP_URL', smtpUrl);
+  const providerIds = variables.OIDC_PROVIDERS?.toLowerCase().match(/\w+/g) ?? [];
+  return {
+    termsUrl: optional(variables, 'TERMS_URL', webUrl),
+    privacyUrl: optional(variables, 'PRIVACY_URL', webUrl),
+    contactEmail: optional(variables, 'CONTACT_EMAIL', z.email('an email address')),
+    mail: smtp ? { smtpUrl: smtp, from: required(variables, 'MAIL_FROM') } : null,
+    providers: providerIds.map((id) => readProvider(variables, id)),
   };
 }

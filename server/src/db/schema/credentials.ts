@@ -1,1 +1,41 @@
-export {};
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { CASCADE, counter, moment } from '../columns';
+import { users } from './accounts';
+
+export const passwordResets = pgTable('password_resets', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, CASCADE),
+  codeHash: text().notNull(),
+  wrongTries: counter(),
+  createdAt: moment().notNull(),
+});
+
+/** An account at an OpenID provider. Its email is never asked for. */
+export const socialIdentities = pgTable(
+  'social_identities',
+  {
+    provider: text().notNull(),
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    /** Apple's refresh token, kept only to revoke it when the account is purged. */
+    revocableToken: text(),
+  },
+  (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);
+
+/** A social sign-in under way. The provider's answer fills the last three columns. */
+export const socialAttempts = pgTable('social_attempts', {
+  stateHash: text().primaryKey(),
+  provider: text().notNull(),
+  client: text({ enum: ['phone', 'web'] }).notNull(),
+  appChallenge: text().notNull(),
+  pkceVerifier: text().notNull(),
+  nonce: text().notNull(),
+  expiresAt: moment().notNull(),
+  codeHash: text().unique(),
+  subject: text(),
+  revocableToken: text(),
+});
