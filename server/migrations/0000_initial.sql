@@ -55,6 +55,35 @@ CREATE TABLE "cities" (
 	"time_zone" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"wrong_tries" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "social_attempts" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"client" text NOT NULL,
+	"app_challenge" text NOT NULL,
+	"pkce_verifier" text NOT NULL,
+	"nonce" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"code_hash" text,
+	"subject" text,
+	"revocable_token" text,
+	CONSTRAINT "social_attempts_codeHash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "social_identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revocable_token" text,
+	CONSTRAINT "social_identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "venue_changes" (
 	"transaction_id" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
 	"venue_id" uuid NOT NULL,
@@ -304,6 +333,8 @@ ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_figures" ADD CONSTRAINT "user_figures_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_home_city_id_cities_id_fk" FOREIGN KEY ("home_city_id") REFERENCES "public"."cities"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "social_identities" ADD CONSTRAINT "social_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_path_media_path_fk" FOREIGN KEY ("path") REFERENCES "public"."media"("path") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -352,6 +383,7 @@ ALTER TABLE "streets" ADD CONSTRAINT "streets_city_id_cities_id_fk" FOREIGN KEY 
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_handle" ON "users" USING btree (lower("handle"));--> statement-breakpoint
 CREATE INDEX "users_withdrawn" ON "users" USING btree ("id") WHERE "users"."deletion_requested_at" is not null or "users"."suspended_at" is not null;--> statement-breakpoint
+CREATE INDEX "social_identities_user_id_index" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "venue_changes_transaction_id_index" ON "venue_changes" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_uses_path_index" ON "media_uses" USING btree ("path");--> statement-breakpoint
@@ -379,6 +411,7 @@ CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");
 CREATE INDEX "likes_post_id_index" ON "likes" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "posts_author_id_created_at_id_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_created_at_id_author_id_index" ON "posts" USING btree ("created_at","id","author_id");--> statement-breakpoint
+CREATE INDEX "posts_author_id_venue_id_index" ON "posts" USING btree ("author_id","venue_id");--> statement-breakpoint
 CREATE INDEX "posts_venue_id_created_at_index" ON "posts" USING btree ("venue_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_dish_id_created_at_index" ON "posts" USING btree ("dish_id","created_at");--> statement-breakpoint
 CREATE INDEX "ended_follows_followee_id_index" ON "ended_follows" USING btree ("followee_id");--> statement-breakpoint

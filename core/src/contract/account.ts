@@ -75,9 +75,15 @@ export const accountRoutes = {
   finishSocialSignIn: route({
     method: 'POST',
     path: '/auth/social/finish',
-    summary: 'Trade the code for a token. A first sign-in gets 409 `handle_needed` without `newcomer`',
+    summary:
+      'Trade the code for a token. A first sign-in gets 409 `handle_needed` without `newcomer`',
     access: 'public',
-    body: z.object({ code: secret, verifier: secret, newcomer: newcomer.optional(), cancelDeletion }),
+    body: z.object({
+      code: secret,
+      verifier: secret,
+      newcomer: newcomer.optional(),
+      cancelDeletion,
+    }),
     response: signedIn,
   }),
   exportMyData: route({

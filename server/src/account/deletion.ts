@@ -3,14 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import { accountByHandle, lockPerson } from '../auth/people';
 import { endSessions } from '../auth/sessions';
-import {
-  follows,
-  idempotencyKeys,
-  reviews,
-  socialIdentities,
-  users,
-  venues,
-} from '../db/schema';
+import { follows, idempotencyKeys, reviews, socialIdentities, users, venues } from '../db/schema';
 import { transact, type Transaction } from '../db/transact';
 import type { Command } from '../feature';
 import { recounting, recountingPerson } from '../figures/recount';

@@ -130,7 +130,8 @@ export const resetPasswordCommand: Command = {
   summary: 'Give an account a new random password, and end its sign-ins',
   run: async (services, handle, print) => {
     const user = await accountByHandle(services.db, handle);
-    if (!user.email) throw new Error(`${user.handle} signs in through a provider, not by password.`);
+    if (!user.email)
+      throw new Error(`${user.handle} signs in through a provider, not by password.`);
     const password = await transact(services, ({ db }) => assignPassword(db, user.id));
     print(`The new password of ${user.handle} is ${password}`);
   },

@@ -47,7 +47,10 @@ const start = open(api.startSocialSignIn, async ({ services, db, now }, { body }
 });
 
 /** Takes the provider's answer, and gives the address in our own app to go on to. */
-async function takeAnswer({ services, db, now }: Context, answer: URLSearchParams): Promise<string> {
+async function takeAnswer(
+  { services, db, now }: Context,
+  answer: URLSearchParams,
+): Promise<string> {
   const state = answer.get('state') ?? '';
   const unanswered = and(
     eq(socialAttempts.stateHash, hashSecret(state)),

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { sessions, users } from '../db/schema';
 import { transact } from '../db/transact';
 import type { Feature } from '../feature';
+import { copyTaste } from '../figures/taste-code';
 import { open, read, write } from '../http/endpoint';
 import { Refusal } from '../http/refusal';
 import { contextOf } from '../services';
@@ -52,6 +53,7 @@ const saveTaste = write(api.saveTaste, async (writing, { body }) => {
     .update(users)
     .set({ taste: toValues(body), cuisines, dietary, tasteUpdatedAt: writing.now })
     .where(eq(users.id, writing.viewer.id));
+  await copyTaste(writing.db, writing.viewer.id);
   return loadMe(writing, writing.viewer.id);
 });
 

@@ -94,7 +94,13 @@ export const VENUE_NAMES: Record<MenuCuisine, string[]> = {
   seafood: ['La Marea Lenta', 'O Polvo Distraído', 'Marisqueira do Farol Velho', 'Sal & Âncora'],
   chinese: ['Red Paper Lantern', 'Pepper Cloud', 'Two Bamboo Steamers', '花椒小馆', 'Jade Tram'],
   thai: ['Lime Leaf Ferry', 'Little Monsoon', 'Bird’s Eye Kitchen', 'Seven Hills Som Tam'],
-  japanese: ['駅前ラーメン本店', 'Kumo no Ue', 'Tanuki Counter', 'Paper Crane Canteen', 'Nami Nine'],
+  japanese: [
+    '駅前ラーメン本店',
+    'Kumo no Ue',
+    'Tanuki Counter',
+    'Paper Crane Canteen',
+    'Nami Nine',
+  ],
   indian: ['Cardamom Steps', 'Monção de Goa', 'The Copper Tiffin', 'Tamarind Terrace'],
   mexican: ['Casa Elote Loco', 'El Comal Perdido', 'Tres Chiles Tristes', 'La Milpa Alta'],
   italian: [

@@ -28,6 +28,7 @@ export const posts = pgTable(
   (table) => [
     index().on(table.authorId, table.createdAt, table.id),
     index().on(table.createdAt, table.id, table.authorId),
+    index().on(table.authorId, table.venueId),
     index().on(table.venueId, table.createdAt),
     index().on(table.dishId, table.createdAt),
   ],
