@@ -113,6 +113,8 @@ async function check({ viewer, tasters, origin, venues, taste }) {
     ...[api.forYou, api.dishesForYou, api.trendingPlaces, api.trendingDishes].map((route) =>
       viewer.call(route, { query: origin }),
     ),
+    viewer.call(api.search, { query: { q: 'kitchen', type: 'venue' } }),
+    viewer.call(api.search, { query: { q: 'plate', type: 'dish' } }),
     viewer.call(api.userPosts, own),
     viewer.call(api.userRecommendations, own),
     viewer.call(api.dinerReviews, { params: { handle: tasters[0].handle } }),

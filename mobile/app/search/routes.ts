@@ -5,5 +5,5 @@ export interface SearchParams {
 }
 
 export const searchRoutes: Routes<SearchParams> = {
-  Search: { path: 'search' },
+  Search: { path: 'search', load: () => import('./SearchScreen') },
 };
