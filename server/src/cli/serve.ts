@@ -4,6 +4,7 @@ import { buildApp } from '../app';
 import { features } from '../features';
 import { scheduleJobs } from '../jobs/schedule';
 import { embeddedUpkeep } from '../jobs/upkeep';
+import { offerSample } from '../sample/load';
 import { openServices } from '../services';
 import { checkFitToServe, type Settings } from '../settings';
 
@@ -41,6 +42,7 @@ export async function serve(
 ): Promise<Serving> {
   checkFitToServe(settings);
   const services = await openServices(settings);
+  if (settings.sampleData) await offerSample(services, buildApp);
   const app = await buildApp(services);
   extend?.(app);
   const address = await listen(app, settings);
