@@ -27,11 +27,6 @@ export default function SettingsScreen(): ReactElement {
       <Card>
         <SectionTitle title={t('settings.account')} />
         <ListRow
-          icon="slash"
-          title={t('settings.blocked')}
-          onPress={() => nav.navigate('Blocked')}
-        />
-        <ListRow
           icon="info"
           title={t('settings.credits.title')}
           onPress={() => nav.navigate('Credits')}
