@@ -202,6 +202,11 @@ test("another's profile, from a shared link", async ({ page, context, diner, ope
   await expectAccessible(page);
   await button(page, 'Close').click();
 
+  // The list is answered before the follow reaches the server.
+  await page.route('**/v1/users/ben/follow', async (route) => {
+    await page.getByText('No followers yet').waitFor();
+    await route.continue();
+  });
   await button(page, 'Follow Ben').click();
   await button(page, /^1 Followers/).click();
   await expect(page.getByText('@ana')).toBeVisible();

@@ -32,18 +32,32 @@ export function cachedReads(route?: Pick<Route, 'path'>): Query[] {
 
 export type RefreshTime = 'now' | 'later';
 
+/** The reads that left since `watchDepartures`. One may overtake a write that is under way. */
+const departed = new Set<unknown>();
+
+queryClient.getQueryCache().subscribe((event) => {
+  if (event.type === 'updated' && event.action.type === 'fetch') departed.add(event.query);
+  if (event.type === 'removed') departed.delete(event.query);
+});
+
+export function watchDepartures(): void {
+  departed.clear();
+}
+
 /**
  * The one rule after a write: every answer is stale. Only the screen in front watches its reads, so
  * it alone refetches now, and the others do when they come to the front.
  */
 export async function refreshReads(when: RefreshTime = 'now'): Promise<void> {
-  // A read that left before the write may bring the state before it.
-  const underWay = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
+  // A read that left before the write was stored may bring the state before it.
+  const doubtful = queryClient
+    .getQueryCache()
+    .findAll({ predicate: (read) => read.state.fetchStatus === 'fetching' || departed.has(read) });
   await queryClient.cancelQueries();
   await queryClient.invalidateQueries({ refetchType: 'none' });
   await queryClient.refetchQueries({
     type: 'active',
-    predicate: (read) => when === 'now' || underWay.includes(read),
+    predicate: (read) => when === 'now' || doubtful.includes(read),
   });
 }
 
