@@ -1,1 +1,126 @@
-export const moderationRoutes = {};
+import { z } from 'zod';
+import { REPORT_TARGETS } from '../kinds';
+import { TEXT_LIMITS } from '../limits';
+import { byHandle, byId, id, pageQuery, prose } from './fields';
+import { route } from './route';
+import { pageOf, person } from './shapes';
+
+/** This many different diners hide an item until a moderator decides. */
+export const REPORTERS_TO_HIDE = 3;
+export const REASONS_SHOWN = 20;
+
+export const REPORT_STATUSES = ['open', 'upheld', 'dismissed'] as const;
+const reportStatus = z.enum(REPORT_STATUSES);
+
+const targetType = z.enum(REPORT_TARGETS, 'Report a post, review, comment, venue or profile.');
+
+export const report = z.object({
+  id: z.string(),
+  targetType,
+  targetId: z.string(),
+  reason: z.string(),
+  status: reportStatus,
+});
+export type Report = z.output<typeof report>;
+
+/** One item with all of its open reports. Reporters are never named. */
+export const reportedItem = z.object({
+  id: z.string().describe('For the decision'),
+  targetType,
+  targetId: z.string(),
+  hidden: z.boolean(),
+  own: z.boolean().describe('It concerns the viewer, so another moderator must decide'),
+  author: person
+    .extend({ suspended: z.boolean(), moderator: z.boolean() })
+    .nullable()
+    .describe("For a venue, its owner or else whoever added it; for a profile, the profile's"),
+  venueName: z.string().nullable(),
+  dishName: z.string().nullable(),
+  stars: z.number().nullable(),
+  text: z.string().describe("The caption, review, comment or bio, or the venue's address"),
+  photoPaths: z.array(z.string()),
+  reportCount: z.number(),
+  reasons: z.array(z.string()).describe(`The first ${REASONS_SHOWN}`),
+  createdAt: z.string().describe('Of the first report'),
+});
+export type ReportedItem = z.output<typeof reportedItem>;
+
+const blockState = z.object({ blocked: z.boolean() });
+const suspensionState = z.object({ suspended: z.boolean() });
+
+export const moderationRoutes = {
+  createReport: route({
+    method: 'POST',
+    path: '/reports',
+    summary: 'Report an item; reporting it again gives your first report',
+    body: z.object({
+      targetType,
+      targetId: id.describe("For a profile, the diner's id"),
+      reason: prose(TEXT_LIMITS.reason),
+    }),
+    response: report,
+  }),
+  reportedItems: route({
+    method: 'GET',
+    path: '/moderation/reports',
+    summary: 'Items with open reports: those with three reporters first, then the oldest',
+    access: 'moderator',
+    query: pageQuery,
+    response: pageOf(reportedItem),
+  }),
+  decideReport: route({
+    method: 'POST',
+    path: '/moderation/reports/:id',
+    summary:
+      "Uphold or dismiss all of an item's open reports, by the id of one or of the queue's entry",
+    access: 'moderator',
+    params: byId,
+    body: z.object({ decision: z.enum(['approve', 'reject'], 'Choose approve or reject.') }),
+    response: z.object({ status: reportStatus }),
+  }),
+  suspendedPeople: route({
+    method: 'GET',
+    path: '/moderation/suspensions',
+    summary: 'Suspended accounts, latest first',
+    access: 'moderator',
+    query: pageQuery,
+    response: pageOf(person),
+  }),
+  suspend: route({
+    method: 'PUT',
+    path: '/moderation/suspensions/:handle',
+    summary: 'Suspend an account: sign it out, and hide it with all that it wrote',
+    access: 'moderator',
+    params: byHandle,
+    response: suspensionState,
+  }),
+  reinstate: route({
+    method: 'DELETE',
+    path: '/moderation/suspensions/:handle',
+    summary: 'End a suspension',
+    access: 'moderator',
+    params: byHandle,
+    response: suspensionState,
+  }),
+  blockedPeople: route({
+    method: 'GET',
+    path: '/me/blocks',
+    summary: 'The diners you have blocked, latest first',
+    query: pageQuery,
+    response: pageOf(person),
+  }),
+  block: route({
+    method: 'PUT',
+    path: '/users/:handle/block',
+    summary: 'Hide a diner and yourself from each other, and end your follows',
+    params: byHandle,
+    response: blockState,
+  }),
+  unblock: route({
+    method: 'DELETE',
+    path: '/users/:handle/block',
+    summary: 'End your block of a diner',
+    params: byHandle,
+    response: blockState,
+  }),
+};
