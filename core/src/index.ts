@@ -6,6 +6,7 @@ export * from './kinds';
 export * from './limits';
 export * from './map';
 export * from './match';
+export * from './owners';
 export * from './points';
 export * from './ratings';
 export * from './taste';

@@ -162,9 +162,41 @@ CREATE TABLE "notifications" (
 	"post_id" uuid,
 	"comment_id" uuid,
 	"review_id" uuid,
+	"offer_id" uuid,
 	"detail" text,
 	"read_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"proof_path" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"text" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"min_match" smallint NOT NULL,
+	"status" text NOT NULL,
+	"announce_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "venue_views" (
+	"venue_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"match_at_view" smallint,
+	CONSTRAINT "venue_views_venue_id_day_user_id_pk" PRIMARY KEY("venue_id","day","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "dishes" (
@@ -364,6 +396,7 @@ ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_post_id_posts_id_fk" FOREIGN
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_dish_id_dishes_id_fk" FOREIGN KEY ("dish_id") REFERENCES "public"."dishes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_avatar_of_users_id_fk" FOREIGN KEY ("avatar_of") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_uses" ADD CONSTRAINT "media_uses_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -380,6 +413,12 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_venue_id_venues_id_fk"
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_views" ADD CONSTRAINT "venue_views_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_views" ADD CONSTRAINT "venue_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dishes" ADD CONSTRAINT "dishes_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venues" ADD CONSTRAINT "venues_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venues" ADD CONSTRAINT "venues_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -438,6 +477,14 @@ CREATE INDEX "notifications_venue_id_index" ON "notifications" USING btree ("ven
 CREATE INDEX "notifications_post_id_index" ON "notifications" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "notifications_comment_id_index" ON "notifications" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "notifications_review_id_index" ON "notifications" USING btree ("review_id");--> statement-breakpoint
+CREATE INDEX "notifications_offer_id_user_id_index" ON "notifications" USING btree ("offer_id","user_id") WHERE "notifications"."offer_id" is not null;--> statement-breakpoint
+CREATE INDEX "claims_user_id_created_at_id_index" ON "claims" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_venue_id_index" ON "claims" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "claims_waiting" ON "claims" USING btree ("created_at","id") WHERE "claims"."status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "claims_one_pending" ON "claims" USING btree ("venue_id","user_id") WHERE "claims"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "offers_venue_id_ends_at_index" ON "offers" USING btree ("venue_id","ends_at");--> statement-breakpoint
+CREATE INDEX "offers_announce_at_index" ON "offers" USING btree ("announce_at") WHERE "offers"."announce_at" is not null;--> statement-breakpoint
+CREATE INDEX "venue_views_user_id_index" ON "venue_views" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dishes_venue_id_name_key_index" ON "dishes" USING btree ("venue_id","name_key");--> statement-breakpoint
 CREATE INDEX "venues_name_key_index" ON "venues" USING btree ("name_key");--> statement-breakpoint
 CREATE INDEX "venues_city_id_index" ON "venues" USING btree ("city_id");--> statement-breakpoint

@@ -12,6 +12,7 @@ import {
   queryNumber,
   scopeQuery,
 } from './fields';
+import { offer } from './owners';
 import { route } from './route';
 import { pageOf } from './shapes';
 
@@ -69,6 +70,8 @@ export const venueDetail = venueCard.extend({
   photoPaths: z.array(z.string()).describe("The venue's own photos"),
   gallery: z.array(z.string()).describe('Those, then photos from recent posts'),
   claimed: z.boolean(),
+  claimPending: z.boolean().describe("The viewer's own claim waits for a decision"),
+  offers: z.array(offer).describe('The live offers whose audience includes the viewer'),
   ownerId: z.string().nullable(),
   createdBy: z.string().nullable().describe('Null once the creator is no longer visible'),
   createdAt: z.string(),

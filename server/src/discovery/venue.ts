@@ -15,6 +15,7 @@ import { posts } from '../db/schema';
 import { itemVisible, personVisible, venueVisible } from '../db/visibility';
 import { read } from '../http/endpoint';
 import { found } from '../http/refusal';
+import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers';
 import { venuePhotos } from '../posts/covers';
 import { viralDishes } from '../trending/viral';
 import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
@@ -29,8 +30,8 @@ type VenueRow = Pick<VenueDetail,
   | 'id' | 'name' | 'kind' | 'lat' | 'lon' | 'address' | 'cityId' | 'city' | 'country' | 'timeZone'
   | 'geoSourceId' | 'cuisines' | 'photoPaths' | 'ownerId' | 'createdBy' | 'starCounts'
   | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource'
-  | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed'
-> & { postPhotos: string[]; menu: MenuRow[] };
+  | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending'
+> & { postPhotos: string[]; menu: MenuRow[]; nearOffers: OfferJson[] | null };
 
 const venueRow =
   sqlStatement<VenueRow>(sql`select venues.id, venues.name, venues.kind, venues.lat, venues.lon, venues.address,
@@ -43,6 +44,9 @@ const venueRow =
     ${verdictColumns(sql`dish_id is null`)},
     (select json_build_object('note', note) from recommendations
       where author_id = ${viewerId} and venue_id = venues.id) as "myRecommendation",
+    exists (select from claims where venue_id = venues.id and user_id = ${viewerId}
+      and claims.status = 'pending') as "claimPending",
+    ${nearOffers} as "nearOffers",
     array(select photo_paths[1] from posts
       where posts.venue_id = venues.id and ${itemVisible(viewerId, posts)}
       order by posts.created_at desc limit ${sql.raw(String(GALLERY_POSTS))}) as "postPhotos",
@@ -53,10 +57,10 @@ const venueRow =
 
 /** One statement reads the venue and its dishes, so its match always agrees with its menu. */
 export const getVenue = read(api.getVenue, async (reading, { params, query }) => {
-  const { db, viewer } = reading;
+  const { db, viewer, now } = reading;
   const { taste } = viewer;
   const origin = originOf(query);
-  const [row] = await venueRow(db, { id: params.id, viewerId: viewer.id });
+  const [row] = await venueRow(db, { id: params.id, viewerId: viewer.id, now: now.toISOString() });
   const venue = found(row, 'place');
   const tasted = venue.menu.filter(({ tagCount }) => tagCount >= MIN_TAGS);
   const why = taste && explainVenue(taste, venue, venue.menu);
@@ -83,6 +87,7 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
     dishes,
     bestDish,
     gallery,
+    offers: offersShown(reading, venue, match.percent),
     photoPath: gallery[0] ?? null,
     distanceMeters: origin && pin && distanceMeters(origin, pin),
     locationUnverified: pin === null,

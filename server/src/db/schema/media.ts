@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, counter, moment, SET_NULL } from '../columns';
 import { users } from './accounts';
+import { claims } from './owners';
 import { dishes, venues } from './places';
 import { posts } from './posts';
 
@@ -52,7 +53,7 @@ export const mediaUses = pgTable(
     venueId: uuid().references(() => venues.id, CASCADE),
     dishId: uuid().references(() => dishes.id, CASCADE),
     avatarOf: uuid().references(() => users.id, CASCADE),
-    claimId: uuid(),
+    claimId: uuid().references(() => claims.id, CASCADE),
   },
   (table) => [
     index().on(table.path),

@@ -1,8 +1,9 @@
 import { NOTIFICATION_TYPES } from '@food/core';
-import { isNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, moment, primaryId } from '../columns';
 import { users } from './accounts';
+import { offers } from './owners';
 import { venues } from './places';
 import { comments, posts } from './posts';
 import { reviews } from './reviews';
@@ -21,6 +22,7 @@ export const notifications = pgTable(
     postId: uuid().references(() => posts.id, CASCADE),
     commentId: uuid().references(() => comments.id, CASCADE),
     reviewId: uuid().references(() => reviews.id, CASCADE),
+    offerId: uuid().references(() => offers.id, CASCADE),
     /** An offer's title, or the decision on a claim or a reported item. */
     detail: text(),
     readAt: moment(),
@@ -34,5 +36,6 @@ export const notifications = pgTable(
     index().on(table.postId),
     index().on(table.commentId),
     index().on(table.reviewId),
+    index().on(table.offerId, table.userId).where(isNotNull(table.offerId)),
   ],
 );

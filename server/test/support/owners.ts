@@ -1,0 +1,26 @@
+import { api } from '@food/core';
+import { upload } from './posts';
+
+export const PROOF_PDF = Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n');
+
+/** `community` may be null for a diner of the browser tests, who uploads for themselves. */
+export async function claimVenue(community, diner, venue) {
+  const proofPath = community
+    ? await upload(community, diner, { bytes: PROOF_PDF, purpose: 'proof' })
+    : await diner.upload(PROOF_PDF, 'proof');
+  return diner.call(api.claimVenue, { params: { id: venue.id }, body: { proofPath } });
+}
+
+export function decideClaim(moderator, { id }, decision = 'approve') {
+  return moderator.call(api.decideClaim, { params: { id }, body: { decision } });
+}
+
+/** The body of a live offer for everyone, from long ago until far ahead. */
+export function offerBody(given = {}) {
+  const period = { startsAt: '2020-01-01T00:00:00Z', endsAt: '2100-01-01T00:00:00Z' };
+  return { title: 'Free iced tea', text: '', ...period, minMatch: 0, status: 'live', ...given };
+}
+
+export function addOffer(owner, venue, given = {}) {
+  return owner.call(api.createOffer, { params: { id: venue.id }, body: offerBody(given) });
+}
