@@ -1,6 +1,7 @@
 import type { RouteEntry, Routes, ScreenName } from '@/lib/navigation';
 import { accountRoutes, type AccountParams } from './account/routes';
 import { matchRoutes, type MatchParams } from './match/routes';
+import { moderationRoutes, type ModerationParams } from './moderation/routes';
 import { ownersRoutes, type OwnersParams } from './owners/routes';
 import { placesRoutes, type PlacesParams } from './places/routes';
 import { postsRoutes, type PostsParams } from './posts/routes';
@@ -13,6 +14,7 @@ import { welcomeRoutes, type WelcomeParams } from './welcome/routes';
 
 export type ScreenParams = AccountParams &
   MatchParams &
+  ModerationParams &
   OwnersParams &
   PlacesParams &
   PostsParams &
@@ -26,6 +28,7 @@ export type ScreenParams = AccountParams &
 const routes: Routes<ScreenParams> = {
   ...accountRoutes,
   ...matchRoutes,
+  ...moderationRoutes,
   ...ownersRoutes,
   ...placesRoutes,
   ...postsRoutes,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { REPORT_TARGETS } from '../kinds';
 import { TEXT_LIMITS } from '../limits';
 import { byHandle, byId, id, pageQuery, prose } from './fields';
+import { decisionBody } from './owners';
 import { route } from './route';
 import { pageOf, person } from './shapes';
 
@@ -75,7 +76,7 @@ export const moderationRoutes = {
       "Uphold or dismiss all of an item's open reports, by the id of one or of the queue's entry",
     access: 'moderator',
     params: byId,
-    body: z.object({ decision: z.enum(['approve', 'reject'], 'Choose approve or reject.') }),
+    body: decisionBody,
     response: z.object({ status: reportStatus }),
   }),
   suspendedPeople: route({

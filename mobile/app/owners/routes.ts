@@ -6,8 +6,6 @@ export interface OwnersParams {
   EditVenue: { id: string };
   OfferForm: { venueId: string; offerId?: string };
   Claim: { venueId?: string } | undefined;
-  Moderation: undefined;
-  Blocked: undefined;
 }
 
 export const ownersRoutes: Routes<OwnersParams> = {
@@ -16,6 +14,4 @@ export const ownersRoutes: Routes<OwnersParams> = {
   EditVenue: { path: 'venues/:id/edit' },
   OfferForm: { path: 'dashboard/:venueId/offer' },
   Claim: { path: 'claim' },
-  Moderation: { path: 'moderation' },
-  Blocked: { path: 'settings/blocked' },
 };

@@ -1,6 +1,7 @@
 import { api, type PostComment } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { Card, ConfirmDialog, MoreMenu, Text } from '@/components/shared';
 import { write } from '@/lib/api';
 import { t } from '@/lib/i18n';
@@ -26,7 +27,7 @@ export function CommentRow({
   onOwnPost: boolean;
 }): ReactElement {
   const own = useMe().id === comment.author.id;
-  const [asking, setAsking] = useState<'delete' | null>(null);
+  const [asking, setAsking] = useState<'delete' | 'report' | null>(null);
   return (
     <Card padded={false} className="pb-3 pl-4 pr-1 pt-1.5">
       <View className="flex-row items-center">
@@ -41,12 +42,19 @@ export function CommentRow({
               danger: true,
               onPress: () => setAsking('delete'),
             },
+            !own && { icon: 'flag', label: t('common.report'), onPress: () => setAsking('report') },
           ]}
         />
       </View>
       <Text selectable className="pr-3">
         {comment.text}
       </Text>
+      <ReportSheet
+        targetType="comment"
+        targetId={comment.id}
+        visible={asking === 'report'}
+        onClose={() => setAsking(null)}
+      />
       <ConfirmDialog
         danger
         visible={asking === 'delete'}

@@ -1,5 +1,6 @@
 import { api, type Post } from '@food/core';
 import { useState, type ReactElement } from 'react';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { afterOverlays, ConfirmDialog, leaveSaved, MoreMenu } from '@/components/shared';
 import { write } from '@/lib/api';
 import { t } from '@/lib/i18n';
@@ -24,7 +25,7 @@ async function deletePost(id: string): Promise<void> {
 export function PostMenu({ post }: { post: Post }): ReactElement {
   const nav = useNav();
   const own = useMe().id === post.author.id;
-  const [open, setOpen] = useState<'caption' | 'delete' | null>(null);
+  const [open, setOpen] = useState<'caption' | 'delete' | 'report' | null>(null);
   const close = (): void => setOpen(null);
   return (
     <>
@@ -41,9 +42,16 @@ export function PostMenu({ post }: { post: Post }): ReactElement {
             danger: true,
             onPress: () => setOpen('delete'),
           },
+          !own && { icon: 'flag', label: t('common.report'), onPress: () => setOpen('report') },
         ]}
       />
       <CaptionSheet post={post} visible={open === 'caption'} onClose={close} />
+      <ReportSheet
+        targetType="post"
+        targetId={post.id}
+        visible={open === 'report'}
+        onClose={close}
+      />
       <ConfirmDialog
         danger
         visible={open === 'delete'}

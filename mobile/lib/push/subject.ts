@@ -8,6 +8,7 @@ export function headlineOf({ type, subject, actor, venue, detail }: Notification
     return t(`notifications.claim.${detail === 'approved' ? detail : 'rejected'}`, names);
   }
   if (type !== 'moderation') return t(`notifications.${type}`, names);
+  if (subject === 'profile') return t('notifications.moderation.profile');
   const decision = detail === 'removed' || detail === 'restored' ? detail : 'hidden';
   return t(`notifications.moderation.${decision}`, {
     item: t(`notifications.item.${subject}`, names),
