@@ -349,7 +349,12 @@ CREATE TABLE "search_entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"venue_id" uuid NOT NULL,
 	"dish_id" uuid,
-	"folded" text NOT NULL,
+	"terms" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_people" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"handle" text NOT NULL,
 	"terms" "tsvector" NOT NULL
 );
 --> statement-breakpoint
@@ -447,6 +452,7 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_venue_id_venues_id_fk" FOREIGN KEY
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_dish_id_dishes_id_fk" FOREIGN KEY ("dish_id") REFERENCES "public"."dishes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_dish_id_dishes_id_fk" FOREIGN KEY ("dish_id") REFERENCES "public"."dishes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_people" ADD CONSTRAINT "search_people_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "house_numbers" ADD CONSTRAINT "house_numbers_street_id_streets_id_fk" FOREIGN KEY ("street_id") REFERENCES "public"."streets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streets" ADD CONSTRAINT "streets_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -524,6 +530,7 @@ CREATE INDEX "reviews_dish_similar" ON "reviews" USING btree ("dish_id","taste_c
 CREATE INDEX "search_entries_terms_index" ON "search_entries" USING gin ("terms") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_entries_venue_id_index" ON "search_entries" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "search_entries_dish_id_index" ON "search_entries" USING btree ("dish_id");--> statement-breakpoint
+CREATE INDEX "search_people_terms_index" ON "search_people" USING gin ("terms") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "search_words_spellings_index" ON "search_words" USING gin ("spellings") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "house_numbers_lat_lon_index" ON "house_numbers" USING btree ("lat","lon");--> statement-breakpoint
 CREATE INDEX "streets_terms_index" ON "streets" USING gin ("terms") WITH (fastupdate=false);

@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { dishes, searchEntries, venues } from '../src/db/schema';
+import { dishes, venues } from '../src/db/schema';
 import { sharedCommunity } from './support/community';
 import { addDish, addVenue, LISBON, metersNorth, PORTO, venueBody } from './support/places';
 import { fetchMedia, upload } from './support/posts';
@@ -43,7 +43,8 @@ describe('editing a venue', () => {
       cuisines: ['greek'],
       match: { percent: 40, estimate: true },
     });
-    expect((await rowOf(searchEntries, venue)).folded).toBe('novo nome');
+    const found = await diner.call(api.search, { query: { q: 'novo nome' } });
+    expect(found.items.map(({ id }) => id)).toEqual([venue.id]);
     const again = await diner.send(api.createVenue, { body: venueBody({ name: 'novo nome' }) });
     expect(again.body.error.venueId).toBe(venue.id);
   });

@@ -1,16 +1,7 @@
 import { z } from 'zod';
 import { MAX_PHOTOS, TEXT_LIMITS } from '../limits';
 import { dishRef, venueCard, venueRef } from './cards';
-import {
-  byHandle,
-  byId,
-  id,
-  mediaPath,
-  pageQuery,
-  positionQuery,
-  prose,
-  scopeQuery,
-} from './fields';
+import { byHandle, byId, id, mediaPath, pageQuery, prose, scopeQuery } from './fields';
 import { photo } from './media';
 import { route } from './route';
 import { done, earned, pageOf, person } from './shapes';
@@ -55,15 +46,6 @@ export const newPost = z.object({
     .refine((paths) => new Set(paths).size === paths.length, 'Add each photo once.'),
 });
 export type NewPost = z.output<typeof newPost>;
-
-/** `GET /search` as the venue picker calls it, which is known to answer with venues alone. */
-export const venueSearch = route({
-  method: 'GET',
-  path: '/search',
-  summary: 'Venues by name',
-  query: pageQuery.extend({ ...positionQuery.shape, q: z.string(), type: z.literal('venue') }),
-  response: pageOf(venueCard),
-});
 
 const likeState = z.object({ liked: z.boolean(), likeCount: z.number() });
 

@@ -12,7 +12,8 @@ export const searchRoutes = {
   search: route({
     method: 'GET',
     path: '/search',
-    summary: 'Venues and dishes by name: the exact name first, typos last, each group by match',
+    summary:
+      'Venues and dishes by name: the exact name first, typos last, each group by match, then distance',
     query: words.extend({
       ...scopeQuery.shape,
       type: z.enum(['venue', 'dish']).optional(),
@@ -29,7 +30,7 @@ export const searchRoutes = {
   searchPeople: route({
     method: 'GET',
     path: '/search/people',
-    summary: 'Diners whose handle or name contains the words, in any case',
+    summary: 'Diners by handle or name: the exact one first, typos last, each group by handle',
     query: words,
     response: pageOf(listedPerson),
   }),

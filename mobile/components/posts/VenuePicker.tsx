@@ -1,4 +1,4 @@
-import { api, fold, venueSearch, type VenueCard } from '@food/core';
+import { api, fold, type VenueCard } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueRow } from '@/components/match/VenueRow';
@@ -87,7 +87,7 @@ function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }
 
 function Found({ name, onPick }: { name: string; onPick: Choose }): ReactElement {
   const query = { q: name, type: 'venue', ...usePosition() } as const;
-  const found = usePages(venueSearch, { query }, { keepPrevious: true });
+  const found = usePages(api.search, { query }, { keepPrevious: true });
   return (
     <Loaded read={found}>
       {(items) =>
@@ -99,7 +99,7 @@ function Found({ name, onPick }: { name: string; onPick: Choose }): ReactElement
           />
         ) : (
           <>
-            <Rows venues={items} onPick={onPick} />
+            <Rows venues={items.filter((item) => item.type === 'venue')} onPick={onPick} />
             {found.hasMore && !found.loadingMore && (
               <Button
                 variant="secondary"

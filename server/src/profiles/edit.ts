@@ -6,6 +6,7 @@ import { sqlFault } from '../db/database';
 import { users } from '../db/schema';
 import type { Writing } from '../http/endpoint';
 import { attachMedia } from '../media/attach';
+import { indexPeople } from '../search/entries';
 
 /** Changes only the fields that are given, so two devices can each change their own. */
 export async function changeProfile(writing: Writing, changes: ProfileChanges): Promise<Me> {
@@ -22,5 +23,6 @@ export async function changeProfile(writing: Writing, changes: ProfileChanges): 
     .catch((error: unknown) => {
       throw sqlFault(error).constraint === 'users_handle' ? handleTaken() : error;
     });
+  if (changes.handle ?? changes.displayName) await indexPeople(db, [viewer.id]);
   return loadMe(writing, viewer.id);
 }

@@ -1,40 +1,50 @@
 import { api, handle } from '@food/core';
-import { and, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { statement } from '../db/database';
-import { users } from '../db/schema';
+import { searchPeople as entries, users } from '../db/schema';
 import { personVisible } from '../db/visibility';
 import { read } from '../http/endpoint';
 import { cutPage, readCursor } from '../http/paging';
 import { listedColumns, listedPersonOf } from '../profiles/listed';
+import { groupQueries, spellingKey } from './lexemes';
+import { readingsOf } from './terms';
 
 const { placeholder } = sql;
-const handleKey = z.tuple([handle]);
+const personKey = z.tuple([z.int32(), handle]);
 
-const named = statement((db) =>
-  db
-    .select(listedColumns)
-    .from(users)
-    .where(
-      and(
-        sql`strpos(lower(${users.handle} || ' ' || ${users.displayName}), lower(${placeholder('words')})) > 0`,
-        sql`lower(${users.handle}) > lower(${placeholder('after')})`,
-        personVisible(placeholder('viewerId'), users.id),
-      ),
+const named = statement((db) => {
+  const group = sql<number>`wanted.place::int`;
+  const page = db
+    .select({ userId: entries.userId, group: group.as('place'), key: entries.handle })
+    .from(entries)
+    .innerJoin(
+      sql`unnest((select ${placeholder('queries')}::text[])::tsquery[]) with ordinality as wanted (query, place)`,
+      sql`${entries.terms} @@ wanted.query`,
     )
-    .orderBy(sql`lower(${users.handle})`)
-    .limit(placeholder('limit')),
-);
+    .where(
+      sql`(${group}, ${entries.handle}) > (${placeholder('afterGroup')}, ${placeholder('afterKey')})
+        and ${personVisible(placeholder('viewerId'), entries.userId)}`,
+    )
+    .orderBy(group, entries.handle)
+    .limit(placeholder('limit'))
+    .as('page');
+  return db
+    .select({ ...listedColumns, group: page.group, key: page.key })
+    .from(page)
+    .innerJoin(users, eq(users.id, page.userId))
+    .orderBy(sql`${page.group}`, page.key);
+});
 
 export const searchPeople = read(api.searchPeople, async ({ db, viewer }, { query }) => {
-  const [after] = readCursor(query.cursor, handleKey, ['']);
-  const words = query.q.replace(/^@/, '');
+  const [afterGroup, afterKey] = readCursor(query.cursor, personKey, [0, '']);
   const rows = await named(db).execute({
-    words,
-    after,
+    queries: groupQueries(query.q, (term) => readingsOf(term).map(spellingKey)),
+    afterGroup,
+    afterKey,
     viewerId: viewer.id,
     limit: query.limit + 1,
   });
-  const page = cutPage(rows, query.limit, (row) => [row.handle]);
+  const page = cutPage(rows, query.limit, ({ group, key }) => [group, key]);
   return { ...page, items: page.items.map((row) => listedPersonOf(viewer, row)) };
 });

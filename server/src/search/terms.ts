@@ -32,33 +32,31 @@ export function termsOf(text: string): string[] {
   return [...new Set(terms)];
 }
 
-/** Whether a typed word is long enough to be forgiven a typo. */
-export function mayHaveTypo(word: string): boolean {
-  return characters(word).length >= MIN_TYPO_LENGTH;
-}
+/** Stands for any one letter. Folding removes it from text, so no term holds it. */
+const ANY_LETTER = '?';
 
-/** The word, and the word less each letter. Two words one typo apart share one of these. */
+/**
+ * The forms under which a word can be found despite a typo: itself, and itself with each letter
+ * left open. A word too short to be one typo away from a word that may have one has none.
+ */
 export function spellingsOf(word: string): string[] {
   const letters = characters(word);
-  return [...new Set([word, ...letters.map((_, index) => letters.toSpliced(index, 1).join(''))])];
-}
-
-/** One letter added, dropped or changed, or two neighbours swapped. */
-export function withinOneTypo(typed: string, word: string): boolean {
-  const [one, other] = [characters(typed), characters(word)];
-  let at = 0;
-  while (at < one.length && one[at] === other[at]) at += 1;
-  const sameAfter = (skipOne: number, skipOther: number): boolean =>
-    one.slice(at + skipOne).join('') === other.slice(at + skipOther).join('');
-  const swapped = one[at] === other[at + 1] && one[at + 1] === other[at] && sameAfter(2, 2);
-  return sameAfter(1, 1) || sameAfter(1, 0) || sameAfter(0, 1) || swapped;
+  if (letters.length < MIN_TYPO_LENGTH - 1) return [];
+  return [word, ...letters.map((_, at) => letters.with(at, ANY_LETTER).join(''))];
 }
 
 /**
- * A term as the index holds it. Each is filed under its kind, once for the world and once for its
- * city, so that a search in a city never reads another city's entries.
+ * What may have been meant by a typed word: a letter changed, dropped or added, or two neighbours
+ * swapped. A word is within one typo exactly when one of its `spellingsOf` is among these.
  */
-export function lexeme(kind: 'venue' | 'dish', cityId: string | null, term: string): string {
-  const filed = `${kind.charAt(0)}${cityId ?? ''}:${term}`;
-  return `'${filed.replace(/['\\]/g, '$&$&')}'`;
+export function readingsOf(typed: string): string[] {
+  const letters = characters(typed);
+  if (letters.length < MIN_TYPO_LENGTH) return [];
+  const readings = letters.flatMap((letter, at) => [
+    letters.with(at, ANY_LETTER),
+    letters.toSpliced(at, 0, ANY_LETTER),
+    letters.toSpliced(at, 1),
+    letters.toSpliced(at, 2, letters[at + 1] ?? '', letter),
+  ]);
+  return [...new Set([...readings.map((reading) => reading.join('')), typed + ANY_LETTER])];
 }

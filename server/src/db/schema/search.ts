@@ -1,5 +1,6 @@
 import { customType, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE } from '../columns';
+import { users } from './accounts';
 import { dishes, venues } from './places';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
@@ -13,7 +14,6 @@ export const searchEntries = pgTable(
       .notNull()
       .references(() => venues.id, CASCADE),
     dishId: uuid().references(() => dishes.id, CASCADE),
-    folded: text().notNull(),
     terms: tsvector().notNull(),
   },
   (table) => [
@@ -23,9 +23,23 @@ export const searchEntries = pgTable(
   ],
 );
 
-/** The words of all names, each with its spellings that lack one letter, for forgiving a typo. */
+/** The words of all venues' and dishes' names, each with its spellings for forgiving a typo. */
 export const searchWords = pgTable(
   'search_words',
   { word: text().primaryKey(), spellings: text().array().notNull() },
   (table) => [index().using('gin', table.spellings).with({ fastupdate: false })],
+);
+
+/** One row for each diner. It holds their words' spellings too, so that all of it goes with them. */
+export const searchPeople = pgTable(
+  'search_people',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, CASCADE),
+    /** In lower case: the order of the results. */
+    handle: text().notNull(),
+    terms: tsvector().notNull(),
+  },
+  (table) => [index().using('gin', table.terms).with({ fastupdate: false })],
 );

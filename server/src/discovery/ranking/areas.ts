@@ -5,6 +5,8 @@ import { metersTo, NO_DISTANCE, pointOf, type Point } from './sphere';
 export interface Scope {
   cityId: string | null;
   origin: Position | null;
+  /** Distances are measured from `origin`, but none is too great. */
+  unbounded?: boolean;
 }
 
 /** Every venue, at no distance. */
@@ -32,9 +34,11 @@ export class Area {
    * The greatest distance at which this area's venues are in scope, whether those without a pin
    * are, or null where none can be.
    */
-  reach({ cityId, origin }: Scope, from: Point): Reach | null {
+  reach({ cityId, origin, unbounded }: Scope, from: Point): Reach | null {
     if (cityId !== null && cityId !== this.cityId) return null;
-    if (cityId !== null || origin === null) return { meters: NO_DISTANCE, unpinned: true };
+    if (cityId !== null || origin === null || unbounded) {
+      return { meters: NO_DISTANCE, unpinned: true };
+    }
     if (!this.anchor || metersTo(from, this.anchor) > this.radius + NEARBY_METERS) return null;
     return {
       meters: NEARBY_METERS,

@@ -1,14 +1,15 @@
-import { CUISINE_BONUS, DIETARY_CAP, type VenueKind } from '@food/core';
+import { CUISINE_BONUS, DIETARY_CAP, type Cuisine, type VenueKind } from '@food/core';
 import { reaches, type Reach, type Scope } from './areas';
 import { ceilingOf } from './bounds';
 import { Shortlist, type Rank } from './shortlist';
 import { pointOf, type Point } from './sphere';
-import { CAFE, HIDDEN, TASTED, type Palate } from './traits';
+import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
 import type { VenueIndex } from './venue-index';
 
 export interface Ranking {
   scope: Scope;
   kind?: VenueKind;
+  cuisine?: Cuisine;
   tastedOnly?: boolean;
   after: Rank | null;
   size: number;
@@ -21,17 +22,20 @@ interface Sweep {
   from: Point;
   mask: number;
   wanted: number;
+  /** Where given, it must also serve this cuisine. */
+  served: Traits | undefined;
 }
 
-function sweepsOf(index: VenueIndex, { scope, kind, tastedOnly }: Ranking): Sweep[] {
+function sweepsOf(index: VenueIndex, { scope, kind, cuisine, tastedOnly }: Ranking): Sweep[] {
   const from = pointOf(scope.origin);
   const tasted = tastedOnly ? TASTED : 0;
   const mask = HIDDEN | tasted | (kind ? CAFE : 0);
   const wanted = tasted | (kind === 'cafe' ? CAFE : 0);
+  const served = cuisine && traitsOf({ cuisines: [cuisine], dietary: [] });
   const sweeps: Sweep[] = [];
   for (const area of index.areas.values()) {
     const reach = area.reach(scope, from);
-    if (reach) sweeps.push({ slots: area.slots, reach, from, mask, wanted });
+    if (reach) sweeps.push({ slots: area.slots, reach, from, mask, wanted, served });
   }
   return sweeps;
 }
@@ -52,12 +56,13 @@ function outclassed(index: VenueIndex, slot: number, palate: Palate, floor: numb
 function sweepVenues(
   index: VenueIndex,
   palate: Palate | null,
-  { slots, reach, from, mask, wanted }: Sweep,
+  { slots, reach, from, mask, wanted, served }: Sweep,
   list: Shortlist<Rank>,
 ): void {
   for (const slot of slots) {
     if (palate && outclassed(index, slot, palate, list.floor)) continue;
     if ((index.flags(slot) & mask) !== wanted) continue;
+    if (served && !index.servesLiked(slot, served)) continue;
     const percent = palate ? index.percent(slot, palate) : 0;
     if (percent < list.floor || percent > list.ceiling) continue;
     const meters = index.meters(slot, from);
@@ -76,12 +81,13 @@ export function rankVenues(index: VenueIndex, palate: Palate | null, ranking: Ra
 function sweepDishes(
   index: VenueIndex,
   values: readonly number[],
-  { slots, reach, from, mask, wanted }: Sweep,
+  { slots, reach, from, mask, wanted, served }: Sweep,
   list: Shortlist<Rank>,
 ): void {
   const { dishes, leastDistances } = index;
   for (const slot of slots) {
     if ((index.flags(slot) & mask) !== wanted) continue;
+    if (served && !index.servesLiked(slot, served)) continue;
     if (ceilingOf(leastDistances, slot, values) < list.floor) continue;
     const first = index.firstDish(slot);
     for (let row = first, end = first + index.dishCount(slot); row < end; row += 1) {

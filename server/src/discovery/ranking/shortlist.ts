@@ -36,12 +36,21 @@ export class Shortlist<Entry extends Rank> {
   offer(entry: Entry): void {
     const { entries, after } = this;
     if (after && !precedes(after, entry)) return;
-    const place = entries.findLastIndex((other) => precedes(other, entry)) + 1;
-    entries.splice(place, 0, entry);
+    entries.splice(this.placeOf(entry), 0, entry);
     if (entries.length > this.size) entries.pop();
     const last = entries[this.size - 1];
     if (!last) return;
     this.floor = last.percent;
     this.furthest = last.meters;
+  }
+
+  private placeOf(entry: Entry): number {
+    let [low, high] = [0, this.entries.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (precedes(this.entries[middle] ?? entry, entry)) low = middle + 1;
+      else high = middle;
+    }
+    return low;
   }
 }

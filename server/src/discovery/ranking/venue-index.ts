@@ -9,7 +9,7 @@ import { Area } from './areas';
 import { BOUND_BYTES, writeBounds } from './bounds';
 import { DishTable, type TastedDish } from './dish-table';
 import { metersTo, pointOf, type Point } from './sphere';
-import { CAFE, HIDDEN, TASTED, traitsOf, type Palate } from './traits';
+import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
 
 /** All that a venue's rank depends on. */
 export interface RankedVenue {
@@ -94,7 +94,7 @@ export class VenueIndex {
     return metersTo(from, this.points, slot * AXES);
   }
 
-  servesLiked(slot: number, palate: Palate): boolean {
+  servesLiked(slot: number, palate: Traits): boolean {
     const low = (this.words[slot * WORDS + LOW_CUISINES] ?? 0) & palate.lowCuisines;
     const high = (this.words[slot * WORDS + HIGH_CUISINES] ?? 0) & palate.highCuisines;
     return (low | high) !== 0;

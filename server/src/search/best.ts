@@ -1,0 +1,91 @@
+import type { Db } from '../db/database';
+import type { Rank } from '../discovery/ranking/shortlist';
+import { fittingAmong, fittingNames, placeQueries, type Wanted } from './fitting';
+import type { Standings, Stretch } from './standings';
+import { termsOf } from './terms';
+
+/** A rank within one of the three `groupQueries`. */
+export interface Result extends Rank {
+  group: number;
+}
+
+/** Where one way to an answer becomes cheaper than the other. No value changes an answer. */
+export interface Effort {
+  /** Up to this many fitting names are all fetched and scored. */
+  fewNames: number;
+  /** How many of the best matches a walk tries first, and at most. */
+  firstSteps: number;
+  mostSteps: number;
+}
+
+const EFFORT: Effort = { fewNames: 500, firstSteps: 200, mostSteps: 3000 };
+
+const STARTS_GROUP = 1;
+
+/**
+ * Where many names fit, some of the viewer's best matches are among them. So this walks down the
+ * ranking and asks only which of those fit. Null where they prove too rare to fill the page.
+ */
+async function walk(
+  db: Db,
+  query: string,
+  standings: Standings,
+  { after, size }: Stretch,
+  { firstSteps, mostSteps }: Effort,
+): Promise<Rank[] | null> {
+  const found: Rank[] = [];
+  let next: Stretch = { after, size: firstSteps };
+  for (let walked = next.size; walked <= mostSteps; walked += next.size) {
+    const leaders = standings.leaders(next);
+    const fitting = await fittingAmong(
+      db,
+      query,
+      leaders.map(({ id }) => id),
+    );
+    found.push(...leaders.filter(({ id }) => fitting.has(id)));
+    if (found.length >= size) return found.slice(0, size);
+    // Past the last leader lie the dishes without a match, which only a minimum rules out.
+    if (leaders.length < next.size) return standings.floor > 0 ? found : null;
+    const stepsPerFind = walked / Math.max(found.length, 0.5);
+    next = {
+      after: leaders.at(-1) ?? null,
+      size: Math.ceil(1.5 * stepsPerFind * (size - found.length)),
+    };
+  }
+  return null;
+}
+
+/** The exact next results: by group, then match, then distance, then id. */
+export async function bestResults(
+  db: Db,
+  wanted: Wanted,
+  standings: Standings,
+  { after, size }: { after: Result | null; size: number },
+  effort = EFFORT,
+): Promise<Result[]> {
+  const firstGroup = after?.group ?? 0;
+  const queries = (await placeQueries(db, wanted)).map((query, group) =>
+    group < firstGroup ? null : query,
+  );
+  // A Latin letter or two start so many words that even counting to `fewNames` is slow.
+  const broad = termsOf(wanted.q).every((term) => /^[a-z]{1,2}$/.test(term));
+  const counted = (group: number): boolean => !(broad && group === STARTS_GROUP);
+  const few = await fittingNames(
+    db,
+    queries.map((query, group) => (counted(group) ? query : null)),
+    effort.fewNames,
+  );
+
+  const results: Result[] = [];
+  for (const [group, query] of queries.entries()) {
+    const stretch = { after: group === firstGroup ? after : null, size: size - results.length };
+    if (query === null || stretch.size === 0) continue;
+    const names = counted(group) ? few[group] : null;
+    const ranks = names
+      ? standings.bestOf(names, stretch)
+      : ((await walk(db, query, standings, stretch, effort)) ??
+        standings.bestOf((await fittingNames(db, [query], null))[0] ?? [], stretch));
+    results.push(...ranks.map((rank) => ({ ...rank, group })));
+  }
+  return results;
+}

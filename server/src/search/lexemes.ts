@@ -1,0 +1,65 @@
+import { hash } from 'node:crypto';
+import { nameKey, type Cuisine } from '@food/core';
+import { termsOf } from './terms';
+
+// How names are written into a `tsvector`, and typed text into a `tsquery`. What is not a term
+// starts with punctuation, which folding removes from text, so no prefix of a term reaches it.
+
+export const PLACE_KINDS = ['venue', 'dish'] as const;
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+/**
+ * Each entry is filed under its kind, once for the world and once for its city, so that a search
+ * in a city never reads another city's entries.
+ */
+export function folderOf(kind: PlaceKind, cityId: string | null): string {
+  return `${kind.charAt(0)}${cityId ?? ''}:`;
+}
+
+export function lexeme(key: string, folder = ''): string {
+  return `'${(folder + key).replace(/['\\]/g, '$&$&')}'`;
+}
+
+export function cuisineKey(cuisine: Cuisine): string {
+  return `#${cuisine}`;
+}
+
+export function spellingKey(spelling: string): string {
+  return `*${spelling}`;
+}
+
+/** Hashed, because a name can be longer than a lexeme. */
+function wholeNameKey(name: string): string {
+  return `!${hash('sha1', nameKey(name), 'base64url').slice(0, 12)}`;
+}
+
+/** The name without its spaces lets "phoduc" and "blt" find "Phở Đức" and "B.L.T.". */
+export function keysOfName(name: string): string[] {
+  return [wholeNameKey(name), ...termsOf(`${name} ${nameKey(name)}`)];
+}
+
+/**
+ * The queries for the three groups of results, in their order: the very name, names in which each
+ * typed word starts a word, and names that need a typo forgiven. No name is in two groups, and a
+ * group that cannot have any is null. `typoKeys` gives the keys that a mistyped word may stand for.
+ */
+export function groupQueries(
+  typed: string,
+  typoKeys: (term: string) => string[],
+  folder = '',
+): (string | null)[] {
+  const whole = lexeme(wholeNameKey(typed), folder);
+  const words = termsOf(typed).map((term) => ({
+    start: `${lexeme(term, folder)}:*`,
+    typos: typoKeys(term).map((key) => lexeme(key, folder)),
+  }));
+  const starts = words.map(({ start }) => start).join(' & ');
+  const forgiving = words.map(({ start, typos }) => `(${[start, ...typos].join(' | ')})`);
+  return [
+    whole,
+    words.length > 0 ? `${starts} & !${whole}` : null,
+    words.some(({ typos }) => typos.length > 0)
+      ? `${forgiving.join(' & ')} & !(${starts}) & !${whole}`
+      : null,
+  ];
+}
