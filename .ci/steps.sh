@@ -31,6 +31,11 @@ start() {
 finish() {
   wait
   [[ -e $work/failed ]] || return 0
+  # Again at the end, where a reader of a shortened log looks.
+  while read -r name; do
+    echo "== The end of $name"
+    tail -n 100 "$work/$name.log" | cut -c 1-300
+  done <"$work/failed"
   echo 'These steps failed:'
   cat "$work/failed"
   exit 1
