@@ -6,7 +6,8 @@ import { createTemplate, serveAlone } from './servers';
 
 export { expect };
 export { expectAccessible, screenshot } from './app';
-export { PASSWORD, httpClient } from '../../server/test/support/http-client';
+export { httpClient } from '../../server/test/support/http-client';
+export { PASSWORD } from '../../server/test/support/sign-up';
 
 /** Every test gets a real server with data of its own. */
 export const test = base.extend({

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { api, fromValues } from '@food/core';
 import { afterAll, beforeAll } from 'vitest';
 import { buildApp } from '../../src/app';
 import { features } from '../../src/features';
@@ -9,8 +8,9 @@ import { localClient } from '../../src/http/local-client';
 import { openServices } from '../../src/services';
 import { readSettings } from '../../src/settings';
 import { createDatabase, postgresUrl } from './database';
+import { signUp } from './sign-up';
 
-export const PASSWORD = 'correct horse battery';
+export { PASSWORD } from './sign-up';
 
 /** The real server on an empty database, with a clock that tests can set. */
 export async function openCommunity(variables = {}) {
@@ -26,7 +26,6 @@ export async function openCommunity(variables = {}) {
   const services = await openServices({ ...settings, inMemory: true }, () => setTime ?? new Date());
   const app = await buildApp(services);
   const stranger = localClient(app);
-  let dinerCount = 0;
 
   return {
     app,
@@ -37,25 +36,7 @@ export async function openCommunity(variables = {}) {
     setTime(time) {
       setTime = time === null ? null : new Date(time);
     },
-    /** A signed-in diner. `taste` is six values, or `null` for one who has not set it. */
-    async diner({ taste = [3, 3, 3, 3, 3, 3], cuisines = ['thai'], dietary = [], ...given } = {}) {
-      dinerCount += 1;
-      const handle = given.handle ?? `diner_${dinerCount}`;
-      const body = {
-        handle,
-        email: `${handle}@example.com`,
-        password: PASSWORD,
-        displayName: `Diner ${dinerCount}`,
-        timeZone: 'UTC',
-        ...given,
-      };
-      const { token, user } = await stranger.call(api.signUp, { body });
-      const client = localClient(app, token);
-      if (taste) {
-        await client.call(api.saveTaste, { body: { ...fromValues(taste), cuisines, dietary } });
-      }
-      return { ...client, id: user.id, handle: user.handle, email: user.email };
-    },
+    diner: (details) => signUp((token) => localClient(app, token), details),
     /** Runs an admin command, and resolves to the lines that it printed. */
     async admin(name, argument = '') {
       const lines = [];

@@ -1,6 +1,5 @@
-import { api, fromValues, pathOf, type Answer, type Route, type Sent } from '@food/core';
-
-export const PASSWORD = 'correct horse battery';
+import { api, pathOf, type Answer, type Route, type Sent } from '@food/core';
+import { signUp } from './sign-up';
 
 /** Calls a running server through the routes of the contract. */
 export function httpClient(url: string, token: string | null = null) {
@@ -67,27 +66,7 @@ export function httpClient(url: string, token: string | null = null) {
   return { token, send, call, upload, beginUpload, uploadOffset, sendChunk };
 }
 
-let dinerCount = 0;
-
-/** A new, signed-in diner. `taste` is six values, or `null` for one who has not set it. */
-export async function signUpAt(
-  url: string,
-  { taste = [3, 3, 3, 3, 3, 3], cuisines = ['thai'], dietary = [], ...given } = {},
-) {
-  dinerCount += 1;
-  const handle = given.handle ?? `diner_${dinerCount}`;
-  const body = {
-    handle,
-    email: `${handle}@example.com`,
-    password: PASSWORD,
-    displayName: `Diner ${dinerCount}`,
-    timeZone: 'UTC',
-    ...given,
-  };
-  const { token, user } = await httpClient(url).call(api.signUp, { body });
-  const client = httpClient(url, token);
-  if (taste) {
-    await client.call(api.saveTaste, { body: { ...fromValues(taste), cuisines, dietary } });
-  }
-  return { ...client, ...body, id: user.id };
+/** A new, signed-in diner on a running server. */
+export function signUpAt(url: string, details = {}) {
+  return signUp((token) => httpClient(url, token), details);
 }
