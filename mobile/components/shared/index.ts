@@ -10,6 +10,8 @@ export { Icon, IconTile, type IconName } from './Icon';
 export { LeaveGuard, leaveSaved } from './LeaveGuard';
 export { afterOverlays } from './overlayQueue';
 export { MoreFooter, PagedList } from './PagedList';
+export { Pager } from './Pager';
+export { PersonLink } from './PersonLink';
 export { Photo } from './Photo';
 export { Pill, PillRow } from './Pill';
 export { pullToRefresh } from './refreshControl';

@@ -1,7 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
-import { Icon, Photo, Tag, type IconName } from '@/components/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, Pager, Photo, type IconName } from '@/components/shared';
 import { t } from '@/lib/i18n';
+
+const PHOTO_HEIGHT = 208;
 
 interface Props {
   name: string;
@@ -12,50 +14,22 @@ interface Props {
   children: ReactNode;
 }
 
-function Photos({ name, photoPaths }: Pick<Props, 'name' | 'photoPaths'>): ReactElement {
-  const [width, setWidth] = useState(0);
-  const [shown, setShown] = useState(0);
-  const total = photoPaths.length;
-  return (
-    <View
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      className="h-52 bg-field"
-    >
-      <ScrollView
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
-        tabIndex={Platform.OS === 'web' && total > 1 ? 0 : undefined}
-      >
-        {photoPaths.map((path, place) => (
-          <Photo
-            key={path}
-            path={path}
-            label={t('match.venue.photo', { number: place + 1, total, name })}
-            className="h-52"
-            style={{ width }}
-          />
-        ))}
-      </ScrollView>
-      {total > 1 && (
-        <Tag
-          tone="grey"
-          label={t('match.venue.photoCount', { number: shown + 1, total })}
-          className="absolute right-3 top-3"
-        />
-      )}
-    </View>
-  );
-}
-
 /** The top of the Venue and Dish screens. */
-export function Hero({ icon, children, ...photos }: Props): ReactElement {
+export function Hero({ name, photoPaths, icon, children }: Props): ReactElement {
   return (
     <View className="-mx-4 -mb-1 -mt-3">
-      {photos.photoPaths.length > 0 ? (
-        <Photos {...photos} />
+      {photoPaths.length > 0 ? (
+        <Pager
+          items={photoPaths}
+          style={{ height: PHOTO_HEIGHT }}
+          page={(path, frame, index) => (
+            <Photo
+              path={path}
+              label={t('match.venue.photo', { number: index + 1, total: photoPaths.length, name })}
+              style={frame}
+            />
+          )}
+        />
       ) : (
         <View className="h-24 items-end justify-center bg-mint pr-8">
           <Icon name={icon} size={48} tone="leaf" />
