@@ -56,9 +56,9 @@ test('a first social sign-in picks a handle, and its code works once, for its ow
   const finish = (more) =>
     stranger.send(api.finishSocialSignIn, { body: { code, verifier, ...more } });
   const newcomer = { handle: 'social', displayName: 'Social', timeZone: 'UTC' };
-  expect((await finish({ newcomer, verifier: 'w'.repeat(43) })).status).toBe(422);
+  expect((await finish({ ...newcomer, verifier: 'w'.repeat(43) })).status).toBe(422);
   expect((await finish({})).body.error.code).toBe('handle_needed');
-  expect((await finish({ newcomer })).body.user.handle).toBe('social');
+  expect((await finish(newcomer)).body.user.handle).toBe('social');
   expect((await finish({})).status).toBe(422);
 });
 

@@ -9,6 +9,10 @@ export const DELETION_WAIT_DAYS = 29;
 export const APP_SCHEME = 'fooddiscovery';
 /** The app's screen that a social sign-in comes back to, under its scheme or the web address. */
 export const SOCIAL_RETURN_PATH = 'signed-in';
+/** What that address carries as `error` when it has no `code`. */
+export type SocialFailure = 'declined' | 'expired' | 'failed';
+
+export const RESET_CODE_MINUTES = 15;
 
 const resetCode = z
   .string('Enter the code.')
@@ -76,14 +80,9 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/social/finish',
     summary:
-      'Trade the code for a token. A first sign-in gets 409 `handle_needed` without `newcomer`',
+      'Trade the code for a token. A first sign-in gets 409 `handle_needed` without a handle, name and time zone',
     access: 'public',
-    body: z.object({
-      code: secret,
-      verifier: secret,
-      newcomer: newcomer.optional(),
-      cancelDeletion,
-    }),
+    body: newcomer.partial().extend({ code: secret, verifier: secret, cancelDeletion }),
     response: signedIn,
   }),
   exportMyData: route({

@@ -21,6 +21,7 @@ export const problem = z.object({
     message: z.string().describe('Fit to show'),
     fields: z.record(z.string(), z.string()).optional().describe('A message for each bad field'),
     venueId: z.string().optional().describe('With `already_listed`'),
+    suggestedName: z.string().optional().describe('With `handle_needed`, if the provider gave one'),
   }),
 });
 export type Problem = z.output<typeof problem>['error'];

@@ -1,17 +1,17 @@
 import { api, DELETION_WAIT_DAYS } from '@food/core';
-import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
-import { accountByHandle, lockPerson } from '../auth/people';
+import { accountByHandle, lockPerson, type UserRow } from '../auth/people';
 import { endSessions } from '../auth/sessions';
-import { follows, idempotencyKeys, reviews, socialIdentities, users, venues } from '../db/schema';
+import { follows, idempotencyKeys, reviews, users, venues } from '../db/schema';
 import { transact, type Transaction } from '../db/transact';
 import type { Command } from '../feature';
 import { recounting, recountingPerson } from '../figures/recount';
 import { write } from '../http/endpoint';
 import { forgetMediaOf } from '../media/attach';
+import { endOffersOf } from '../owners/offers';
 import type { Services } from '../services';
-import { revoke } from './providers';
-import { providerOf } from './social';
+import { forgetIdentitiesOf } from './identities';
 
 /** Takes a person, whose row is locked, out of every list and figure. */
 export async function withdraw(transaction: Transaction, userId: string): Promise<void> {
@@ -28,31 +28,22 @@ export const requestDeletion = write(api.requestDeletion, async (writing) => {
 });
 
 /** Their venues stay, unclaimed, without what they said as the owner. */
-async function releaseVenues({ db, changedVenues }: Transaction, ownerId: string): Promise<void> {
+async function releaseVenues(transaction: Transaction, ownerId: string): Promise<void> {
+  const { db, changedVenues } = transaction;
   const released = await db
     .update(venues)
     .set({ ownerId: null, dietarySource: 'diner' })
     .where(eq(venues.ownerId, ownerId))
     .returning({ id: venues.id });
   const ids = released.map(({ id }) => id);
-  await db
-    .update(reviews)
-    .set({ ownerReply: null, repliedAt: null })
-    .where(and(inArray(reviews.venueId, ids), isNotNull(reviews.ownerReply)));
+  await endOffersOf(transaction, ids);
+  const answered = and(inArray(reviews.venueId, ids), isNotNull(reviews.ownerReply));
+  // The answer to a reviewer's edit, kept for its repeat, quotes the reply.
+  await db.execute(sql`delete from ${idempotencyKeys} using ${reviews}
+    where ${answered} and ${idempotencyKeys.userId} = ${reviews.authorId}
+      and strpos(${idempotencyKeys.answer}, ${reviews.id}::text) > 0`);
+  await db.update(reviews).set({ ownerReply: null, repliedAt: null }).where(answered);
   for (const id of ids) changedVenues.add(id);
-}
-
-async function revokeAfterCommit(transaction: Transaction, userId: string): Promise<void> {
-  const identities = await transaction.db
-    .select()
-    .from(socialIdentities)
-    .where(eq(socialIdentities.userId, userId));
-  for (const { provider: id, revocableToken } of identities) {
-    const provider = providerOf(transaction.services, id);
-    if (provider && revocableToken) {
-      transaction.afterCommit.push(() => revoke(provider, revocableToken));
-    }
-  }
 }
 
 /** Removes a withdrawn person. Every table that names them follows their row by its foreign key. */
@@ -60,7 +51,7 @@ export async function erase(transaction: Transaction, userId: string): Promise<v
   const { db } = transaction;
   await releaseVenues(transaction, userId);
   await forgetMediaOf(transaction, userId);
-  await revokeAfterCommit(transaction, userId);
+  await forgetIdentitiesOf(transaction, userId);
   // An answer that is kept for someone else's repeat may describe them.
   await db.delete(idempotencyKeys).where(sql`strpos(${idempotencyKeys.answer}, ${userId}) > 0`);
   const theirFollows = or(eq(follows.followerId, userId), eq(follows.followeeId, userId));
@@ -69,32 +60,40 @@ export async function erase(transaction: Transaction, userId: string): Promise<v
   );
 }
 
-/** Purges an account whose request, made by `requestedBy`, still stands once its row is locked. */
-function purge(services: Services, userId: string, requestedBy: Date): Promise<boolean> {
+/** Purges an account that is still due once its row is locked, as a sign-in locks it to cancel. */
+function purge(
+  services: Services,
+  userId: string,
+  isDue: (user: UserRow) => boolean,
+): Promise<boolean> {
   return transact(services, async (transaction) => {
-    const requestedAt = (await lockPerson(transaction.db, userId))?.deletionRequestedAt;
-    if (!requestedAt || requestedAt > requestedBy) return false;
+    const user = await lockPerson(transaction.db, userId);
+    if (!user || !isDue(user)) return false;
     await erase(transaction, userId);
     return true;
   });
 }
 
 export async function purgeDueAccounts(services: Services): Promise<void> {
-  const requestedBy = subDays(services.clock(), DELETION_WAIT_DAYS);
+  const requestedBy = subHours(services.clock(), DELETION_WAIT_DAYS * 24);
   const due = await services.db
     .select({ id: users.id })
     .from(users)
     .where(lte(users.deletionRequestedAt, requestedBy));
-  for (const { id } of due) await purge(services, id, requestedBy).catch(services.logFault);
+  const isDue = ({ deletionRequestedAt }: UserRow): boolean =>
+    deletionRequestedAt !== null && deletionRequestedAt <= requestedBy;
+  for (const { id } of due) await purge(services, id, isDue).catch(services.logFault);
 }
 
 export const purgeCommand: Command = {
   name: 'purge-account',
   argument: 'HANDLE',
-  summary: 'Carry out a requested deletion now',
+  summary: 'Carry out a requested deletion now, or delete a suspended account',
   run: async (services, handle, print) => {
     const user = await accountByHandle(services.db, handle);
-    if (!user.deletionRequestedAt || !(await purge(services, user.id, user.deletionRequestedAt))) {
+    // A suspended person cannot sign in to ask, and so asks the operator.
+    const isDue = (row: UserRow): boolean => Boolean(row.deletionRequestedAt ?? row.suspendedAt);
+    if (!(await purge(services, user.id, isDue))) {
       throw new Error(`${user.handle} has not asked for deletion.`);
     }
     print(`${user.handle} is purged.`);

@@ -4,6 +4,7 @@ import { open } from '../http/endpoint';
 import { contextOf } from '../services';
 import { purgeCommand, purgeDueAccounts, requestDeletion } from './deletion';
 import { exportMyData } from './export';
+import { revokeForLeavers } from './identities';
 import { passwordEndpoints, resetPasswordCommand } from './passwords';
 import { dropLapsedAttempts, mountCallback, socialEndpoints } from './social';
 
@@ -22,6 +23,7 @@ export const accountFeature: Feature = {
   endpoints: [getService, ...passwordEndpoints, ...socialEndpoints, exportMyData, requestDeletion],
   mount: mountCallback,
   jobs: [
+    { name: 'revoke-for-leavers', cron: '15 * * * *', run: revokeForLeavers },
     { name: 'purge-accounts', cron: '20 * * * *', run: purgeDueAccounts },
     {
       name: 'drop-lapsed-sign-ins',

@@ -1,21 +1,20 @@
 import { randomInt } from 'node:crypto';
-import { api } from '@food/core';
+import { api, RESET_CODE_MINUTES } from '@food/core';
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import { createTransport } from 'nodemailer';
 import { hashPassword, passwordMatches } from '../auth/passwords';
-import { accountByHandle } from '../auth/people';
+import { accountByHandle, lockPerson } from '../auth/people';
 import { endSessions } from '../auth/sessions';
 import type { Db } from '../db/database';
 import { passwordResets, users } from '../db/schema';
 import { transact } from '../db/transact';
 import type { Command } from '../feature';
 import { open, preparedWrite } from '../http/endpoint';
-import { conflict, invalid } from '../http/refusal';
+import { conflict, invalid, type Refusal } from '../http/refusal';
 import type { Context } from '../services';
 import type { AccountSettings } from './settings';
 
-const CODE_MINUTES = 15;
 const MAX_TRIES = 5;
 /** No 0 or O, and no 1, I or L. */
 const READABLE = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -36,24 +35,28 @@ async function storePassword(
   await endSessions(db, userId, keptTokenHash);
 }
 
-/** Gives an account a random password, for the operator to pass on. */
-export async function assignPassword(db: Db, userId: string): Promise<string> {
-  const password = [4, 4, 4, 4].map(readableSecret).join('-').toLowerCase();
-  await storePassword(db, userId, await hashPassword(password));
-  return password;
+function wrongPassword(): Refusal {
+  return invalid({ currentPassword: 'That is not your current password.' });
+}
+
+function wrongCode(): Refusal {
+  return invalid({ code: 'That code is wrong or has expired. Check it, or ask for a new one.' });
 }
 
 const changePassword = preparedWrite(
   api.changePassword,
   async ({ db, viewer }, { body }) => {
     const [user] = await db.select().from(users).where(eq(users.id, viewer.id));
-    if (!(await passwordMatches(user?.passwordHash, body.currentPassword))) {
-      throw invalid({ currentPassword: 'That is not your current password.' });
+    if (!user?.passwordHash) {
+      throw conflict('no_password', 'This account signs in through a provider, not by password.');
     }
-    return hashPassword(body.newPassword);
+    if (!(await passwordMatches(user.passwordHash, body.currentPassword))) throw wrongPassword();
+    return { checked: user.passwordHash, next: await hashPassword(body.newPassword) };
   },
-  async ({ db, viewer }, _, passwordHash) => {
-    await storePassword(db, viewer.id, passwordHash, viewer.tokenHash);
+  async ({ db, viewer }, _, { checked, next }) => {
+    // A reset may have come between the check and the lock, and the old password must not undo it.
+    if ((await lockPerson(db, viewer.id))?.passwordHash !== checked) throw wrongPassword();
+    await storePassword(db, viewer.id, next, viewer.tokenHash);
     return {};
   },
 );
@@ -84,7 +87,7 @@ async function mailCode(
     subject: 'Your Food Discovery code',
     text: [
       `Your code for a new password is ${code}.`,
-      `It works for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this mail.`,
+      `It works for ${RESET_CODE_MINUTES} minutes. If you did not ask for it, ignore this mail.`,
     ].join('\n\n'),
   });
 }
@@ -108,17 +111,21 @@ const resetPassword = open(api.resetPassword, async ({ services, db, now }, { bo
       and(
         eq(passwordResets.userId, sql`(select id from users where email = ${body.email})`),
         lt(passwordResets.wrongTries, MAX_TRIES),
-        gt(passwordResets.createdAt, subMinutes(now, CODE_MINUTES)),
+        gt(passwordResets.createdAt, subMinutes(now, RESET_CODE_MINUTES)),
       ),
     )
     .returning();
-  if (!(await passwordMatches(reset?.codeHash, body.code)) || !reset) {
-    throw invalid({ code: 'That code is wrong or has expired. Check it, or ask for a new one.' });
-  }
+  if (!(await passwordMatches(reset?.codeHash, body.code)) || !reset) throw wrongCode();
   const passwordHash = await hashPassword(body.newPassword);
-  await transact(services, (transaction) =>
-    storePassword(transaction.db, reset.userId, passwordHash),
-  );
+  await transact(services, async ({ db }) => {
+    await lockPerson(db, reset.userId);
+    const unused = and(
+      eq(passwordResets.userId, reset.userId),
+      eq(passwordResets.codeHash, reset.codeHash),
+    );
+    if ((await db.$count(passwordResets, unused)) === 0) throw wrongCode();
+    await storePassword(db, reset.userId, passwordHash);
+  });
   return {};
 });
 
@@ -130,9 +137,12 @@ export const resetPasswordCommand: Command = {
   summary: 'Give an account a new random password, and end its sign-ins',
   run: async (services, handle, print) => {
     const user = await accountByHandle(services.db, handle);
-    if (!user.email)
+    if (!user.email) {
       throw new Error(`${user.handle} signs in through a provider, not by password.`);
-    const password = await transact(services, ({ db }) => assignPassword(db, user.id));
+    }
+    const password = [4, 4, 4, 4].map(readableSecret).join('-').toLowerCase();
+    const passwordHash = await hashPassword(password);
+    await transact(services, ({ db }) => storePassword(db, user.id, passwordHash));
     print(`The new password of ${user.handle} is ${password}`);
   },
 };

@@ -1,5 +1,8 @@
-import { importPKCS8, SignJWT } from 'jose';
+import { newcomer } from '@food/core';
+import { SignJWT } from 'jose';
 import * as oidc from 'openid-client';
+import { z } from 'zod';
+import type { Services } from '../services';
 import type { AppleKey, Provider } from './settings';
 
 export const CALLBACK_PATH = '/v1/auth/social/callback';
@@ -14,6 +17,16 @@ interface Checks {
   pkceVerifier: string;
 }
 
+export interface Identity {
+  subject: string;
+  suggestedName: string | null;
+  revocableToken: string | null;
+}
+
+export function providerOf({ settings }: Services, id: string | undefined): Provider | undefined {
+  return settings.account.providers.find((provider) => provider.id === id);
+}
+
 function isApple(provider: Provider): boolean {
   return typeof provider.credential !== 'string';
 }
@@ -26,7 +39,7 @@ async function signAppleSecret(clientId: string, key: AppleKey): Promise<string>
     .setAudience(APPLE_AUDIENCE)
     .setIssuedAt()
     .setExpirationTime('5m')
-    .sign(await importPKCS8(key.privateKey, 'ES256'));
+    .sign(key.privateKey);
 }
 
 async function discover({ issuer, clientId, credential }: Provider): Promise<oidc.Configuration> {
@@ -42,15 +55,33 @@ async function discover({ issuer, clientId, credential }: Provider): Promise<oid
 }
 
 export async function authorizationUrl(provider: Provider, checks: Checks): Promise<string> {
-  return oidc.buildAuthorizationUrl(await discover(provider), {
+  const url = oidc.buildAuthorizationUrl(await discover(provider), {
     redirect_uri: provider.publicUrl + CALLBACK_PATH,
-    scope: 'openid',
     state: checks.state,
     nonce: checks.nonce,
     code_challenge: await oidc.calculatePKCECodeChallenge(checks.pkceVerifier),
     code_challenge_method: 'S256',
-    ...(isApple(provider) && { response_mode: 'form_post' }),
-  }).href;
+    // Apple has a scope of its own for the name, and gives it only by a form post.
+    ...(isApple(provider)
+      ? { scope: 'openid name', response_mode: 'form_post' }
+      : { scope: 'openid profile' }),
+  });
+  // Apple documents `%20` between scopes, and not `+`.
+  return url.href.replaceAll('+', '%20');
+}
+
+const appleUser = z.object({
+  name: z.object({ firstName: z.string().nullish(), lastName: z.string().nullish() }),
+});
+
+/** Apple keeps the name out of the ID token. It posts it as JSON, at the first sign-in alone. */
+function nameInForm(answer: URLSearchParams): string | null {
+  try {
+    const { firstName, lastName } = appleUser.parse(JSON.parse(answer.get('user') ?? '')).name;
+    return [firstName, lastName].join(' ');
+  } catch {
+    return null;
+  }
 }
 
 /** Who the provider says signed in, from the parameters of its redirect or form post. */
@@ -58,7 +89,7 @@ export async function identify(
   provider: Provider,
   answer: URLSearchParams,
   checks: Checks,
-): Promise<{ subject: string; revocableToken: string | null }> {
+): Promise<Identity> {
   const tokens = await oidc.authorizationCodeGrant(
     await discover(provider),
     new URL(`${provider.publicUrl}${CALLBACK_PATH}?${answer.toString()}`),
@@ -68,12 +99,16 @@ export async function identify(
       pkceCodeVerifier: checks.pkceVerifier,
     },
   );
-  const subject = tokens.claims()?.sub;
-  if (!subject) throw new Error(`${provider.name} sent no ID token`);
-  return { subject, revocableToken: (isApple(provider) && tokens.refresh_token) || null };
+  const claims = tokens.claims();
+  if (!claims) throw new Error(`${provider.name} sent no ID token`);
+  const name = isApple(provider) ? nameInForm(answer) : claims.name;
+  return {
+    subject: claims.sub,
+    suggestedName: newcomer.shape.displayName.safeParse(name).data ?? null,
+    revocableToken: (isApple(provider) && tokens.refresh_token) || null,
+  };
 }
 
-/** Apple asks that an app gives up its access when the account is deleted. */
 export async function revoke(provider: Provider, token: string): Promise<void> {
   await oidc.tokenRevocation(await discover(provider), token, { token_type_hint: 'refresh_token' });
 }

@@ -1,10 +1,11 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
 
 /** Apple has no fixed client secret: each one is signed with this key. */
 export interface AppleKey {
   teamId: string;
   keyId: string;
-  privateKey: string;
+  privateKey: KeyObject;
 }
 
 export interface Provider {
@@ -30,8 +31,8 @@ type Variables = NodeJS.ProcessEnv;
 const text = z.string();
 const webUrl = z.url({ protocol: /^https?$/, error: 'an http or https address' });
 const smtpUrl = z.url({ protocol: /^smtps?$/, error: 'an smtp or smtps address' });
-const issuerUrl = webUrl.regex(
-  /^https:|^http:\/\/(localhost|127\.0\.0\.1)[:/]/,
+const secureUrl = webUrl.regex(
+  /^https:|^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$)/,
   'an https address, unless it is on this machine',
 );
 
@@ -49,20 +50,41 @@ function required(variables: Variables, name: string, shape: z.ZodType<string> =
   return value;
 }
 
+/** The text of Apple's `.p8` file. A file of settings holds it on one line, with `\n` for a break. */
+function readAppleKey(pem: string): KeyObject {
+  try {
+    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
+    if (key.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key;
+  } catch {
+    // The message below says more to an operator than OpenSSL's does.
+  }
+  throw new Error('OIDC_APPLE_PRIVATE_KEY must be the text of the .p8 file from Apple.');
+}
+
+/** A code must not cross a network in the clear, unless the operator's address says otherwise. */
+function requiringTls(address: string): string {
+  const url = new URL(address);
+  const onThisMachine = ['localhost', '127.0.0.1', '[::1]'].includes(url.hostname);
+  if (!onThisMachine && !url.searchParams.has('requireTLS')) {
+    url.searchParams.set('requireTLS', 'true');
+  }
+  return url.href;
+}
+
 function readProvider(variables: Variables, id: string): Provider {
   const prefix = `OIDC_${id.toUpperCase()}_`;
   const setting = (name: string): string => required(variables, prefix + name);
   return {
     id,
     name: optional(variables, `${prefix}NAME`, text) ?? id.replace(/^./, (c) => c.toUpperCase()),
-    issuer: new URL(required(variables, `${prefix}ISSUER`, issuerUrl)),
+    issuer: new URL(required(variables, `${prefix}ISSUER`, secureUrl)),
     clientId: setting('CLIENT_ID'),
     credential:
       id === 'apple'
         ? {
             teamId: setting('TEAM_ID'),
             keyId: setting('KEY_ID'),
-            privateKey: setting('PRIVATE_KEY').replaceAll('\\n', '\n'),
+            privateKey: readAppleKey(setting('PRIVATE_KEY')),
           }
         : setting('CLIENT_SECRET'),
     publicUrl: new URL(required(variables, 'PUBLIC_URL', webUrl)).origin,
@@ -76,7 +98,7 @@ export function readAccountSettings(variables: Variables): AccountSettings {
     termsUrl: optional(variables, 'TERMS_URL', webUrl),
     privacyUrl: optional(variables, 'PRIVACY_URL', webUrl),
     contactEmail: optional(variables, 'CONTACT_EMAIL', z.email('an email address')),
-    mail: smtp ? { smtpUrl: smtp, from: required(variables, 'MAIL_FROM') } : null,
-    providers: providerIds.map((id) => readProvider(variables, id)),
+    mail: smtp ? { smtpUrl: requiringTls(smtp), from: required(variables, 'MAIL_FROM') } : null,
+    providers: [...new Set(providerIds)].map((id) => readProvider(variables, id)),
   };
 }

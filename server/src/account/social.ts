@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import formbody from '@fastify/formbody';
-import { api, APP_SCHEME, SOCIAL_RETURN_PATH } from '@food/core';
+import { api, APP_SCHEME, SOCIAL_RETURN_PATH, type SocialFailure } from '@food/core';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, gt, isNull, lte } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, type SQL } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { admit, createAccount } from '../auth/admission';
 import { lockPerson } from '../auth/people';
@@ -10,47 +10,49 @@ import { hashSecret, newSecret } from '../auth/sessions';
 import { socialAttempts, socialIdentities } from '../db/schema';
 import { transact } from '../db/transact';
 import { open } from '../http/endpoint';
-import { conflict, invalid, Refusal } from '../http/refusal';
+import { conflict, invalid, type Refusal } from '../http/refusal';
 import { contextOf, type Context, type Services } from '../services';
-import { authorizationUrl, CALLBACK_PATH, identify } from './providers';
-import type { Provider } from './settings';
+import { authorizationUrl, CALLBACK_PATH, identify, providerOf } from './providers';
 
+/** For the provider's page, and then again for choosing a handle. */
 const ATTEMPT_MINUTES = 15;
-
-export function providerOf({ settings }: Services, id: string | undefined): Provider | undefined {
-  return settings.account.providers.find((provider) => provider.id === id);
-}
+/** The standard's word for a person who said no, and Apple's. */
+const DECLINED = ['access_denied', 'user_cancelled_authorize'];
 
 function lapsed(): Refusal {
-  return invalid({ code: 'This sign-in has expired. Go back to the app and start again.' });
+  return invalid({ code: 'This sign-in has expired. Go back and start again.' });
+}
+
+function isIdentity(provider: string, subject: string): SQL | undefined {
+  return and(eq(socialIdentities.provider, provider), eq(socialIdentities.subject, subject));
 }
 
 const start = open(api.startSocialSignIn, async ({ services, db, now }, { body }) => {
   const provider = providerOf(services, body.provider);
   if (!provider) throw invalid({ provider: 'This server does not offer that way to sign in.' });
-  const checks = { state: newSecret(), nonce: newSecret(), pkceVerifier: newSecret() };
+  // The state names the client, so that even an attempt long forgotten leads back to the right one.
+  const state = `${body.client}.${newSecret()}`;
+  const checks = { state, nonce: newSecret(), pkceVerifier: newSecret() };
   const url = await authorizationUrl(provider, checks).catch((error: unknown) => {
     services.logFault(error);
-    const message = `${provider.name} is not answering. Try again later.`;
-    throw new Refusal(503, { code: 'provider_down', message });
+    // Not a 503, which would tell the app that this server is away.
+    throw conflict('provider_down', `${provider.name} is not answering. Try again later.`);
   });
   await db.insert(socialAttempts).values({
-    stateHash: hashSecret(checks.state),
+    stateHash: hashSecret(state),
     nonce: checks.nonce,
     pkceVerifier: checks.pkceVerifier,
     provider: provider.id,
-    client: body.client,
     appChallenge: body.challenge,
     expiresAt: addMinutes(now, ATTEMPT_MINUTES),
   });
   return { url };
 });
 
-/** Takes the provider's answer, and gives the address in our own app to go on to. */
 async function takeAnswer(
   { services, db, now }: Context,
   answer: URLSearchParams,
-): Promise<string> {
+): Promise<{ code: string } | { error: SocialFailure }> {
   const state = answer.get('state') ?? '';
   const unanswered = and(
     eq(socialAttempts.stateHash, hashSecret(state)),
@@ -59,19 +61,29 @@ async function takeAnswer(
   );
   const [attempt] = await db.select().from(socialAttempts).where(unanswered);
   const provider = providerOf(services, attempt?.provider);
-  if (!attempt || !provider) throw lapsed();
+  if (!attempt || !provider) return { error: 'expired' };
+  if (DECLINED.includes(answer.get('error') ?? '')) return { error: 'declined' };
 
-  const app = attempt.client === 'web' ? `${provider.publicUrl}/` : `${APP_SCHEME}://`;
-  const screen = app + SOCIAL_RETURN_PATH;
-  if (answer.has('error')) return `${screen}?error=declined`;
   const identity = await identify(provider, answer, { ...attempt, state }).catch(services.logFault);
-  if (!identity) return `${screen}?error=failed`;
+  if (!identity) return { error: 'failed' };
+  // Apple has granted access anew, even if the person goes on to let their deletion stand.
+  if (identity.revocableToken) {
+    await db
+      .update(socialIdentities)
+      .set({ revocableToken: identity.revocableToken })
+      .where(isIdentity(provider.id, identity.subject));
+  }
   const code = newSecret();
   await db
     .update(socialAttempts)
-    .set({ ...identity, codeHash: hashSecret(code) })
+    .set({ ...identity, codeHash: hashSecret(code), expiresAt: addMinutes(now, ATTEMPT_MINUTES) })
     .where(unanswered);
-  return `${screen}?code=${code}`;
+  return { code };
+}
+
+/** One of our own two addresses, whatever the request holds. */
+function returnAddress(state: string | null): string {
+  return (state?.startsWith('phone.') ? `${APP_SCHEME}://` : '/') + SOCIAL_RETURN_PATH;
 }
 
 /** Most providers redirect to the callback; Apple posts a form to it. */
@@ -85,7 +97,10 @@ export async function mountCallback(app: FastifyInstance, services: Services): P
       handler: async (request, reply) => {
         const fields = Object.entries(Object(request.body ?? request.query) as object);
         const answer = new URLSearchParams(fields.filter(([, value]) => typeof value === 'string'));
-        return reply.redirect(await takeAnswer(contextOf(services), answer), 303);
+        const outcome = new URLSearchParams(await takeAnswer(contextOf(services), answer));
+        return reply
+          .header('cache-control', 'no-store')
+          .redirect(`${returnAddress(answer.get('state'))}?${outcome.toString()}`, 303);
       },
     });
   });
@@ -108,28 +123,24 @@ const finish = open(api.finishSocialSignIn, ({ services }, { body }) =>
       .returning();
     if (!attempt?.subject) throw lapsed();
     const { provider, subject, revocableToken } = attempt;
-    const [identity] = await db
-      .select()
-      .from(socialIdentities)
-      .where(and(eq(socialIdentities.provider, provider), eq(socialIdentities.subject, subject)));
+    const [identity] = await db.select().from(socialIdentities).where(isIdentity(provider, subject));
+    const known = identity && (await lockPerson(db, identity.userId));
+    if (known) return admit(transaction, known, body.cancelDeletion);
 
-    let user = identity && (await lockPerson(db, identity.userId));
-    if (!user) {
-      if (!body.newcomer) throw conflict('handle_needed', 'Choose a handle to finish signing up.');
-      user = await createAccount(transaction, body.newcomer);
+    const { handle, displayName, timeZone } = body;
+    if (!handle || !displayName || !timeZone) {
+      const suggestedName = attempt.suggestedName ?? undefined;
+      throw conflict('handle_needed', 'Choose a handle to finish signing up.', { suggestedName });
     }
+    const user = await createAccount(transaction, { handle, displayName, timeZone });
     const linked = await db
       .insert(socialIdentities)
       .values({ provider, subject, revocableToken, userId: user.id })
-      .onConflictDoUpdate({
-        target: [socialIdentities.provider, socialIdentities.subject],
-        set: { revocableToken },
-        setWhere: eq(socialIdentities.userId, user.id),
-      })
+      .onConflictDoNothing()
       .returning();
     // The same person finished a first sign-in on another device in this moment.
     if (linked.length === 0) throw lapsed();
-    return admit(transaction, user, body.cancelDeletion);
+    return admit(transaction, user, false);
   }),
 );
 

@@ -1,9 +1,11 @@
-import type { SignedIn } from '@food/core';
+import { DELETION_WAIT_DAYS, type SignedIn } from '@food/core';
+import { addHours } from 'date-fns/addHours';
 import { eq } from 'drizzle-orm';
 import { userFigures, users } from '../db/schema';
 import type { Transaction } from '../db/transact';
 import { recountingPerson } from '../figures/recount';
-import { conflict, forbidden } from '../http/refusal';
+import { conflict, forbidden, type Refusal } from '../http/refusal';
+import { indexPeople } from '../search/entries';
 import { loadMe } from './me';
 import { handleTaken, hasHandle, type UserRow } from './people';
 import { startSession } from './sessions';
@@ -14,12 +16,14 @@ type NewAccount = Pick<
 >;
 
 export async function createAccount(
-  { db, now }: Transaction,
+  { services, db, now }: Transaction,
   fields: NewAccount,
 ): Promise<UserRow> {
+  const { termsUrl, privacyUrl } = services.settings.account;
+  const acceptedTerms = [termsUrl, privacyUrl].filter((address) => address !== null);
   const [user] = await db
     .insert(users)
-    .values({ ...fields, createdAt: now })
+    .values({ ...fields, acceptedTerms, createdAt: now })
     .onConflictDoNothing()
     .returning();
   if (!user) {
@@ -28,7 +32,15 @@ export async function createAccount(
     throw conflict('email_taken', message, { fields: { email: message } });
   }
   await db.insert(userFigures).values({ id: user.id });
+  await indexPeople(db, [user.id]);
   return user;
+}
+
+function deletionPending(requestedAt: Date, timeZone: string): Refusal {
+  const due = addHours(requestedAt, DELETION_WAIT_DAYS * 24);
+  const day = due.toLocaleDateString('en', { dateStyle: 'long', timeZone });
+  const message = `You asked to delete this account. It will be erased for good on ${day}.`;
+  return conflict('deletion_pending', message);
 }
 
 /** Signs in someone who has proved who they are, and whose row this transaction has locked. */
@@ -37,11 +49,12 @@ export async function admit(
   user: UserRow,
   cancelDeletion: boolean,
 ): Promise<SignedIn> {
-  if (user.suspendedAt) throw forbidden('This account is suspended. Contact the operator.');
+  if (user.suspendedAt) {
+    const contact = transaction.services.settings.account.contactEmail ?? 'the operator';
+    throw forbidden(`This account is suspended. Contact ${contact}.`);
+  }
   if (user.deletionRequestedAt) {
-    if (!cancelDeletion) {
-      throw conflict('deletion_pending', 'This account is being deleted. Do you want to keep it?');
-    }
+    if (!cancelDeletion) throw deletionPending(user.deletionRequestedAt, user.timeZone);
     await recountingPerson(transaction, user.id, () =>
       transaction.db.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, user.id)),
     );

@@ -41,6 +41,8 @@ export const users = pgTable(
     sample: boolean().notNull().default(false),
     /** Also when the terms were accepted. */
     createdAt: moment().notNull(),
+    /** The operator's terms and privacy page at that time. */
+    acceptedTerms: text().array().notNull().default([]),
     deletionRequestedAt: moment(),
     suspendedAt: moment(),
   },

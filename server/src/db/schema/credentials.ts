@@ -20,22 +20,22 @@ export const socialIdentities = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, CASCADE),
-    /** Apple's refresh token, kept only to revoke it when the account is purged. */
+    /** Apple's refresh token, kept only to revoke it when the account is deleted. */
     revocableToken: text(),
   },
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
 );
 
-/** A social sign-in under way. The provider's answer fills the last three columns. */
+/** A social sign-in under way. The provider's answer fills the last four columns. */
 export const socialAttempts = pgTable('social_attempts', {
   stateHash: text().primaryKey(),
   provider: text().notNull(),
-  client: text({ enum: ['phone', 'web'] }).notNull(),
   appChallenge: text().notNull(),
   pkceVerifier: text().notNull(),
   nonce: text().notNull(),
   expiresAt: moment().notNull(),
   codeHash: text().unique(),
   subject: text(),
+  suggestedName: text(),
   revocableToken: text(),
 });
