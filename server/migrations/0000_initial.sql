@@ -40,6 +40,7 @@ CREATE TABLE "users" (
 	"notification_switches" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"sample" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"accepted_terms" text[] DEFAULT '{}' NOT NULL,
 	"deletion_requested_at" timestamp (3) with time zone,
 	"suspended_at" timestamp (3) with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
@@ -65,13 +66,13 @@ CREATE TABLE "password_resets" (
 CREATE TABLE "social_attempts" (
 	"state_hash" text PRIMARY KEY NOT NULL,
 	"provider" text NOT NULL,
-	"client" text NOT NULL,
 	"app_challenge" text NOT NULL,
 	"pkce_verifier" text NOT NULL,
 	"nonce" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"code_hash" text,
 	"subject" text,
+	"suggested_name" text,
 	"revocable_token" text,
 	CONSTRAINT "social_attempts_codeHash_unique" UNIQUE("code_hash")
 );

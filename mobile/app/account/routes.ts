@@ -1,13 +1,18 @@
 import type { Routes } from '@/lib/navigation';
+import type { SocialProof } from '@/lib/social/arrival';
 
 export interface AccountParams {
-  ResetPassword: { email?: string } | undefined;
-  ChooseHandle: { code: string };
+  ResetPassword: { email: string };
+  ChooseHandle: SocialProof & { suggestedName?: string };
   ChangePassword: undefined;
 }
 
 export const accountRoutes: Routes<AccountParams> = {
-  ResetPassword: { path: 'reset-password', open: true },
-  ChooseHandle: { path: 'choose-handle', open: true },
-  ChangePassword: { path: 'settings/password' },
+  ResetPassword: {
+    path: 'reset-password',
+    open: true,
+    load: () => import('./ResetPasswordScreen'),
+  },
+  ChooseHandle: { path: 'choose-handle', open: true, load: () => import('./ChooseHandleScreen') },
+  ChangePassword: { path: 'settings/password', load: () => import('./ChangePasswordScreen') },
 };

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
-import { Card, Icon, ListRow, Screen, Text } from '@/components/shared';
+import { OutsideRow } from '@/components/settings/OutsideRow';
+import { Card, Screen, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
 
 const SOURCES = [
@@ -19,12 +19,11 @@ export default function CreditsScreen(): ReactElement {
     <Screen title={t('settings.credits.title')}>
       <Card>
         {SOURCES.map(([source, address]) => (
-          <ListRow
+          <OutsideRow
             key={source}
             title={t(`settings.credits.${source}.name`)}
             hint={t(`settings.credits.${source}.text`)}
-            trailing={<Icon name="external-link" size={18} tone="ink-muted" />}
-            onPress={() => void Linking.openURL(address)}
+            address={address}
           />
         ))}
       </Card>

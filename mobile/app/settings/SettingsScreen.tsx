@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { UnsentItems } from '@/components/offline/UnsentItems';
+import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
+import { DownloadRow } from '@/components/settings/DownloadRow';
 import { HomeCityRow } from '@/components/settings/HomeCityRow';
 import { NotificationToggles } from '@/components/settings/NotificationToggles';
+import { OperatorRows } from '@/components/settings/OperatorRows';
 import { Button, Card, ListRow, Screen, SectionTitle } from '@/components/shared';
 import { askToSignOut } from '@/lib/api';
 import { t } from '@/lib/i18n';
@@ -10,7 +13,7 @@ import { useMe } from '@/stores/session';
 
 export default function SettingsScreen(): ReactElement {
   const nav = useNav();
-  const { taste } = useMe();
+  const { taste, email, hasPassword } = useMe();
   return (
     <Screen title={t('settings.title')}>
       <UnsentItems />
@@ -26,6 +29,25 @@ export default function SettingsScreen(): ReactElement {
       <NotificationToggles />
       <Card>
         <SectionTitle title={t('settings.account')} />
+        {hasPassword && (
+          <ListRow
+            icon="lock"
+            title={t('account.password.title')}
+            hint={email ?? undefined}
+            onPress={() => nav.navigate('ChangePassword')}
+          />
+        )}
+        <ListRow
+          icon="slash"
+          title={t('moderation.blocked.title')}
+          onPress={() => nav.navigate('Blocked')}
+        />
+        <DownloadRow />
+        <DeleteAccountRow />
+      </Card>
+      <Card>
+        <SectionTitle title={t('account.about.title')} />
+        <OperatorRows />
         <ListRow
           icon="info"
           title={t('settings.credits.title')}

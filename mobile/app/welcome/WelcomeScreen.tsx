@@ -3,14 +3,19 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, FormProblem, LinkButton, Text, useForm } from '@/components/shared';
 import { AccountFields, BLANK_ACCOUNT } from '@/components/welcome/AccountFields';
+import { ProviderButtons } from '@/components/welcome/ProviderButtons';
+import { TermsNote } from '@/components/welcome/TermsNote';
+import { useSignIn } from '@/components/welcome/useSignIn';
 import { WelcomeFrame } from '@/components/welcome/WelcomeFrame';
 import { startSession, useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
+import { useNav } from '@/lib/navigation';
 import { deviceTimeZone } from '@/lib/timeZone';
 
 export default function WelcomeScreen(): ReactElement {
+  const nav = useNav();
   const [creating, setCreating] = useState(false);
-  const signIn = useWrite(api.signIn, { errors: 'form' });
+  const signIn = useSignIn(api.signIn);
   const signUp = useWrite(api.signUp, { errors: 'form' });
   const attempt = creating ? signUp : signIn;
   // One form serves both ways in, so that switching keeps what was typed.
@@ -19,11 +24,12 @@ export default function WelcomeScreen(): ReactElement {
 
   const submit = async (): Promise<void> => {
     if (attempt.pending) return;
-    const { email, password } = form.values;
-    const result = creating
-      ? await signUp.run({ body: { ...form.values, timeZone: deviceTimeZone() } })
-      : await signIn.run({ body: { email, password } });
-    if (result.ok) await startSession(result.answer);
+    if (creating) {
+      const result = await signUp.run({ body: { ...form.values, timeZone: deviceTimeZone() } });
+      if (result.ok) await startSession(result.answer);
+    } else {
+      await signIn.run({ email: form.values.email, password: form.values.password });
+    }
   };
 
   return (
@@ -33,14 +39,22 @@ export default function WelcomeScreen(): ReactElement {
       compact={creating}
     >
       <AccountFields form={form} creating={creating} onSubmit={() => void submit()} />
+      {!creating && (
+        <LinkButton
+          label={t('account.reset.forgot')}
+          onPress={() => nav.navigate('ResetPassword', { email: form.values.email })}
+          className="-my-3 self-end"
+        />
+      )}
       <FormProblem form={form} />
-      {creating && <Text variant="caption">{t('welcome.terms')}</Text>}
+      {creating && <TermsNote />}
       <Button
         label={t(`welcome.${mode}.submit`)}
         busy={attempt.pending}
         onPress={() => void submit()}
         className="mt-1"
       />
+      <ProviderButtons />
       <View className="-mt-1 flex-row flex-wrap items-center justify-center gap-x-1.5">
         <Text tone="ink-muted">{t(`welcome.${mode}.switchLead`)}</Text>
         <LinkButton
@@ -52,6 +66,7 @@ export default function WelcomeScreen(): ReactElement {
           }}
         />
       </View>
+      {signIn.question}
     </WelcomeFrame>
   );
 }

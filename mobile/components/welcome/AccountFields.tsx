@@ -2,13 +2,83 @@ import { TEXT_LIMITS } from '@food/core';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useHandleCheck } from '@/components/profile/useHandleCheck';
-import { Field, type Form } from '@/components/shared';
+import { Field, type FieldProps, type Form } from '@/components/shared';
 import { t } from '@/lib/i18n';
 
 export const BLANK_ACCOUNT = { displayName: '', handle: '', email: '', password: '' };
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
-const NEXT = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
+/** For a field whose Enter key moves on to the next. */
+export const NEXT = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
+
+type Unlabelled = Omit<FieldProps, 'label'>;
+
+export function EmailField(props: Unlabelled): ReactElement {
+  return (
+    <Field
+      label={t('welcome.email')}
+      placeholder={t('welcome.emailExample')}
+      inputMode="email"
+      autoComplete="email"
+      // The keychain saves a password under the field that it takes for the user name.
+      textContentType="username"
+      {...VERBATIM}
+      {...props}
+    />
+  );
+}
+
+interface PasswordProps extends FieldProps {
+  /** A password that is being chosen. */
+  fresh?: boolean;
+}
+
+export function PasswordField({ fresh, ...props }: PasswordProps): ReactElement {
+  return (
+    <Field
+      secret
+      hint={fresh ? t('welcome.passwordHint', { min: TEXT_LIMITS.password.min }) : undefined}
+      autoComplete={fresh ? 'new-password' : 'current-password'}
+      enterKeyHint="go"
+      {...props}
+    />
+  );
+}
+
+interface NameProps {
+  form: Pick<Form<{ displayName: string; handle: string }>, 'field' | 'values'>;
+  onDone: () => void;
+}
+
+export function NameFields({ form, onDone }: NameProps): ReactElement {
+  const check = useHandleCheck(form.values.handle);
+  const handle = useRef<TextInput>(null);
+  const handleField = form.field('handle');
+  return (
+    <>
+      <Field
+        label={t('welcome.displayName')}
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={() => handle.current?.focus()}
+        {...NEXT}
+        {...form.field('displayName')}
+      />
+      <Field
+        ref={handle}
+        label={t('welcome.handle')}
+        hint={check.hint}
+        icon="at-sign"
+        autoComplete="off"
+        onSubmitEditing={onDone}
+        {...VERBATIM}
+        {...NEXT}
+        {...handleField}
+        error={handleField.error ?? check.error}
+      />
+    </>
+  );
+}
 
 interface Props {
   form: Form<typeof BLANK_ACCOUNT>;
@@ -18,56 +88,21 @@ interface Props {
 }
 
 export function AccountFields({ form, creating, onSubmit }: Props): ReactElement {
-  const handleCheck = useHandleCheck(creating ? form.values.handle : '');
-  const handle = useRef<TextInput>(null);
   const email = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
   return (
     <>
-      {creating && (
-        <>
-          <Field
-            label={t('welcome.displayName')}
-            autoComplete="name"
-            autoCapitalize="words"
-            onSubmitEditing={() => handle.current?.focus()}
-            {...NEXT}
-            {...form.field('displayName')}
-          />
-          <Field
-            ref={handle}
-            label={t('welcome.handle')}
-            hint={handleCheck.hint}
-            icon="at-sign"
-            autoComplete="off"
-            onSubmitEditing={() => email.current?.focus()}
-            {...VERBATIM}
-            {...NEXT}
-            {...form.field('handle')}
-            error={form.errorOf('handle') ?? handleCheck.error}
-          />
-        </>
-      )}
-      <Field
+      {creating && <NameFields form={form} onDone={() => email.current?.focus()} />}
+      <EmailField
         ref={email}
-        label={t('welcome.email')}
-        placeholder={t('welcome.emailExample')}
-        inputMode="email"
-        autoComplete="email"
-        // The keychain saves a password under the field that it takes for the user name.
-        textContentType="username"
         onSubmitEditing={() => password.current?.focus()}
-        {...VERBATIM}
         {...NEXT}
         {...form.field('email')}
       />
-      <Field
+      <PasswordField
         ref={password}
-        secret
+        fresh={creating}
         label={t('welcome.password')}
-        hint={creating ? t('welcome.passwordHint', { min: TEXT_LIMITS.password.min }) : undefined}
-        autoComplete={creating ? 'new-password' : 'current-password'}
-        enterKeyHint="go"
         onSubmitEditing={onSubmit}
         {...form.field('password')}
       />

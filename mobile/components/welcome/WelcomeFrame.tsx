@@ -25,7 +25,7 @@ function Mark({ size }: { size: number }): ReactElement {
 
 interface Props {
   title: string;
-  lead: string;
+  lead?: string;
   /** A small brand, to leave room for a long form. */
   compact?: boolean;
   children: ReactNode;
@@ -80,9 +80,11 @@ export function WelcomeFrame({ title, lead, compact, children }: Props): ReactEl
             <Text variant="heading" className="text-center">
               {title}
             </Text>
-            <Text tone="ink-muted" className="text-center">
-              {lead}
-            </Text>
+            {Boolean(lead) && (
+              <Text tone="ink-muted" className="text-center">
+                {lead}
+              </Text>
+            )}
           </View>
           {children}
         </View>

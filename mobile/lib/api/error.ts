@@ -7,11 +7,12 @@ export class ApiError extends Error {
   readonly code: string;
   readonly fields: Record<string, string>;
   readonly venueId: string | undefined;
+  readonly suggestedName: string | undefined;
 
   constructor(
     /** 0 where no answer came. */
     readonly status: number,
-    { code, message, fields = {}, venueId }: Problem,
+    { code, message, fields = {}, venueId, suggestedName }: Problem,
     /** How long the server asked us to wait. */
     readonly retryAfterMs = 0,
   ) {
@@ -19,6 +20,7 @@ export class ApiError extends Error {
     this.code = code;
     this.fields = fields;
     this.venueId = venueId;
+    this.suggestedName = suggestedName;
   }
 
   /** The same request may succeed later. */

@@ -123,7 +123,10 @@ const finish = open(api.finishSocialSignIn, ({ services }, { body }) =>
       .returning();
     if (!attempt?.subject) throw lapsed();
     const { provider, subject, revocableToken } = attempt;
-    const [identity] = await db.select().from(socialIdentities).where(isIdentity(provider, subject));
+    const [identity] = await db
+      .select()
+      .from(socialIdentities)
+      .where(isIdentity(provider, subject));
     const known = identity && (await lockPerson(db, identity.userId));
     if (known) return admit(transaction, known, body.cancelDeletion);
 
