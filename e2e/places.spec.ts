@@ -81,6 +81,8 @@ test.describe('at a position 100 m from a listed place', () => {
     await page.getByRole('checkbox', { name: 'Mexican' }).click();
     await screenshot(page, 'gap-cuisine');
     await button(page, 'Save').click();
+    // The row that leaves moves the next one, which a click could miss.
+    await expect(page.getByRole('button', { name: /^Add its cuisine/ })).toBeHidden();
     await page.getByRole('button', { name: /^Pin it on the map/ }).click();
     await button(page, 'Use my position').click();
     await expect(button(page, 'Pin it at your position')).toBeVisible();
