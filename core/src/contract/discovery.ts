@@ -88,6 +88,7 @@ export const dishDetail = dishCard.extend({
   venueId: z.string(),
   venue: venueRef,
   sample: z.boolean(),
+  ownPhotoPath: z.string().nullable().describe('`photoPath`, unless that is from a post'),
   tasteAvg: sixNumbers.nullable().describe('Null without any tag'),
   splitOn: z.array(z.enum(DIMENSIONS)).describe('Where the tasters disagree'),
   why: dishWhy.nullable(),

@@ -13,9 +13,10 @@ type DishRow = MenuRow &
   Pick<
     DishDetail,
     'venueId' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'sample'
-  > & { venueName: string; tagSquares: number[] };
+  > & { venueName: string; tagSquares: number[]; storedPath: string | null };
 
 const dishRow = sqlStatement<DishRow>(sql`select ${menuColumns}, dishes.tag_squares as "tagSquares",
+    dishes.photo_path as "storedPath",
     venues.id as "venueId", venues.name as "venueName", ${verdictColumns(sql`dish_id = dishes.id`)}
   from dishes join venues on venues.id = dishes.venue_id
   where dishes.id = ${sql.placeholder('id')} and ${venueVisible(sql`venues.id`)}`);
@@ -33,6 +34,7 @@ export const getDish = read(api.getDish, async (reading, { params, query }) => {
     ...menuDishOf(viewer, dish, { fit }, viralDishes(reading, venueId).has(dish.id)),
     venue: { id: venueId, name: dish.venueName, match, fit },
     distanceMeters,
+    ownPhotoPath: dish.photoPath === dish.storedPath ? dish.photoPath : null,
     tasteAvg: tagCount === 0 ? null : mapDimensions((_, at) => (tagSums[at] ?? 0) / tagCount),
     splitOn: splitDimensions(dish),
     why: viewer.taste && explainDish(viewer.taste, dish),

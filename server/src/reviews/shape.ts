@@ -1,7 +1,9 @@
 import { closeness, fromValues, toValues, type Review, type VenueRef } from '@food/core';
+import { sql } from 'drizzle-orm';
 import { personColumns, personOf, type UserRow } from '../auth/people';
 import type { Viewer } from '../auth/viewer';
 import { reviews, users } from '../db/schema';
+import { withdrawnPeople } from '../db/visibility';
 import { dishRefColumns, dishRefOf, venueRefs } from '../discovery/cards';
 import type { Reading } from '../http/endpoint';
 import type { DishFacts, Target } from './target';
@@ -11,7 +13,10 @@ const ownColumns = {
   stars: reviews.stars,
   text: reviews.text,
   tasteTags: reviews.tasteTags,
-  ownerReply: reviews.ownerReply,
+  // A reply is hidden with its writer.
+  ownerReply: sql<string | null>`case when reviews.owner_reply is not null and not exists (
+    select from venues answered where answered.id = reviews.venue_id
+      and answered.owner_id in (${withdrawnPeople})) then reviews.owner_reply end`,
   status: reviews.status,
   editedAt: reviews.editedAt,
   createdAt: reviews.createdAt,
