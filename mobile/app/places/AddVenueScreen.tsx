@@ -6,14 +6,12 @@ import { EMPTY_VENUE } from '@/components/places/venue-form';
 import { VenueFields } from '@/components/places/VenueFields';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
 import { Button, Card, FormProblem, LeaveGuard, Screen, useForm } from '@/components/shared';
-import { ApiError, uploadFile, useWrite } from '@/lib/api';
+import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
 import type { LocalPhoto } from '@/lib/photos/choose';
+import { useUploads } from '@/lib/useUploads';
 import { showToast } from '@/stores/toast';
-
-/** A photo keeps its path once uploaded, so that a second try does not send it again. */
-type Photo = LocalPhoto & { path?: string };
 
 /** About where the address, city and country begin, so that their errors come into view. */
 const ADDRESS_FIELDS_Y = 280;
@@ -25,9 +23,8 @@ export default function AddVenueScreen(): ReactElement {
   const create = useWrite(api.createVenue, { errors: 'form' });
   const twinId = create.error?.venueId;
   const form = useForm({ ...EMPTY_VENUE, name }, twinId ? null : create.error);
-  const [photos, setPhotos] = useState<Photo[]>([]);
-  const [photoError, setPhotoError] = useState<string | null>(null);
-  const [uploading, setUploading] = useState(false);
+  const [photos, setPhotos] = useState<LocalPhoto[]>([]);
+  const uploads = useUploads('photo');
   const [addedId, setAddedId] = useState<string | null>(null);
 
   // A render later, when the guard has let go.
@@ -35,34 +32,16 @@ export default function AddVenueScreen(): ReactElement {
     if (addedId) nav.replace('Venue', { id: addedId });
   }, [addedId, nav]);
 
-  const uploadPhoto = async (): Promise<string[] | null> => {
-    const [photo] = photos;
-    if (!photo) return [];
-    setUploading(true);
-    setPhotoError(null);
-    const path =
-      photo.path ??
-      (await uploadFile(photo, 'photo').catch((error: unknown) => {
-        if (!(error instanceof ApiError)) throw error;
-        setPhotoError(error.message);
-        scroller.current?.scrollToEnd();
-      }));
-    setUploading(false);
-    if (!path) return null;
-    setPhotos([{ ...photo, path }]);
-    return [path];
-  };
-
   const submit = async (differentPlace: boolean): Promise<void> => {
     create.reset();
-    const photoPaths = await uploadPhoto();
-    if (!photoPaths) return;
+    const photoPaths = await uploads.send(photos);
+    if (!photoPaths) return scroller.current?.scrollToEnd();
     const result = await create.run({ body: { ...form.values, photoPaths, differentPlace } });
     if (result.ok) {
       showToast(t('places.add.added', { name: result.answer.name }));
       setAddedId(result.answer.id);
     } else if (result.error.fields.photoPaths) {
-      setPhotos(photos.map((photo) => ({ ...photo, path: undefined })));
+      uploads.forget();
     } else if (result.error.status === 422) {
       scroller.current?.scrollTo({ y: result.error.fields.name ? 0 : ADDRESS_FIELDS_Y });
     }
@@ -77,7 +56,7 @@ export default function AddVenueScreen(): ReactElement {
           <FormProblem form={form} />
           <Button
             label={t('places.add.submit')}
-            busy={uploading || create.pending}
+            busy={Boolean(uploads.progress) || create.pending}
             onPress={() => void submit(false)}
           />
         </>
@@ -90,7 +69,7 @@ export default function AddVenueScreen(): ReactElement {
           limit={1}
           photos={photos}
           onChange={setPhotos}
-          error={photoError}
+          error={uploads.error}
         />
       </Card>
       <AlreadyListed
