@@ -1,5 +1,8 @@
 import { api, venueCard } from '@food/core';
 import type { ReactElement } from 'react';
+import { ClaimInvite } from '@/components/owners/ClaimInvite';
+import { OfferPanels } from '@/components/owners/OfferPanels';
+import { useVisit } from '@/components/owners/useVisit';
 import { VenueGaps } from '@/components/places/VenueGaps';
 import { VenueMap } from '@/components/places/VenueMap';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
@@ -20,6 +23,7 @@ export default function VenueScreen(): ReactElement {
   const read = useRead(api.getVenue, { params: { id }, query: { ...usePosition() } });
   const card = usePreview(venueCard, { id });
   const venue = read.data;
+  useVisit(venue);
   const head = venue ?? (read.error?.status === 404 ? undefined : card);
   return (
     <Screen
@@ -33,6 +37,7 @@ export default function VenueScreen(): ReactElement {
       <Loaded read={read} skeleton={<FactsSkeleton />}>
         {(loaded) => (
           <>
+            <OfferPanels offers={loaded.offers} />
             <WhatToOrder venue={loaded} />
             <DietFacts of={loaded} />
             <VenueGaps venue={loaded} />
@@ -41,6 +46,7 @@ export default function VenueScreen(): ReactElement {
         )}
       </Loaded>
       {!read.error && <ReviewsSection target={{ venueId: id }} />}
+      {venue && <ClaimInvite venue={venue} />}
       {venue?.fromOpenStreetMap && (
         <Text variant="caption" className="text-center">
           {t('match.venue.osm')}

@@ -4,14 +4,18 @@ export interface OwnersParams {
   Dashboard: undefined;
   ManageVenue: { id: string };
   EditVenue: { id: string };
+  Dishes: { venueId: string };
+  DishForm: { venueId: string; dishId?: string };
   OfferForm: { venueId: string; offerId?: string };
   Claim: { venueId?: string } | undefined;
 }
 
 export const ownersRoutes: Routes<OwnersParams> = {
-  Dashboard: { path: 'dashboard' },
-  ManageVenue: { path: 'dashboard/:id' },
-  EditVenue: { path: 'venues/:id/edit' },
-  OfferForm: { path: 'dashboard/:venueId/offer' },
-  Claim: { path: 'claim' },
+  Dashboard: { path: 'dashboard', load: () => import('./DashboardScreen') },
+  ManageVenue: { path: 'dashboard/:id', load: () => import('./ManageVenueScreen') },
+  EditVenue: { path: 'venues/:id/edit', load: () => import('./EditVenueScreen') },
+  Dishes: { path: 'venues/:venueId/edit/dishes', load: () => import('./DishesScreen') },
+  DishForm: { path: 'venues/:venueId/edit/dish', load: () => import('./DishFormScreen') },
+  OfferForm: { path: 'dashboard/:venueId/offer', load: () => import('./OfferFormScreen') },
+  Claim: { path: 'claim', load: () => import('./ClaimScreen') },
 };

@@ -1,4 +1,4 @@
-import { stars as wholeStars, type ReviewSummary } from '@food/core';
+import { REVIEW_ORDERS, stars as wholeStars, type ReviewSummary } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { OwnReview } from '@/components/reviews/OwnReview';
 import { RatingsCard, RatingsSkeleton } from '@/components/reviews/RatingsCard';
@@ -22,9 +22,9 @@ import { useSettled } from '@/lib/useSettled';
 
 export default function ReviewsScreen(): ReactElement {
   const nav = useNav();
-  const { stars, ...target } = useParams('Reviews');
+  const { stars, sort, ...target } = useParams('Reviews');
   const [choice, setChoice] = useState<ReviewChoice>({
-    sort: 'similar',
+    sort: REVIEW_ORDERS.find((order) => order === sort) ?? 'similar',
     stars: wholeStars.safeParse(Number(stars)).data,
   });
   /** `null` while the search field is closed. */

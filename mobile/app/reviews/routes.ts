@@ -1,7 +1,7 @@
 import type { Routes } from '@/lib/navigation';
 
 export interface ReviewsParams {
-  Reviews: { venueId: string; dishId?: string; stars?: string };
+  Reviews: { venueId: string; dishId?: string; stars?: string; sort?: string };
   WriteReview: { venueId?: string; dishId?: string } | undefined;
   DinerReviews: { handle: string };
   Points: undefined;

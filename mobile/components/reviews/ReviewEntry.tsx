@@ -1,7 +1,18 @@
 import { DIMENSIONS, type Review, type Taste } from '@food/core';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, LinkButton, Notice, Skeleton, Stars, Tag, Text } from '@/components/shared';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { ReplyFooter } from '@/components/owners/ReplyFooter';
+import {
+  Card,
+  IconButton,
+  LinkButton,
+  Notice,
+  Skeleton,
+  Stars,
+  Tag,
+  Text,
+} from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
@@ -23,6 +34,28 @@ function TasteTags({ tags }: { tags: Taste }): ReactElement {
   );
 }
 
+function ReportButton({ reviewId }: { reviewId: string }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        plain
+        icon="flag"
+        tone="ink-muted"
+        label={t('owners.reportReview')}
+        onPress={() => setOpen(true)}
+        className="-my-3 -mr-3 ml-auto"
+      />
+      <ReportSheet
+        targetType="review"
+        targetId={reviewId}
+        visible={open}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
 interface Props {
   review: Review;
   venueName: string;
@@ -34,7 +67,13 @@ interface Props {
   heading?: ReactNode;
 }
 
-export function ReviewEntry({ review, venueName, namesDish, heading }: Props): ReactElement {
+export function ReviewEntry({
+  review,
+  venueName,
+  namesDish,
+  canReply,
+  heading,
+}: Props): ReactElement {
   const nav = useNav();
   const own = review.author.id === useMe().id;
   const { dish, tasteTags, ownerReply } = review;
@@ -57,6 +96,7 @@ export function ReviewEntry({ review, venueName, namesDish, heading }: Props): R
               className="-my-3 shrink py-3"
             />
           )}
+          {!own && <ReportButton reviewId={review.id} />}
         </View>
         <ReviewText text={review.text} />
         {tasteTags && <TasteTags tags={tasteTags} />}
@@ -68,6 +108,8 @@ export function ReviewEntry({ review, venueName, namesDish, heading }: Props): R
         )}
       </View>
       {own && <OwnReviewFooter review={review} venueName={venueName} />}
+      {/* Lists recycle their rows, and a half-written reply belongs to its review. */}
+      {canReply && !own && <ReplyFooter key={review.id} review={review} />}
     </Card>
   );
 }

@@ -12,8 +12,15 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
   const [recommending, setRecommending] = useState(false);
   const { id, name, myRecommendation } = venue;
   return (
-    <View className="flex-row justify-end gap-2">
-      {!venue.ownedByMe && (
+    <View className="flex-row gap-2">
+      {venue.ownedByMe ? (
+        <Button
+          icon="bar-chart-2"
+          label={t('owners.manage.open')}
+          onPress={() => nav.navigate('ManageVenue', { id })}
+          className="flex-1"
+        />
+      ) : (
         <View className="flex-1 flex-row-reverse gap-2">
           <VerdictActions stacked target={{ venueId: id, name }} />
         </View>

@@ -1,0 +1,96 @@
+import { api, type DishDetail } from '@food/core';
+import type { ReactElement } from 'react';
+import { DishRemoval } from '@/components/owners/DishRemoval';
+import { Editing } from '@/components/owners/Editing';
+import { storedPhoto } from '@/components/owners/storedPhoto';
+import { PhotoPicker } from '@/components/posts/PhotoPicker';
+import {
+  Button,
+  Card,
+  Field,
+  FormProblem,
+  LeaveGuard,
+  leaveSaved,
+  Screen,
+  useForm,
+} from '@/components/shared';
+import { useRead, useWrite } from '@/lib/api';
+import { t } from '@/lib/i18n';
+import { useNav, useParams } from '@/lib/navigation';
+import { useUploads } from '@/lib/useUploads';
+import { showToast } from '@/stores/toast';
+
+function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): ReactElement {
+  const nav = useNav();
+  const add = useWrite(api.addDish, { errors: 'form' });
+  const edit = useWrite(api.editDish, { errors: 'form' });
+  const uploads = useUploads('photo');
+  const form = useForm({ name: dish?.name ?? '' }, add.error ?? edit.error);
+  const album = useForm({ photos: dish?.ownPhotoPath ? [storedPhoto(dish.ownPhotoPath)] : [] });
+  const { name } = form.values;
+
+  // Adding a name again gives the dish that has it, so a second try after a failure is safe.
+  const idToEdit = async (): Promise<string | undefined> => {
+    if (dish) return dish.id;
+    const added = await add.run({ params: { id: venueId }, body: { name } });
+    return added.ok ? added.answer.id : undefined;
+  };
+  const submit = async (): Promise<void> => {
+    edit.reset();
+    const paths = await uploads.send(album.values.photos);
+    const id = paths && (await idToEdit());
+    if (!id) return;
+    const body = { name, photoPath: album.dirty ? (paths[0] ?? null) : undefined };
+    const result = await edit.run({ params: { id }, body });
+    if (result.ok) {
+      showToast(t('owners.dishes.saved', { name: result.answer.name }));
+      leaveSaved(nav);
+    } else if (result.error.fields.photoPath) {
+      uploads.forget();
+    }
+  };
+
+  return (
+    <Screen
+      title={t(dish ? 'owners.dishes.edit' : 'owners.dishes.add')}
+      footer={
+        <>
+          <FormProblem form={form} />
+          <Button
+            label={t('common.save')}
+            busy={Boolean(uploads.progress) || add.pending || edit.pending}
+            onPress={() => void submit()}
+          />
+        </>
+      }
+    >
+      <Card className="gap-3">
+        <Field label={t('owners.dishes.name')} {...form.field('name')} />
+        <PhotoPicker
+          label={t('owners.dishes.photo')}
+          limit={1}
+          photos={album.values.photos}
+          onChange={(photos) => {
+            uploads.clearError();
+            album.set('photos', photos);
+          }}
+          progress={uploads.progress}
+          error={uploads.error}
+        />
+      </Card>
+      {dish && <DishRemoval dish={dish} />}
+      <LeaveGuard when={form.dirty || album.dirty} />
+    </Screen>
+  );
+}
+
+export default function DishFormScreen(): ReactElement {
+  const { venueId, dishId } = useParams('DishForm');
+  const read = useRead(api.getDish, { params: { id: dishId ?? '' } }, { enabled: !!dishId });
+  if (!dishId) return <DishForm venueId={venueId} />;
+  return (
+    <Editing title={t('owners.dishes.edit')} read={read}>
+      {(dish) => <DishForm venueId={venueId} dish={dish} />}
+    </Editing>
+  );
+}

@@ -1,0 +1,89 @@
+import { api, MAX_PHOTOS, type VenueDetail } from '@food/core';
+import type { ReactElement } from 'react';
+import { DishesRow } from '@/components/owners/DishesRow';
+import { Editing, useVenue } from '@/components/owners/Editing';
+import { storedPhoto } from '@/components/owners/storedPhoto';
+import { formOfVenue } from '@/components/places/venue-form';
+import { VenueFields } from '@/components/places/VenueFields';
+import { PhotoPicker } from '@/components/posts/PhotoPicker';
+import {
+  Button,
+  Card,
+  FormProblem,
+  LeaveGuard,
+  leaveSaved,
+  Notice,
+  Screen,
+  useForm,
+} from '@/components/shared';
+import { useWrite } from '@/lib/api';
+import { t } from '@/lib/i18n';
+import { useNav, useParams } from '@/lib/navigation';
+import { useUploads } from '@/lib/useUploads';
+import { showToast } from '@/stores/toast';
+
+function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
+  const nav = useNav();
+  const save = useWrite(api.editVenue, { errors: 'form' });
+  const uploads = useUploads('photo');
+  const form = useForm(formOfVenue(venue), save.error);
+  const album = useForm({ photos: venue.photoPaths.map(storedPhoto) });
+
+  const submit = async (): Promise<void> => {
+    save.reset();
+    const photoPaths = album.dirty ? await uploads.send(album.values.photos) : undefined;
+    if (photoPaths === null) return;
+    const body = { ...form.values, photoPaths };
+    const result = await save.run({ params: { id: venue.id }, body });
+    if (result.ok) {
+      showToast(t('owners.edit.saved'));
+      leaveSaved(nav);
+    } else if (result.error.fields.photoPaths) {
+      uploads.forget();
+    }
+  };
+
+  return (
+    <Screen
+      title={t('owners.edit.title')}
+      footer={
+        <>
+          {/* The form is long, so the field at fault may be out of sight. */}
+          <FormProblem form={{ problem: uploads.error ?? save.error?.message }} />
+          <Button
+            label={t('common.save')}
+            busy={Boolean(uploads.progress) || save.pending}
+            onPress={() => void submit()}
+          />
+        </>
+      }
+    >
+      {!venue.ownedByMe && (
+        <Card padded={false} className="px-4 py-1">
+          <DishesRow venue={venue} />
+        </Card>
+      )}
+      <Card>
+        <PhotoPicker
+          label={t('owners.edit.photos')}
+          limit={MAX_PHOTOS}
+          photos={album.values.photos}
+          onChange={(photos) => album.set('photos', photos)}
+          progress={uploads.progress}
+        />
+      </Card>
+      <VenueFields form={form} />
+      {venue.ownedByMe && <Notice icon="info">{t('owners.edit.confirms')}</Notice>}
+      <LeaveGuard when={form.dirty || album.dirty} />
+    </Screen>
+  );
+}
+
+export default function EditVenueScreen(): ReactElement {
+  const read = useVenue(useParams('EditVenue').id);
+  return (
+    <Editing title={t('owners.edit.title')} read={read}>
+      {(venue) => <VenueForm venue={venue} />}
+    </Editing>
+  );
+}
