@@ -19,7 +19,7 @@ export const searchPlaces = read(api.search, async (reading, { query }) => {
   const results = await bestResults(
     reading.db,
     wanted,
-    new Standings(reading, wanted, origin, minMatch),
+    new Standings(reading.services, reading.viewer.taste, wanted, origin, minMatch),
     { after: readCursor<Result | null>(query.cursor, resultKey, null), size: limit + 1 },
   );
   const page = cutPage(results, limit, (last) => [last.group, last.percent, last.meters, last.id]);

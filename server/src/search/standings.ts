@@ -1,11 +1,11 @@
-import type { Position } from '@food/core';
+import type { Position, TasteProfile } from '@food/core';
 import { rankingIndex } from '../discovery/ranking/live';
 import { rankDishes, rankVenues } from '../discovery/ranking/rank';
 import { Shortlist, type Rank } from '../discovery/ranking/shortlist';
 import { NO_DISTANCE, pointOf, type Point } from '../discovery/ranking/sphere';
 import { palateOf, type Palate } from '../discovery/ranking/traits';
 import type { VenueIndex } from '../discovery/ranking/venue-index';
-import type { Reading } from '../http/endpoint';
+import type { Services } from '../services';
 import type { Fitting, Wanted } from './fitting';
 
 /** Below every match: where a dish with too few tags stands. */
@@ -28,14 +28,14 @@ export class Standings {
   private readonly from: Point;
 
   constructor(
-    { services, viewer }: Reading,
+    services: Services, taste: TasteProfile | null,
     wanted: Wanted,
     origin: Position | null,
     minMatch = 0,
   ) {
     this.floor = minMatch > 0 ? minMatch : UNMATCHED;
     this.index = rankingIndex(services);
-    this.palate = viewer.taste && palateOf(viewer.taste);
+    this.palate = taste && palateOf(taste);
     this.wanted = wanted;
     this.origin = origin;
     this.from = pointOf(origin);

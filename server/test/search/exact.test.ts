@@ -143,7 +143,7 @@ test('fetching and walking both give every fitting place once, in order', async 
         taste: { ...fromValues(taste), cuisines: ['thai'], dietary: [] },
       };
       const reading = { ...contextOf(community.services), viewer };
-      const standings = new Standings(reading, wanted, origin, minMatch);
+      const standings = new Standings(community.services, viewer.taste, wanted, origin, minMatch);
       const found = [];
       for (let page = null; page === null || page.length === size; found.push(...page)) {
         const stretch = { after: found.at(-1) ?? null, size };
