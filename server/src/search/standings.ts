@@ -28,7 +28,8 @@ export class Standings {
   private readonly from: Point;
 
   constructor(
-    services: Services, taste: TasteProfile | null,
+    services: Services,
+    taste: TasteProfile | null,
     wanted: Wanted,
     origin: Position | null,
     minMatch = 0,
