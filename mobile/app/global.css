@@ -12,6 +12,13 @@ body {
   outline-offset: 2px;
 }
 
+/* Text takes its room as on a phone: it shrinks only where asked to, and then breaks a long word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* Tailwind's reset would make placeholders too pale to read. */
 input::placeholder,
 textarea::placeholder {

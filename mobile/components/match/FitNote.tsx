@@ -1,5 +1,5 @@
 import type { VenueRef } from '@food/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/shared';
 import { capitalised, gapWords, unconfirmedWords } from './words';
@@ -26,6 +26,18 @@ export function FitNote({ item }: { item: Fitted }): ReactElement | null {
           {unconfirmedWords(unconfirmed)}
         </Text>
       )}
+    </View>
+  );
+}
+
+/** The line beneath a cramped row: its badge, and its note beside or under that. */
+export function BadgeLine({ item, children }: { item: Fitted; children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      {children}
+      <View className="max-w-full">
+        <FitNote item={item} />
+      </View>
     </View>
   );
 }

@@ -47,7 +47,7 @@ export function MatchLabel({
   return (
     <View
       className={clsx(
-        'overflow-hidden rounded-full',
+        'max-w-full overflow-hidden rounded-full',
         look === 'estimate' && 'border',
         large ? 'px-4 py-2' : 'px-2.5 py-1',
         LOOKS[look].ground,
@@ -86,7 +86,7 @@ export function MatchBadge({ venue, dish, className, ...wording }: Props): React
           setAsked({ kind: venue ? 'venue' : 'dish', item });
           setOpen(true);
         }}
-        className={clsx('min-h-11 min-w-11 items-center justify-center', className)}
+        className={clsx('min-h-11 min-w-11 shrink items-center justify-center', className)}
       >
         <MatchLabel item={item} {...wording} />
       </Touch>

@@ -2,7 +2,8 @@ import type { VenueRef } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Photo, Text, Touch, type IconName } from '@/components/shared';
-import { FitNote } from './FitNote';
+import { useCramped } from '@/lib/useCramped';
+import { BadgeLine, FitNote } from './FitNote';
 import { MatchLabel } from './MatchBadge';
 
 /** What the callers of a venue's or a dish's row may set. */
@@ -36,8 +37,9 @@ export function MatchRow({
   badge,
   children,
 }: Props): ReactElement {
+  const cramped = useCramped();
   // Beside a badge there is room for a few words, and dietary needs take more.
-  const noteBelow = item.fit.unconfirmed.length > 0;
+  const noteBelow = cramped || item.fit.unconfirmed.length > 0;
   return (
     <View>
       <View className="flex-row items-center gap-2">
@@ -56,18 +58,22 @@ export function MatchRow({
             {children}
             {!noteBelow && <FitNote item={item} />}
           </View>
-          {!badge && (
+          {!badge && !cramped && (
             <View className="max-w-[38%]">
               <MatchLabel item={item} />
             </View>
           )}
         </Touch>
-        {badge && <View className="max-w-[38%]">{badge}</View>}
+        {badge && !cramped && <View className="max-w-[38%]">{badge}</View>}
       </View>
-      {noteBelow && (
-        <View className="pl-[68px]">
-          <FitNote item={item} />
-        </View>
+      {cramped ? (
+        <BadgeLine item={item}>{badge || <MatchLabel item={item} />}</BadgeLine>
+      ) : (
+        noteBelow && (
+          <View className="pl-[68px]">
+            <FitNote item={item} />
+          </View>
+        )
       )}
     </View>
   );

@@ -34,9 +34,11 @@ export function NotificationRow({ notification, isNew }: Props): ReactElement {
       <View className="flex-1 gap-0.5">
         <Text variant="label">{headlineOf(notification)}</Text>
         {Boolean(quote) && <Text numberOfLines={2}>{quote}</Text>}
-        <Text variant="caption">{formatAgo(createdAt)}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption">{formatAgo(createdAt)}</Text>
+          {isNew && <Tag label={t('notifications.unread')} />}
+        </View>
       </View>
-      {isNew && <Tag label={t('notifications.unread')} />}
     </Card>
   );
 }

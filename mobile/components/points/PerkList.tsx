@@ -23,7 +23,7 @@ export function PerkList(): ReactElement {
             tier: t(`common.tier.${PERKS[perk]}`),
             count: TIER_POINTS[PERKS[perk]],
           })}
-          trailing={
+          aside={
             hasPerk(tier, perk) ? (
               <Tag icon="check" label={t('points.unlocked')} />
             ) : (

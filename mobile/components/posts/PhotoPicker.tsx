@@ -104,7 +104,7 @@ export function PhotoPicker<Item extends LocalPhoto>({
             }}
           >
             <Icon name="camera" size={26} tone="brand" />
-            <Text variant="label" tone="brand" className="text-center" maxFontSizeMultiplier={1.4}>
+            <Text variant="label" tone="brand" className="text-center" maxFontSizeMultiplier={1.15}>
               {t('posts.photos.add', { count: limit })}
             </Text>
           </Touch>

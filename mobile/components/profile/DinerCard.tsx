@@ -19,6 +19,7 @@ import type { Read } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { usePendingPoints } from '@/lib/outbox';
+import { useCramped } from '@/lib/useCramped';
 import { FollowButton } from './FollowButton';
 import { shareProfile } from './sharing';
 import { TasteComparison } from './TasteComparison';
@@ -48,10 +49,11 @@ function Identity({
   person: Person;
   followsViewer?: boolean;
 }): ReactElement {
+  const cramped = useCramped();
   return (
-    <View className="flex-row items-center gap-4">
+    <View className={cramped ? 'items-start gap-2' : 'flex-row items-center gap-4'}>
       <Portrait person={person} />
-      <View className="flex-1 gap-1">
+      <View className={cramped ? 'w-full gap-1' : 'flex-1 gap-1'}>
         <Text variant="heading">{person.displayName}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="caption" className="max-w-full">
@@ -71,7 +73,7 @@ function Figures({ profile, own }: { profile: Profile; own: boolean }): ReactEle
   const pending = usePendingPoints();
   const { handle } = profile;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <StatTile
         value={profile.followerCount}
         label={t('profile.followers')}
@@ -105,9 +107,9 @@ function Figures({ profile, own }: { profile: Profile; own: boolean }): ReactEle
 
 function OwnButtons({ profile }: { profile: Profile }): ReactElement {
   const nav = useNav();
-  const look = { size: 'small', variant: 'secondary', className: 'shrink grow' } as const;
+  const look = { size: 'small', variant: 'secondary', className: 'grow' } as const;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button {...look} label={t('profile.edit')} onPress={() => nav.navigate('ProfileForm')} />
       <Button
         {...look}
@@ -126,13 +128,13 @@ function OwnButtons({ profile }: { profile: Profile }): ReactElement {
 function VisitorButtons({ profile }: { profile: Profile }): ReactElement {
   const [comparing, setComparing] = useState(false);
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <FollowButton person={profile} />
       {profile.similarity !== null && (
         <Button
           size="small"
           variant="mint"
-          className="flex-1"
+          className="min-w-[45%] grow"
           label={t('profile.likeYou', { percent: profile.similarity })}
           onPress={() => setComparing(true)}
         />

@@ -47,7 +47,7 @@ export function FollowButton({ person, compact }: Props): ReactElement | null {
           ? t('profile.follow.stopLabel', { name })
           : t('profile.follow.startLabel', { action, name })
       }
-      className={compact ? 'min-w-[100px]' : 'flex-1'}
+      className={compact ? 'min-w-[100px]' : 'min-w-[45%] grow'}
       onPress={toggle}
     />
   );

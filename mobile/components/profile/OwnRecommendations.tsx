@@ -66,7 +66,7 @@ function Toolbar(): ReactElement {
   const me = useMe();
   return (
     <View className="-mt-3 flex-row items-center justify-between gap-3">
-      <Text variant="caption" className="shrink">
+      <Text variant="caption" className="shrink py-3">
         {t('profile.list.hint')}
       </Text>
       <LinkButton

@@ -9,9 +9,8 @@ import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { shadows } from '@/lib/theme';
+import { useCramped } from '@/lib/useCramped';
 
-/** Under this width, at the ordinary text size, the badge leaves the name's line. */
-const ROOMY_WIDTH = 350;
 /** Wraps "40% estimate", so that the name keeps its room. */
 const BADGE_WIDTH = 80;
 
@@ -64,8 +63,8 @@ export function RecommendationCard({
 }: Props): ReactElement {
   const nav = useNav();
   const { venue, stars, topDish } = item;
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= ROOMY_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const roomy = !useCramped();
   const remarked = topDish !== null || venue.fit.gap !== null || venue.fit.unconfirmed.length > 0;
   const badge = (
     <View style={roomy && { maxWidth: BADGE_WIDTH * fontScale }}>

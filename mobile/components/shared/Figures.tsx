@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/lib/format';
 import { colors, type ColorName } from '@/lib/theme';
+import { useCramped } from '@/lib/useCramped';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -13,15 +14,17 @@ interface StatTileProps {
   className?: string;
 }
 
-/** Tiles share their row equally. */
+/** Tiles share their row equally. Where it is cramped they keep their labels whole, so let it wrap. */
 export function StatTile({ value, label, onPress, className }: StatTileProps): ReactElement {
+  const cramped = useCramped();
   const Tile = onPress ? Touch : View;
   const figure = typeof value === 'number' ? formatCount(value) : value;
   return (
     <Tile
       {...(onPress ? { onPress, label: `${figure} ${label}` } : { accessible: true })}
       className={clsx(
-        'min-h-[52px] flex-1 items-center justify-center rounded-control bg-field px-1 py-1.5',
+        'min-h-[52px] items-center justify-center rounded-control bg-field px-1 py-1.5',
+        cramped ? 'grow' : 'flex-1',
         className,
       )}
     >

@@ -33,7 +33,7 @@ export function Header({ title, tab, action }: HeaderProps): ReactElement {
           level={1}
           tone={tab ? 'brand' : 'ink'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={tab ? 1.15 : 1.4}
           className="flex-1 text-center"
         >
           {tab || !title ? t('common.appName') : title}

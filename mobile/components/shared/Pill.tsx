@@ -34,7 +34,12 @@ export function Pill({ label, selected, icon, className, ...rest }: PillProps): 
         )}
       >
         {icon && <Icon name={icon} size={14} tone={tone} />}
-        <Text variant={selected ? 'label' : 'body'} tone={tone} className="shrink">
+        <Text
+          variant={selected ? 'label' : 'body'}
+          tone={tone}
+          numberOfLines={2}
+          className="shrink"
+        >
           {label}
         </Text>
       </View>

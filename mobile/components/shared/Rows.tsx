@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCramped } from '@/lib/useCramped';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -13,6 +14,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** In place of the chevron; `null` for nothing. */
   trailing?: ReactNode;
+  /** A tag or a button: beside the text, or beneath it where there is no room. */
+  aside?: ReactNode;
   danger?: boolean;
   onPress?: () => void;
   className?: string;
@@ -24,10 +27,12 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  aside,
   danger,
   onPress,
   className,
 }: ListRowProps): ReactElement {
+  const cramped = useCramped();
   const Row = onPress ? Touch : View;
   const chevron = onPress && <Icon name="chevron-right" size={18} tone="ink-muted" />;
   return (
@@ -41,7 +46,9 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(hint) && <Text variant="caption">{hint}</Text>}
+        {cramped && aside && <View className="mt-1 flex-row">{aside}</View>}
       </View>
+      {!cramped && aside}
       {trailing === undefined ? chevron : trailing}
     </Row>
   );

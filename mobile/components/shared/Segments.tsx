@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { shadows } from '@/lib/theme';
+import { useCramped } from '@/lib/useCramped';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -20,8 +21,9 @@ export function Segments<Value extends string>({
   options,
   className,
 }: Props<Value>): ReactElement {
+  const cramped = useCramped();
   return (
-    <View role="tablist" className={clsx('flex-row rounded-control bg-field', className)}>
+    <View role="tablist" className={clsx('flex-row flex-wrap rounded-control bg-field', className)}>
       {options.map((option) => {
         const selected = option.value === value;
         const tone = option.highlighted ? 'ember-deep' : selected ? 'brand' : 'ink-muted';
@@ -31,7 +33,7 @@ export function Segments<Value extends string>({
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-1"
+            className={clsx('min-h-11 p-1', cramped ? 'max-w-full grow' : 'flex-1')}
           >
             <View
               className={clsx(
@@ -45,7 +47,7 @@ export function Segments<Value extends string>({
                 variant="label"
                 tone={tone}
                 className="shrink text-center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={cramped ? 1.25 : 1.4}
               >
                 {option.label}
               </Text>
