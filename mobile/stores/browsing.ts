@@ -1,3 +1,4 @@
+import type { DietaryFlag } from '@food/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -8,6 +9,8 @@ export interface Browsing {
   /** A city to look at in place of the diner's surroundings. */
   city: { id: string; name: string } | null;
   tastedOnly: boolean;
+  /** The diner's needs that a place must list. */
+  required: DietaryFlag[];
 }
 
 interface Remembered {
@@ -16,7 +19,7 @@ interface Remembered {
   restored: boolean;
 }
 
-const DEFAULTS: Browsing = { city: null, tastedOnly: false };
+const DEFAULTS: Browsing = { city: null, tastedOnly: false, required: [] };
 
 const useRemembered = create<Remembered>()(
   persist((): Remembered => ({ accountId: undefined, choices: DEFAULTS, restored: false }), {

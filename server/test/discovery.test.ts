@@ -175,7 +175,7 @@ describe('For You', () => {
     await at('Other cuisine', 10, { cuisines: ['greek'], kind: 'cafe' });
     await addVenue(ana, { name: 'Unpinned', lat: null, lon: null });
     await tastedDish(ana, await at('Tasted', 5), 'Soup', all(2));
-    await at('Close', 100);
+    await at('Close', 100, { dietary: ['vegan'] });
     await addVenue(ana, { ...PORTO, name: 'Elsewhere' });
     const list = (query) =>
       allPages(ana, api.forYou, { query: { lat: LISBON.lat, lon: LISBON.lon, ...query } }, 2);
@@ -189,6 +189,9 @@ describe('For You', () => {
     ]);
     expect(names(await list({ tastedOnly: true }))).toEqual(['Tasted']);
     expect(names(await list({ kind: 'cafe' }))).toEqual(['Other cuisine']);
+    expect(names(await list({ dietary: 'vegetarian,vegan' }))).toEqual(['Close']);
+    expect(await list({ dietary: 'vegetarian,nut-free' })).toEqual([]);
+    expect((await ana.send(api.forYou, { query: { dietary: 'keto' } })).status).toBe(422);
   });
 
   test('uses the home city without a position, and is empty without either', async () => {

@@ -53,6 +53,7 @@ const ranking = fc.record({
     cityId.map((id) => ({ cityId: id, origin: CITIES[id] })),
   ),
   kind: fc.constantFrom(undefined, undefined, 'cafe', 'restaurant'),
+  dietary: fc.subarray([...DIETARY_FLAGS], { maxLength: 1 }),
   tastedOnly: fc.boolean(),
   size: fc.integer({ min: 1, max: 6 }),
 });

@@ -6,6 +6,7 @@ import {
   byId,
   cuisine,
   dietaryFlag,
+  dietaryQuery,
   pageQuery,
   positionQuery,
   queryFlag,
@@ -95,7 +96,11 @@ export const dishDetail = dishCard.extend({
 });
 export type DishDetail = z.output<typeof dishDetail>;
 
-const feedQuery = scopeQuery.extend({ ...pageQuery.shape, kind: z.enum(VENUE_KINDS).optional() });
+const feedQuery = scopeQuery.extend({
+  ...pageQuery.shape,
+  kind: z.enum(VENUE_KINDS).optional(),
+  dietary: dietaryQuery.optional(),
+});
 
 export const discoveryRoutes = {
   forYou: route({

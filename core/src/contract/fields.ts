@@ -95,6 +95,11 @@ export const cuisines = z
   .max(MAX_CUISINES, `Choose at most ${MAX_CUISINES} cuisines.`);
 export const dietaryFlag = z.enum(DIETARY_FLAGS, 'Choose a dietary need from the list.');
 export const dietary = z.array(dietaryFlag).overwrite(distinct);
+export const dietaryQuery = z
+  .string()
+  .transform((flags) => flags.split(',').filter(Boolean))
+  .pipe(dietary)
+  .describe('Only places that list all of these dietary flags, separated by commas');
 
 export const tasteProfile = tasteValues.extend({
   cuisines: cuisines.min(1, 'Choose at least one cuisine.'),

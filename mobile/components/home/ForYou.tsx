@@ -1,4 +1,4 @@
-import { api } from '@food/core';
+import { api, type DietaryFlag } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { NothingInReach } from '@/components/match/NothingInReach';
 import { ScopePill } from '@/components/match/ScopePill';
@@ -18,6 +18,7 @@ import { t } from '@/lib/i18n';
 import { refreshPosition, usePosition } from '@/lib/position';
 import { useScope } from '@/lib/scope';
 import { setBrowsing, useBrowsing } from '@/stores/browsing';
+import { useMe } from '@/stores/session';
 import { DishRail } from './DishRail';
 import { VenueTile } from './VenueTile';
 
@@ -33,9 +34,21 @@ const skeleton = (
 export function ForYou(): ReactElement {
   const scope = useScope();
   const located = usePosition() !== null;
-  const { tastedOnly } = useBrowsing();
+  const { tastedOnly, required } = useBrowsing();
+  const needs = useMe().taste?.dietary ?? [];
+  const dietary = needs.filter((need) => required.includes(need));
+  const toggle = (need: DietaryFlag): void =>
+    setBrowsing({
+      required: dietary.includes(need)
+        ? dietary.filter((other) => other !== need)
+        : [...dietary, need],
+    });
   const [cafes, setCafes] = useState(false);
-  const query = { ...scope.query, kind: cafes ? ('cafe' as const) : undefined };
+  const query = {
+    ...scope.query,
+    kind: cafes ? ('cafe' as const) : undefined,
+    dietary: dietary.join(',') || undefined,
+  };
   const when = { enabled: scope.ready && scope.kind !== 'none' };
   const places = usePages(api.forYou, { query: { ...query, tastedOnly } }, when);
   const dishes = useRead(api.dishesForYou, { query: { ...query, limit: RAIL_LENGTH } }, when);
@@ -48,13 +61,21 @@ export function ForYou(): ReactElement {
     Promise.all([refreshPosition(), places.refresh(), dishes.refresh()]);
   const clearFilters = (): void => {
     setCafes(false);
-    setBrowsing({ tastedOnly: false });
+    setBrowsing({ tastedOnly: false, required: [] });
   };
 
   const header = scope.kind !== 'none' && (
     <>
       <PillRow label={t('match.home.filters')} className="-my-1">
         <ScopePill />
+        {needs.map((need) => (
+          <Pill
+            key={need}
+            label={t(`common.dietary.${need}`)}
+            selected={dietary.includes(need)}
+            onPress={() => toggle(need)}
+          />
+        ))}
         <Pill
           label={t('match.home.tastedOnly')}
           selected={tastedOnly}
@@ -70,7 +91,7 @@ export function ForYou(): ReactElement {
     </>
   );
   const empty =
-    scope.kind !== 'none' && (tastedOnly || cafes) ? (
+    scope.kind !== 'none' && (tastedOnly || cafes || dietary.length > 0) ? (
       <EmptyState
         icon="filter"
         title={t('match.home.noneFiltered')}

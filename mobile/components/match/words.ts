@@ -25,10 +25,12 @@ export function listed(words: readonly (string | number)[]): string {
 export function matchWords({ match, fit }: Pick<VenueRef, 'match' | 'fit'>, long: boolean): string {
   const { percent, estimate } = match;
   if (percent === null) return t('match.badge.noData');
-  if (fit.capped) {
-    return t(estimate && long ? 'match.badge.cappedEstimate' : 'match.badge.capped', { percent });
+  if (estimate) {
+    return t(fit.capped && long ? 'match.badge.cappedEstimate' : 'match.badge.estimate', {
+      percent,
+    });
   }
-  if (estimate) return t('match.badge.estimate', { percent });
+  if (fit.capped) return t('match.badge.capped', { percent });
   return t(long ? 'match.badge.match' : 'match.badge.percent', { percent });
 }
 

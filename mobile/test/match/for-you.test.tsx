@@ -20,7 +20,7 @@ const LISBON = { id: '2267057', name: 'Lisbon' };
 const standAt = (latitude, longitude) =>
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude, longitude } });
 
-async function openForYou(status, homeCity = null) {
+async function openForYou(status, homeCity = null, dietary = []) {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status });
   await refreshPosition();
   const server = fakeServer();
@@ -28,7 +28,7 @@ async function openForYou(status, homeCity = null) {
   server.on(api.dishesForYou, () => pageOf());
   server.on(api.listCities, () => pageOf({ ...LISBON, countryName: 'Portugal', venueCount: 60 }));
   server.on(api.saveHomeCity, () => account({ taste: TASTE, homeCity: LISBON }));
-  await signInAs({ taste: TASTE, homeCity });
+  await signInAs({ taste: { ...TASTE, dietary }, homeCity });
   renderScreen(<ForYou />, { wrapper: TestApi });
   return { asked: () => server.requests(api.forYou).map(({ query }) => query) };
 }
@@ -59,6 +59,22 @@ test('a position that cannot be found falls back to the home city', async () => 
   const { asked } = await openForYou('granted', LISBON);
   await screen.findByText('Red Lantern');
   expect(asked()).toMatchObject([{ cityId: LISBON.id }]);
+});
+
+test("a pill for each of the diner's needs keeps the places that list it", async () => {
+  const { asked } = await openForYou('denied', LISBON, ['vegetarian', 'nut-free']);
+  await screen.findByText('Red Lantern');
+  expect(screen.queryByText('Halal')).toBeNull();
+  for (const need of ['Nut-free', 'Vegetarian', 'Nut-free']) {
+    fireEvent.press(screen.getByText(need));
+    await screen.findByText('Red Lantern');
+  }
+  expect(asked().map(({ dietary }) => dietary)).toEqual([
+    undefined,
+    'nut-free',
+    'vegetarian,nut-free',
+    'vegetarian',
+  ]);
 });
 
 test('a few steps do not reload the list', async () => {

@@ -9,7 +9,7 @@ test.each([
   [{ percent: 0, estimate: false }, false, '0%', '0% match'],
   [{ percent: 40, estimate: true }, false, '40% estimate', '40% estimate'],
   [{ percent: 50, estimate: false }, true, '50% capped', '50% capped'],
-  [{ percent: 50, estimate: true }, true, '50% capped', '50% capped estimate'],
+  [{ percent: 50, estimate: true }, true, '50% estimate', '50% capped estimate'],
   [{ percent: null, estimate: false }, false, 'Not enough data', 'Not enough data'],
 ])('the badge for %j, capped %s, says its state in words', (match, capped, short, long) => {
   const item = { match, fit: { ...NO_FIT, capped } };

@@ -30,10 +30,10 @@ export const forYou = read(api.forYou, async (reading, { query }) => {
   const scope = scopeOf(reading, query);
   if (!scope) return NOTHING;
   const { taste } = reading.viewer;
-  const { kind, tastedOnly } = query;
+  const { kind, dietary, tastedOnly } = query;
   const index = rankingIndex(reading.services);
   const { items, nextCursor } = pageOfIds(query, (window) =>
-    rankVenues(index, taste && palateOf(taste), { scope, kind, tastedOnly, ...window }),
+    rankVenues(index, taste && palateOf(taste), { scope, kind, dietary, tastedOnly, ...window }),
   );
   return { items: await venueCards(reading, items, scope.origin), nextCursor };
 });
@@ -44,7 +44,12 @@ export const dishesForYou = read(api.dishesForYou, async (reading, { query }) =>
   if (!scope || !taste) return NOTHING;
   const index = rankingIndex(reading.services);
   const { items, nextCursor } = pageOfIds(query, (window) =>
-    rankDishes(index, toValues(taste), { scope, kind: query.kind, ...window }),
+    rankDishes(index, toValues(taste), {
+      scope,
+      kind: query.kind,
+      dietary: query.dietary,
+      ...window,
+    }),
   );
   return { items: await dishCards(reading, items, scope.origin), nextCursor };
 });

@@ -32,8 +32,9 @@ export function venueMatch(taste, venue) {
   return { percent: suits ? percent : Math.min(percent, 50), estimate };
 }
 
-function inReach(venues, { cityId, origin }, kind) {
+function inReach(venues, { scope: { cityId, origin }, kind, dietary = [] }) {
   return venues
+    .filter((venue) => dietary.every((flag) => venue.dietary.includes(flag)))
     .filter((venue) => !venue.hidden && (!kind || venue.kind === kind))
     .filter((venue) => {
       const place = venue.pin ?? venue.cityCentre;
@@ -47,9 +48,9 @@ function inOrder(rows) {
   return rows.sort((a, b) => b.percent - a.percent || far(a) - far(b) || (a.id < b.id ? -1 : 1));
 }
 
-export function venueRanking(taste, venues, { scope, kind, tastedOnly }) {
+export function venueRanking(taste, venues, { tastedOnly, ...filters }) {
   return inOrder(
-    inReach(venues, scope, kind)
+    inReach(venues, filters)
       .filter(({ venue }) => !(tastedOnly && venueMatch(taste, venue).estimate))
       .map(({ venue, meters }) => ({
         id: venue.id,
@@ -59,9 +60,9 @@ export function venueRanking(taste, venues, { scope, kind, tastedOnly }) {
   );
 }
 
-export function dishRanking(taste, venues, { scope, kind }) {
+export function dishRanking(taste, venues, filters) {
   return inOrder(
-    inReach(venues, scope, kind)
+    inReach(venues, filters)
       .flatMap(({ venue, meters }) =>
         venue.dishes.map(({ id, tags }) => ({
           id,

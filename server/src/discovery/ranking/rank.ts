@@ -1,4 +1,10 @@
-import { CUISINE_BONUS, DIETARY_CAP, type Cuisine, type VenueKind } from '@food/core';
+import {
+  CUISINE_BONUS,
+  DIETARY_CAP,
+  type Cuisine,
+  type DietaryFlag,
+  type VenueKind,
+} from '@food/core';
 import { reaches, type Reach, type Scope } from './areas';
 import { ceilingOf } from './bounds';
 import { Shortlist, type Rank } from './shortlist';
@@ -10,6 +16,7 @@ export interface Ranking {
   scope: Scope;
   kind?: VenueKind;
   cuisine?: Cuisine;
+  dietary?: readonly DietaryFlag[];
   tastedOnly?: boolean;
   after: Rank | null;
   size: number;
@@ -26,11 +33,12 @@ interface Sweep {
   served: Traits | undefined;
 }
 
-function sweepsOf(index: VenueIndex, { scope, kind, cuisine, tastedOnly }: Ranking): Sweep[] {
+function sweepsOf(index: VenueIndex, ranking: Ranking): Sweep[] {
+  const { scope, kind, cuisine, dietary = [], tastedOnly } = ranking;
   const from = pointOf(scope.origin);
-  const tasted = tastedOnly ? TASTED : 0;
-  const mask = HIDDEN | tasted | (kind ? CAFE : 0);
-  const wanted = tasted | (kind === 'cafe' ? CAFE : 0);
+  const required = (tastedOnly ? TASTED : 0) | traitsOf({ cuisines: [], dietary }).dietary;
+  const mask = HIDDEN | required | (kind ? CAFE : 0);
+  const wanted = required | (kind === 'cafe' ? CAFE : 0);
   const served = cuisine && traitsOf({ cuisines: [cuisine], dietary: [] });
   const sweeps: Sweep[] = [];
   for (const area of index.areas.values()) {
