@@ -54,7 +54,7 @@ export function TabbedLists({ header, initial, renderTabs, renderList }: Props):
   const [chosen, setChosen] = useState(initial);
   const [switched, setSwitched] = useState(false);
   const [headerHeight, measureHeader] = useHeight(0);
-  const [tabsHeight, measureTabs] = useHeight(68);
+  const [tabsHeight, measureTabs] = useHeight(64);
   const [viewHeight, measureView] = useHeight(0);
   const paddingBottom = useBottomClearance();
 
@@ -87,7 +87,7 @@ export function TabbedLists({ header, initial, renderTabs, renderList }: Props):
     top: (
       <View style={{ paddingBottom: tabsHeight }}>
         {index === chosen ? (
-          <View className="pt-3" onLayout={measureHeader}>
+          <View className="pb-2 pt-3" onLayout={measureHeader}>
             {header}
           </View>
         ) : (
@@ -108,7 +108,7 @@ export function TabbedLists({ header, initial, renderTabs, renderList }: Props):
   return (
     <View className="flex-1" onLayout={measureView}>
       <Animated.View style={[{ position: 'absolute', left: 0, right: 0, zIndex: 1 }, riding]}>
-        <View className="bg-page px-4 py-3" onLayout={measureTabs}>
+        <View className="bg-page px-4 pb-3 pt-2" onLayout={measureTabs}>
           {renderTabs(chosen, choose)}
         </View>
       </Animated.View>
