@@ -1,7 +1,7 @@
 import type { Photo as PostPhoto } from '@food/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
-import { Pager, Photo, Touch } from '@/components/shared';
+import type { ViewStyle } from 'react-native';
+import { OpenedPhoto, Pager, Photo, Touch } from '@/components/shared';
 import { t } from '@/lib/i18n';
 
 const WIDEST = 16 / 9;
@@ -30,17 +30,8 @@ export function PhotoPager({ photos, opens }: Props): ReactElement {
         </Touch>
       );
     }
-    // The grid has already fetched the thumbnail, which shows until the sharp one covers it.
-    return (
-      <Photo path={path} size="thumb" blurhash={blurhash} fit="contain" style={frame}>
-        <Photo
-          path={path}
-          fit="contain"
-          label={t('posts.photos.numbered', { number: index + 1, count: photos.length })}
-          style={[StyleSheet.absoluteFill, { backgroundColor: 'transparent' }]}
-        />
-      </Photo>
-    );
+    const label = t('posts.photos.numbered', { number: index + 1, count: photos.length });
+    return <OpenedPhoto path={path} blurhash={blurhash} fit="contain" label={label} style={frame} />;
   };
 
   return <Pager items={photos} page={page} style={{ aspectRatio }} linked={Boolean(opens)} />;

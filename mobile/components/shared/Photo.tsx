@@ -6,6 +6,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { mediaUrl } from '@/lib/api/address';
 import { Icon, type IconName } from './Icon';
 
+const COVERING: ViewStyle = { position: 'absolute', inset: 0, backgroundColor: 'transparent' };
+
 interface Props {
   /** A media path. Without one, or a `uri`, a mint tile stands in. */
   path?: string | null;
@@ -68,5 +70,14 @@ export function Photo({
       )}
       {children}
     </View>
+  );
+}
+
+/** For a screen that a list opens: the list's thumbnail shows until the sharp photo covers it. */
+export function OpenedPhoto({ label, ...photo }: Omit<Props, 'size' | 'children'>): ReactElement {
+  return (
+    <Photo {...photo} size="thumb">
+      <Photo path={photo.path} fit={photo.fit} label={label} style={COVERING} />
+    </Photo>
   );
 }

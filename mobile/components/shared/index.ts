@@ -12,7 +12,7 @@ export { afterOverlays } from './overlayQueue';
 export { MoreFooter, PagedList } from './PagedList';
 export { Pager } from './Pager';
 export { PersonLink } from './PersonLink';
-export { Photo } from './Photo';
+export { OpenedPhoto, Photo } from './Photo';
 export { Pill, PillRow } from './Pill';
 export { pullToRefresh } from './refreshControl';
 export { ListRow, ToggleRow } from './Rows';

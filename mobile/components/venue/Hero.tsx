@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Pager, Photo, type IconName } from '@/components/shared';
+import { Icon, OpenedPhoto, Pager, type IconName } from '@/components/shared';
 import { t } from '@/lib/i18n';
 
 const PHOTO_HEIGHT = 208;
@@ -23,7 +23,7 @@ export function Hero({ name, photoPaths, icon, children }: Props): ReactElement 
           items={photoPaths}
           style={{ height: PHOTO_HEIGHT }}
           page={(path, frame, index) => (
-            <Photo
+            <OpenedPhoto
               path={path}
               label={t('match.venue.photo', { number: index + 1, total: photoPaths.length, name })}
               style={frame}
