@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import './app/shell/sharedScript';
 import { App } from './app/App';
 
 registerRootComponent(App);

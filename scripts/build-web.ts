@@ -16,9 +16,22 @@ async function precompress(folder: string): Promise<void> {
       const path = join(folder, name);
       const bytes = await readFile(path);
       await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, BROTLI));
-      await writeFile(`${path}.gz`, await promisify(gzip)(bytes));
+      await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION }));
     }),
   );
+}
+
+/**
+ * Expo puts what later screens share into one script, and has the page load it first although no
+ * first screen uses it. The page only names it here, and `sharedScript.web.ts` fetches it.
+ */
+async function postponeSharedScript(folder: string): Promise<void> {
+  const path = join(folder, 'index.html');
+  const page = await readFile(path, 'utf8');
+  const [tag, address] = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/.exec(page) ?? [];
+  if (!tag) throw new Error('The page does not load a shared script the way that Expo used to.');
+  const mention = `<meta name="shared-script" content="${address}">`;
+  await writeFile(path, page.replace(tag, '').replace('</head>', `${mention}</head>`));
 }
 
 /** `FAST_BUILD=1` leaves the app unminified and uncompressed, for work on screens. */
@@ -38,6 +51,7 @@ export function buildWeb(): Promise<void> {
       stdio: ['ignore', process.stderr, process.stderr],
     });
     if (!built) throw new Error('The web build failed.');
+    await postponeSharedScript(folder);
     if (!fast) await precompress(folder);
   });
 }

@@ -1,4 +1,5 @@
 import type { Routes } from '@/lib/navigation';
+import { gestureScreen } from '../shell/gestureScreen';
 
 export interface PostsParams {
   Post: { id: string };
@@ -7,5 +8,5 @@ export interface PostsParams {
 
 export const postsRoutes: Routes<PostsParams> = {
   Post: { path: 'posts/:id', load: () => import('./PostScreen') },
-  Compose: { path: 'compose', load: () => import('./ComposeScreen') },
+  Compose: { path: 'compose', load: gestureScreen('Compose') },
 };

@@ -1,4 +1,5 @@
 import type { Routes } from '@/lib/navigation';
+import { gestureScreen } from '../shell/gestureScreen';
 
 export interface ProfileParams {
   Profile: undefined;
@@ -8,8 +9,8 @@ export interface ProfileParams {
 }
 
 export const profileRoutes: Routes<ProfileParams> = {
-  Profile: { path: 'profile', load: () => import('./ProfileScreen') },
-  Diner: { path: 'diners/:handle', load: () => import('./DinerScreen') },
+  Profile: { path: 'profile', load: gestureScreen('Profile') },
+  Diner: { path: 'diners/:handle', load: gestureScreen('Diner') },
   People: { path: 'diners/:handle/people/:list', load: () => import('./PeopleScreen') },
   ProfileForm: { path: 'profile/edit', load: () => import('./ProfileFormScreen') },
 };

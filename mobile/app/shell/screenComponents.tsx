@@ -1,5 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { ErrorState, Loading, Screen } from '@/components/shared';
+import { loadUploader } from '@/lib/api/upload';
 import type { RouteEntry, ScreenName } from '@/lib/navigation';
 import { isTab } from '@/lib/navigation/links';
 import { screens } from '../routes';
@@ -53,4 +54,5 @@ export async function preloadScreens(): Promise<void> {
     // A screen that fails here reports it when it is opened.
     if (load && !loaded.has(load)) await fetchModule(load).catch(() => undefined);
   }
+  await loadUploader().catch(() => undefined);
 }

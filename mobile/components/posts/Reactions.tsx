@@ -1,4 +1,3 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { api, post as postShape, type Post } from '@food/core';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
@@ -7,7 +6,6 @@ import { Icon, Text, Touch } from '@/components/shared';
 import { write } from '@/lib/api';
 import { formatCount } from '@/lib/format';
 import { t } from '@/lib/i18n';
-import { colors } from '@/lib/theme';
 
 function setLike(id: string, liked: boolean): void {
   void selectionAsync();
@@ -46,7 +44,7 @@ export function Reactions({
         className={CONTROL}
       >
         {liked ? (
-          <MaterialIcons name="favorite" size={22} color={colors.berry} aria-hidden />
+          <Icon name="heart-filled" size={22} tone="berry" />
         ) : (
           <Icon name="heart" size={22} tone="ink-body" />
         )}

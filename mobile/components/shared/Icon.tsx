@@ -2,13 +2,21 @@ import Feather from '@expo/vector-icons/Feather';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '@/lib/svg';
 import { colors, type ColorName } from '@/lib/theme';
 
-export type IconName = keyof typeof Feather.glyphMap | 'dish';
+/** What Feather lacks, drawn in its manner. */
+const DRAWN = {
+  dish: { outline: 'M2 20h20M3.5 16.5a8.5 8.5 0 0 1 17 0zM12 8V5M10 5h4', filled: false },
+  'heart-filled': {
+    outline: 'M12 21.2l-8.8-8.8A5.5 5.5 0 0 1 11 4.6l1 1 1-1a5.5 5.5 0 0 1 7.8 7.8z',
+    filled: true,
+  },
+};
 
-/** A covered plate in Feather's manner, since Feather has nothing to eat. */
-const DISH = 'M2 20h20M3.5 16.5a8.5 8.5 0 0 1 17 0zM12 8V5M10 5h4';
+export type IconName = keyof typeof Feather.glyphMap | keyof typeof DRAWN;
+
+const isDrawn = (name: IconName): name is keyof typeof DRAWN => name in DRAWN;
 
 interface IconProps {
   name: IconName;
@@ -18,13 +26,14 @@ interface IconProps {
 
 /** Icons are decoration: the control or text beside one carries its meaning. */
 export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactElement {
-  if (name === 'dish') {
+  if (isDrawn(name)) {
+    const { outline, filled } = DRAWN[name];
     return (
       <View aria-hidden>
         <Svg width={size} height={size} viewBox="0 0 24 24">
           <Path
-            d={DISH}
-            fill="none"
+            d={outline}
+            fill={filled ? colors[tone] : 'none'}
             stroke={colors[tone]}
             strokeWidth={2}
             strokeLinecap="round"

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { formatAverage } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { Path, Svg } from '@/lib/svg';
 import { colors } from '@/lib/theme';
 
 const OUTLINE = 'M12 2.2l3 6.3 6.9.9-5 4.8 1.2 6.9-6.1-3.3-6.1 3.3 1.2-6.9-5-4.8 6.9-.9z';

@@ -2,10 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Path } from 'react-native-svg';
 import { KEYBOARD_SCROLLING, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { MARK } from '@/lib/mark';
+import { Path, Svg } from '@/lib/svg';
 import { colors, shadows } from '@/lib/theme';
 
 function Mark({ size }: { size: number }): ReactElement {

@@ -1,7 +1,7 @@
 import { api, type MediaPurpose } from '@food/core';
 import { randomUUID } from 'expo-crypto';
+import type { DetailedError } from 'tus-js-client';
 import { t } from '@/lib/i18n';
-import { Upload, type DetailedError } from 'tus-js-client';
 import { uploadSource } from '@/lib/storage/photos';
 import { apiUrl } from './address';
 import { attempt, authHeaders, TIMEOUT_MS } from './attempt';
@@ -43,13 +43,17 @@ function failureOf(error: Error): ApiError {
   return refusalOf(status, parsed(response.getBody()), response.getHeader('Retry-After'));
 }
 
+/** No first screen needs it, so a browser fetches it later. */
+export const loadUploader = (): Promise<typeof import('tus-js-client')> => import('tus-js-client');
+
 /** Sends the bytes that the server lacks, and gives the upload's id. */
-function sendChunks(
+async function sendChunks(
   source: Blob,
   uploadId: string | undefined,
   onCreated: (uploadId: string) => void,
   onProgress?: (fraction: number) => void,
 ): Promise<string> {
+  const { Upload } = await loadUploader().catch(() => Promise.reject(noAnswer()));
   let stall: ReturnType<typeof setTimeout>;
   return new Promise<string>((resolve, reject) => {
     const currentId = (): string => upload.url?.split('/').pop() ?? '';

@@ -1,6 +1,5 @@
 import './plurals';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -9,9 +8,9 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: en } },
