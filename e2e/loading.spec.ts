@@ -40,7 +40,10 @@ test('Home needs at most 500 kB of scripts, and a venue no gesture library', asy
   await openAs(ana);
   await expect(shown(page, 'Tasca Funda')).toBeVisible();
 
-  await page.getByRole('button', { name: /^Tasca Funda/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Tasca Funda/ })
+    .first()
+    .click();
   const retry = page.getByRole('button', { name: 'Retry' });
   await expect(retry).toBeVisible();
   await page.unrouteAll();
@@ -61,7 +64,11 @@ test('each main screen has its content after one round of requests', async ({
   openAs,
 }) => {
   const { ana, venue, dish, post } = await smallCommunity(diner);
-  const [atVenue, atDish, atPost] = [`/venues/${venue.id}`, `/dishes/${dish.id}`, `/posts/${post.id}`];
+  const [atVenue, atDish, atPost] = [
+    `/venues/${venue.id}`,
+    `/dishes/${dish.id}`,
+    `/posts/${post.id}`,
+  ];
   const reviewsOf = (target) => [`${target}/reviews`, `${target}/reviews/summary`];
   const screens = [
     ['/', ['/feed/for-you', '/feed/dishes'], ['Tasca Funda']],

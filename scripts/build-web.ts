@@ -16,7 +16,10 @@ async function precompress(folder: string): Promise<void> {
       const path = join(folder, name);
       const bytes = await readFile(path);
       await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, BROTLI));
-      await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION }));
+      await writeFile(
+        `${path}.gz`,
+        await promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION }),
+      );
     }),
   );
 }

@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           variant={selected ? 'tag' : 'caption'}
           tone={tone}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={1}
         >
           {t(`common.tabs.${name}`)}
         </Text>

@@ -31,7 +31,9 @@ export function PhotoPager({ photos, opens }: Props): ReactElement {
       );
     }
     const label = t('posts.photos.numbered', { number: index + 1, count: photos.length });
-    return <OpenedPhoto path={path} blurhash={blurhash} fit="contain" label={label} style={frame} />;
+    return (
+      <OpenedPhoto path={path} blurhash={blurhash} fit="contain" label={label} style={frame} />
+    );
   };
 
   return <Pager items={photos} page={page} style={{ aspectRatio }} linked={Boolean(opens)} />;
