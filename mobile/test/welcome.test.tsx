@@ -2,6 +2,7 @@ import { api } from '@food/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import WelcomeScreen from '@/app/welcome/WelcomeScreen';
 import { useSession } from '@/stores/session';
+import { fill, SERVICE } from '@/test/account/support';
 import { account, fakeServer, TestApi } from '@/test/api';
 import { renderScreen } from '@/test/support/screen';
 
@@ -9,17 +10,12 @@ jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/T
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
-function fill(values) {
-  for (const [label, text] of Object.entries(values)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
-}
-
 const CREDENTIALS = { Email: 'ana@example.com', Password: 'long enough' };
 let server;
 
 beforeEach(() => {
   server = fakeServer();
+  server.on(api.getService, { ...SERVICE, termsUrl: 'https://example.com/terms' });
   server.on(api.checkHandle, { available: true });
   renderScreen(<WelcomeScreen />, { wrapper: TestApi });
 });
@@ -28,7 +24,8 @@ test("sign-up keeps what was typed for sign-in, and sends the phone's time zone"
   server.on(api.signUp, { token: 'new', user: account({ taste: null }) });
   fill(CREDENTIALS);
   press('Create an account');
-  expect(screen.getByText(/accept the terms/)).toBeOnTheScreen();
+  await screen.findByText(/accept the terms/);
+  expect(screen.getAllByRole('link')).toHaveLength(1);
   fill({ Name: 'Ana', Handle: 'ana' });
   press('Create account');
   await waitFor(() => expect(useSession.getState().token).toBe('new'));

@@ -1,0 +1,17 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export const SERVICE = {
+  providers: [],
+  sendsMail: true,
+  termsUrl: null,
+  privacyUrl: null,
+  contactEmail: null,
+};
+
+export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+export function fill(values) {
+  for (const [label, text] of Object.entries(values)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  }
+}
