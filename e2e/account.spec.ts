@@ -46,7 +46,9 @@ test('check 12: typing DELETE signs out, and the posts leave the feeds of others
   const [ana, rui] = [await diner({ handle: 'ana' }), await diner({ handle: 'rui' })];
   const venue = await addVenue(ana);
   const photoPaths = [await ana.upload(await plainJpeg())];
-  await ana.call(api.createPost, { body: { venueId: venue.id, caption: 'Last lunch', photoPaths } });
+  await ana.call(api.createPost, {
+    body: { venueId: venue.id, caption: 'Last lunch', photoPaths },
+  });
   await rui.call(api.follow, { params: { handle: 'ana' } });
   const openFeed = async () => {
     await openAs(rui);
@@ -119,7 +121,9 @@ configured(
     await expect(heading(page, 'Settings')).toBeVisible();
     await expect(page.getByRole('button', { name: /Contact us.*help@example.com/ })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Change password' })).toHaveCount(0);
-    const opening = page.context().waitForEvent('request', (request) => /privacy$/.test(request.url()));
+    const opening = page
+      .context()
+      .waitForEvent('request', (request) => /privacy$/.test(request.url()));
     await button(page, 'Privacy policy').click();
     expect((await opening).url()).toBe(`${provider.url}/privacy`);
 

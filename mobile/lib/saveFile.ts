@@ -1,5 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+function folder(): Directory {
+  return new Directory(Paths.cache, 'saved');
+}
+
+/** The chosen app may read a file long after the sheet has closed, so it stays until sign-out. */
+export async function eraseSavedFiles(): Promise<void> {
+  if (folder().exists) folder().delete();
+}
 
 /** Hands a file to the share sheet, from which it is saved or opened in another app. */
 export async function saveFile(
@@ -7,7 +16,8 @@ export async function saveFile(
   mimeType: string,
   content: string | Uint8Array<ArrayBuffer>,
 ): Promise<void> {
-  const file = new File(Paths.cache, name);
+  folder().create({ idempotent: true });
+  const file = new File(folder(), name);
   file.create({ overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });

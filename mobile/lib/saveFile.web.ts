@@ -13,3 +13,8 @@ export function saveFile(
   setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);
   return Promise.resolve();
 }
+
+/** A browser keeps no copy of its own. */
+export function eraseSavedFiles(): Promise<void> {
+  return Promise.resolve();
+}

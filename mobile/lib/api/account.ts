@@ -2,6 +2,7 @@ import { api, me as meShape, type Me, type SignedIn } from '@food/core';
 import { create } from 'zustand';
 import { reportCrash } from '@/lib/crash';
 import { closeUnsent, eraseUnsent, openUnsent, useUnsent } from '@/lib/outbox/store';
+import { eraseSavedFiles } from '@/lib/saveFile';
 import { readJson, saveJson } from '@/lib/storage/json';
 import { readToken, saveToken } from '@/lib/storage/token';
 import { endSession, useSession, type Session } from '@/stores/session';
@@ -39,7 +40,7 @@ export async function restoreSession(): Promise<void> {
 /** Keeps storage and the cache in step with the session, whatever changed it. */
 export function followSession(now: Session, before: Session): void {
   const saves: Promise<void>[] = [];
-  if (before.token && !now.token) saves.push(saveToken(null));
+  if (before.token && !now.token) saves.push(saveToken(null), eraseSavedFiles());
   if (now.me !== before.me) saves.push(saveJson(ME_KEY, now.me));
   if (before.me && viewerOf(now) !== viewerOf(before)) {
     queryClient.removeQueries({ predicate: (read) => keyOf(read)[0] !== viewerOf(now) });

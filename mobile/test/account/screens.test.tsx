@@ -34,7 +34,7 @@ describe('Settings', () => {
     await press('Delete my account');
   }
 
-  test('hands the download to the share sheet as a file', async () => {
+  test('hands the download to the share sheet as a file, which goes at sign-out', async () => {
     const data = { posts: [{ caption: 'Phở 🍜' }] };
     server.on(api.exportMyData, data);
     await open();
@@ -44,6 +44,8 @@ describe('Settings', () => {
     expect(uri).toMatch(/food-discovery-ana-[\d-]{10}\.json$/);
     expect(mimeType).toBe('application/json');
     expect(JSON.parse(await new File(uri).text())).toEqual(data);
+    await press('Sign out');
+    expect(new File(uri).exists).toBe(false);
   });
 
   test('says why a download was refused', async () => {
@@ -107,7 +109,10 @@ test('a changed password leads back', async () => {
 
 describe('a forgotten password', () => {
   const open = () =>
-    renderScreen(<ResetPasswordScreen />, { params: { email: 'ana@example.com' }, wrapper: TestApi });
+    renderScreen(<ResetPasswordScreen />, {
+      params: { email: 'ana@example.com' },
+      wrapper: TestApi,
+    });
 
   test('names whom to ask where the server sends no mail', async () => {
     server.on(api.getService, { ...SERVICE, sendsMail: false, contactEmail: 'help@example.com' });

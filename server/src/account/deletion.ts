@@ -3,7 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import { accountByHandle, lockPerson, type UserRow } from '../auth/people';
 import { endSessions } from '../auth/sessions';
-import { follows, idempotencyKeys, reviews, users, venues } from '../db/schema';
+import { follows, idempotencyKeys, media, reviews, users, venues } from '../db/schema';
 import { transact, type Transaction } from '../db/transact';
 import type { Command } from '../feature';
 import { recounting, recountingPerson } from '../figures/recount';
@@ -37,23 +37,34 @@ async function releaseVenues(transaction: Transaction, ownerId: string): Promise
     .returning({ id: venues.id });
   const ids = released.map(({ id }) => id);
   await endOffersOf(transaction, ids);
-  const answered = and(inArray(reviews.venueId, ids), isNotNull(reviews.ownerReply));
-  // The answer to a reviewer's edit, kept for its repeat, quotes the reply.
+  const theirs = inArray(reviews.venueId, ids);
+  // The answer to a reviewer's edit, kept for its repeat, quotes the reply as it was then.
   await db.execute(sql`delete from ${idempotencyKeys} using ${reviews}
-    where ${answered} and ${idempotencyKeys.userId} = ${reviews.authorId}
+    where ${theirs} and ${idempotencyKeys.userId} = ${reviews.authorId}
       and strpos(${idempotencyKeys.answer}, ${reviews.id}::text) > 0`);
-  await db.update(reviews).set({ ownerReply: null, repliedAt: null }).where(answered);
+  await db
+    .update(reviews)
+    .set({ ownerReply: null, repliedAt: null })
+    .where(and(theirs, isNotNull(reviews.ownerReply)));
   for (const id of ids) changedVenues.add(id);
+}
+
+/** An answer that is kept for someone else's repeat may name the person, or one of their files. */
+async function forgetAnswersAbout({ db }: Transaction, userId: string): Promise<void> {
+  const { answer } = idempotencyKeys;
+  const files = db.select({ path: media.path }).from(media).where(eq(media.ownerId, userId));
+  // Splitting the JSON at its quotes takes one pass, however many files there are.
+  await db.execute(sql`delete from ${idempotencyKeys} where strpos(${answer}, ${userId}) > 0
+    or exists (select from string_to_table(${answer}, '"') piece where (piece in ${files}) is true)`);
 }
 
 /** Removes a withdrawn person. Every table that names them follows their row by its foreign key. */
 export async function erase(transaction: Transaction, userId: string): Promise<void> {
   const { db } = transaction;
   await releaseVenues(transaction, userId);
+  await forgetAnswersAbout(transaction, userId);
   await forgetMediaOf(transaction, userId);
   await forgetIdentitiesOf(transaction, userId);
-  // An answer that is kept for someone else's repeat may describe them.
-  await db.delete(idempotencyKeys).where(sql`strpos(${idempotencyKeys.answer}, ${userId}) > 0`);
   const theirFollows = or(eq(follows.followerId, userId), eq(follows.followeeId, userId));
   await recounting(transaction, [[follows, theirFollows]], () =>
     db.delete(users).where(eq(users.id, userId)),

@@ -64,9 +64,12 @@ async function takeAnswer(
   if (!attempt || !provider) return { error: 'expired' };
   if (DECLINED.includes(answer.get('error') ?? '')) return { error: 'declined' };
 
-  const identity = await identify(provider, answer, { ...attempt, state }).catch((error: unknown) => {
- services.logFault(error);
- return null; });
+  const identity = await identify(provider, answer, { ...attempt, state }).catch(
+    (error: unknown) => {
+      services.logFault(error);
+      return null;
+    },
+  );
   if (!identity) return { error: 'failed' };
   // Apple has granted access anew, even if the person goes on to let their deletion stand.
   if (identity.revocableToken) {

@@ -109,6 +109,28 @@ test("an owner's venue is released, without their offers, replies and proof", as
   await decideClaim(moderator, await claimVenue(community, guest, venue));
 });
 
+test("no answer that is kept for someone else's repeat names a leaver's photo", async () => {
+  const [leaver, moderator] = [await community.diner(), await community.diner()];
+  await community.admin('grant-moderator', moderator.handle);
+  const [shown, other] = [await newVenue(leaver), await newVenue(leaver)];
+  const { photos } = await addPost(community, leaver, shown.id);
+  const edit = ({ id }) =>
+    moderator.send(
+      api.editVenue,
+      { params: { id }, body: { kind: 'cafe' } },
+      { 'idempotency-key': id },
+    );
+  expect(JSON.stringify(await edit(shown))).toContain(photos[0].path);
+  await edit(other);
+
+  await leave(leaver);
+  await community.admin('purge-account', leaver.handle);
+  const kept = eq(idempotencyKeys.userId, moderator.id);
+  expect(await community.db.select().from(idempotencyKeys).where(kept)).toMatchObject([
+    { key: other.id },
+  ]);
+});
+
 test('the operator purges no ordinary account, but one that cannot sign in to ask', async () => {
   const diner = await community.diner();
   await rate(diner, await newVenue(diner), 4);

@@ -94,6 +94,13 @@ test("the download holds what a diner did, by name, and nobody's secrets", async
     replies: [{ text: 'Thank you', venue: 'Casa Ana' }],
   });
   expect(data.files.map(({ purpose }) => purpose).sort()).toEqual(['photo', 'proof']);
-  const secrets = ['$argon2', hashSecret(ana.token), rui.email, 'vegan', 'Rui thinks', 'confidence'];
+  const secrets = [
+    '$argon2',
+    hashSecret(ana.token),
+    rui.email,
+    'vegan',
+    'Rui thinks',
+    'confidence',
+  ];
   expect(secrets.filter((secret) => JSON.stringify(data).includes(secret))).toEqual([]);
 });
