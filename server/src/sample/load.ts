@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { eq, inArray } from 'drizzle-orm';
+import { millisecondsInDay } from 'date-fns/constants';
+import { eq, inArray, sql } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
 import { erase, withdraw } from '../account/deletion';
 import { lockPerson } from '../auth/people';
 import { posts, ratings, recommendations, reviews, users, venues } from '../db/schema';
@@ -9,11 +11,6 @@ import { transact } from '../db/transact';
 import { recounting, type Scope } from '../figures/recount';
 import { sweepMedia } from '../media/sweep';
 import type { Services } from '../services';
-import type { FastifyInstance } from 'fastify';
-import { VENUE_NAMES } from './menus';
-
-/** The story moves on this far with each venue, so that points gather under the daily cap. */
-const STEP_MS = 10 * 3600 * 1000;
 
 /** Holds the sign-ins. That it exists means that the sample is not to be loaded again. */
 function recordPath({ settings }: Services): string {
@@ -45,11 +42,41 @@ export async function removeSample(services: Services): Promise<void> {
   await sweepMedia(services);
 }
 
+type BuildApp = (services: Services) => Promise<FastifyInstance>;
+
+/** The embedded database syncs to disk once at the end, since half a sample is of no use. */
+async function unsynced<Result>(
+  { db, settings }: Services,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  if (settings.databaseUrl) return work();
+  await db.execute(sql`set synchronous_commit = off`);
+  const result = await work().finally(() => db.execute(sql`reset synchronous_commit`));
+  await db.execute(sql`checkpoint`);
+  return result;
+}
+
+/** Tells the story to a server of its own, whose clock is set back. */
+async function writeSample(services: Services, buildApp: BuildApp): Promise<string[]> {
+  const now = services.clock().getTime();
+  let time = now;
+  const past: Services = {
+    ...services,
+    settings: { ...services.settings, rateLimits: false },
+    venueListeners: new Set(),
+    clock: () => new Date(time),
+  };
+  const app = await buildApp(past);
+  // Nobody reads this server's ranking, so it need not follow each write.
+  past.venueListeners.clear();
+  const { tellStory } = await import('./story');
+  return tellStory(app, past, (days) => {
+    time = now - days * millisecondsInDay;
+  }).finally(() => app.close());
+}
+
 /** Loads the sample into a community that nobody has used yet, and prints its sign-ins. */
-export async function offerSample(
-  services: Services,
-  buildApp: (services: Services) => Promise<FastifyInstance>,
-): Promise<void> {
+export async function offerSample(services: Services, buildApp: BuildApp): Promise<void> {
   const { db, settings } = services;
   if (settings.inMemory || !existsSync(recordPath(services))) {
     const unused =
@@ -59,18 +86,7 @@ export async function offerSample(
     console.log('Writing the made-up sample community…');
     // An earlier start may have been stopped halfway.
     await removeSample(services);
-    let time = services.clock().getTime() - STEP_MS * Object.values(VENUE_NAMES).flat().length;
-    const past: Services = {
-      ...services,
-      settings: { ...settings, rateLimits: false },
-      venueListeners: new Set(),
-      clock: () => new Date(time),
-    };
-    const app = await buildApp(past);
-    const { tellStory } = await import('./story');
-    const signIns = await tellStory(app, past, () => {
-      time += STEP_MS;
-    }).finally(() => app.close());
+    const signIns = await unsynced(services, () => writeSample(services, buildApp));
     await recordSample(
       services,
       ['Sample sign-ins (made up, in Lisbon):', ...signIns].join('\n  '),

@@ -131,3 +131,9 @@ export const STREETS = [
   'Calçada Inventada',
   'Beco do Exemplo',
 ];
+
+export const MENU_CUISINES = Object.keys(MENUS) as MenuCuisine[];
+
+export function valuesOf(digits: string): number[] {
+  return Array.from(digits, Number);
+}

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
+import { renderPhoto, type RenderedPhoto } from '../media/render';
 
 interface IconSet {
   icons: Record<string, { body: string } | undefined>;
@@ -17,12 +18,11 @@ const CLOTHS = [
 function scene(icon: string, variant: number): string {
   const [cloth, check] = CLOTHS[variant % CLOTHS.length] ?? [];
   return `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
-    <pattern id="cloth" width="96" height="96" patternUnits="userSpaceOnUse"
-      patternTransform="rotate(${12 + variant * 7})">
-      <rect width="96" height="96" fill="${cloth}"/>
-      <path d="M0 0h48v96H0zM0 0h96v48H0z" fill="${check}" opacity=".5"/>
-    </pattern>
-    <rect width="800" height="600" fill="url(#cloth)"/>
+    <rect width="800" height="600" fill="${cloth}"/>
+    <g transform="rotate(${12 + variant * 7} 400 300)" opacity=".5" stroke="${check}"
+      stroke-width="1200" stroke-dasharray="48">
+      <path d="M-200 300h1200M400 -300v1200"/>
+    </g>
     <circle cx="408" cy="312" r="212" opacity=".12"/>
     <circle cx="400" cy="300" r="210" fill="#FFFDF8"/>
     <circle cx="400" cy="300" r="176" fill="none" stroke="#EFE9DC" stroke-width="5"/>
@@ -30,15 +30,27 @@ function scene(icon: string, variant: number): string {
   </svg>`;
 }
 
-/** Resolves to a function that draws a Fluent Emoji (MIT) on a plate, as a JPEG. */
-export async function openIllustrator(): Promise<(name: string) => Promise<Buffer>> {
+/** Stands for the document behind a claim. */
+export const PROOF_PICTURE = 'receipt';
+
+/** A Fluent Emoji (MIT) on a plate, by its name. */
+export type Pictures = (name: string) => Promise<RenderedPhoto>;
+
+/** Each picture is drawn once, and off the main thread. */
+export async function openPictures(): Promise<Pictures> {
   const file = createRequire(import.meta.url).resolve('@iconify-json/fluent-emoji-flat/icons.json');
   const { icons } = JSON.parse(await readFile(file, 'utf8')) as IconSet;
+  const drawn = new Map<string, Promise<RenderedPhoto>>();
   return (name) => {
     const icon = icons[name];
     if (!icon) throw new Error(`There is no picture named ${name}`);
-    return sharp(Buffer.from(scene(icon.body, name.length)))
-      .jpeg({ quality: 92 })
-      .toBuffer();
+    const picture =
+      drawn.get(name) ??
+      sharp(Buffer.from(scene(icon.body, name.length)))
+        .jpeg({ quality: 92, optimiseCoding: false })
+        .toBuffer()
+        .then(renderPhoto);
+    drawn.set(name, picture);
+    return picture;
   };
 }

@@ -1,24 +1,17 @@
-import { api, closeness, DIMENSIONS, fromValues, type Cuisine, type DietaryFlag } from '@food/core';
+import { api, type Cuisine, type DietaryFlag } from '@food/core';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { newSecret } from '../auth/sessions';
-import { users, venues } from '../db/schema';
-import { localClient, type LocalClient } from '../http/local-client';
-import { saveMedia } from '../media/files';
-import { renderPhoto, type RenderedPhoto } from '../media/render';
-import { contextOf, type Services } from '../services';
-import { seededDice, tastedAs } from './dice';
-import { MENUS, STREETS, VENUE_NAMES, type MenuCuisine, type MenuLine } from './menus';
-import { openIllustrator } from './pictures';
-import * as voices from './voices';
-
-interface Member extends voices.Persona, LocalClient {
-  id: string;
-  signIn: string;
-}
+import { venues } from '../db/schema';
+import type { Services } from '../services';
+import { claim, courtDiners, lookIn, raiseReports, takeOver } from './business';
+import { seededDice } from './dice';
+import { gatherCast } from './members';
+import { MENU_CUISINES, STREETS, VENUE_NAMES } from './menus';
+import { openPictures } from './pictures';
+import type { Place, Stage } from './stage';
+import { isVisited, picturesAt, visit } from './visits';
 
 const LISBON = { lat: 38.716, lon: -9.142, city: 'Lisbon', country: 'PT' };
-const CUISINES = Object.keys(MENUS) as MenuCuisine[];
 const CAFES: Cuisine[] = ['coffee', 'bakery'];
 const DIETS: DietaryFlag[][] = [
   [],
@@ -26,122 +19,85 @@ const DIETS: DietaryFlag[][] = [
   ['vegan', 'gluten-free'],
   ['halal', 'nut-free'],
 ];
-/** Enough for a match, one short of it, and none. */
-const TASTERS = [4, 3, 2, 0];
+/** Before any visit. */
+const FIRST_DAY = 45;
 
-const valuesOf = (digits: string): number[] => Array.from(digits, Number);
+async function addPlaces({ services, cast, dice }: Stage): Promise<Place[]> {
+  const places: Place[] = [];
+  for (const cuisine of MENU_CUISINES) {
+    for (const [order, name] of VENUE_NAMES[cuisine].entries()) {
+      const { id, cityId } = await cast.diner.call(api.createVenue, {
+        body: {
+          ...LISBON,
+          name,
+          kind: CAFES.includes(cuisine) ? 'cafe' : 'restaurant',
+          lat: LISBON.lat + dice.fraction() * 0.025,
+          lon: LISBON.lon + (dice.fraction() - 0.5) * 0.03,
+          address: `${dice.pick(STREETS)} ${1 + dice.below(90)}`,
+          cuisines: [cuisine],
+          dietary: dice.pick(DIETS),
+        },
+      });
+      await services.db.update(venues).set({ sample: true }).where(eq(venues.id, id));
+      places.push({ id, cityId, cuisine, order });
+    }
+  }
+  return places;
+}
 
-/** Writes the sample through the real routes, and resolves to its members' sign-ins. */
+async function befriend({ cast }: Stage): Promise<void> {
+  const { everyone, diner, owner, moderator, regular } = cast;
+  for (const member of everyone) {
+    const followed = new Set([...cast.some(2, member), regular]);
+    if (member === regular) for (const other of [diner, owner, moderator]) followed.add(other);
+    followed.delete(member);
+    for (const { handle } of followed) await member.call(api.follow, { params: { handle } });
+  }
+}
+
+/**
+ * Writes the sample through the real routes, and resolves to the sign-ins to print. It visits one
+ * place a day, so that points gather under the daily cap; `goBack` sets the clock that many days ago.
+ */
 export async function tellStory(
   app: FastifyInstance,
   services: Services,
-  passTime: () => void,
+  goBack: (days: number) => void,
 ): Promise<string[]> {
-  const { db } = services;
   const dice = seededDice(1);
-  const illustrate = await openIllustrator();
-  const rendered = new Map<string, RenderedPhoto>();
+  const pictures = await openPictures();
+  goBack(FIRST_DAY);
+  const cast = await gatherCast(app, services.db, dice);
+  const stage = { services, cast, dice, pictures };
+  const places = await addPlaces(stage);
+  const owned = places.find(({ cuisine }) => cuisine === 'chinese');
+  // The busiest places come last, so that they are the ones that trend.
+  const others = places.filter((place) => isVisited(place) && place !== owned);
+  const [quiet, disputed] = others.sort((one, other) => other.order - one.order);
+  if (!owned || !quiet || !disputed) throw new Error('The sample needs more places');
+  for (const member of [cast.diner, cast.owner, cast.moderator]) {
+    await member.call(api.saveHomeCity, { body: { cityId: owned.cityId } });
+  }
+  await takeOver(stage, owned);
 
-  async function join(persona: voices.Persona): Promise<Member> {
-    const { handle, name: displayName, bio } = persona;
-    const [email, password] = [`${handle}@example.com`, newSecret().slice(0, 14)];
-    const body = { handle, displayName, email, password, timeZone: 'Europe/Lisbon' };
-    const { token, user } = await localClient(app).call(api.signUp, { body });
-    await db.update(users).set({ sample: true }).where(eq(users.id, user.id));
-    const client = localClient(app, token);
-    const cuisines = [dice.pick(CUISINES), dice.pick(CUISINES), 'chinese' as const];
-    await client.call(api.saveTaste, {
-      body: { ...fromValues(valuesOf(persona.taste)), cuisines },
-    });
-    await client.call(api.changeProfile, { body: { bio } });
-    return { ...persona, ...client, id: user.id, signIn: `${email}  ${password}` };
+  const tour = [...others, owned];
+  for (const [day, place] of tour.entries()) {
+    // The next days' pictures are drawn meanwhile. A failure shows when one is used.
+    void Promise.allSettled(
+      tour
+        .slice(day, day + 3)
+        .flatMap(picturesAt)
+        .map(pictures),
+    );
+    goBack(tour.length - day - 0.8);
+    await visit(stage, place);
+    await lookIn(stage, owned);
   }
 
-  const members: Member[] = [];
-  for (const persona of voices.personas) members.push(await join(persona));
-  const [diner, owner, moderator] = members;
-  if (!diner || !owner || !moderator) throw new Error('The sample needs three members');
-  const crowd = members.flatMap((member) => Array<Member>(member.appetite).fill(member));
-
-  async function serveDish(venueId: string, line: MenuLine, tasterCount: number): Promise<void> {
-    const [name, picture, digits] = line;
-    const host = dice.pick(crowd);
-    const dish = await host.call(api.addDish, { params: { id: venueId }, body: { name } });
-    const values = valuesOf(digits);
-    const strongest = DIMENSIONS[values.indexOf(Math.max(...values))] ?? 'savory';
-    const tasters = new Set<Member>();
-    while (tasters.size < tasterCount) tasters.add(dice.pick(crowd));
-    for (const taster of tasters) {
-      const liking = closeness(valuesOf(taster.taste), values, 1);
-      const stars = Math.max(1, Math.min(5, Math.round((liking - 25) / 14 + dice.fraction())));
-      const sentences = [
-        voices.VERDICTS[stars - 1] ?? [],
-        voices.REMARKS[strongest],
-        voices.ASIDES,
-      ];
-      const text = sentences.map((choices) => dice.pick(choices)).join(' ');
-      const body = { stars, text, tasteTags: fromValues(tastedAs(dice, values)) };
-      await taster.call(api.reviewDish, { params: { id: dish.id }, body });
-    }
-    if (tasterCount < 3) return;
-    const photo = rendered.get(picture) ?? (await renderPhoto(await illustrate(picture)));
-    rendered.set(picture, photo);
-    const photoPaths = [await saveMedia(contextOf(services), host.id, photo)];
-    const caption = dice.pick(voices.CAPTIONS);
-    const post = await host.call(api.createPost, {
-      body: { venueId, dishId: dish.id, caption, photoPaths },
-    });
-    const body = { text: dice.pick(voices.COMMENTS) };
-    await dice.pick(crowd).call(api.addComment, { params: { id: post.id }, body });
-  }
-
-  const places = CUISINES.flatMap((cuisine) =>
-    VENUE_NAMES[cuisine].map((name, order) => ({ name, cuisine, order })),
-  ).sort((one, other) => other.order - one.order);
-  for (const { name, cuisine, order } of places) {
-    passTime();
-    const venue = await diner.call(api.createVenue, {
-      body: {
-        ...LISBON,
-        name,
-        kind: CAFES.includes(cuisine) ? 'cafe' : 'restaurant',
-        lat: LISBON.lat + dice.fraction() * 0.025,
-        lon: LISBON.lon + (dice.fraction() - 0.5) * 0.03,
-        address: `${dice.pick(STREETS)} ${1 + dice.below(90)}`,
-        cuisines: [cuisine],
-        dietary: dice.pick(DIETS),
-      },
-    });
-    const ownerId = name === VENUE_NAMES.chinese[0] ? owner.id : null;
-    await db.update(venues).set({ sample: true, ownerId }).where(eq(venues.id, venue.id));
-    // The later names of a cuisine stay untasted, and so show an estimate.
-    if (order > 3) continue;
-    const menu: MenuLine[] = MENUS[cuisine];
-    const lines = [...menu.slice(order), ...menu.slice(0, order)];
-    for (const [place, line] of lines.entries()) {
-      await serveDish(venue.id, line, TASTERS[order < 2 ? place : place * 2] ?? 0);
-    }
-    for (const fan of new Set([dice.pick(crowd), dice.pick(crowd)])) {
-      await fan.call(api.rateVenue, {
-        params: { id: venue.id },
-        body: { stars: 4 + dice.below(2) },
-      });
-      const body = { note: dice.pick(voices.NOTES) };
-      await fan.call(api.recommend, { params: { venueId: venue.id }, body });
-    }
-    if (ownerId) {
-      for (const member of members) {
-        await member.call(api.saveHomeCity, { body: { cityId: venue.cityId } });
-      }
-    }
-  }
-
-  for (const member of members) {
-    for (const other of new Set([dice.pick(crowd), dice.pick(crowd), dice.pick(members)])) {
-      if (other !== member) await member.call(api.follow, { params: { handle: other.handle } });
-    }
-  }
-  await db.update(users).set({ role: 'owner' }).where(eq(users.id, owner.id));
-  await db.update(users).set({ role: 'moderator' }).where(eq(users.id, moderator.id));
-  return [diner, owner, moderator].map(({ signIn }) => signIn);
+  goBack(0.05);
+  await befriend(stage);
+  await courtDiners(stage, owned);
+  await claim(stage, cast.regular, quiet);
+  await raiseReports(stage, disputed);
+  return [cast.diner, cast.owner, cast.moderator].map(({ signIn }) => signIn);
 }

@@ -13,11 +13,11 @@ export interface Persona {
 }
 
 const PERSONAS: [name: string, bio: string, taste: string, appetite: number][] = [
-  ['Diner', 'Chilli first, dessert never.', '414234', 5],
+  ['Diner', 'Chilli first, dessert never.', '414234', 9],
   ['Owner', 'I cook, and on Mondays I eat out.', '324233', 0],
-  ['Moderator', 'Keeping the table tidy.', '223232', 1],
-  ['Amara', 'Noodles in every city.', '414334', 40],
-  ['Bruno', 'If it was grilled, I am in.', '204131', 14],
+  ['Moderator', 'Keeping the table tidy.', '223232', 2],
+  ['Amara', 'Noodles in every city.', '414334', 3],
+  ['Bruno', 'If it was grilled, I am in.', '204131', 30],
   ['Chiyo', 'Broth is a food group.', '115143', 6],
   ['Dalia', 'Sour things and long lunches.', '313423', 5],
   ['Emil', 'Pastry before noon, pastry after.', '051141', 4],
@@ -83,3 +83,39 @@ export const NOTES = [
 ];
 
 export const COMMENTS = ['Adding this to my list.', 'How hot was it?', 'Take me next time!'];
+
+export const PRAISE =
+  'The mapo tofu alone is worth the climb, and they remember how hot I like it.';
+
+export const REPLIES = [
+  'Thank you! Ask for the chilli oil next time. We make it on Mondays.',
+  'Thanks for coming, and for telling us. The kitchen has read this.',
+  'We are glad that you found us. Come early on Fridays.',
+];
+
+/** Each starts at once and runs for `days`. */
+export const OFFERS = [
+  {
+    title: 'Dumplings on the house',
+    text: 'A plate of pork dumplings with any two mains, Monday to Thursday.',
+    minMatch: 60,
+    status: 'live',
+    days: 90,
+  },
+  {
+    title: 'Tasting night',
+    text: 'Six small plates, from mild to numbing, for the price of two.',
+    minMatch: 85,
+    status: 'draft',
+    days: 14,
+  },
+] as const;
+
+export const SPAM = 'Cheap followers and five-star reviews, message me for prices!';
+
+/** One for each reporter. */
+export const REASONS = {
+  comment: ['Spam.', 'This is advertising.', 'They are selling fake reviews.'],
+  review: ['I think this is about another place.'],
+  venue: ['It was shut both times that I went.'],
+};
