@@ -28,7 +28,7 @@ function CaseMenu({ item }: { item: ReportedItem }): ReactElement {
           listed && {
             icon: 'edit-2',
             label: t('moderation.case.correct'),
-            onPress: () => nav.navigate('ManageVenue', { id }),
+            onPress: () => nav.navigate('EditVenue', { id }),
           },
           present && {
             icon: 'user',
