@@ -86,6 +86,7 @@ export async function mountUploads(app: FastifyInstance, services: Services): Pr
         method,
         url,
         schema: { summary, security },
+        config: { swagger: { exposeHeadRoute: method === 'HEAD' } },
         handler: async (request, reply) => {
           void reply.header('tus-resumable', '1.0.0');
           const { status, headers } = await answer(request);

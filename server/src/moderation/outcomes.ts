@@ -6,6 +6,7 @@ import { recounting, verdictScope } from '../figures/recount';
 import { detachMedia } from '../media/attach';
 import { notify } from '../notifications/notify';
 import { reversePoints } from '../points/ledger';
+import { indexPeople } from '../search/entries';
 import { KINDS, type LockedTarget } from './targets';
 
 type Status = 'visible' | 'hidden';
@@ -66,6 +67,7 @@ export async function remove(transaction: Transaction, target: LockedTarget): Pr
       .update(users)
       .set({ displayName: users.handle, bio: '', avatarPath: null })
       .where(eq(users.id, targetId));
+    await indexPeople(transaction.db, [targetId]);
   } else {
     await setStatus(transaction, target, 'hidden');
     if (holderId) await reversePoints(transaction, holderId, targetId);

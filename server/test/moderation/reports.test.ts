@@ -213,7 +213,9 @@ test('a hidden venue leaves every list, and only moderators read its photos', as
 test('a profile is never hidden; an upheld report clears its name, photo and bio', async () => {
   const diner = await community.diner();
   const avatarPath = await upload(community, diner);
-  await diner.call(api.changeProfile, { body: { bio: 'Something vile', avatarPath } });
+  await diner.call(api.changeProfile, { body: { displayName: 'Slur', bio: 'Something vile', avatarPath } });
+  const found = () => allPages(reader, api.searchPeople, { query: { q: 'slur' } }).then(ids);
+  expect(await found()).toEqual([diner.id]);
   const sent = await reportByAll(reporters, 'profile', diner);
   expect((await reader.call(api.getProfile, about(diner))).bio).toBe('Something vile');
   expect(await entryOf(diner)).toMatchObject({
@@ -230,6 +232,7 @@ test('a profile is never hidden; an upheld report clears its name, photo and bio
     avatarPath: null,
   });
   expect((await fetchMedia(community, avatarPath)).statusCode).toBe(404);
+  expect(await found()).toEqual([]);
   expect(await decisionsTold(diner)).toEqual(['profile removed']);
 });
 
