@@ -69,7 +69,9 @@ test('a third report hides a post, and a moderator restores it from the queue', 
   await button(page, 'Report').click();
   await page.getByRole('radio', { name: 'Offensive content' }).click();
   await button(page, 'Send report').click();
-  await expect(page.getByText('A moderator read your report and let this post stand.')).toBeVisible();
+  await expect(
+    page.getByText('A moderator read your report and let this post stand.'),
+  ).toBeVisible();
   await screenshot(page, 'report-refused');
 });
 
@@ -130,7 +132,10 @@ test('a block empties the feed, and is lifted from Settings', async ({ page, din
   await expect(page.getByText('Block @ben?')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'block-question');
-  await page.getByRole('group', { name: 'Block @ben?' }).getByRole('button', { name: 'Block' }).click();
+  await page
+    .getByRole('group', { name: 'Block @ben?' })
+    .getByRole('button', { name: 'Block' })
+    .click();
   await expect(page.getByText('Follow people to fill your feed')).toBeVisible();
   expect((await ben.send(api.getProfile, { params: { handle: 'ana' } })).status).toBe(404);
 

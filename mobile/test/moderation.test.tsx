@@ -44,9 +44,12 @@ test('"Something else" needs words, and a refused report keeps them', async () =
   server.refuse(api.createReport, 409, { message: 'Already decided.' });
   await signInAs();
   const onClose = jest.fn();
-  renderScreen(<ReportSheet visible targetType="post" targetId={crypto.randomUUID()} onClose={onClose} />, {
-    wrapper: TestApi,
-  });
+  renderScreen(
+    <ReportSheet visible targetType="post" targetId={crypto.randomUUID()} onClose={onClose} />,
+    {
+      wrapper: TestApi,
+    },
+  );
   fireEvent.press(await screen.findByRole('radio', { name: 'Something else' }));
   expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
   fireEvent.changeText(screen.getByLabelText('Tell us what is wrong'), ' My photo ');
@@ -70,14 +73,18 @@ test('a refused decision brings its entry back, with the reason', async () => {
 });
 
 test('a reported place leads to its edit screen', async () => {
-  const { visited } = await openQueue((server) => server.on(api.reportedItems, pageOf(reportedVenue)));
+  const { visited } = await openQueue((server) =>
+    server.on(api.reportedItems, pageOf(reportedVenue)),
+  );
   await press('More options');
   await press(/Correct its details or dishes/);
   await waitFor(() => expect(visited()).toEqual({ name: 'EditVenue', params: { id: 'venue-1' } }));
 });
 
 test("a moderator's own case offers no decision", async () => {
-  await openQueue((server) => server.on(api.reportedItems, pageOf({ ...reportedVenue, own: true })));
+  await openQueue((server) =>
+    server.on(api.reportedItems, pageOf({ ...reportedVenue, own: true })),
+  );
   await screen.findByText(/another moderator must decide/);
   expect(screen.queryByRole('button', { name: 'Approve report' })).toBeNull();
 });

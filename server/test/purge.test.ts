@@ -129,7 +129,9 @@ beforeAll(async () => {
   theirs = await liveAsAnOwner();
   // These two need a mail server and a provider, whose own tests make them for real.
   const userId = leaver.id;
-  await community.db.insert(passwordResets).values({ userId, codeHash: 'x', createdAt: new Date() });
+  await community.db
+    .insert(passwordResets)
+    .values({ userId, codeHash: 'x', createdAt: new Date() });
   await community.db.insert(socialIdentities).values({ userId, provider: 'x', subject: MARK });
 
   const files = await rowsOf(community.db, sql`select path from media where owner_id = ${userId}`);

@@ -16,7 +16,7 @@ export function BarredPerson({ person, action, lift }: Props): ReactElement {
         title={person.displayName}
         hint={`@${person.handle}`}
         leading={<Avatar person={person} size={48} />}
-        trailing={
+        aside={
           <Button
             size="small"
             variant="secondary"

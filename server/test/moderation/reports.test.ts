@@ -180,7 +180,11 @@ test('a hidden review gives no stars, tags or place in Trending, even when edite
 test('an upheld review keeps the points of the rating that came before it', async () => {
   const [author, venue] = [await community.diner(), await addVenue(reader)];
   await rate(author, venue, 2);
-  await decideReport(moderator, await report(reader, 'review', await review(author, venue)), 'approve');
+  await decideReport(
+    moderator,
+    await report(reader, 'review', await review(author, venue)),
+    'approve',
+  );
   expect(await pointsOf(author)).toBe(5);
   expect((await reader.call(api.getVenue, of(venue))).avgRating).toBeNull();
 });
@@ -213,7 +217,9 @@ test('a hidden venue leaves every list, and only moderators read its photos', as
 test('a profile is never hidden; an upheld report clears its name, photo and bio', async () => {
   const diner = await community.diner();
   const avatarPath = await upload(community, diner);
-  await diner.call(api.changeProfile, { body: { displayName: 'Slur', bio: 'Something vile', avatarPath } });
+  await diner.call(api.changeProfile, {
+    body: { displayName: 'Slur', bio: 'Something vile', avatarPath },
+  });
   const found = () => allPages(reader, api.searchPeople, { query: { q: 'slur' } }).then(ids);
   expect(await found()).toEqual([diner.id]);
   const sent = await reportByAll(reporters, 'profile', diner);
@@ -287,7 +293,8 @@ test('reporters who have left count for nothing, but what they hid still waits',
   const [hidden, doubted] = [await addVenue(reader), await addVenue(reader)];
   await reportByAll(leavers, 'venue', hidden);
   await reportByAll(leavers.slice(0, 2), 'venue', doubted);
-  for (const leaver of leavers) await leaver.call(api.requestDeletion, { body: { confirm: 'DELETE' } });
+  for (const leaver of leavers)
+    await leaver.call(api.requestDeletion, { body: { confirm: 'DELETE' } });
   expect(await entryOf(doubted)).toBeUndefined();
   await report(reporters[0], 'venue', doubted);
   expect(await entryOf(doubted)).toMatchObject({ hidden: false, reportCount: 1 });
@@ -321,7 +328,11 @@ test('whatever the order of reports, edits and decisions, the item follows the r
         await review(reader, venue, { text: `Said another way, take ${index}.` });
         barred = new Set();
       } else if (step !== 'reject') {
-        const status = await statusOf(reporters[step], api.createReport, reportOf('review', verdict));
+        const status = await statusOf(
+          reporters[step],
+          api.createReport,
+          reportOf('review', verdict),
+        );
         expect(status).toBe(barred.has(step) ? 409 : 200);
         if (status === 200) open.add(step);
       } else if (open.size > 0) {

@@ -30,7 +30,10 @@ async function checkRow(name, [expected, prepare], send) {
   const [statuses, leaks] = [[], []];
   for (const role of ROLES) {
     const caller = cast[role];
-    const { status, text } = await send(caller, await prepare?.(cast, caller.id ? caller : cast.diner));
+    const { status, text } = await send(
+      caller,
+      await prepare?.(cast, caller.id ? caller : cast.diner),
+    );
     statuses.push(status);
     leaks.push(...leaksIn(text, caller, name));
     if (status === 200 && ENDS_SIGN_IN.includes(name)) await cast.signInAgain(caller);

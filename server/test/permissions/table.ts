@@ -95,7 +95,8 @@ const places = {
   editVenue: [OWNER_OR_MODERATOR, ofVenue({ address: 'Rua Nova 2' })],
   fillVenueGaps: [
     SIGNED_IN,
-    async ({ bystander }) => of(await addVenue(bystander, { cuisines: [] }), { cuisines: ['thai'] }),
+    async ({ bystander }) =>
+      of(await addVenue(bystander, { cuisines: [] }), { cuisines: ['thai'] }),
   ],
   addDish: [SIGNED_IN, ofVenue({ name: 'Pad thai' })],
   getDish: [SIGNED_IN, ofDish()],
@@ -145,7 +146,10 @@ const posts = {
   ],
   getPost: [SIGNED_IN, ofPost()],
   editCaption: [OWNER, ofPost({ caption: 'Dinner' })],
-  deletePost: [OWNER, async ({ community, owner, venue }) => of(await addPost(community, owner, venue.id))],
+  deletePost: [
+    OWNER,
+    async ({ community, owner, venue }) => of(await addPost(community, owner, venue.id)),
+  ],
   followingFeed: [SIGNED_IN],
   userPosts: [SIGNED_IN, ofOwner],
   likePost: [SIGNED_IN, ofPost()],
@@ -219,7 +223,15 @@ const moderation = {
 };
 
 /** By the route's name in the contract. */
-export const JSON_ROWS = { ...accounts, ...places, ...reviews, ...posts, ...profiles, ...owners, ...moderation };
+export const JSON_ROWS = {
+  ...accounts,
+  ...places,
+  ...reviews,
+  ...posts,
+  ...profiles,
+  ...owners,
+  ...moderation,
+};
 
 const TUS = { 'tus-resumable': '1.0.0' };
 const ofUpload = (more) => async (cast) => ({
@@ -246,7 +258,10 @@ export const OTHER_ROWS = {
   'GET /v1/map/glyphs/{font}/{range}': [PUBLIC, () => ({ url: '/v1/map/glyphs/any/0-255' })],
   'GET /v1/media/{*}': [[401, 404, 404, 200, 200], ({ proof }) => ({ url: `/v1/media/${proof}` })],
   'OPTIONS /v1/uploads': [everyone(204)],
-  'POST /v1/uploads': [[401, 201, 201, 201, 201], () => ({ headers: { ...TUS, 'upload-length': 9 } })],
+  'POST /v1/uploads': [
+    [401, 201, 201, 201, 201],
+    () => ({ headers: { ...TUS, 'upload-length': 9 } }),
+  ],
   'HEAD /v1/uploads/{id}': [UPLOADER(200), ofUpload()],
   'PATCH /v1/uploads/{id}': [UPLOADER(204), ofUpload(nextChunk)],
   'DELETE /v1/uploads/{id}': [UPLOADER(204), ofUpload()],
