@@ -12,8 +12,8 @@ import {
   LeaveGuard,
   leaveSaved,
   Screen,
-  useForm,
 } from '@/components/shared';
+import { useEditForm } from '@/components/shared/Form';
 import { useRead, useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
@@ -25,8 +25,8 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): Re
   const add = useWrite(api.addDish, { errors: 'form' });
   const edit = useWrite(api.editDish, { errors: 'form' });
   const uploads = useUploads('photo');
-  const form = useForm({ name: dish?.name ?? '' }, add.error ?? edit.error);
-  const album = useForm({ photos: dish?.ownPhotoPath ? [storedPhoto(dish.ownPhotoPath)] : [] });
+  const form = useEditForm({ name: dish?.name ?? '' }, add.error ?? edit.error);
+  const album = useEditForm({ photos: dish?.ownPhotoPath ? [storedPhoto(dish.ownPhotoPath)] : [] });
   const { name } = form.values;
 
   // Adding a name again gives the dish that has it, so a second try after a failure is safe.

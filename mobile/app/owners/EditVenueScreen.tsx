@@ -14,8 +14,8 @@ import {
   leaveSaved,
   Notice,
   Screen,
-  useForm,
 } from '@/components/shared';
+import { useEditForm } from '@/components/shared/Form';
 import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
@@ -26,8 +26,8 @@ function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
   const nav = useNav();
   const save = useWrite(api.editVenue, { errors: 'form' });
   const uploads = useUploads('photo');
-  const form = useForm(formOfVenue(venue), save.error);
-  const album = useForm({ photos: venue.photoPaths.map(storedPhoto) });
+  const form = useEditForm(formOfVenue(venue), save.error);
+  const album = useEditForm({ photos: venue.photoPaths.map(storedPhoto) });
 
   const submit = async (): Promise<void> => {
     save.reset();

@@ -1,7 +1,7 @@
 import { api, TEXT_LIMITS, type Offer, type OfferBody } from '@food/core';
 import { addDays } from 'date-fns/addDays';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { DayField } from '@/components/owners/DayField';
 import { dayOfDate } from '@/components/owners/days';
 import { Editing } from '@/components/owners/Editing';
@@ -15,8 +15,8 @@ import {
   LeaveGuard,
   leaveSaved,
   Screen,
-  useForm,
 } from '@/components/shared';
+import { useEditForm } from '@/components/shared/Form';
 import { useRead, useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
@@ -50,8 +50,9 @@ function bodyOf(values: Values, status: OfferBody['status'], offer: Offer | unde
 function OfferForm({ venueId, offer }: { venueId: string; offer?: Offer }): ReactElement {
   const nav = useNav();
   const save = useWrite(offer ? api.editOffer : api.createOffer, { errors: 'form' });
-  const form = useForm(valuesOf(offer), save.error);
+  const form = useEditForm(valuesOf(offer), save.error);
   const [sending, setSending] = useState<OfferBody['status']>();
+  const scroller = useRef<ScrollView>(null);
   const { values } = form;
   const published = offer?.status === 'live';
 
@@ -59,9 +60,14 @@ function OfferForm({ venueId, offer }: { venueId: string; offer?: Offer }): Reac
     setSending(status);
     const body = bodyOf(values, status, offer);
     const result = await save.run({ params: { id: offer?.id ?? venueId }, body });
-    if (!result.ok) return;
-    showToast(t(`owners.offers.saved.${stageOf(result.answer)}`));
-    leaveSaved(nav);
+    if (result.ok) {
+      showToast(t(`owners.offers.saved.${stageOf(result.answer)}`));
+      leaveSaved(nav);
+    } else if (result.error.fields.title ?? result.error.fields.text) {
+      scroller.current?.scrollTo({ y: 0 });
+    } else {
+      scroller.current?.scrollToEnd();
+    }
   };
   const button = (status: OfferBody['status'], label: string): ReactElement => (
     <Button
@@ -77,6 +83,7 @@ function OfferForm({ venueId, offer }: { venueId: string; offer?: Offer }): Reac
   return (
     <Screen
       title={t(offer ? 'owners.offers.edit' : 'owners.offers.new')}
+      scrollRef={scroller}
       footer={
         <>
           <FormProblem form={form} />

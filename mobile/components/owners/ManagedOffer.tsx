@@ -47,7 +47,7 @@ export function ManagedOffer({ offer }: { offer: Offer }): ReactElement {
     <Card role="article" padded={false}>
       <View className="gap-1 p-4">
         <View className="flex-row items-start gap-3">
-          <Text variant="name" className="flex-1">
+          <Text variant="name" className="min-w-0 flex-1">
             {title}
           </Text>
           <Tag tone={TINTS[stage]} label={t(`owners.offers.status.${stage}`)} />

@@ -42,7 +42,7 @@ export function StatisticsCard({ statistics }: { statistics: VenueStatistics }):
   return (
     <Card className="gap-3">
       <SectionTitle title={t('owners.statistics.title', { days: STATISTICS_DAYS })} />
-      <View className="flex-row gap-1.5">
+      <View className="flex-row flex-wrap gap-1.5">
         {(['views', 'saves', 'reviews'] as const).map((kind) => (
           <StatTile key={kind} value={statistics[kind]} label={t(`owners.statistics.${kind}`)} />
         ))}

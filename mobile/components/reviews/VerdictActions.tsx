@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
+import { useCramped } from '@/lib/useCramped';
 import { RateSheet } from './RateSheet';
 import { useOwnStars, useSummary, type Target } from './target';
 
 interface Props {
   target: Target;
-  /** Icons above small labels, for a bar with more than these two. */
+  /** For a bar with more than these two: Review leads, and icons stand above small labels. */
   stacked?: boolean;
 }
 
@@ -16,26 +17,32 @@ export function VerdictActions({ target, stacked }: Props): ReactElement | null 
   const nav = useNav();
   const summary = useSummary(target).data;
   const stars = useOwnStars(target, summary);
+  const cramped = useCramped();
   const [rating, setRating] = useState(false);
   if (summary?.ownVenue) return null;
   const venueId = target.venueId ?? summary?.venue.id;
+  const rate = (
+    <Button
+      variant={stars === null ? 'secondary' : 'mint'}
+      icon="star"
+      stacked={stacked}
+      label={stars === null ? t('reviews.rate.open') : t('reviews.rate.rated', { stars })}
+      onPress={() => setRating(true)}
+      className={stacked ? 'min-w-11 grow' : 'flex-1'}
+    />
+  );
   return (
     <>
-      <Button
-        variant={stars === null ? 'secondary' : 'mint'}
-        icon="star"
-        stacked={stacked}
-        label={stars === null ? t('reviews.rate.open') : t('reviews.rate.rated', { stars })}
-        onPress={() => setRating(true)}
-        className="flex-1"
-      />
+      {!stacked && rate}
       <Button
         icon="edit-3"
-        stacked={stacked}
+        // After a vote the labels are longer, and leave no room for a wide button.
+        stacked={stacked && (cramped || stars !== null)}
         label={t(summary?.myReview ? 'reviews.edit' : 'reviews.review')}
         onPress={() => nav.navigate('WriteReview', { venueId, dishId: target.dishId })}
-        className="flex-1"
+        className={stacked ? 'grow' : 'flex-1'}
       />
+      {stacked && rate}
       <RateSheet target={target} visible={rating} onClose={() => setRating(false)} />
     </>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Notice } from './Tag';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -28,17 +28,20 @@ export interface Form<Values> {
   field: (key: TextKey<Values> & string) => FieldBinding;
 }
 
-/** Holds a form's values, and shows each error of `refusal` until its field is edited. */
-export function useForm<Values extends object>(
-  initial: Values,
+/**
+ * A form over a stored record. Untouched fields follow `stored`, so a cached answer that a fresh one
+ * replaces is not saved back.
+ */
+export function useEditForm<Values extends object>(
+  stored: Values,
   refusal?: Refusal | null,
 ): Form<Values> {
-  const [first] = useState(initial);
-  const [values, setValues] = useState(initial);
+  const [edits, setEdits] = useState<Partial<Values>>({});
+  const values = useMemo(() => ({ ...stored, ...edits }), [stored, edits]);
   const [editedAfter, setEditedAfter] = useState<Partial<Record<keyof Values, Refusal | null>>>({});
 
   const set = (key: keyof Values, value: unknown): void => {
-    setValues((current) => ({ ...current, [key]: value }));
+    setEdits((current) => ({ ...current, [key]: value }));
     setEditedAfter((current) => ({ ...current, [key]: refusal }));
   };
   const errorOf: Form<Values>['errorOf'] = (key) =>
@@ -47,7 +50,7 @@ export function useForm<Values extends object>(
   const faults = Object.entries(refusal?.fields ?? {});
   return {
     values,
-    dirty: JSON.stringify(values) !== JSON.stringify(first),
+    dirty: JSON.stringify(values) !== JSON.stringify(stored),
     problem: faults.length > 0 ? faults.find(([key]) => !(key in values))?.[1] : refusal?.message,
     set,
     errorOf,
@@ -57,6 +60,15 @@ export function useForm<Values extends object>(
       error: errorOf(key),
     }),
   };
+}
+
+/** Holds a form's values, and shows each error of `refusal` until its field is edited. */
+export function useForm<Values extends object>(
+  initial: Values,
+  refusal?: Refusal | null,
+): Form<Values> {
+  const [first] = useState(initial);
+  return useEditForm(first, refusal);
 }
 
 export function FormProblem({ form }: { form: { problem?: string } }): ReactElement | null {

@@ -6,24 +6,25 @@ import { VerdictActions } from '@/components/reviews/VerdictActions';
 import { Button } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
+import { useCramped } from '@/lib/useCramped';
 
 export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail> }): ReactElement {
   const nav = useNav();
+  const cramped = useCramped();
   const [recommending, setRecommending] = useState(false);
   const { id, name, myRecommendation } = venue;
   return (
-    <View className="flex-row gap-2">
+    <View className={cramped ? 'flex-row flex-wrap gap-1' : 'flex-row gap-2'}>
       {venue.ownedByMe ? (
         <Button
           icon="bar-chart-2"
           label={t('owners.manage.open')}
           onPress={() => nav.navigate('ManageVenue', { id })}
-          className="flex-1"
+          stacked={cramped}
+          className="grow-[3]"
         />
       ) : (
-        <View className="flex-1 flex-row-reverse gap-2">
-          <VerdictActions stacked target={{ venueId: id, name }} />
-        </View>
+        <VerdictActions stacked target={{ venueId: id, name }} />
       )}
       <Button
         stacked
@@ -31,7 +32,7 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
         icon={myRecommendation ? 'check' : 'bookmark'}
         label={t(myRecommendation ? 'match.venue.recommended' : 'match.venue.recommend')}
         onPress={() => setRecommending(true)}
-        className="min-w-24"
+        className="min-w-11 grow"
       />
       <Button
         stacked
@@ -39,7 +40,7 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
         icon="camera"
         label={t('match.venue.post')}
         onPress={() => nav.navigate('Compose', { venueId: id })}
-        className="min-w-16"
+        className="min-w-11 grow"
       />
       <RecommendSheet venue={venue} visible={recommending} onClose={() => setRecommending(false)} />
     </View>
