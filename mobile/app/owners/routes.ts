@@ -1,4 +1,5 @@
 import type { Routes } from '@/lib/navigation';
+import { gestureScreen } from '../shell/gestureScreen';
 
 export interface OwnersParams {
   Dashboard: undefined;
@@ -13,9 +14,9 @@ export interface OwnersParams {
 export const ownersRoutes: Routes<OwnersParams> = {
   Dashboard: { path: 'dashboard', load: () => import('./DashboardScreen') },
   ManageVenue: { path: 'dashboard/:id', load: () => import('./ManageVenueScreen') },
-  EditVenue: { path: 'venues/:id/edit', load: () => import('./EditVenueScreen') },
+  EditVenue: { path: 'venues/:id/edit', load: gestureScreen('EditVenue') },
   Dishes: { path: 'venues/:venueId/edit/dishes', load: () => import('./DishesScreen') },
-  DishForm: { path: 'venues/:venueId/edit/dish', load: () => import('./DishFormScreen') },
+  DishForm: { path: 'venues/:venueId/edit/dish', load: gestureScreen('DishForm') },
   OfferForm: { path: 'dashboard/:venueId/offer', load: () => import('./OfferFormScreen') },
   Claim: { path: 'claim', load: () => import('./ClaimScreen') },
 };

@@ -3,4 +3,6 @@
 export { default as AddVenue } from '../places/AddVenueScreen';
 export { default as Compose } from '../posts/ComposeScreen';
 export { default as Diner } from '../profile/DinerScreen';
+export { default as DishForm } from '../owners/DishFormScreen';
+export { default as EditVenue } from '../owners/EditVenueScreen';
 export { default as Profile } from '../profile/ProfileScreen';
