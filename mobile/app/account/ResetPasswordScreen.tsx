@@ -18,7 +18,6 @@ export default function ResetPasswordScreen(): ReactElement {
   if (sent) {
     return (
       <WelcomeFrame
-        compact
         title={t('account.reset.codeTitle')}
         lead={t('account.reset.codeLead', { email, minutes: RESET_CODE_MINUTES })}
       >

@@ -1,19 +1,24 @@
 import { api } from '@food/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, FormProblem, LinkButton, Text, useForm } from '@/components/shared';
 import { AccountFields, BLANK_ACCOUNT } from '@/components/welcome/AccountFields';
 import { ProviderButtons } from '@/components/welcome/ProviderButtons';
 import { TermsNote } from '@/components/welcome/TermsNote';
 import { useSignIn } from '@/components/welcome/useSignIn';
 import { WelcomeFrame } from '@/components/welcome/WelcomeFrame';
-import { startSession, useWrite } from '@/lib/api';
+import { startSession, useRead, useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { deviceTimeZone } from '@/lib/timeZone';
 
+/** Below this, the large brand leaves no room for the providers' buttons. */
+const TALL_SCREEN = 800;
+
 export default function WelcomeScreen(): ReactElement {
   const nav = useNav();
+  const { height } = useWindowDimensions();
+  const providers = useRead(api.getService, {}).data?.providers ?? [];
   const [creating, setCreating] = useState(false);
   const signIn = useSignIn(api.signIn);
   const signUp = useWrite(api.signUp, { errors: 'form' });
@@ -36,7 +41,7 @@ export default function WelcomeScreen(): ReactElement {
     <WelcomeFrame
       title={t(`welcome.${mode}.title`)}
       lead={t(`welcome.${mode}.lead`)}
-      compact={creating}
+      compact={creating || (providers.length > 0 && height < TALL_SCREEN)}
     >
       <AccountFields form={form} creating={creating} onSubmit={() => void submit()} />
       {!creating && (
@@ -54,7 +59,7 @@ export default function WelcomeScreen(): ReactElement {
         onPress={() => void submit()}
         className="mt-1"
       />
-      <ProviderButtons />
+      <ProviderButtons providers={providers} />
       <View className="-mt-1 flex-row flex-wrap items-center justify-center gap-x-1.5">
         <Text tone="ink-muted">{t(`welcome.${mode}.switchLead`)}</Text>
         <LinkButton

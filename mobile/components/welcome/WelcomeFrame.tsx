@@ -36,11 +36,11 @@ export function WelcomeFrame({ title, lead, compact, children }: Props): ReactEl
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.card }}>
-      <View className="absolute inset-x-0 top-0 h-3/5">
+      <View className="absolute inset-0">
         <LinearGradient
           colors={[colors.mint, colors.peach]}
-          start={{ x: 0.1, y: 0.1 }}
-          end={{ x: 0.9, y: 0.7 }}
+          start={{ x: 0.1, y: 0.06 }}
+          end={{ x: 0.9, y: 0.5 }}
           style={StyleSheet.absoluteFill}
         />
       </View>
