@@ -10,6 +10,11 @@ import { expect, expectAccessible, PASSWORD, screenshot, test } from './support'
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
+/** The notification switches arrive late, and push the account's rows down. */
+async function expectSettings(page) {
+  await expect(page.getByRole('switch', { name: 'New followers' })).toBeVisible();
+}
+
 /** A server whose operator has set up mail, a provider, terms and a contact. */
 const configured = test.extend({
   mail: async ({}, provide) => {
@@ -58,6 +63,7 @@ test('check 12: typing DELETE signs out, and the posts leave the feeds of others
   await expect(page.getByText('Last lunch')).toBeVisible();
 
   await openAs(ana, '/settings');
+  await expectSettings(page);
   const downloading = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download my data' }).click();
   const download = await downloading;
@@ -118,7 +124,7 @@ configured(
     await page.getByRole('checkbox', { name: 'Thai' }).click();
     await page.getByRole('button', { name: /^Save/ }).click();
 
-    await expect(heading(page, 'Settings')).toBeVisible();
+    await expectSettings(page);
     await expect(page.getByRole('button', { name: /Contact us.*help@example.com/ })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Change password' })).toHaveCount(0);
     const opening = page
@@ -158,7 +164,7 @@ configured(
     await screenshot(page, 'reset-code');
     await page.getByLabel('Code', { exact: true }).fill(mail.codesFor(ana.email)[0].toLowerCase());
     await newPassword.press('Enter');
-    await expect(heading(page, 'Settings')).toBeVisible();
+    await expectSettings(page);
     expect((await ana.send(api.getMe)).status).toBe(401);
 
     await page.getByRole('button', { name: 'Change password' }).click();
@@ -170,7 +176,7 @@ configured(
     await screenshot(page, 'change-password');
     await page.getByLabel('Current password').fill('a new secret');
     await newPassword.press('Enter');
-    await expect(heading(page, 'Settings')).toBeVisible();
+    await expectSettings(page);
     await stranger.call(api.signIn, { body: { email: ana.email, password: 'yet another one' } });
   },
 );
