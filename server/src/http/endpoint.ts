@@ -1,4 +1,5 @@
 import type { Answer, Parsed, Route } from '@food/core';
+import { z } from 'zod';
 import { authenticate, type Viewer } from '../auth/viewer';
 import type { Context } from '../services';
 import { forbidden } from './refusal';
@@ -26,9 +27,13 @@ export interface Endpoint {
 
 type Handler<R extends Route, Given> = (given: Given, input: Parsed<R>) => Promise<Answer<R>>;
 
+const compiledResponses = new Map<Route, z.ZodType>();
+
 /** Parsing drops every field that the route does not declare. */
 function serialize(route: Route, answer: unknown): string {
-  return JSON.stringify(route.response.parse(answer));
+  const response = compiledResponses.get(route) ?? z.compile(route.response);
+  compiledResponses.set(route, response);
+  return JSON.stringify(response.parse(answer));
 }
 
 async function admit(route: Route, call: Call): Promise<Reading> {

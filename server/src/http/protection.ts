@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 import { Refusal } from './refusal';
 
@@ -29,7 +29,8 @@ function requireHttps(app: FastifyInstance): void {
 }
 
 export async function protect(app: FastifyInstance, { mode }: Settings): Promise<void> {
-  await app.register(helmet, {
+  // Fastify's plugin for helmet would work these headers out again on every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: mode === 'production' && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
@@ -37,6 +38,7 @@ export async function protect(app: FastifyInstance, { mode }: Settings): Promise
     crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: mode !== 'phone',
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
   if (mode === 'production') requireHttps(app);
   // Expo's development server serves the web app from a port of its own.
   if (mode === 'phone') {
