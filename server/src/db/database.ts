@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { PgDialect, type PgDatabase, type PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The database or an open transaction, on either driver. */
@@ -39,6 +39,23 @@ export function statement<Prepared>(
     const prepared = built.get(db) ?? build(db).prepare(name);
     built.set(db, prepared);
     return prepared;
+  };
+}
+
+/**
+ * The same for a page of `limit` items, where `rows` stands for one more. Each size is a statement
+ * of its own, because PostgreSQL plans afresh on every call when a limit is a parameter.
+ */
+export function pageStatement<Prepared>(
+  build: (db: Db, rows: Placeholder) => { prepare: (name: string) => Prepared },
+): (db: Db, limit: number) => Prepared {
+  const bySize = new Map<number, (db: Db) => Prepared>();
+  return (db, limit) => {
+    // Drizzle's `limit` makes a parameter of a number, and prints anything else as it is.
+    const rows = sql.raw(String(limit + 1)) as unknown as Placeholder;
+    const sized = bySize.get(limit) ?? statement((handle) => build(handle, rows));
+    bySize.set(limit, sized);
+    return sized(db);
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Notification, Page, ReportTarget } from '@food/core';
 import { and, count, desc, eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { personColumns, personOf } from '../auth/people';
-import { only, statement } from '../db/database';
+import { only, pageStatement, statement } from '../db/database';
 import { comments, notifications, posts, reviews, users, venues } from '../db/schema';
 import { itemVisible, personVisible, venueVisible } from '../db/visibility';
 import { venueRefs } from '../discovery/cards';
@@ -29,7 +29,7 @@ const shown = and(
   ),
 );
 
-const pageRows = statement((db) =>
+const pageRows = pageStatement((db, rows) =>
   db
     .select({
       row: notifications,
@@ -56,7 +56,7 @@ const pageRows = statement((db) =>
       ),
     )
     .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(sql.placeholder('limit')),
+    .limit(rows),
 );
 
 const unreadRows = statement((db) =>
@@ -80,9 +80,8 @@ export async function listNotifications(
   reading: Reading,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<Page<Notification>> {
-  const rows = await pageRows(reading.db).execute({
+  const rows = await pageRows(reading.db, limit).execute({
     viewerId: reading.viewer.id,
-    limit: limit + 1,
     ...timeCursor(cursor),
   });
   const page = cutPage(rows, limit, ({ row }) => timeKeyOf(row));

@@ -1,12 +1,12 @@
 import { api } from '@food/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { statement } from '../db/database';
+import { pageStatement } from '../db/database';
 import { pointEvents } from '../db/schema';
 import type { Feature } from '../feature';
 import { read } from '../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
 
-const history = statement((db) =>
+const history = pageStatement((db, rows) =>
   db
     .select()
     .from(pointEvents)
@@ -18,14 +18,13 @@ const history = statement((db) =>
       ),
     )
     .orderBy(desc(pointEvents.createdAt), desc(pointEvents.id))
-    .limit(sql.placeholder('rows')),
+    .limit(rows),
 );
 
 const listPointEvents = read(api.pointEvents, async ({ db, viewer }, { query }) => {
-  const rows = await history(db).execute({
+  const rows = await history(db, query.limit).execute({
     ...timeCursor(query.cursor),
     viewerId: viewer.id,
-    rows: query.limit + 1,
   });
   const { items, nextCursor } = cutPage(rows, query.limit, timeKeyOf);
   return {

@@ -3,13 +3,13 @@ import { sql } from 'drizzle-orm';
 import { hasHandle, visibleDiner } from '../auth/people';
 import { follows, posts, userFigures, users } from '../db/schema';
 import { read } from '../http/endpoint';
-import { afterCursor, literal, newestFirst, pagedPosts, postVisible, viewerId } from './rows';
+import { afterCursor, newestFirst, pagedPosts, postVisible, viewerId } from './rows';
 
 const postsOfHandle = pagedPosts(
-  (count) => sql`select ${posts.id} from ${posts}
+  (rows) => sql`select ${posts.id} from ${posts}
     where ${posts.authorId} = (select ${users.id} from ${users} where ${hasHandle(sql.placeholder('handle'))})
       and ${afterCursor} and ${postVisible}
-    ${newestFirst} limit ${literal(count)}`,
+    ${newestFirst} limit ${rows}`,
 );
 
 export const userPosts = read(api.userPosts, async (reading, { params, query }) => {
@@ -29,13 +29,13 @@ const followed = sql`select ${follows.followeeId} as id from ${follows}
  * for no longer than the other way would take. That way finds the people who posted last and reads
  * only their posts. (`is true` keeps the skim in index order, so that it stops at a full page.)
  */
-const postsOfFollowed = pagedPosts((count) => {
-  const limit = sql`limit ${literal(count)}`;
+const postsOfFollowed = pagedPosts((rows) => {
+  const limit = sql`limit ${rows}`;
   return sql`
     with skimmed as materialized (
       select ${posts.id} from (
         select id, author_id, venue_id, status from ${posts} where ${afterCursor} ${newestFirst}
-        limit (select ${userFigures.followingCount} * ${literal(SKIMMED_PER_FOLLOW)}
+        limit (select ${userFigures.followingCount} * ${sql.raw(String(SKIMMED_PER_FOLLOW))}
           from ${userFigures} where ${userFigures.id} = ${viewerId})
       ) posts
       where (${posts.authorId} in (${followed})) is true and ${postVisible} ${limit}
@@ -46,16 +46,16 @@ const postsOfFollowed = pagedPosts((count) => {
         ${newestFirst} limit 1
       ) posts ${newestFirst} ${limit}
     )
-    select id from skimmed where (select count(*) from skimmed) = ${literal(count)}
+    select id from skimmed where (select count(*) from skimmed) = ${rows}
     union all (
       select ${posts.id} from latest cross join lateral (
         select id, created_at from ${posts}
         where ${posts.authorId} = latest.author_id and ${afterCursor} and ${postVisible}
-          and ${posts.createdAt} >= (select case when count(*) = ${literal(count)}
+          and ${posts.createdAt} >= (select case when count(*) = ${rows}
             then min(created_at) else '-infinity' end from latest)
         ${newestFirst} ${limit}
       ) posts
-      where (select count(*) from skimmed) < ${literal(count)}
+      where (select count(*) from skimmed) < ${rows}
       ${newestFirst} ${limit}
     )`;
 });

@@ -2,7 +2,7 @@ import { api } from '@food/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { lockPerson, personColumns, personOf } from '../auth/people';
 import { newId } from '../db/columns';
-import { only, statement } from '../db/database';
+import { only, pageStatement, statement } from '../db/database';
 import { comments, likes, notifications, posts, users } from '../db/schema';
 import { itemVisible } from '../db/visibility';
 import { recounting } from '../figures/recount';
@@ -11,7 +11,7 @@ import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
 import { forbidden, found } from '../http/refusal';
 import { notify } from '../notifications/notify';
 import { awardPoints, reversePoints } from '../points/ledger';
-import { postVisible } from './rows';
+import { postVisible, viewerId } from './rows';
 
 const visibleById = statement((db) =>
   db
@@ -60,22 +60,27 @@ export const unlikePost = write(api.unlikePost, (writing, { params }) =>
   setLike(writing, params.id, false),
 );
 
-export const postComments = read(api.postComments, async (reading, { params, query }) => {
-  await subject(reading, params.id);
-  const { cursorTime, cursorId } = timeCursor(query.cursor);
-  const rows = await reading.db
+const commentPage = pageStatement((db, rows) =>
+  db
     .select({ comment: comments, author: personColumns })
     .from(comments)
     .innerJoin(users, eq(users.id, comments.authorId))
     .where(
       and(
-        eq(comments.postId, params.id),
-        sql`(${comments.createdAt}, ${comments.id}) < (${cursorTime}, ${cursorId})`,
-        itemVisible(reading.viewer.id, comments),
+        eq(comments.postId, sql.placeholder('id')),
+        sql`(${comments.createdAt}, ${comments.id})
+          < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
+        itemVisible(viewerId, comments),
       ),
     )
     .orderBy(desc(comments.createdAt), desc(comments.id))
-    .limit(query.limit + 1);
+    .limit(rows),
+);
+
+export const postComments = read(api.postComments, async (reading, { params, query }) => {
+  await subject(reading, params.id);
+  const values = { ...params, ...timeCursor(query.cursor), viewerId: reading.viewer.id };
+  const rows = await commentPage(reading.db, query.limit).execute(values);
   const { items, nextCursor } = cutPage(rows, query.limit, ({ comment }) => timeKeyOf(comment));
   return {
     items: items.map(({ comment, author }) => ({

@@ -1,12 +1,12 @@
 import type { Page, Post } from '@food/core';
-import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { personColumns, personOf } from '../auth/people';
-import { statement } from '../db/database';
+import { pageStatement, statement, type Db } from '../db/database';
 import { dishes, likes, posts, users, venues } from '../db/schema';
 import { itemVisible } from '../db/visibility';
 import { dishRefColumns, dishRefOf, venueRefs } from '../discovery/cards';
 import type { Reading } from '../http/endpoint';
-import { cutPage, timeCursor } from '../http/paging';
+import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
 import { found } from '../http/refusal';
 
 export const viewerId = sql.placeholder('viewerId');
@@ -16,80 +16,88 @@ export const newestFirst = sql`order by ${posts.createdAt} desc, ${posts.id} des
 export const afterCursor = sql`(${posts.createdAt}, ${posts.id})
   < (${sql.placeholder('cursorTime')}::timestamptz, ${sql.placeholder('cursorId')}::uuid)`;
 
-/** Reads the posts that meet a condition, newest first, in one prepared statement. */
-function postReader(
-  condition: SQL,
-): (reading: Reading, values: Record<string, unknown>) => Promise<Post[]> {
-  const select = statement((db) =>
-    db
-      .select({
-        post: posts,
-        author: personColumns,
-        venueName: venues.name,
-        dish: dishRefColumns,
-        // As a value and not as `exists`, which PostgreSQL may answer by hashing all of one's likes.
-        liked: sql<true | null>`(select true from ${likes}
-          where ${likes.authorId} = ${viewerId} and ${likes.postId} = ${posts.id})`,
-      })
-      .from(posts)
-      .innerJoin(users, eq(users.id, posts.authorId))
-      .innerJoin(venues, eq(venues.id, posts.venueId))
-      .leftJoin(dishes, eq(dishes.id, posts.dishId))
-      .where(condition)
-      .orderBy(desc(posts.createdAt), desc(posts.id)),
-  );
-  return async (reading, values) => {
-    const rows = await select(reading.db).execute({ ...values, viewerId: reading.viewer.id });
-    const refOf = await venueRefs(
-      reading,
-      rows.map(({ post }) => post.venueId),
-    );
-    return rows.map(({ post, author, venueName, dish, liked }) => {
-      const venue = refOf({ id: post.venueId, name: venueName });
-      return {
-        ...post,
-        author: personOf(author),
-        venue,
-        dish: dish && dishRefOf(reading.viewer, dish, venue),
-        photos: post.photoLooks.map((look, index) => ({
-          path: post.photoPaths[index] ?? '',
-          ...look,
-        })),
-        liked: liked === true,
-        createdAt: post.createdAt.toISOString(),
-      };
-    });
-  };
+interface PostRow {
+  post: typeof posts.$inferSelect;
+  author: Parameters<typeof personOf>[0];
+  venueName: string;
+  dish: Parameters<typeof dishRefOf>[1] | null;
+  liked: true | null;
 }
 
-const readById = postReader(sql`${posts.id} = ${sql.placeholder('id')} and ${postVisible}`);
+interface PostQuery {
+  prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<PostRow[]> };
+}
+
+/** The posts that meet a condition, newest first. */
+function selectPosts(db: Db, condition: SQL): PostQuery {
+  return db
+    .select({
+      post: posts,
+      author: personColumns,
+      venueName: venues.name,
+      dish: dishRefColumns,
+      // As a value and not as `exists`, which PostgreSQL may answer by hashing all of one's likes.
+      liked: sql<true | null>`(select true from ${likes}
+        where ${likes.authorId} = ${viewerId} and ${likes.postId} = ${posts.id})`,
+    })
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .innerJoin(venues, eq(venues.id, posts.venueId))
+    .leftJoin(dishes, eq(dishes.id, posts.dishId))
+    .where(condition)
+    .orderBy(desc(posts.createdAt), desc(posts.id));
+}
+
+async function postsOf(reading: Reading, rows: PostRow[]): Promise<Post[]> {
+  const refOf = await venueRefs(
+    reading,
+    rows.map(({ post }) => post.venueId),
+  );
+  return rows.map(({ post, author, venueName, dish, liked }) => {
+    const { id, caption, photoPaths, likeCount, commentCount, edited } = post;
+    const venue = refOf({ id: post.venueId, name: venueName });
+    return {
+      id,
+      author: personOf(author),
+      venue,
+      dish: dish && dishRefOf(reading.viewer, dish, venue),
+      caption,
+      photoPaths,
+      photos: post.photoLooks.map((look, index) => ({ path: photoPaths[index] ?? '', ...look })),
+      likeCount,
+      commentCount,
+      liked: liked === true,
+      edited,
+      createdAt: post.createdAt.toISOString(),
+    };
+  });
+}
+
+const byId = statement((db) =>
+  selectPosts(db, sql`${posts.id} = ${sql.placeholder('id')} and ${postVisible}`),
+);
 
 /** The post, or 404 where the viewer may not see it. */
 export async function visiblePost(reading: Reading, id: string): Promise<Post> {
-  return found((await readById(reading, { id }))[0], 'post');
+  const rows = await byId(reading.db).execute({ id, viewerId: reading.viewer.id });
+  return found((await postsOf(reading, rows))[0], 'post');
 }
 
-/**
- * A paged list, from a query for the ids of its next `count` posts. Each page size has a statement
- * of its own, because PostgreSQL plans afresh on every call when a limit is a parameter.
- */
+/** A paged list, from a query for the ids of its next `rows` posts. */
 export function pagedPosts(
-  nextIds: (count: number) => SQL,
+  nextIds: (rows: Placeholder) => SQL,
 ): (
   reading: Reading,
   query: { cursor?: string; limit: number },
   values?: object,
 ) => Promise<Page<Post>> {
-  const readers = new Map<number, ReturnType<typeof postReader>>();
+  const page = pageStatement((db, rows) =>
+    selectPosts(db, sql`${posts.id} = any(array(${nextIds(rows)}))`),
+  );
   return async (reading, { cursor, limit }, values) => {
-    const reader =
-      readers.get(limit) ?? postReader(sql`${posts.id} = any(array(${nextIds(limit + 1)}))`);
-    readers.set(limit, reader);
-    const rows = await reader(reading, { ...values, ...timeCursor(cursor) });
-    return cutPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
+    const given = { ...values, ...timeCursor(cursor), viewerId: reading.viewer.id };
+    const rows = await page(reading.db, limit).execute(given);
+    const { items, nextCursor } = cutPage(rows, limit, ({ post }) => timeKeyOf(post));
+    return { items: await postsOf(reading, items), nextCursor };
   };
-}
-
-export function literal(number: number): SQL {
-  return sql.raw(String(number));
 }

@@ -2,7 +2,7 @@ import { fromValues, type ListedPerson, type Page, type Profile } from '@food/co
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { hasHandle, visibleDiner } from '../auth/people';
-import { statement } from '../db/database';
+import { pageStatement, statement } from '../db/database';
 import { follows, posts, recommendations, reviews, userFigures, users } from '../db/schema';
 import { hiddenVenues, personVisible, unseenPeople } from '../db/visibility';
 import { reviewCounted } from '../figures/tallies';
@@ -73,7 +73,7 @@ type FollowList = (
 
 /** The people in `other` of the follows that have the diner in `diner`. */
 function followList(diner: PgColumn, other: PgColumn): FollowList {
-  const page = statement((db) =>
+  const page = pageStatement((db, rows) =>
     db
       .select({ ...listedColumns, createdAt: follows.createdAt })
       .from(follows)
@@ -87,12 +87,12 @@ function followList(diner: PgColumn, other: PgColumn): FollowList {
         ),
       )
       .orderBy(desc(follows.createdAt), desc(other))
-      .limit(sql.placeholder('rows')),
+      .limit(rows),
   );
   return async ({ db, viewer }, handle, { cursor, limit }) => {
     const { id: dinerId } = await visibleDiner(db, viewer.id, handle);
-    const values = { dinerId, viewerId: viewer.id, rows: limit + 1, ...timeCursor(cursor) };
-    const { items, nextCursor } = cutPage(await page(db).execute(values), limit, timeKeyOf);
+    const values = { dinerId, viewerId: viewer.id, ...timeCursor(cursor) };
+    const { items, nextCursor } = cutPage(await page(db, limit).execute(values), limit, timeKeyOf);
     return { items: items.map((row) => listedPersonOf(viewer, row)), nextCursor };
   };
 }

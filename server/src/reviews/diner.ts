@@ -1,7 +1,7 @@
 import { api, type Page, type VenueRef } from '@food/core';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { visibleDiner } from '../auth/people';
-import { statement } from '../db/database';
+import { pageStatement } from '../db/database';
 import { dishes, ratings, reviews, users, venues } from '../db/schema';
 import { dishRefColumns, dishRefOf, venueRefs } from '../discovery/cards';
 import { read, type Reading } from '../http/endpoint';
@@ -43,7 +43,7 @@ async function placedPage<Row extends PlacedRow, Item>(
   return { items: items.map((row) => shape(row, refOf(row.venue))), nextCursor };
 }
 
-const reviewsOfAuthor = statement((db) =>
+const reviewsOfAuthor = pageStatement((db, rows) =>
   db
     .select({ ...reviewColumns, venue: venueColumns })
     .from(reviews)
@@ -52,17 +52,16 @@ const reviewsOfAuthor = statement((db) =>
     .leftJoin(dishes, eq(dishes.id, reviews.dishId))
     .where(and(nextOfAuthor(reviews), sql`(${reviews.status} = 'visible' or ${given('own')})`))
     .orderBy(desc(reviews.createdAt), desc(reviews.id))
-    .limit(given('rows')),
+    .limit(rows),
 );
 
 export const dinerReviews = read(api.dinerReviews, async (reading, { params, query }) => {
   const { db, viewer } = reading;
   const author = await visibleDiner(db, viewer.id, params.handle);
-  const rows = await reviewsOfAuthor(db).execute({
+  const rows = await reviewsOfAuthor(db, query.limit).execute({
     ...timeCursor(query.cursor),
     authorId: author.id,
     own: author.id === viewer.id,
-    rows: query.limit + 1,
   });
   return placedPage(reading, rows, query.limit, (row, venue) => ({
     ...reviewOf(viewer, row, venue),
@@ -70,7 +69,7 @@ export const dinerReviews = read(api.dinerReviews, async (reading, { params, que
   }));
 });
 
-const ratingsOfAuthor = statement((db) =>
+const ratingsOfAuthor = pageStatement((db, rows) =>
   db
     .select({
       id: ratings.id,
@@ -84,15 +83,14 @@ const ratingsOfAuthor = statement((db) =>
     .leftJoin(dishes, eq(dishes.id, ratings.dishId))
     .where(nextOfAuthor(ratings))
     .orderBy(desc(ratings.createdAt), desc(ratings.id))
-    .limit(given('rows')),
+    .limit(rows),
 );
 
 export const ownRatings = read(api.ownRatings, async (reading, { query }) => {
   const { db, viewer } = reading;
-  const rows = await ratingsOfAuthor(db).execute({
+  const rows = await ratingsOfAuthor(db, query.limit).execute({
     ...timeCursor(query.cursor),
     authorId: viewer.id,
-    rows: query.limit + 1,
   });
   return placedPage(reading, rows, query.limit, (row, venue) => ({
     ...row,
