@@ -56,7 +56,9 @@ async function pageOfChart(
   const suits = tasteTest(reading);
   const week = weekOf(reading.services);
   const charted = chartOf(
-    cityIdsIn(reading, scope).map((cityId) => week.inCity(cityId, chart)),
+    peers
+      ? [week.reviewedBy(peers, chart)]
+      : cityIdsIn(reading, scope).map((cityId) => week.inCity(cityId, chart)),
     {
       now,
       after,

@@ -67,6 +67,8 @@ export class Week {
   private readonly services: Services;
   private readonly cities = new Map<string, CityWeek>();
   private readonly venues = new Map<string, VenueWeek>();
+  /** What each author has reviewed. */
+  private readonly authors = new Map<string, Set<Contender>>();
   private prunedAt = 0;
 
   constructor(services: Services) {
@@ -76,6 +78,13 @@ export class Week {
   inCity(cityId: string, chart: Chart): Iterable<Contender> {
     this.prune();
     return this.cities.get(cityId)?.[chart] ?? [];
+  }
+
+  /** The contenders, in any city, that at least one of these people reviewed. */
+  reviewedBy(authorIds: Iterable<string>, chart: Chart): Iterable<Contender> {
+    this.prune();
+    const all = [...authorIds].flatMap((id) => [...(this.authors.get(id) ?? [])]);
+    return new Set(all.filter(({ tags }) => (tags === null) === (chart === 'places')));
   }
 
   /** A venue's dishes, and all the dishes of its city. */
@@ -103,6 +112,7 @@ export class Week {
       counted.add(target.id + authorId);
       target.authors.push(authorId);
       target.times.push(time);
+      this.authors.set(authorId, (this.authors.get(authorId) ?? new Set<Contender>()).add(target));
     };
     for (const review of newestFirst) {
       const venue = this.venues.get(review.venueId) ?? this.add(review);
@@ -131,6 +141,12 @@ export class Week {
     venue.city.places.delete(venue.place);
     for (const dish of venue.dishes.values()) venue.city.dishes.delete(dish);
     this.venues.delete(venueId);
+    for (const target of [venue.place, ...venue.dishes.values()]) {
+      for (const authorId of target.authors) {
+        const reviewed = this.authors.get(authorId);
+        if (reviewed?.delete(target) && reviewed.size === 0) this.authors.delete(authorId);
+      }
+    }
   }
 
   /** Forgets the venues whose newest review has aged out. */
