@@ -494,7 +494,7 @@ CREATE INDEX "offers_announce_at_index" ON "offers" USING btree ("announce_at") 
 CREATE INDEX "venue_views_user_id_index" ON "venue_views" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dishes_venue_id_name_key_index" ON "dishes" USING btree ("venue_id","name_key");--> statement-breakpoint
 CREATE INDEX "venues_name_key_index" ON "venues" USING btree ("name_key");--> statement-breakpoint
-CREATE INDEX "venues_city_id_index" ON "venues" USING btree ("city_id");--> statement-breakpoint
+CREATE INDEX "venues_most_reviewed" ON "venues" USING btree ("city_id","review_count" DESC NULLS LAST,"id");--> statement-breakpoint
 CREATE INDEX "venues_owner_id_index" ON "venues" USING btree ("owner_id") WHERE "venues"."owner_id" is not null;--> statement-breakpoint
 CREATE INDEX "venues_hidden" ON "venues" USING btree ("id") WHERE "venues"."status" = 'hidden';--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint

@@ -1,53 +1,39 @@
 import { api, fold, MAX_PAGE_SIZE, type City, type Position } from '@food/core';
-import { count, eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { loadMe } from '../auth/me';
-import { cities, users, venues } from '../db/schema';
-import { venueVisible } from '../db/visibility';
+import { statement } from '../db/database';
+import { cities, users } from '../db/schema';
+import { rankingIndex } from '../discovery/ranking/live';
 import { preparedWrite, read } from '../http/endpoint';
 import { cutPage, readCursor } from '../http/paging';
 import { invalid } from '../http/refusal';
-import { perServices, type Services } from '../services';
+import type { Context } from '../services';
 import { findCity, keepCities, type CityRow } from './city-choice';
 import { gazetteer } from './gazetteer';
 import { countryName } from './gazetteer/countries';
 import { pinOf } from './pin';
 
-/** How long another process's new venue can be missing from a count. */
-const COUNT_LIFE_MS = 1000;
-
 function cityOf(row: Omit<CityRow, 'timeZone'>, venueCount: number): City {
   return { ...row, countryName: countryName(row.country), venueCount };
 }
 
-async function countVenues({ db }: Services): Promise<City[]> {
-  const counts = db
-    .select({ cityId: venues.cityId, venueCount: count().as('venue_count') })
-    .from(venues)
-    .where(venueVisible(venues.id))
-    .groupBy(venues.cityId)
-    .as('counts');
-  const rows = await db
-    .select({ city: cities, venueCount: counts.venueCount })
-    .from(counts)
-    .innerJoin(cities, eq(cities.id, counts.cityId));
-  return rows.map(({ city, venueCount }) => cityOf(city, venueCount));
-}
+const citiesById = statement((db) =>
+  db
+    .select()
+    .from(cities)
+    .where(sql`${cities.id} = any((select ${sql.placeholder('ids')}::text[])::text[])`),
+);
 
-/** Counting reads every venue, so the keystrokes of a search share one count. */
-const citiesWithVenues = perServices((services) => {
-  let kept: { cities: Promise<City[]>; until: number } | null = null;
-  services.venueListeners.add(() => {
-    kept = null;
-    return Promise.resolve();
-  });
-  return (): Promise<City[]> => {
-    if (!kept || kept.until < performance.now()) {
-      kept = { cities: countVenues(services), until: performance.now() + COUNT_LIFE_MS };
-    }
-    return kept.cities;
-  };
-});
+/** The ranking index knows the counts, which SQL could get only by reading every venue. */
+async function citiesWithVenues({ services, db }: Context): Promise<City[]> {
+  const counts = new Map<string, number>();
+  for (const { cityId, slots, hidden } of rankingIndex(services).areas.values()) {
+    if (slots.length > hidden.size) counts.set(cityId, slots.length - hidden.size);
+  }
+  const rows = await citiesById(db).execute({ ids: [...counts.keys()] });
+  return rows.map((row) => cityOf(row, counts.get(row.id) ?? 0));
+}
 
 /** Cities that have venues and start with the text, then the gazetteer's. */
 async function searchCities(inUse: City[], text: string, near: Position | null): Promise<City[]> {
@@ -69,8 +55,8 @@ async function searchCities(inUse: City[], text: string, near: Position | null):
 const cityKey = z.tuple([z.number(), z.string()]);
 
 export const cityEndpoints = [
-  read(api.listCities, async ({ services }, { query }) => {
-    const inUse = await citiesWithVenues(services)();
+  read(api.listCities, async (reading, { query }) => {
+    const inUse = await citiesWithVenues(reading);
     const ranked = query.q
       ? (await searchCities(inUse, query.q, pinOf(query))).map((city, rank) => ({ city, rank }))
       : inUse.map((city) => ({ city, rank: -city.venueCount }));

@@ -1,29 +1,25 @@
-import { api, PAGE_SIZE, RADIANS_PER_DEGREE, type Position } from '@food/core';
-import { and, desc, inArray, sql, type SQL } from 'drizzle-orm';
-import { venues } from '../db/schema';
+import { api, PAGE_SIZE } from '@food/core';
+import { sql } from 'drizzle-orm';
+import { sqlStatement } from '../db/database';
 import { venueVisible } from '../db/visibility';
 import { venueCards } from '../discovery/cards';
-import { cityIdsIn, inScope, originOf, scopeOf } from '../discovery/scope';
+import { rankingIndex } from '../discovery/ranking/live';
+import { rankVenues } from '../discovery/ranking/rank';
+import { originOf, scopeOf } from '../discovery/scope';
 import { read } from '../http/endpoint';
 
-/** Rises with the distance, which is all that an order needs. Null without a pin, and so last. */
-function remoteness({ lat, lon }: Position): SQL {
-  const [sine, cosine] = [Math.sin, Math.cos].map((of) => of(lat * RADIANS_PER_DEGREE).toFixed(17));
-  return sql`1 - ${sine} * sind(${venues.lat})
-    - ${cosine} * cosd(${venues.lat}) * cosd(${venues.lon} - ${lon})`;
-}
+const mostReviewed = sqlStatement<{ id: string }>(sql`select id from venues
+  where city_id = ${sql.placeholder('cityId')} and ${venueVisible(sql`id`)}
+  order by review_count desc nulls last, id limit ${sql.raw(String(PAGE_SIZE))}`);
 
 /** Someone who posts is at the table, so here the distance leads and not the match. */
 export const nearbyVenues = read(api.nearbyVenues, async (reading, { query }) => {
   const scope = scopeOf(reading, query);
   if (!scope) return { venues: [] };
   const origin = originOf(query);
-  const rows = await reading.db
-    .select({ id: venues.id })
-    .from(venues)
-    .where(and(inArray(venues.cityId, cityIdsIn(reading, scope)), venueVisible(venues.id)))
-    .orderBy(origin ? remoteness(origin) : desc(venues.reviewCount), venues.id)
-    .limit(PAGE_SIZE);
-  const ids = rows.map(({ id }) => id).filter(inScope(reading, scope));
+  const rows = origin
+    ? rankVenues(rankingIndex(reading.services), null, { scope, after: null, size: PAGE_SIZE })
+    : await mostReviewed(reading.db, { cityId: scope.cityId });
+  const ids = rows.map(({ id }) => id);
   return { venues: await venueCards(reading, ids, origin) };
 });

@@ -52,7 +52,7 @@ export const venues = pgTable(
   },
   (table) => [
     index().on(table.nameKey),
-    index().on(table.cityId),
+    index('venues_most_reviewed').on(table.cityId, table.reviewCount.desc(), table.id),
     index()
       .on(table.ownerId)
       .where(sql`${table.ownerId} is not null`),

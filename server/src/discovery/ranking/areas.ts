@@ -16,6 +16,8 @@ export const EVERYWHERE: Scope = { cityId: null, origin: null };
 export class Area {
   readonly cityId: string;
   readonly slots: number[] = [];
+  /** Those of `slots` whose venues are hidden. */
+  readonly hidden = new Set<number>();
   centre: Position | null = null;
   private anchor: Point | null = null;
   private radius = 0;

@@ -11,28 +11,19 @@ const PERCENT_PER_UNIT = 100 / (MAX_DISTANCE * UNITS_PER_STEP);
 /** Each dish's match may be rounded up by a half; the rest covers float error. */
 const ROUNDING = 0.500001;
 
-/** For each dimension and slider value, the dishes' mean distance and their least. */
-export function writeBounds(
-  dishes: readonly Tags[],
-  means: Uint8Array,
-  leasts: Uint8Array,
-  slot: number,
-): void {
+/** For each dimension and slider value, the dishes' mean distance. */
+export function writeBounds(dishes: readonly Tags[], means: Uint8Array, slot: number): void {
   for (let cell = 0; cell < BOUND_BYTES; cell += 1) {
     const dimension = Math.floor(cell / STEPS);
     let total = 0;
-    let least = TASTE_MAX;
     for (const { tagSums, tagCount } of dishes) {
-      const distance = Math.abs((cell % STEPS) - (tagSums[dimension] ?? 0) / tagCount);
-      total += distance;
-      least = Math.min(least, distance);
+      total += Math.abs((cell % STEPS) - (tagSums[dimension] ?? 0) / tagCount);
     }
     means[slot * BOUND_BYTES + cell] = Math.floor((total / (dishes.length || 1)) * UNITS_PER_STEP);
-    leasts[slot * BOUND_BYTES + cell] = Math.floor(least * UNITS_PER_STEP);
   }
 }
 
-/** No rounded dish match, or mean of them, that the table stands for is above this. */
+/** The mean of the venue's rounded dish matches is not above this. */
 export function ceilingOf(table: Uint8Array, slot: number, values: readonly number[]): number {
   const start = slot * BOUND_BYTES;
   let units = 0;

@@ -5,6 +5,7 @@ import {
   type DietaryFlag,
   type VenueKind,
 } from '@food/core';
+import { codeOfValues } from '../../figures/taste-code';
 import { reaches, type Reach, type Scope } from './areas';
 import { ceilingOf } from './bounds';
 import { Shortlist, type Rank } from './shortlist';
@@ -92,13 +93,14 @@ function sweepDishes(
   { slots, reach, from, mask, wanted, served }: Sweep,
   list: Shortlist<Rank>,
 ): void {
-  const { dishes, leastDistances } = index;
+  const { dishes } = index;
+  const code = codeOfValues(values);
   for (const slot of slots) {
     if ((index.flags(slot) & mask) !== wanted) continue;
     if (served && !index.servesLiked(slot, served)) continue;
-    if (ceilingOf(leastDistances, slot, values) < list.floor) continue;
     const first = index.firstDish(slot);
     for (let row = first, end = first + index.dishCount(slot); row < end; row += 1) {
+      if (dishes.ceiling(row, code) < list.floor) continue;
       const percent = dishes.percent(row, values);
       if (percent < list.floor || percent > list.ceiling) continue;
       const meters = index.meters(slot, from);

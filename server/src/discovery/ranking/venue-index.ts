@@ -53,7 +53,6 @@ export class VenueIndex {
   readonly areas = new Map<string, Area>();
   dishes = new DishTable(0);
   meanDistances = new Uint8Array(0);
-  leastDistances = new Uint8Array(0);
   private words = new Int32Array(0);
   private points = new Float64Array(0);
   private readonly slots = new Map<string, number>();
@@ -130,7 +129,7 @@ export class VenueIndex {
     });
     this.words.set([lowCuisines, highCuisines, flags, first, venue.dishes.length], slot * WORDS);
     this.points.set(pointOf(venue.pin), slot * AXES);
-    writeBounds(venue.dishes, this.meanDistances, this.leastDistances, slot);
+    writeBounds(venue.dishes, this.meanDistances, slot);
     this.settle(slot, venue);
   }
 
@@ -150,7 +149,6 @@ export class VenueIndex {
       this.words = filled(new Int32Array(size * WORDS), this.words);
       this.points = filled(new Float64Array(size * AXES), this.points);
       this.meanDistances = filled(new Uint8Array(size * BOUND_BYTES), this.meanDistances);
-      this.leastDistances = filled(new Uint8Array(size * BOUND_BYTES), this.leastDistances);
     }
     this.ids[slot] = venueId;
     this.slots.set(venueId, slot);
@@ -172,7 +170,7 @@ export class VenueIndex {
     return this.dishes.claim(count);
   }
 
-  private settle(slot: number, { cityId, cityCentre, pin }: RankedVenue): void {
+  private settle(slot: number, { cityId, cityCentre, pin, hidden }: RankedVenue): void {
     const area = this.areas.get(cityId) ?? new Area(cityId);
     this.areas.set(cityId, area);
     if (this.areaBySlot[slot] !== area) {
@@ -180,14 +178,17 @@ export class VenueIndex {
       area.slots.push(slot);
       this.areaBySlot[slot] = area;
     }
+    if (hidden) area.hidden.add(slot);
+    else area.hidden.delete(slot);
     area.centre = cityCentre;
     const place = pin ?? cityCentre;
     if (place) area.cover(place);
   }
 
   private leaveArea(slot: number): void {
-    const slots = this.areaBySlot[slot]?.slots;
-    slots?.splice(slots.lastIndexOf(slot), 1);
+    const area = this.areaBySlot[slot];
+    area?.slots.splice(area.slots.lastIndexOf(slot), 1);
+    area?.hidden.delete(slot);
     this.areaBySlot[slot] = undefined;
   }
 }
