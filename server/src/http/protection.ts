@@ -38,7 +38,9 @@ export async function protect(app: FastifyInstance, { mode }: Settings): Promise
     crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: mode !== 'phone',
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   if (mode === 'production') requireHttps(app);
   // Expo's development server serves the web app from a port of its own.
   if (mode === 'phone') {

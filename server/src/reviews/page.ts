@@ -42,7 +42,10 @@ export interface Listing {
 
 export type RankedRow = ReviewRow & { rank: number; venueId: string };
 type Values = Record<string, unknown>;
-type PageStatement = (db: Db, limit: number) => { execute: (values: Values) => Promise<RankedRow[]> };
+type PageStatement = (
+  db: Db,
+  limit: number,
+) => { execute: (values: Values) => Promise<RankedRow[]> };
 
 function sourceOf({ kind, near }: Listing): SQL {
   const ofTarget = sql`select * from reviews where ${sql.raw(`${kind}_id`)} = ${given('id')}`;
@@ -97,7 +100,11 @@ function listingStatement(listing: Listing): PageStatement {
 const statements = new Map<string, PageStatement>();
 
 /** One page's rows. Each shape of list is prepared once, when it is first asked for. */
-export function pageRows(db: Db, listing: Listing, values: Values & { limit: number }): Promise<RankedRow[]> {
+export function pageRows(
+  db: Db,
+  listing: Listing,
+  values: Values & { limit: number },
+): Promise<RankedRow[]> {
   const name = JSON.stringify(listing);
   const known = statements.get(name) ?? listingStatement(listing);
   statements.set(name, known);
