@@ -87,10 +87,10 @@ export function RecommendationCard({
             path={venue.photoPath}
             size="thumb"
             icon={venue.kind === 'cafe' ? 'coffee' : 'map-pin'}
-            className="h-14 w-14 rounded-control"
+            className={roomy ? 'h-14 w-14 rounded-control' : 'h-11 w-11 rounded-tag'}
           />
           <View className="flex-1 gap-0.5">
-            <Text variant="name" numberOfLines={2}>
+            <Text variant={roomy ? 'name' : 'label'} numberOfLines={2}>
               {venue.name}
             </Text>
             <Text variant="caption" numberOfLines={1}>
