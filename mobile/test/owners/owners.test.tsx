@@ -1,0 +1,146 @@
+import { api, maxUploadBytes } from '@food/core';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Platform, TurboModuleRegistry } from 'react-native';
+import ClaimScreen from '@/app/owners/ClaimScreen';
+import OfferFormScreen from '@/app/owners/OfferFormScreen';
+import { OfferPanels } from '@/components/owners/OfferPanels';
+import { ReplyFooter } from '@/components/owners/ReplyFooter';
+import { refreshReads } from '@/lib/api/cache';
+import { uploadFile } from '@/lib/api/upload';
+import { fakeServer, signInAs, TestApi } from '@/test/api';
+import { venueCard } from '@/test/match/fixtures';
+import { renderScreen } from '@/test/support/screen';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+// The Android dialogs are native modules. The library's own JavaScript runs.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const actual = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const dialog = { open: jest.fn() };
+  const getEnforcing = (name) => (/^RNC.*Picker$/.test(name) ? dialog : actual.getEnforcing(name));
+  return { ...actual, getEnforcing };
+});
+jest.mock('@/lib/api/upload', () => ({ uploadFile: jest.fn() }));
+
+const venue = venueCard();
+const offer = {
+  id: 'offer-1',
+  venueId: venue.id,
+  title: 'Free iced tea',
+  text: '',
+  startsAt: '2099-01-15T17:30:00.000Z',
+  endsAt: '2099-01-19T08:00:00.000Z',
+  firstDay: '2099-01-15',
+  lastDay: '2099-01-18',
+  minMatch: 70,
+  status: 'draft',
+  upcoming: false,
+};
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function open(element, params, arrange = () => undefined) {
+  const server = fakeServer();
+  arrange(server);
+  await signInAs();
+  return { server, ...renderScreen(element, { params, wrapper: TestApi }) };
+}
+
+async function pickLastDay(date) {
+  const dialog = TurboModuleRegistry.getEnforcing('RNCDatePicker');
+  dialog.open.mockResolvedValue({ action: 'dateSetAction', timestamp: date.getTime() });
+  await press(/^Last day/);
+  if (Platform.OS === 'ios') {
+    await screen.findByRole('button', { name: 'Done' });
+    const calendar = screen.UNSAFE_getByType('RNDateTimePicker');
+    act(() => calendar.props.onChange({ nativeEvent: { timestamp: date.getTime() } }));
+    await press('Done');
+  }
+}
+
+test("the phone's date picker sets a day, and a day left alone keeps its instant", async () => {
+  const params = { venueId: venue.id, offerId: offer.id };
+  const { server, visited } = await open(<OfferFormScreen />, params, (server) => {
+    server.on(api.getOffer, offer);
+    server.on(api.editOffer, { ...offer, status: 'live', upcoming: true });
+  });
+  await pickLastDay(new Date(2099, 0, 20, 23, 30));
+  await screen.findByText('Jan 20, 2099');
+  fireEvent.changeText(screen.getByLabelText('Minimum match (%)'), ' ８５% ');
+  await press('Publish');
+  await screen.findByText('Offer scheduled');
+  expect(server.requests(api.editOffer)[0].body).toEqual({
+    title: offer.title,
+    text: '',
+    startsAt: offer.startsAt,
+    endsAt: '2099-01-20',
+    minMatch: 85,
+    status: 'live',
+  });
+  expect(visited()).toEqual({ name: 'Before' });
+});
+
+test('a fresh answer replaces the untouched fields, and a refusal loses no typing', async () => {
+  const params = { venueId: venue.id, offerId: offer.id };
+  const { server } = await open(<OfferFormScreen />, params, (server) => {
+    server.on(api.getOffer, offer);
+    server.refuse(api.editOffer, 409, { message: '2 offers already run.' });
+  });
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Free coffee');
+  server.on(api.getOffer, { ...offer, title: 'Tea', text: 'Changed elsewhere' });
+  await act(() => refreshReads('now'));
+  await screen.findByDisplayValue('Changed elsewhere');
+  await press('Publish');
+  await screen.findByText('2 offers already run.');
+  expect(screen.getByDisplayValue('Free coffee')).toBeTruthy();
+});
+
+test('a proof comes from the document picker, is refused when too large, and travels once', async () => {
+  const { server, visited } = await open(<ClaimScreen />, { venueId: venue.id }, (server) => {
+    server.on(api.getVenue, { ...venue, claimed: false, claimPending: false });
+    server.refuse(api.claimVenue, 404, { message: 'Not now.' });
+  });
+  const lease = { uri: 'file:///cache/lease.pdf', name: 'lease.pdf', size: 900 };
+  const choose = async (assets) => {
+    getDocumentAsync.mockResolvedValueOnce({ canceled: !assets, assets });
+    await press(/^Proof of ownership/);
+  };
+  uploadFile.mockResolvedValue('proofs/a.pdf');
+
+  await choose([{ ...lease, size: maxUploadBytes('proof') + 1 }]);
+  await screen.findByText('That file is over 20 MB. Choose a smaller one.');
+  expect(screen.getByRole('button', { name: 'Send for review' })).toBeDisabled();
+  await choose([lease]);
+  await screen.findByText('lease.pdf');
+  await choose(null);
+  await press('Send for review');
+  await screen.findByText('Not now.');
+  server.on(api.claimVenue, {});
+  await press('Send for review');
+  await waitFor(() => expect(visited()).toEqual({ name: 'Before' }));
+  expect(uploadFile.mock.calls).toMatchObject([[{ uri: lease.uri }, 'proof', expect.anything()]]);
+  expect(server.requests(api.claimVenue)[1].body).toEqual({ proofPath: 'proofs/a.pdf' });
+});
+
+test('an early offer says so, and a cached one that is over is not shown', async () => {
+  const over = { ...offer, id: 'over', title: 'Old news', endsAt: '2020-01-01T00:00:00.000Z' };
+  await open(<OfferPanels offers={[{ ...offer, status: 'live', upcoming: true }, over]} />);
+  await screen.findByText('Early access · Jan 15, 2099 to Jan 18, 2099');
+  expect(screen.queryByText('Old news')).toBeNull();
+});
+
+test('removing a reply can be undone', async () => {
+  const review = { id: 'r1', author: { displayName: 'Ben' }, text: 'Good', ownerReply: 'Thanks' };
+  const { server } = await open(<ReplyFooter review={review} />, undefined, (server) => {
+    server.on(api.deleteReply, { ownerReply: null });
+    server.on(api.replyToReview, { ownerReply: 'Thanks' });
+  });
+  await press('Remove reply');
+  await press('Undo');
+  await waitFor(() =>
+    expect(server.requests(api.replyToReview)).toMatchObject([{ body: { text: 'Thanks' } }]),
+  );
+});
