@@ -38,7 +38,7 @@ export function VerdictActions({ target, stacked }: Props): ReactElement | null 
         icon="edit-3"
         // After a vote the labels are longer, and leave no room for a wide button.
         stacked={stacked && (cramped || stars !== null)}
-        label={t(summary?.myReview ? 'reviews.edit' : 'reviews.review')}
+        label={t(summary?.myReview && !(stacked && cramped) ? 'reviews.edit' : 'reviews.review')}
         onPress={() => nav.navigate('WriteReview', { venueId, dishId: target.dishId })}
         className={stacked ? 'grow' : 'flex-1'}
       />
