@@ -3,7 +3,16 @@ import { subHours } from 'date-fns/subHours';
 import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import { accountByHandle, lockPerson, type UserRow } from '../auth/people';
 import { endSessions } from '../auth/sessions';
-import { follows, idempotencyKeys, media, reviews, users, venues } from '../db/schema';
+import {
+  comments,
+  follows,
+  idempotencyKeys,
+  media,
+  posts,
+  reviews,
+  users,
+  venues,
+} from '../db/schema';
 import { transact, type Transaction } from '../db/transact';
 import type { Command } from '../feature';
 import { recounting, recountingPerson } from '../figures/recount';
@@ -49,13 +58,17 @@ async function releaseVenues(transaction: Transaction, ownerId: string): Promise
   for (const id of ids) changedVenues.add(id);
 }
 
-/** An answer that is kept for someone else's repeat may name the person, or one of their files. */
+/** An answer that is kept for someone else's repeat may name the person, their files or their items. */
 async function forgetAnswersAbout({ db }: Transaction, userId: string): Promise<void> {
   const { answer } = idempotencyKeys;
-  const files = db.select({ path: media.path }).from(media).where(eq(media.ownerId, userId));
-  // Splitting the JSON at its quotes takes one pass, however many files there are.
+  const items = [posts, reviews, comments].map(
+    (table) => sql`select id::text from ${table} where author_id = ${userId}`,
+  );
+  const files = sql`select path from ${media} where owner_id = ${userId}`;
+  const theirs = sql.join([files, ...items], sql` union all `);
+  // Splitting the JSON at its quotes takes one pass, however many of them there are.
   await db.execute(sql`delete from ${idempotencyKeys} where strpos(${answer}, ${userId}) > 0
-    or exists (select from string_to_table(${answer}, '"') piece where (piece in ${files}) is true)`);
+    or exists (select from string_to_table(${answer}, '"') piece where (piece in (${theirs})) is true)`);
 }
 
 /** Removes a withdrawn person. Every table that names them follows their row by its foreign key. */
