@@ -16,7 +16,11 @@ const ENDS_SIGN_IN = /^\/(auth\/(sign-out|password)|me\/deletion)$/;
 
 /** What makes things comes first, and what removes them last. */
 const ORDER = ['POST', 'PUT', 'GET', 'PATCH', 'DELETE'];
-const routes = Object.values(api).sort((a, b) => ORDER.indexOf(a.method) - ORDER.indexOf(b.method));
+/** After all the others, since these hide the callers and what they wrote. */
+const HIDING = [api.decideReport, api.block, api.suspend];
+const turnOf = (route) =>
+  HIDING.includes(route) ? ORDER.length + HIDING.indexOf(route) : ORDER.indexOf(route.method);
+const routes = Object.values(api).sort((a, b) => turnOf(a) - turnOf(b));
 
 const community = sharedCommunity();
 const succeeded = new Set();
