@@ -1,5 +1,5 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { EXPO_CLI, EXPO_SETTINGS, ROOT, runNode } from './project';
@@ -24,17 +24,30 @@ async function precompress(folder: string): Promise<void> {
   );
 }
 
+const addToHead = (page: string, tags: string): string => page.replace('</head>', `${tags}</head>`);
+
 /**
  * Expo puts what later screens share into one script, and has the page load it first although no
  * first screen uses it. The page only names it here, and `sharedScript.web.ts` fetches it.
  */
-async function postponeSharedScript(folder: string): Promise<void> {
-  const path = join(folder, 'index.html');
-  const page = await readFile(path, 'utf8');
+function postponeSharedScript(page: string): string {
   const [tag, address] = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/.exec(page) ?? [];
   if (!tag) throw new Error('The page does not load a shared script the way that Expo used to.');
-  const mention = `<meta name="shared-script" content="${address}">`;
-  await writeFile(path, page.replace(tag, '').replace('</head>', `${mention}</head>`));
+  return addToHead(page.replace(tag, ''), `<meta name="shared-script" content="${address}">`);
+}
+
+/** The app draws nothing without its fonts, and would only ask for them once its script has run. */
+function preloadFonts(page: string, files: string[]): string {
+  const links = files
+    .filter((file) => file.endsWith('.ttf'))
+    .map((file) => `<link rel="preload" as="font" href="/${file.replaceAll(sep, '/')}" crossorigin>`);
+  return addToHead(page, links.join(''));
+}
+
+async function arrangeLoading(folder: string): Promise<void> {
+  const path = join(folder, 'index.html');
+  const page = postponeSharedScript(await readFile(path, 'utf8'));
+  await writeFile(path, preloadFonts(page, await readdir(folder, { recursive: true })));
 }
 
 /** `FAST_BUILD=1` leaves the app unminified and uncompressed, for work on screens. */
@@ -54,7 +67,7 @@ export function buildWeb(): Promise<void> {
       stdio: ['ignore', process.stderr, process.stderr],
     });
     if (!built) throw new Error('The web build failed.');
-    await postponeSharedScript(folder);
+    await arrangeLoading(folder);
     if (!fast) await precompress(folder);
   });
 }
