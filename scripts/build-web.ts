@@ -40,7 +40,9 @@ function postponeSharedScript(page: string): string {
 function preloadFonts(page: string, files: string[]): string {
   const links = files
     .filter((file) => file.endsWith('.ttf'))
-    .map((file) => `<link rel="preload" as="font" href="/${file.replaceAll(sep, '/')}" crossorigin>`);
+    .map(
+      (file) => `<link rel="preload" as="font" href="/${file.replaceAll(sep, '/')}" crossorigin>`,
+    );
   return addToHead(page, links.join(''));
 }
 

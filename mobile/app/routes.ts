@@ -40,10 +40,4 @@ const routes: Routes<ScreenParams> = {
   ...welcomeRoutes,
 };
 
-export function hasScreen(name: ScreenName): boolean {
-  return Boolean(routes[name].load ?? routes[name].screen);
-}
-
-export const screens = (Object.entries(routes) as [ScreenName, RouteEntry][]).filter(([name]) =>
-  hasScreen(name),
-);
+export const screens = Object.entries(routes) as [ScreenName, RouteEntry][];

@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-export type LocationAccess = 'checking' | 'unasked' | 'granted' | 'denied' | 'unavailable';
+type LocationAccess = 'checking' | 'unasked' | 'granted' | 'denied' | 'unavailable';
 
 interface Whereabouts {
   access: LocationAccess;

@@ -7,7 +7,7 @@ import { setBrowsing, useBrowsing } from '@/stores/browsing';
 import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
-export interface Scope {
+interface Scope {
   kind: 'near' | 'city' | 'none';
   query: ScopeQuery;
   cityName: string | null;

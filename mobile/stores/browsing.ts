@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSession } from './session';
 
 /** How a diner likes to browse. It is remembered on the phone, for the last account that chose. */
-export interface Browsing {
+interface Browsing {
   /** A city to look at in place of the diner's surroundings. */
   city: { id: string; name: string } | null;
   tastedOnly: boolean;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface Connection {
+interface Connection {
   /** The phone has a network. */
   network: boolean;
   /** The last call got an answer. */

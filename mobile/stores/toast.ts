@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   onPress: () => void;
 }
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: ToastAction;
 }

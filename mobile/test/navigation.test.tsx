@@ -26,7 +26,7 @@ jest.mock('@/app/routes', () => {
     ['Compose', { path: 'compose', screen: named('New post') }],
     ['Moderation', { path: 'moderation', screen: named('Queue') }],
   ];
-  return { screens, hasScreen: (name) => screens.some(([other]) => other === name) };
+  return { screens };
 });
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));

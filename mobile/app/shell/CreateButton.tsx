@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { ActionSheet, Icon, Touch } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
-import { hasScreen } from '../routes';
 
 const CHOICES = [
   { screen: 'Compose', icon: 'camera', text: 'post' },
@@ -12,18 +11,15 @@ const CHOICES = [
 ] as const;
 
 /** The raised "+" and its sheet. */
-export function CreateButton(): ReactElement | null {
+export function CreateButton(): ReactElement {
   const nav = useNav();
   const [open, setOpen] = useState(false);
-  const actions = CHOICES.filter(({ screen }) => hasScreen(screen)).map(
-    ({ screen, icon, text }) => ({
-      icon,
-      label: t(`common.create.${text}`),
-      hint: t(`common.create.${text}Hint`),
-      onPress: (): void => nav.navigate(screen),
-    }),
-  );
-  if (actions.length === 0) return null;
+  const actions = CHOICES.map(({ screen, icon, text }) => ({
+    icon,
+    label: t(`common.create.${text}`),
+    hint: t(`common.create.${text}Hint`),
+    onPress: (): void => nav.navigate(screen),
+  }));
   return (
     <View className="rounded-full bg-card p-1">
       <Touch

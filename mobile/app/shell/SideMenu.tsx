@@ -19,7 +19,6 @@ import { askToSignOut } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { openTab, useNav, type Nav, type ScreenName } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
-import { hasScreen } from '../routes';
 
 interface MenuRow {
   screen: ScreenName;
@@ -47,12 +46,12 @@ function rowsFor({ handle, role }: Me): MenuRow[] {
     },
     { screen: 'Settings', icon: 'settings', title: t('common.menu.settings') },
   ];
-  return rows.filter(({ screen, hidden }) => !hidden && hasScreen(screen));
+  return rows.filter(({ hidden }) => !hidden);
 }
 
 function Identity({ me, onPress }: { me: Me; onPress: () => void }): ReactElement {
   return (
-    <Touch onPress={onPress} disabled={!hasScreen('Profile')} className="flex-1 gap-3">
+    <Touch onPress={onPress} className="flex-1 gap-3">
       <Avatar person={me} size={64} />
       <View>
         <Text variant="figure" numberOfLines={2}>

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Bell } from '@/components/notifications/Bell';
 import { TabHeaderControls } from '@/components/shared/Header';
 import { TABS } from '@/lib/navigation/types';
-import { headerSlots } from '../settings/routes';
 import { screenComponents } from './screenComponents';
 import { SideMenu } from './SideMenu';
 import { TabBar } from './TabBar';
@@ -10,7 +10,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator();
 
 const tabs = TABS.flatMap((tab) => screenComponents.filter(({ name }) => name === tab));
-const controls = { menu: <SideMenu />, bell: headerSlots.bell && <headerSlots.bell /> };
+const controls = { menu: <SideMenu />, bell: <Bell /> };
 
 export function Tabs(): ReactElement {
   return (

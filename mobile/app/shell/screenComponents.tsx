@@ -1,23 +1,22 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { ErrorState, Loading, Screen } from '@/components/shared';
 import { loadUploader } from '@/lib/api/upload';
-import type { RouteEntry, ScreenName } from '@/lib/navigation';
+import type { LoadScreen, RouteEntry, ScreenName } from '@/lib/navigation';
 import { isTab } from '@/lib/navigation/links';
 import { screens } from '../routes';
 
-type Module = { default: ComponentType };
-type Load = () => Promise<Module>;
+type Module = Awaited<ReturnType<LoadScreen>>;
 
-const loaded = new Map<Load, Module>();
+const loaded = new Map<LoadScreen, Module>();
 
-async function fetchModule(load: Load): Promise<Module> {
+async function fetchModule(load: LoadScreen): Promise<Module> {
   const module = await load();
   loaded.set(load, module);
   return module;
 }
 
 /** Unlike React.lazy, this can try again after a failure, and does not hold a ready screen back. */
-function Deferred({ load, tab }: { load: Load; tab: boolean }): ReactElement {
+function Deferred({ load, tab }: { load: LoadScreen; tab: boolean }): ReactElement {
   const [module, setModule] = useState(() => loaded.get(load));
   const [failed, setFailed] = useState(false);
   useEffect(() => {
@@ -37,16 +36,15 @@ interface RegisteredScreen {
   component: ComponentType;
 }
 
-function componentsOf([name, { screen, load, open = false }]: [
+function register([name, { screen, load, open = false }]: [
   ScreenName,
   RouteEntry,
-]): RegisteredScreen[] {
-  const component =
-    screen ?? (load && ((): ReactElement => <Deferred load={load} tab={isTab(name)} />));
-  return component ? [{ name, open, component }] : [];
+]): RegisteredScreen {
+  const component = load ? (): ReactElement => <Deferred load={load} tab={isTab(name)} /> : screen;
+  return { name, open, component };
 }
 
-export const screenComponents = screens.flatMap(componentsOf);
+export const screenComponents = screens.map(register);
 
 /** Fetches the remaining screens one by one, so that they open at once, and offline too. */
 export async function preloadScreens(): Promise<void> {

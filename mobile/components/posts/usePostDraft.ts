@@ -36,7 +36,7 @@ function useOpenedOn(): Topic {
   };
 }
 
-export interface PostDraft extends Draft<PostValues> {
+interface PostDraft extends Draft<PostValues> {
   /** It was there before the screen opened. */
   restored: boolean;
   /** The screen was opened on something that an earlier draft is not about. */

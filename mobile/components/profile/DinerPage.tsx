@@ -11,7 +11,7 @@ import { PostGrid } from './PostGrid';
 import { TabbedLists } from './TabbedLists';
 import { TheirRecommendations } from './TheirRecommendations';
 
-export type DinerTab = 'posts' | 'recommendations';
+type DinerTab = 'posts' | 'recommendations';
 
 interface Props {
   handle: string;

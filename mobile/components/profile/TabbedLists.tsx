@@ -9,7 +9,7 @@ import Animated, {
 import { useBottomClearance } from '@/components/shared';
 import { GUTTER } from '@/lib/theme';
 
-export interface Scrollable {
+interface Scrollable {
   scrollToOffset: (to: { offset: number; animated: boolean }) => void;
 }
 
@@ -31,7 +31,7 @@ export interface DinerListProps {
   onRefresh: () => Promise<void>;
 }
 
-export type ListIndex = 0 | 1;
+type ListIndex = 0 | 1;
 
 interface Props {
   header: ReactNode;

@@ -24,7 +24,7 @@ const VARIANTS = {
   tag: { classes: 'font-strong text-xs', tone: 'ink' },
 } satisfies Record<string, Variant>;
 
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 interface Props extends TextProps {
   variant?: TextVariant;

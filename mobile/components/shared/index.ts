@@ -23,6 +23,6 @@ export { Loading, Skeleton, SkeletonRows } from './Skeleton';
 export { Stars, StarShape } from './Stars';
 export { EmptyState, ErrorState, Loaded } from './States';
 export { Notice, Tag, TierTag, type Tint } from './Tag';
-export { Text, type TextVariant } from './Text';
+export { Text } from './Text';
 export { Touch } from './Touch';
 export { useAnnouncement } from './useAnnouncement';

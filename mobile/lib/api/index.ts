@@ -7,6 +7,6 @@ export { ApiError } from './error';
 export type { CacheEditor } from './optimistic';
 export { usePreview, useRecentVenues } from './preview';
 export { fetchRead, usePages, useRead } from './reads';
-export type { ItemOf, ListRoute, Pages, Read, ReadOptions } from './reads';
+export type { Pages, Read } from './reads';
 export { uploadFile, type LocalFile } from './upload';
-export { useWrite, write, type Write, type WriteOptions, type Written } from './writes';
+export { useWrite, write } from './writes';

@@ -16,7 +16,7 @@ import { cachedReads, keyOf, queryClient, viewerOf, type ReadKey } from './cache
 import { call, request, type Input } from './client';
 import type { ApiError } from './error';
 
-export interface ReadOptions {
+interface ReadOptions {
   enabled?: boolean;
   /** Shows the last input's result while a new one loads. */
   keepPrevious?: boolean;

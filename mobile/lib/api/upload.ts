@@ -15,7 +15,7 @@ export interface LocalFile {
   uri: string;
 }
 
-export interface Resumable {
+interface Resumable {
   /** An upload that an earlier try began. */
   uploadId?: string;
   onCreated?: (uploadId: string) => void;

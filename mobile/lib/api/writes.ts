@@ -10,7 +10,7 @@ import { request, type CallOptions, type Input } from './client';
 import { ApiError, signedOut } from './error';
 import { closeGuesses, guess, type CacheEditor } from './optimistic';
 
-export interface WriteOptions<R extends Route> {
+interface WriteOptions<R extends Route> {
   /** With `form`, the caller shows the error. */
   errors?: 'toast' | 'form';
   /** Shown at once, and taken back if the write fails. */
@@ -19,10 +19,9 @@ export interface WriteOptions<R extends Route> {
   refresh?: RefreshTime;
 }
 
-export type Written<R extends Route> =
-  { ok: true; answer: Answer<R> } | { ok: false; error: ApiError };
+type Written<R extends Route> = { ok: true; answer: Answer<R> } | { ok: false; error: ApiError };
 
-export interface Write<R extends Route> {
+interface Write<R extends Route> {
   run: (input: Sent<R>) => Promise<Written<R>>;
   pending: boolean;
   error: ApiError | null;

@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { useSession } from '@/stores/session';
 
-export interface FailedCall {
+interface FailedCall {
   method: string;
   /** The route's pattern, never its parameters or query. */
   path: string;

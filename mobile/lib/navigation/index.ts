@@ -7,7 +7,7 @@ import {
 import type { ScreenParams } from '@/app/routes';
 import type { Nav, ScreenName, StackParams, TabName } from './types';
 
-export type { Nav, RouteEntry, Routes, ScreenName, StackParams, TabName } from './types';
+export type { LoadScreen, Nav, RouteEntry, Routes, ScreenName, TabName } from './types';
 export { linkTo } from './links';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();

@@ -3,16 +3,25 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { ScreenParams } from '@/app/routes';
 
-export interface RouteEntry {
+export type LoadScreen = () => Promise<{ default: ComponentType }>;
+
+export type RouteEntry = {
   /** The link that opens it. Params that the path does not name go in the query. */
   path: string;
-  /** The screen's module, fetched when first needed. */
-  load?: () => Promise<{ default: ComponentType }>;
-  /** In place of `load`, for a screen of the first paint. */
-  screen?: ComponentType;
   /** Shown to people who are signed out, and only to them. */
   open?: boolean;
-}
+} & (
+  | {
+      /** The screen's module, fetched when first needed. */
+      load: LoadScreen;
+      screen?: undefined;
+    }
+  | {
+      /** For a screen of the first paint. */
+      screen: ComponentType;
+      load?: undefined;
+    }
+);
 
 export type Routes<Params> = Record<keyof Params, RouteEntry>;
 

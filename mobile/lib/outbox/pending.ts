@@ -44,7 +44,7 @@ export function usePending(kind?: QueuedKind): PendingItem[] {
   );
 }
 
-export function pendingPoints(queue: QueuedItem[], earnedToday: number): number {
+function pendingPoints(queue: QueuedItem[], earnedToday: number): number {
   const earning = new Map<string, number>();
   const total = (): number => [...earning.values()].reduce((sum, points) => sum + points, 0);
   for (const item of queue.filter(({ refusal }) => !refusal)) {

@@ -51,7 +51,7 @@ export interface QueuedItem {
 }
 
 /** Saved as one value, so that an item is never both a draft and queued, or neither. */
-export interface Unsent {
+interface Unsent {
   drafts: Record<string, SavedDraft>;
   queue: QueuedItem[];
 }

@@ -8,7 +8,7 @@ export interface LocalPhoto {
   uri: string;
 }
 
-export interface PhotoChoice {
+interface PhotoChoice {
   photos: LocalPhoto[];
   /** Why some or all of what was chosen is missing. */
   problem: 'denied' | 'unreadable' | 'tooMany' | 'unavailable' | null;

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { call } from '@/lib/api/client';
 import { write } from '@/lib/api/writes';
 
-export type PushHandler = (notification: Notification) => void;
+type PushHandler = (notification: Notification) => void;
 
 /** How notifications reach this phone. A push vendor would be a second implementation. */
 export interface PushChannel {
