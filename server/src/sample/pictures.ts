@@ -19,9 +19,10 @@ function scene(icon: string, variant: number): string {
   const [cloth, check] = CLOTHS[variant % CLOTHS.length] ?? [];
   return `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
     <rect width="800" height="600" fill="${cloth}"/>
-    <g transform="rotate(${12 + variant * 7} 400 300)" opacity=".5" stroke="${check}"
+    <g transform="rotate(${12 + variant * 7} 400 300)" stroke="${check}" stroke-opacity=".5"
       stroke-width="1200" stroke-dasharray="48">
-      <path d="M-200 300h1200M400 -300v1200"/>
+      <path d="M-200 300h1200"/>
+      <path d="M400 -300v1200"/>
     </g>
     <circle cx="408" cy="312" r="212" opacity=".12"/>
     <circle cx="400" cy="300" r="210" fill="#FFFDF8"/>

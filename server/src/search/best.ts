@@ -18,7 +18,7 @@ export interface Effort {
   mostSteps: number;
 }
 
-const EFFORT: Effort = { fewNames: 500, firstSteps: 200, mostSteps: 3000 };
+const EFFORT: Effort = { fewNames: 500, firstSteps: 600, mostSteps: 4000 };
 
 const STARTS_GROUP = 1;
 
