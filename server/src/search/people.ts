@@ -15,25 +15,27 @@ const personKey = z.tuple([z.int32(), handle]);
 
 const named = statement((db) => {
   const group = sql<number>`wanted.place::int`;
+  // Bytes compare quicker than a locale's letters, and alike on every database.
+  const key = sql<string>`${entries.handle} collate "C"`;
   const page = db
-    .select({ userId: entries.userId, group: group.as('place'), key: entries.handle })
+    .select({ userId: entries.userId, group: group.as('place'), key: key.as('key') })
     .from(entries)
     .innerJoin(
       sql`unnest((select ${placeholder('queries')}::text[])::tsquery[]) with ordinality as wanted (query, place)`,
       sql`${entries.terms} @@ wanted.query`,
     )
     .where(
-      sql`(${group}, ${entries.handle}) > (${placeholder('afterGroup')}, ${placeholder('afterKey')})
+      sql`(${group}, ${key}) > (${placeholder('afterGroup')}, ${placeholder('afterKey')})
         and ${personVisible(placeholder('viewerId'), entries.userId)}`,
     )
-    .orderBy(group, entries.handle)
+    .orderBy(group, key)
     .limit(placeholder('limit'))
     .as('page');
   return db
     .select({ ...listedColumns, group: page.group, key: page.key })
     .from(page)
     .innerJoin(users, eq(users.id, page.userId))
-    .orderBy(sql`${page.group}`, page.key);
+    .orderBy(sql`${page.group}, ${page.key}`);
 });
 
 export const searchPeople = read(api.searchPeople, async ({ db, viewer }, { query }) => {
