@@ -1,70 +1,70 @@
-import { GOOD_MATCH, CUISINES, type City, type Cuisine } from '@food/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { CityPicker } from '@/components/match/CityPicker';
+import { ScrollView, View } from 'react-native';
+import { Filters, type PlaceFilters } from '@/components/search/Filters';
+import { queryProblem } from '@/components/search/queryProblem';
 import { PeopleResults, PlaceResults } from '@/components/search/Results';
-import { EmptyState, Pill, PillRow, Screen, SearchField, Segments } from '@/components/shared';
+import {
+  EmptyState,
+  KEYBOARD_SCROLLING,
+  Screen,
+  SearchField,
+  Segments,
+  useBottomClearance,
+} from '@/components/shared';
 import { t } from '@/lib/i18n';
-import { usePosition } from '@/lib/position';
+import { useNav, useParams } from '@/lib/navigation';
 import { useSettled } from '@/lib/useSettled';
 
 const TYPES = ['venue', 'dish', 'people'] as const;
 
+function Invitation({ type }: { type: (typeof TYPES)[number] }): ReactElement {
+  const paddingBottom = useBottomClearance();
+  return (
+    <ScrollView {...KEYBOARD_SCROLLING} contentContainerStyle={{ paddingBottom }}>
+      <EmptyState
+        icon={type === 'people' ? 'users' : 'search'}
+        title={t(`search.begin.${type}`)}
+        hint={t(`search.beginHint.${type}`)}
+      />
+    </ScrollView>
+  );
+}
+
 export default function SearchScreen(): ReactElement {
+  const nav = useNav();
+  const asked = useParams('Search').type;
+  const type = TYPES.find((known) => known === asked) ?? 'venue';
   const [text, setText] = useState('');
-  const [type, setType] = useState<(typeof TYPES)[number]>('venue');
-  const [city, setCity] = useState<City>();
-  const [cuisine, setCuisine] = useState<Cuisine>();
-  const [minMatch, setMinMatch] = useState<number>();
-  const [choosingCity, setChoosingCity] = useState(false);
-  const position = usePosition();
+  const [filters, setFilters] = useState<PlaceFilters>({});
   const q = useSettled(text.trim());
+  const problem = queryProblem(q);
 
   const results = (): ReactElement => {
-    if (!q)
-      return <EmptyState icon="search" title={t('search.begin')} hint={t('search.beginHint')} />;
+    if (!q || problem) return <Invitation type={type} />;
     if (type === 'people') return <PeopleResults q={q} />;
-    return <PlaceResults query={{ q, type, cuisine, minMatch, cityId: city?.id, ...position }} />;
+    // The key keeps one type's results from standing in while the other's load.
+    return (
+      <PlaceResults key={type} q={q} type={type} filters={filters} onClear={() => setFilters({})} />
+    );
   };
 
   return (
     <Screen tab title={t('common.tabs.Search')} scroll={false}>
       <View className="gap-2 px-4 pt-3">
-        <SearchField label={t('search.field')} value={text} onChangeText={setText} />
+        <SearchField
+          label={t('search.field')}
+          value={text}
+          onChangeText={setText}
+          error={problem}
+        />
         <Segments
           value={type}
-          onChange={setType}
+          onChange={(chosen) => nav.setParams({ type: chosen })}
           options={TYPES.map((value) => ({ value, label: t(`search.types.${value}`) }))}
         />
-        {type !== 'people' && (
-          <PillRow label={t('search.filters')}>
-            <Pill
-              icon={city ? 'x' : 'map-pin'}
-              label={city?.name ?? t('search.anyCity')}
-              selected={city !== undefined}
-              onPress={() => (city ? setCity(undefined) : setChoosingCity(true))}
-            />
-            {[GOOD_MATCH, 85].map((percent) => (
-              <Pill
-                key={percent}
-                label={t('search.minMatch', { percent })}
-                selected={minMatch === percent}
-                onPress={() => setMinMatch(minMatch === percent ? undefined : percent)}
-              />
-            ))}
-            {CUISINES.map((slug) => (
-              <Pill
-                key={slug}
-                label={t(`common.cuisine.${slug}`)}
-                selected={cuisine === slug}
-                onPress={() => setCuisine(cuisine === slug ? undefined : slug)}
-              />
-            ))}
-          </PillRow>
-        )}
+        {type !== 'people' && <Filters value={filters} onChange={setFilters} />}
       </View>
       {results()}
-      <CityPicker visible={choosingCity} onClose={() => setChoosingCity(false)} onPick={setCity} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { Routes } from '@/lib/navigation';
 
 export interface SearchParams {
-  Search: undefined;
+  Search: { type?: 'venue' | 'dish' | 'people' } | undefined;
 }
 
 export const searchRoutes: Routes<SearchParams> = {

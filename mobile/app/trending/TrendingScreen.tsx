@@ -35,7 +35,10 @@ export default function TrendingScreen(): ReactElement {
     }
     const action = local
       ? { label: t('reviews.writeOne'), onPress: (): void => nav.navigate('WriteReview') }
-      : { label: t('trending.findPeople'), onPress: (): void => openTab('Search') };
+      : {
+          label: t('trending.findPeople'),
+          onPress: (): void => openTab('Search', { type: 'people' }),
+        };
     return (
       <EmptyState
         icon="trending-up"

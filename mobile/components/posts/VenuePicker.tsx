@@ -2,6 +2,7 @@ import { api, fold, type VenueCard } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueRow } from '@/components/match/VenueRow';
+import { queryProblem } from '@/components/search/queryProblem';
 import {
   afterOverlays,
   Button,
@@ -125,6 +126,7 @@ function Choices({
 }): ReactElement {
   const [typed, setTyped] = useState('');
   const name = useSettled(typed).trim();
+  const problem = queryProblem(name);
   const online = useOnline();
   const recent = useRecentVenues();
   const words = fold(typed).split(' ');
@@ -133,7 +135,12 @@ function Choices({
   );
   return (
     <>
-      <SearchField label={t('posts.venue.search')} value={typed} onChangeText={setTyped} />
+      <SearchField
+        label={t('posts.venue.search')}
+        value={typed}
+        onChangeText={setTyped}
+        error={problem}
+      />
       <ScrollView keyboardShouldPersistTaps="handled" className="-mx-4">
         <View className="gap-3 px-4 pb-2 pt-1">
           {!online ? (
@@ -143,7 +150,7 @@ function Choices({
               </Notice>
               <Rows venues={remembered} onPick={onPick} />
             </>
-          ) : name === '' ? (
+          ) : name === '' || problem ? (
             <Suggestions recent={recent} onPick={onPick} />
           ) : (
             <Found name={name} onPick={onPick} />
