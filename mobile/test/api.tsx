@@ -1,7 +1,7 @@
 import { api, pathOf } from '@food/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, cleanup } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import * as Network from 'expo-network';
 import { startSession } from '@/lib/api/account';
@@ -109,7 +109,6 @@ export function fakeServer() {
 beforeEach(() => void fakeServer());
 
 afterEach(async () => {
-  cleanup();
   endSession();
   stopDataLayer?.();
   stopDataLayer = undefined;

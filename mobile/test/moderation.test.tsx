@@ -6,13 +6,13 @@ import BlockedScreen from '@/app/moderation/BlockedScreen';
 import ModerationScreen from '@/app/moderation/ModerationScreen';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { account, fakeServer, signInAs, TestApi } from '@/test/api';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const ben = account({ handle: 'ben', displayName: 'Ben' });
 const pageOf = (...items) => ({ items, nextCursor: null });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 const reportedVenue = {
   id: 'case-1',

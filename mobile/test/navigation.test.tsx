@@ -1,9 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Navigation } from '@/app/shell/Navigation';
 import { linkTo, navigationRef } from '@/lib/navigation';
 import { endSession } from '@/stores/session';
 import { signInAs, TestApi } from '@/test/api';
+import { press } from '@/test/support/press';
 
 jest.mock('expo-linking', () => ({
   createURL: () => 'fooddiscovery://',
@@ -29,7 +30,6 @@ jest.mock('@/app/routes', () => {
   return { screens };
 });
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const start = () => render(<Navigation />, { wrapper: TestApi });
 const receiveLink = (url) => Linking.addEventListener.mock.lastCall[1]({ url });
 

@@ -9,8 +9,9 @@ import ResetPasswordScreen from '@/app/account/ResetPasswordScreen';
 import SettingsScreen from '@/app/settings/SettingsScreen';
 import { useSession } from '@/stores/session';
 import { account, fakeServer, NO_ANSWER, signInAs, TestApi } from '@/test/api';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
-import { fill, press, SERVICE } from './support';
+import { fill, SERVICE } from './support';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

@@ -7,8 +7,9 @@ import ChooseHandleScreen from '@/app/account/ChooseHandleScreen';
 import WelcomeScreen from '@/app/welcome/WelcomeScreen';
 import { useSession } from '@/stores/session';
 import { account, fakeServer, refusal, TestApi } from '@/test/api';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
-import { fill, press, SERVICE } from './support';
+import { fill, SERVICE } from './support';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({

@@ -8,7 +8,6 @@ export const SERVICE = {
   contactEmail: null,
 };
 
-export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 export function fill(values) {
   for (const [label, text] of Object.entries(values)) {

@@ -10,6 +10,7 @@ import { refreshReads } from '@/lib/api/cache';
 import { uploadFile } from '@/lib/api/upload';
 import { fakeServer, signInAs, TestApi } from '@/test/api';
 import { venueCard } from '@/test/match/fixtures';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -37,10 +38,6 @@ const offer = {
   upcoming: false,
 };
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function open(element, params, arrange = () => undefined) {
   const server = fakeServer();

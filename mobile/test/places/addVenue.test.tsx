@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import AddVenueScreen from '@/app/places/AddVenueScreen';
 import { fakeServer, refusal, signInAs, TestApi } from '@/test/api';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
 jest.mock('expo-location', () => ({
@@ -41,7 +42,6 @@ async function open() {
   return { ...view, sent: () => server.requests(api.createVenue).map(({ body }) => body) };
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function choose({ label }) {
   fireEvent.changeText(screen.getByLabelText('Location'), 'porto');

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
 import { choosePhotos } from '@/lib/photos/choose';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
 jest.mock('expo-image-picker', () => ({
@@ -33,7 +34,6 @@ const permit = (granted) => {
 const photosOf = (...uris) => uris.map((uri) => ({ uri }));
 const pick = (...uris) =>
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: photosOf(...uris) });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function open(photos) {
   const onChange = jest.fn();

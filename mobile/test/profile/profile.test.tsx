@@ -10,6 +10,7 @@ import { RecommendSheet } from '@/components/profile/RecommendSheet';
 import { Button } from '@/components/shared';
 import { useUnsent } from '@/lib/outbox/store';
 import { account, fakeServer, refusal, setConnected, signInAs, TestApi } from '@/test/api';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
 // Phones bundle the source, whose callbacks all become worklets; Jest would take the CommonJS build.
@@ -20,7 +21,6 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const page = (items) => ({ items, nextCursor: null });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function profileOf(changes) {
   const counts = { followerCount: 7, followingCount: 2, postCount: 0, reviewCount: 0 };

@@ -1,11 +1,12 @@
 import { api } from '@food/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import PointsScreen from '@/app/reviews/PointsScreen';
 import WriteReviewScreen from '@/app/reviews/WriteReviewScreen';
 import { RateSheet } from '@/components/reviews/RateSheet';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { publish } from '@/lib/outbox';
 import { fakeServer, NO_ANSWER, refusal, signInAs, TestApi } from '@/test/api';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
 const ref = (id, name, percent) => ({
@@ -59,7 +60,6 @@ const review = (changes) => ({
 
 const draw = (element, params) => renderScreen(element, { wrapper: TestApi, params });
 const star = (count) => screen.getByRole('radio', { name: new RegExp(`^${count} stars`) });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 let server;
 let me;
@@ -137,7 +137,8 @@ describe('Write Review', () => {
   async function fillIn(text = TEXT) {
     server.on(api.dishReviewSummary, summary({ dish: DISH, myRating: 4 }));
     const view = draw(<WriteReviewScreen />, { venueId: VENUE.id, dishId: DISH.id });
-    fireEvent.changeText(await screen.findByLabelText('Your review'), text);
+    const field = await screen.findByLabelText('Your review');
+    await act(async () => fireEvent.changeText(field, text));
     return view;
   }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import {
   Button,
@@ -12,9 +12,9 @@ import {
 import { Toasts } from '@/components/shared/Toasts';
 import { useNav } from '@/lib/navigation';
 import { hideToast, showToast } from '@/stores/toast';
+import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {

@@ -1,7 +1,16 @@
+import { cleanupAsync } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 import '@/lib/i18n';
 
 setUpTests();
+
+// The library's own clean-up waits a turn first, in which late answers would reach the screen.
+afterEach(cleanupAsync);
+
+// react-native-modal still uses it, and React Native's getter warns about that in every test file.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: require('react-native/Libraries/Interaction/InteractionManager').default,
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
