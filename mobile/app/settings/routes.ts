@@ -1,5 +1,3 @@
-import type { ComponentType } from 'react';
-import { Bell } from '@/components/notifications/Bell';
 import type { Routes } from '@/lib/navigation';
 
 export interface SettingsParams {
@@ -13,6 +11,3 @@ export const settingsRoutes: Routes<SettingsParams> = {
   Settings: { path: 'settings', load: () => import('./SettingsScreen') },
   Credits: { path: 'credits', load: () => import('./CreditsScreen') },
 };
-
-/** What the header of every tab shows at its right. */
-export const headerSlots: { bell?: ComponentType } = { bell: Bell };

@@ -9,7 +9,7 @@ import { showToast } from '@/stores/toast';
 type SignInRoute = typeof api.signIn | typeof api.finishSocialSignIn;
 type Body<R extends SignInRoute> = z.input<R['body']>;
 
-export interface SignIn<R extends SignInRoute> {
+interface SignIn<R extends SignInRoute> {
   /** Starts the session, or gives the refusal. */
   run: (body: Body<R>) => Promise<ApiError | null>;
   pending: boolean;

@@ -9,7 +9,7 @@ import type { Arrival } from '@/lib/social/arrival';
 import { CLIENT, visitProvider, watchArrivals } from '@/lib/social/browser';
 import { useSignIn } from './useSignIn';
 
-export interface SocialSignIn {
+interface SocialSignIn {
   begin: (provider: string) => Promise<void>;
   /** The provider whose page is opening or open. */
   visiting: string | null;

@@ -8,7 +8,6 @@ export const SERVICE = {
   contactEmail: null,
 };
 
-
 export function fill(values) {
   for (const [label, text] of Object.entries(values)) {
     fireEvent.changeText(screen.getByLabelText(label), text);

@@ -38,7 +38,6 @@ const offer = {
   upcoming: false,
 };
 
-
 async function open(element, params, arrange = () => undefined) {
   const server = fakeServer();
   arrange(server);

@@ -42,7 +42,6 @@ async function open() {
   return { ...view, sent: () => server.requests(api.createVenue).map(({ body }) => body) };
 }
 
-
 async function choose({ label }) {
   fireEvent.changeText(screen.getByLabelText('Location'), 'porto');
   fireEvent.press(await screen.findByText(label, {}, { timeout: 5000 }));

@@ -15,7 +15,6 @@ import { hideToast, showToast } from '@/stores/toast';
 import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => {
   act(hideToast);
