@@ -6,7 +6,7 @@ import type { Db } from '../db/database';
 import { users } from '../db/schema';
 import { localClient, type LocalClient } from '../http/local-client';
 import type { Dice } from './dice';
-import { MENU_CUISINES, valuesOf } from './menus';
+import { valuesOf } from './menus';
 import { personas, type Persona } from './voices';
 
 export interface Member extends Persona, LocalClient {
@@ -23,8 +23,11 @@ export interface Cast {
   /** Goes everywhere, and so reaches the top tier. */
   regular: Member;
   /** That many different members, the hungrier ones likelier. */
-  some: (count: number, except?: Member) => Member[];
+  some: (count: number, ...except: Member[]) => Member[];
 }
+
+/** An untasted place of a liked cuisine heads For You as an estimate. These cuisines have none. */
+const TASTED_THROUGHOUT: Cuisine[] = ['thai', 'indian', 'mexican', 'vietnamese', 'burger'];
 
 async function join(
   app: FastifyInstance,
@@ -47,7 +50,11 @@ async function join(
 export async function gatherCast(app: FastifyInstance, db: Db, dice: Dice): Promise<Cast> {
   const everyone: Member[] = [];
   for (const persona of personas) {
-    const cuisines = [dice.pick(MENU_CUISINES), dice.pick(MENU_CUISINES), 'chinese' as const];
+    const cuisines = [
+      dice.pick(TASTED_THROUGHOUT),
+      dice.pick(TASTED_THROUGHOUT),
+      'chinese' as const,
+    ];
     everyone.push(await join(app, db, persona, cuisines));
   }
   const [diner, owner, moderator, regular] = everyone;
@@ -55,11 +62,11 @@ export async function gatherCast(app: FastifyInstance, db: Db, dice: Dice): Prom
   await db.update(users).set({ role: 'moderator' }).where(eq(users.id, moderator.id));
 
   const crowd = everyone.flatMap((member) => Array<Member>(member.appetite).fill(member));
-  const some: Cast['some'] = (count, except) => {
+  const some: Cast['some'] = (count, ...except) => {
     const chosen = new Set<Member>();
     while (chosen.size < count) {
       const member = dice.pick(crowd);
-      if (member !== except) chosen.add(member);
+      if (!except.includes(member)) chosen.add(member);
     }
     return [...chosen];
   };

@@ -18,4 +18,6 @@ export interface Place {
   cuisine: MenuCuisine;
   /** Its place among the names of its cuisine. The first ones are the most visited. */
   order: number;
+  /** The printed owner's. */
+  owned: boolean;
 }

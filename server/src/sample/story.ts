@@ -1,4 +1,4 @@
-import { api, type Cuisine, type DietaryFlag } from '@food/core';
+import { api, STATISTICS_DAYS, type Cuisine, type DietaryFlag } from '@food/core';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { venues } from '../db/schema';
@@ -20,7 +20,7 @@ const DIETS: DietaryFlag[][] = [
   ['halal', 'nut-free'],
 ];
 /** Before any visit. */
-const FIRST_DAY = 45;
+const FIRST_DAY = 60;
 
 async function addPlaces({ services, cast, dice }: Stage): Promise<Place[]> {
   const places: Place[] = [];
@@ -39,7 +39,7 @@ async function addPlaces({ services, cast, dice }: Stage): Promise<Place[]> {
         },
       });
       await services.db.update(venues).set({ sample: true }).where(eq(venues.id, id));
-      places.push({ id, cityId, cuisine, order });
+      places.push({ id, cityId, cuisine, order, owned: name === VENUE_NAMES.chinese[0] });
     }
   }
   return places;
@@ -70,10 +70,11 @@ export async function tellStory(
   const cast = await gatherCast(app, services.db, dice);
   const stage = { services, cast, dice, pictures };
   const places = await addPlaces(stage);
-  const owned = places.find(({ cuisine }) => cuisine === 'chinese');
+  const owned = places.find((place) => place.owned);
   // The busiest places come last, so that they are the ones that trend.
   const others = places.filter((place) => isVisited(place) && place !== owned);
-  const [quiet, disputed] = others.sort((one, other) => other.order - one.order);
+  others.sort((one, other) => other.order - one.order);
+  const [quiet, disputed] = [others[0], others.at(-1)];
   if (!owned || !quiet || !disputed) throw new Error('The sample needs more places');
   for (const member of [cast.diner, cast.owner, cast.moderator]) {
     await member.call(api.saveHomeCity, { body: { cityId: owned.cityId } });
@@ -91,7 +92,7 @@ export async function tellStory(
     );
     goBack(tour.length - day - 0.8);
     await visit(stage, place);
-    await lookIn(stage, owned);
+    if (tour.length - day <= STATISTICS_DAYS) await lookIn(stage, owned);
   }
 
   goBack(0.05);

@@ -8,11 +8,7 @@ import type { Place, Stage } from './stage';
 import * as voices from './voices';
 
 /** By a place's order, the tasters of each dish: enough for a match, one short of it, or none. */
-const TASTERS = [
-  [4, 3, 2, 0],
-  [3, 3],
-  [3, 0],
-];
+const TASTERS = [[4, 3, 2, 0], [3, 3], [3, 0], [3]];
 
 /** The others stay untasted, and so show an estimate. */
 export function isVisited({ order }: Place): boolean {
@@ -56,7 +52,8 @@ async function post(
   const photoPaths = [await saveMedia(contextOf(services), author.id, await pictures(picture))];
   const body = { ...subject, caption: dice.pick(voices.CAPTIONS), photoPaths };
   const params = { id: (await author.call(api.createPost, { body })).id };
-  const [talker, ...likers] = cast.some(1 + dice.below(3), author);
+  const likers = cast.some(1 + dice.below(2), author);
+  const [talker] = likers;
   for (const liker of likers) await liker.call(api.likePost, { params });
   if (dice.below(2) > 0) return;
   await talker?.call(api.addComment, { params, body: { text: dice.pick(voices.COMMENTS) } });
@@ -67,21 +64,24 @@ export async function visit(stage: Stage, place: Place): Promise<void> {
   const { cast, dice } = stage;
   const { regular, diner } = cast;
   const params = { id: place.id };
+  const absent = place.owned ? [regular, cast.owner] : [regular];
   for (const [course, { line, count }] of coursesAt(place).entries()) {
     const [name, picture, digits] = line;
     const dish = await regular.call(api.addDish, { params, body: { name } });
     if (count === 0) continue;
-    const tasters = [regular, ...cast.some(count - 1, regular)];
+    const tasters = [regular, ...cast.some(count - 1, ...absent)];
     for (const taster of tasters) await review(stage, taster, dish.id, valuesOf(digits));
     const author = course === 0 && place.order > 0 ? regular : dice.pick([...tasters, diner]);
     if (count < MIN_TAGS) continue;
     await post(stage, author, { venueId: place.id, dishId: dish.id }, picture);
   }
 
+  // The least visited have no ratings yet.
+  if (place.order === TASTERS.length - 1) return;
   const stars = 4 + dice.below(2);
   const text = `${dice.pick(voices.VERDICTS[stars - 1] ?? [])} ${dice.pick(voices.ASIDES)}`;
   await regular.call(api.reviewVenue, { params, body: { stars, text } });
-  const fans = place.order === 1 && dice.below(2) === 0 ? [diner] : cast.some(1, regular);
+  const fans = place.order === 1 && dice.below(2) === 0 ? [diner] : cast.some(1, ...absent);
   for (const fan of fans) await fan.call(api.rateVenue, { params, body: { stars } });
   for (const fan of place.order < 2 ? [regular, ...fans] : fans) {
     const body = { note: dice.pick(voices.NOTES) };

@@ -14,7 +14,7 @@ export interface Persona {
 
 const PERSONAS: [name: string, bio: string, taste: string, appetite: number][] = [
   ['Diner', 'Chilli first, dessert never.', '414234', 9],
-  ['Owner', 'I cook, and on Mondays I eat out.', '324233', 0],
+  ['Owner', 'I cook, and on Mondays I eat out.', '324233', 3],
   ['Moderator', 'Keeping the table tidy.', '223232', 2],
   ['Amara', 'Noodles in every city.', '414334', 3],
   ['Bruno', 'If it was grilled, I am in.', '204131', 30],
