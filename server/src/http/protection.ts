@@ -34,8 +34,6 @@ export async function protect(app: FastifyInstance, { mode }: Settings): Promise
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: mode === 'production' && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
-    // Social sign-in returns through a pop-up, which must still know the window that opened it.
-    crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: mode !== 'phone',
   });
   app.addHook('onRequest', (request, reply, done) =>
