@@ -5,9 +5,9 @@ import {
   type DietaryFlag,
   type VenueKind,
 } from '@food/core';
-import { codeOfValues } from '../../figures/taste-code';
-import { reaches, type Reach, type Scope } from './areas';
+import { reaches, type Area, type Reach, type Scope } from './areas';
 import { ceilingOf } from './bounds';
+import { cellsAround } from './cells';
 import { Shortlist, type Rank } from './shortlist';
 import { pointOf, type Point } from './sphere';
 import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
@@ -25,7 +25,7 @@ export interface Ranking {
 
 /** One area's part of a scan. A venue takes part where `(flags & mask) === wanted`. */
 interface Sweep {
-  slots: readonly number[];
+  area: Area;
   reach: Reach;
   from: Point;
   mask: number;
@@ -44,7 +44,7 @@ function sweepsOf(index: VenueIndex, ranking: Ranking): Sweep[] {
   const sweeps: Sweep[] = [];
   for (const area of index.areas.values()) {
     const reach = area.reach(scope, from);
-    if (reach) sweeps.push({ slots: area.slots, reach, from, mask, wanted, served });
+    if (reach) sweeps.push({ area, reach, from, mask, wanted, served });
   }
   return sweeps;
 }
@@ -53,7 +53,7 @@ const DISH_WEIGHT = 0.7;
 const BEST_WITHOUT_CUISINE = 100 - CUISINE_BONUS;
 
 /** True where the venue's cuisines, flags or bounds show that it stays below `floor`. */
-function outclassed(index: VenueIndex, slot: number, palate: Palate, floor: number): boolean {
+export function outclassed(index: VenueIndex, slot: number, palate: Palate, floor: number): boolean {
   const liked = index.servesLiked(slot, palate);
   if (!liked && floor > BEST_WITHOUT_CUISINE) return true;
   if (floor > DIETARY_CAP && index.lacking(slot, palate) !== 0) return true;
@@ -65,11 +65,14 @@ function outclassed(index: VenueIndex, slot: number, palate: Palate, floor: numb
 function sweepVenues(
   index: VenueIndex,
   palate: Palate | null,
-  { slots, reach, from, mask, wanted, served }: Sweep,
+  { area, reach, from, mask, wanted, served }: Sweep,
   list: Shortlist<Rank>,
 ): void {
-  for (const slot of slots) {
-    if (palate && outclassed(index, slot, palate, list.floor)) continue;
+  for (const slot of area.slots) {
+    const ruledOut = palate
+      ? outclassed(index, slot, palate, list.floor)
+      : index.surelyBeyond(slot, from, list.furthest);
+    if (ruledOut) continue;
     if ((index.flags(slot) & mask) !== wanted) continue;
     if (served && !index.servesLiked(slot, served)) continue;
     const percent = palate ? index.percent(slot, palate) : 0;
@@ -90,17 +93,17 @@ export function rankVenues(index: VenueIndex, palate: Palate | null, ranking: Ra
 function sweepDishes(
   index: VenueIndex,
   values: readonly number[],
-  { slots, reach, from, mask, wanted, served }: Sweep,
+  cell: number,
+  { area, reach, from, mask, wanted, served }: Sweep,
   list: Shortlist<Rank>,
 ): void {
   const { dishes } = index;
-  const code = codeOfValues(values);
-  for (const slot of slots) {
+  for (const slot of area.slotsByCell.get(cell) ?? []) {
     if ((index.flags(slot) & mask) !== wanted) continue;
     if (served && !index.servesLiked(slot, served)) continue;
     const first = index.firstDish(slot);
     for (let row = first, end = first + index.dishCount(slot); row < end; row += 1) {
-      if (dishes.ceiling(row, code) < list.floor) continue;
+      if (dishes.cell(row) !== cell) continue;
       const percent = dishes.percent(row, values);
       if (percent < list.floor || percent > list.ceiling) continue;
       const meters = index.meters(slot, from);
@@ -113,7 +116,10 @@ function sweepDishes(
 /** The exact best dishes with enough tags after a cursor. */
 export function rankDishes(index: VenueIndex, values: readonly number[], ranking: Ranking): Rank[] {
   const list = new Shortlist<Rank>(ranking.size, ranking.after);
-  const sweeps = sweepsOf(index, { ...ranking, tastedOnly: true });
-  for (const sweep of sweeps) sweepDishes(index, values, sweep, list);
+  const sweeps = sweepsOf(index, ranking);
+  for (const [cell, ceiling] of cellsAround(values)) {
+    if (ceiling < list.floor) break;
+    for (const sweep of sweeps) sweepDishes(index, values, cell, sweep, list);
+  }
   return list.entries;
 }

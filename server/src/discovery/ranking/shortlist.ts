@@ -15,9 +15,10 @@ export class Shortlist<Entry extends Rank> {
   readonly entries: Entry[] = [];
   /** Nothing below this match can enter any more. */
   floor = 0;
+  /** Nor can anything at that match that is further away than this. */
+  furthest = Infinity;
   /** Everything above this match was on an earlier page. */
   readonly ceiling: number;
-  private furthest = Infinity;
   private readonly size: number;
   private readonly after: Rank | null;
 

@@ -21,12 +21,22 @@ export function pointOf(position: Position | null): Point {
   return [Math.cos(lat) * Math.cos(lon), Math.cos(lat) * Math.sin(lon), Math.sin(lat)];
 }
 
+function chordSquared(from: Point, points: ArrayLike<number>, offset: number): number {
+  const x = from[0] - (points[offset] as number);
+  const y = from[1] - (points[offset + 1] as number);
+  const z = from[2] - (points[offset + 2] as number);
+  return x * x + y * y + z * z;
+}
+
 /** Whole metres along the great circle to the point that starts at `offset`. */
 export function metersTo(from: Point, points: ArrayLike<number>, offset = 0): number {
-  const x = from[0] - (points[offset] ?? NaN);
-  const y = from[1] - (points[offset + 1] ?? NaN);
-  const z = from[2] - (points[offset + 2] ?? NaN);
-  const halfChord = Math.sqrt(x * x + y * y + z * z) / 2;
+  const halfChord = Math.sqrt(chordSquared(from, points, offset)) / 2;
   if (Number.isNaN(halfChord)) return NO_DISTANCE;
   return Math.round(2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, halfChord)));
+}
+
+/** True only where `metersTo` is above `meters`, and far cheaper: no arc is shorter than its chord. */
+export function surelyBeyond(from: Point, points: Float64Array, offset: number, meters: number): boolean {
+  const limit = (meters + 1) / EARTH_RADIUS_METERS;
+  return chordSquared(from, points, offset) > limit * limit;
 }

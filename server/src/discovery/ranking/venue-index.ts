@@ -8,7 +8,7 @@ import {
 import { Area } from './areas';
 import { BOUND_BYTES, writeBounds } from './bounds';
 import { DishTable, type TastedDish } from './dish-table';
-import { metersTo, pointOf, type Point } from './sphere';
+import { metersTo, pointOf, surelyBeyond, type Point } from './sphere';
 import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
 
 /** All that a venue's rank depends on. */
@@ -93,6 +93,10 @@ export class VenueIndex {
     return metersTo(from, this.points, slot * AXES);
   }
 
+  surelyBeyond(slot: number, from: Point, meters: number): boolean {
+    return surelyBeyond(from, this.points, slot * AXES, meters);
+  }
+
   servesLiked(slot: number, palate: Traits): boolean {
     const low = (this.words[slot * WORDS + LOW_CUISINES] ?? 0) & palate.lowCuisines;
     const high = (this.words[slot * WORDS + HIGH_CUISINES] ?? 0) & palate.highCuisines;
@@ -123,6 +127,7 @@ export class VenueIndex {
       (venue.kind === 'cafe' ? CAFE : 0) |
       (venue.dishes.length > 0 ? TASTED : 0) |
       (venue.hidden ? HIDDEN : 0);
+    this.leaveCells(slot);
     const first = this.dishRows(slot, venue.dishes.length);
     venue.dishes.forEach((dish, offset) => {
       this.dishes.write(first + offset, dish);
@@ -131,11 +136,13 @@ export class VenueIndex {
     this.points.set(pointOf(venue.pin), slot * AXES);
     writeBounds(venue.dishes, this.meanDistances, slot);
     this.settle(slot, venue);
+    for (const slots of this.cellsOf(slot)) slots.push(slot);
   }
 
   remove(venueId: string): void {
     const slot = this.slots.get(venueId);
     if (slot === undefined) return;
+    this.leaveCells(slot);
     this.leaveArea(slot);
     this.words.fill(0, slot * WORDS, (slot + 1) * WORDS);
     this.slots.delete(venueId);
@@ -183,6 +190,23 @@ export class VenueIndex {
     area.centre = cityCentre;
     const place = pin ?? cityCentre;
     if (place) area.cover(place);
+  }
+
+  /** Its area's lists for the cells that a venue has a dish in. */
+  private cellsOf(slot: number): Set<number[]> {
+    const lists = new Set<number[]>();
+    const slotsByCell = this.areaBySlot[slot]?.slotsByCell;
+    for (let offset = 0; slotsByCell && offset < this.dishCount(slot); offset += 1) {
+      const cell = this.dishes.cell(this.firstDish(slot) + offset);
+      const slots = slotsByCell.get(cell) ?? [];
+      slotsByCell.set(cell, slots);
+      lists.add(slots);
+    }
+    return lists;
+  }
+
+  private leaveCells(slot: number): void {
+    for (const slots of this.cellsOf(slot)) slots.splice(slots.lastIndexOf(slot), 1);
   }
 
   private leaveArea(slot: number): void {
