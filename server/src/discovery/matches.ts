@@ -13,6 +13,7 @@ import type { Transaction } from '../db/transact';
 import type { Reading } from '../http/endpoint';
 import { rankingIndex } from './ranking/live';
 import { loadVenues } from './ranking/load';
+import { outclassed } from './ranking/rank';
 import { NO_DISTANCE, pointOf } from './ranking/sphere';
 import { dietaryFlagsIn, palateOf, type Palate } from './ranking/traits';
 import { VenueIndex } from './ranking/venue-index';
@@ -96,6 +97,17 @@ export function venueMatcher({ services, viewer }: Reading): (venueId: string) =
   return (venueId) => {
     const slot = index.slotOf(venueId);
     return palate && slot !== undefined ? index.percent(slot, palate) : null;
+  };
+}
+
+/** A test for whether the viewer's match reaches `floor`, which rules most venues out unscored. */
+export function matchReaches({ services, viewer }: Reading, floor: number): (venueId: string) => boolean {
+  const index = rankingIndex(services);
+  const palate = viewer.taste && palateOf(viewer.taste);
+  return (venueId) => {
+    const slot = index.slotOf(venueId);
+    if (!palate || slot === undefined || outclassed(index, slot, palate, floor)) return false;
+    return index.percent(slot, palate) >= floor;
   };
 }
 

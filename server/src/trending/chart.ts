@@ -1,5 +1,5 @@
 import { recencyWeight, TRENDING_WINDOW_MS } from '@food/core';
-import type { Contender } from './week';
+import type { Contender, Group } from './week';
 
 /** A place in a chart: by score descending, then id. */
 export interface Position {
@@ -32,23 +32,25 @@ export function standingOf(
 ): Charted {
   let score = 0;
   let reviewers = 0;
-  times.forEach((time, index) => {
-    const weight = !peers || peers.has(authors[index] ?? '') ? recencyWeight(time, now) : 0;
+  for (let index = 0; index < times.length; index += 1) {
+    if (peers && !peers.has(authors[index] ?? '')) continue;
+    const weight = recencyWeight(times[index] as number, now);
     score += weight;
     if (weight > 0) reviewers += 1;
-  });
+  }
   return { id, venueId, score, reviewers };
 }
 
 /** The best `size` contenders that come after a position, in order. */
-export function chartOf(groups: Iterable<Contender>[], charting: Charting): Charted[] {
+export function chartOf(groups: Group[], charting: Charting): Charted[] {
   const { size, after, admits } = charting;
   const best: Charted[] = [];
   let floor = 1;
-  for (const group of groups) {
-    for (const contender of group) {
-      // Most have too few reviews to place even if all were written this instant.
-      if (contender.times.length * TRENDING_WINDOW_MS < floor) continue;
+  const busiestFirst = groups.toSorted((one, other) => other.mostReviews - one.mostReviews);
+  for (const { mostReviews, contenders } of busiestFirst) {
+    // Most have too few reviews to place even if all were written this instant.
+    if (mostReviews * TRENDING_WINDOW_MS < floor) break;
+    for (const contender of contenders) {
       const standing = standingOf(contender, charting);
       if (standing.score < floor || (after && !precedes(after, standing))) continue;
       if (admits && !admits(contender)) continue;

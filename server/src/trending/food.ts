@@ -1,10 +1,10 @@
-import { api, dishPercent, GOOD_MATCH, id, type Page, type TrendingQuery } from '@food/core';
+import { api, closeness, GOOD_MATCH, id, MIN_TAGS, toValues, type Page, type TrendingQuery } from '@food/core';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { statement } from '../db/database';
 import { follows } from '../db/schema';
 import { dishCards, venueCards } from '../discovery/cards';
-import { venueMatcher } from '../discovery/matches';
+import { matchReaches } from '../discovery/matches';
 import { cityIdsIn, inScope, scopeOf, type Scope } from '../discovery/scope';
 import { read, type Reading } from '../http/endpoint';
 import { cutPage, readCursor } from '../http/paging';
@@ -34,12 +34,12 @@ async function peersOf({ db, viewer }: Reading): Promise<Set<string>> {
 
 function tasteTest(reading: Reading): (contender: Contender) => boolean {
   const { taste } = reading.viewer;
-  const venueMatch = venueMatcher(reading);
+  const values = taste && toValues(taste);
+  const suitsVenue = matchReaches(reading, GOOD_MATCH);
   return ({ venueId, tags }) => {
-    const percent = tags
-      ? taste && dishPercent(taste, tags.tagSums, tags.tagCount)
-      : venueMatch(venueId);
-    return percent !== null && percent >= GOOD_MATCH;
+    if (!tags) return suitsVenue(venueId);
+    if (!values || tags.tagCount < MIN_TAGS) return false;
+    return closeness(values, tags.tagSums, tags.tagCount) >= GOOD_MATCH;
   };
 }
 
@@ -58,7 +58,7 @@ async function pageOfChart(
   const charted = chartOf(
     peers
       ? [week.reviewedBy(peers, chart)]
-      : cityIdsIn(reading, scope).map((cityId) => week.inCity(cityId, chart)),
+      : cityIdsIn(reading, scope).flatMap((cityId) => week.inCity(cityId, chart)),
     {
       now,
       after,

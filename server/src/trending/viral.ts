@@ -13,7 +13,7 @@ export function viralDishes({ services, now: time }: Context, ...venueIds: strin
     around.filter(({ own }) => own.some(hasAuthors)).map(({ rivals }) => rivals),
   );
   const viral = [...cities]
-    .flatMap((dishes) => chartOf([dishes], { now, size: VIRAL_RANK }))
+    .flatMap((dishes) => chartOf(dishes, { now, size: VIRAL_RANK }))
     .filter(({ reviewers, venueId }) => reviewers >= VIRAL_AUTHORS && venueIds.includes(venueId));
   return new Set(viral.map(({ id }) => id));
 }

@@ -24,7 +24,14 @@ export interface Contender {
 
 export type Chart = 'places' | 'dishes';
 
-type CityWeek = Record<Chart, Set<Contender>>;
+/** Contenders of which none has more than `mostReviews`. */
+export interface Group {
+  mostReviews: number;
+  contenders: Set<Contender>;
+}
+
+/** The groups are for 1 review, 2, up to 4, up to 8 and so on. */
+type CityWeek = Record<Chart, Group[]>;
 
 interface VenueWeek {
   city: CityWeek;
@@ -59,6 +66,19 @@ function contender(id: string, venueId: string, tags: Tags | null): Contender {
   return { id, venueId, tags, authors: [], times: [] };
 }
 
+function chartFor({ tags }: Contender): Chart {
+  return tags ? 'dishes' : 'places';
+}
+
+function groupOf(city: CityWeek, target: Contender): Group {
+  const groups = city[chartFor(target)];
+  const mostReviews = 2 ** Math.ceil(Math.log2(target.times.length));
+  const known = groups.find((group) => group.mostReviews === mostReviews);
+  const group = known ?? { mostReviews, contenders: new Set() };
+  if (!known) groups.push(group);
+  return group;
+}
+
 /** The last week's visible reviews, by city. A change reloads only its own venue. */
 export class Week {
   readonly loads = new Reloads(async (ids) => {
@@ -75,20 +95,21 @@ export class Week {
     this.services = services;
   }
 
-  inCity(cityId: string, chart: Chart): Iterable<Contender> {
+  inCity(cityId: string, chart: Chart): Group[] {
     this.prune();
     return this.cities.get(cityId)?.[chart] ?? [];
   }
 
   /** The contenders, in any city, that at least one of these people reviewed. */
-  reviewedBy(authorIds: Iterable<string>, chart: Chart): Iterable<Contender> {
+  reviewedBy(authorIds: Iterable<string>, chart: Chart): Group {
     this.prune();
     const all = [...authorIds].flatMap((id) => [...(this.authors.get(id) ?? [])]);
-    return new Set(all.filter(({ tags }) => (tags === null) === (chart === 'places')));
+    const contenders = new Set(all.filter((each) => chartFor(each) === chart));
+    return { mostReviews: Infinity, contenders };
   }
 
   /** A venue's dishes, and all the dishes of its city. */
-  dishesAround(venueId: string): { own: Contender[]; rivals: Iterable<Contender> } {
+  dishesAround(venueId: string): { own: Contender[]; rivals: Group[] } {
     const venue = this.venues.get(venueId);
     return { own: [...(venue?.dishes.values() ?? [])], rivals: venue?.city.dishes ?? [] };
   }
@@ -112,7 +133,6 @@ export class Week {
       counted.add(target.id + authorId);
       target.authors.push(authorId);
       target.times.push(time);
-      this.authors.set(authorId, (this.authors.get(authorId) ?? new Set<Contender>()).add(target));
     };
     for (const review of newestFirst) {
       const venue = this.venues.get(review.venueId) ?? this.add(review);
@@ -121,27 +141,36 @@ export class Week {
       const { id, ...tags } = review.dish;
       const dish = venue.dishes.get(id) ?? contender(id, review.venueId, tags);
       venue.dishes.set(id, dish);
-      venue.city.dishes.add(dish);
       count(dish, review);
     }
+    for (const id of new Set(newestFirst.map(({ venueId }) => venueId))) this.enter(id);
   }
 
   private add({ venueId, cityId }: RecentReview): VenueWeek {
-    const city = this.cities.get(cityId) ?? { places: new Set(), dishes: new Set() };
+    const city = this.cities.get(cityId) ?? { places: [], dishes: [] };
     const venue: VenueWeek = { city, place: contender(venueId, venueId, null), dishes: new Map() };
-    city.places.add(venue.place);
     this.cities.set(cityId, city);
     this.venues.set(venueId, venue);
     return venue;
   }
 
+  private enter(venueId: string): void {
+    const venue = this.venues.get(venueId);
+    if (!venue) return;
+    for (const target of [venue.place, ...venue.dishes.values()]) {
+      groupOf(venue.city, target).contenders.add(target);
+      for (const id of target.authors) {
+        this.authors.set(id, (this.authors.get(id) ?? new Set<Contender>()).add(target));
+      }
+    }
+  }
+
   private drop(venueId: string): void {
     const venue = this.venues.get(venueId);
     if (!venue) return;
-    venue.city.places.delete(venue.place);
-    for (const dish of venue.dishes.values()) venue.city.dishes.delete(dish);
     this.venues.delete(venueId);
     for (const target of [venue.place, ...venue.dishes.values()]) {
+      groupOf(venue.city, target).contenders.delete(target);
       for (const authorId of target.authors) {
         const reviewed = this.authors.get(authorId);
         if (reviewed?.delete(target) && reviewed.size === 0) this.authors.delete(authorId);
