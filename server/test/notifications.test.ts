@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { blocks, posts } from '../src/db/schema';
+import { blocks, notifications, posts } from '../src/db/schema';
 import { transact } from '../src/db/transact';
 import { notify } from '../src/notifications/notify';
 import { allPages, sharedCommunity } from './support/community';
@@ -27,6 +27,15 @@ async function commentedPost() {
   const comment = await bruno.call(api.addComment, { params, body: { text: 'Looks good' } });
   return { ana, bruno, post, params, comment };
 }
+
+test('the unread count stops at 100, and is exact below that', async () => {
+  const diner = await community.diner();
+  const row = { ...claim(), userId: diner.id, createdAt: new Date() };
+  await community.db.insert(notifications).values(Array(99).fill(row));
+  expect(await unread(diner)).toBe(99);
+  await community.db.insert(notifications).values([row, row]);
+  expect(await unread(diner)).toBe(100);
+});
 
 describe('the list', () => {
   test('says who did what, and to which post', async () => {

@@ -1,7 +1,15 @@
 import { api } from '@food/core';
 import { and, eq } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
-import { blocks, follows, notifications, posts, users, venues } from '../src/db/schema';
+import {
+  blocks,
+  follows,
+  notifications,
+  posts,
+  userFigures,
+  users,
+  venues,
+} from '../src/db/schema';
 import { transact } from '../src/db/transact';
 import { recounting } from '../src/figures/recount';
 import { endFollowsBetween } from '../src/profiles/follows';
@@ -63,6 +71,48 @@ describe('a profile', () => {
     await diner.call(api.saveTaste, { body: { ...taste, dietary: ['halal', 'nut-free'] } });
     expect(await everything()).toEqual(before);
     expect(JSON.stringify(before)).not.toMatch(/dietary|@example/);
+  });
+
+  test('counts of hundreds leave out the same, and each unseen person once', async () => {
+    const [viewer, diner] = await diners(2);
+    const [kept, hidden] = [await addVenue(diner), await addVenue(diner)];
+    const createdAt = new Date();
+    const crowd = Array.from({ length: 250 }, (_, number) => ({
+      handle: `crowd_${number}`,
+      displayName: 'Crowd',
+      timeZone: 'UTC',
+      suspendedAt: number < 3 ? createdAt : null,
+      createdAt,
+    }));
+    await transact(community.services, async (transaction) => {
+      const { db } = transaction;
+      const people = await db.insert(users).values(crowd).returning();
+      await db.insert(userFigures).values(people.map(({ id }) => ({ id })));
+      const scope = [
+        [follows, eq(follows.followeeId, diner.id)],
+        [posts, eq(posts.authorId, diner.id)],
+      ];
+      const post = { authorId: diner.id, caption: '', photoPaths: [], createdAt };
+      await recounting(transaction, scope, async () => {
+        await db
+          .insert(follows)
+          .values(people.map(({ id }) => ({ followerId: id, followeeId: diner.id, createdAt })));
+        await db
+          .insert(posts)
+          .values(people.map((_, at) => ({ ...post, venueId: at < 7 ? hidden.id : kept.id })));
+      });
+      await db
+        .insert(blocks)
+        .values(
+          people.slice(2, 4).map(({ id }) => ({ blockerId: viewer.id, blockedId: id, createdAt })),
+        );
+      await db.update(venues).set({ status: 'hidden' }).where(eq(venues.id, hidden.id));
+      transaction.changedVenues.add(hidden.id);
+    });
+    expect(await countsAndLengths(viewer, diner)).toMatchObject({
+      followerCount: 246,
+      postCount: 243,
+    });
   });
 
   test('counts leave out hidden posts and hidden venues, as the lists do', async () => {

@@ -5,6 +5,8 @@ import { id, pageQuery } from './fields';
 import { route } from './route';
 import { done, pageOf, person } from './shapes';
 
+export const MAX_UNREAD_COUNT = 100;
+
 const notificationType = z.enum(NOTIFICATION_TYPES);
 
 export const notification = z.object({
@@ -41,7 +43,7 @@ export const notificationsRoutes = {
   unreadNotifications: route({
     method: 'GET',
     path: '/me/notifications/unread',
-    summary: 'How many notifications are unread',
+    summary: `How many notifications are unread, counting no further than ${MAX_UNREAD_COUNT}`,
     response: z.object({ count: z.number() }),
   }),
   readNotifications: route({

@@ -43,6 +43,14 @@ export function statement<Prepared>(
 }
 
 /**
+ * The limit of a prepared page, from the value `rows`. The subselect hides it from PostgreSQL, which
+ * would plan afresh on every call for a parameter. For a constant it would expect a list of average
+ * length, and sort all of a long one; this way it walks the index that is in order.
+ * (Drizzle's `limit` prints any SQL, though its type takes only a placeholder.)
+ */
+export const pageLimit = sql`(select ${sql.placeholder('rows')}::int)` as unknown as Placeholder;
+
+/**
  * The same for a page of `limit` items, where `rows` stands for one more. Each size is a statement
  * of its own, because PostgreSQL plans afresh on every call when a limit is a parameter.
  */

@@ -101,7 +101,10 @@ export function venueMatcher({ services, viewer }: Reading): (venueId: string) =
 }
 
 /** A test for whether the viewer's match reaches `floor`, which rules most venues out unscored. */
-export function matchReaches({ services, viewer }: Reading, floor: number): (venueId: string) => boolean {
+export function matchReaches(
+  { services, viewer }: Reading,
+  floor: number,
+): (venueId: string) => boolean {
   const index = rankingIndex(services);
   const palate = viewer.taste && palateOf(viewer.taste);
   return (venueId) => {

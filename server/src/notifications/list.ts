@@ -1,7 +1,7 @@
-import type { Notification, Page, ReportTarget } from '@food/core';
+import { MAX_UNREAD_COUNT, type Notification, type Page, type ReportTarget } from '@food/core';
 import { and, count, desc, eq, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { personColumns, personOf } from '../auth/people';
-import { only, pageStatement, statement } from '../db/database';
+import { only, pageLimit, statement } from '../db/database';
 import { comments, notifications, posts, reviews, users, venues } from '../db/schema';
 import { itemVisible, personVisible, venueVisible } from '../db/visibility';
 import { venueRefs } from '../discovery/cards';
@@ -29,7 +29,7 @@ const shown = and(
   ),
 );
 
-const pageRows = pageStatement((db, rows) =>
+const pageRows = statement((db) =>
   db
     .select({
       row: notifications,
@@ -56,18 +56,20 @@ const pageRows = pageStatement((db, rows) =>
       ),
     )
     .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(rows),
+    .limit(pageLimit),
 );
 
-const unreadRows = statement((db) =>
-  db
-    .select({ count: count() })
+const unreadRows = statement((db) => {
+  const unread = db
+    .select({ id: notifications.id })
     .from(notifications)
     .leftJoin(posts, eq(posts.id, notifications.postId))
     .leftJoin(comments, eq(comments.id, notifications.commentId))
     .leftJoin(reviews, eq(reviews.id, notifications.reviewId))
-    .where(and(shown, isNull(notifications.readAt))),
-);
+    .where(and(shown, isNull(notifications.readAt)))
+    .limit(pageLimit);
+  return db.select({ count: count() }).from(unread.as('unread'));
+});
 
 function subjectOf(row: typeof notifications.$inferSelect): ReportTarget {
   if (row.commentId) return 'comment';
@@ -80,7 +82,8 @@ export async function listNotifications(
   reading: Reading,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<Page<Notification>> {
-  const rows = await pageRows(reading.db, limit).execute({
+  const rows = await pageRows(reading.db).execute({
+    rows: limit + 1,
     viewerId: reading.viewer.id,
     ...timeCursor(cursor),
   });
@@ -103,5 +106,5 @@ export async function listNotifications(
 }
 
 export async function countUnread({ db, viewer }: Reading): Promise<{ count: number }> {
-  return only(await unreadRows(db).execute({ viewerId: viewer.id }));
+  return only(await unreadRows(db).execute({ viewerId: viewer.id, rows: MAX_UNREAD_COUNT }));
 }

@@ -1,12 +1,12 @@
 import { api } from '@food/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { pageStatement } from '../db/database';
+import { pageLimit, statement } from '../db/database';
 import { pointEvents } from '../db/schema';
 import type { Feature } from '../feature';
 import { read } from '../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
 
-const history = pageStatement((db, rows) =>
+const history = statement((db) =>
   db
     .select()
     .from(pointEvents)
@@ -18,11 +18,12 @@ const history = pageStatement((db, rows) =>
       ),
     )
     .orderBy(desc(pointEvents.createdAt), desc(pointEvents.id))
-    .limit(rows),
+    .limit(pageLimit),
 );
 
 const listPointEvents = read(api.pointEvents, async ({ db, viewer }, { query }) => {
-  const rows = await history(db, query.limit).execute({
+  const rows = await history(db).execute({
+    rows: query.limit + 1,
     ...timeCursor(query.cursor),
     viewerId: viewer.id,
   });

@@ -1,15 +1,16 @@
 import { api } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { hasHandle, visibleDiner } from '../auth/people';
+import { pageLimit } from '../db/database';
 import { follows, posts, userFigures, users } from '../db/schema';
 import { read } from '../http/endpoint';
 import { afterCursor, newestFirst, pagedPosts, postVisible, viewerId } from './rows';
 
 const postsOfHandle = pagedPosts(
-  (rows) => sql`select ${posts.id} from ${posts}
+  sql`select ${posts.id} from ${posts}
     where ${posts.authorId} = (select ${users.id} from ${users} where ${hasHandle(sql.placeholder('handle'))})
       and ${afterCursor} and ${postVisible}
-    ${newestFirst} limit ${rows}`,
+    ${newestFirst} limit ${pageLimit}`,
 );
 
 export const userPosts = read(api.userPosts, async (reading, { params, query }) => {
@@ -29,36 +30,33 @@ const followed = sql`select ${follows.followeeId} as id from ${follows}
  * for no longer than the other way would take. That way finds the people who posted last and reads
  * only their posts. (`is true` keeps the skim in index order, so that it stops at a full page.)
  */
-const postsOfFollowed = pagedPosts((rows) => {
-  const limit = sql`limit ${rows}`;
-  return sql`
+const postsOfFollowed = pagedPosts(sql`
     with skimmed as materialized (
       select ${posts.id} from (
         select id, author_id, venue_id, status from ${posts} where ${afterCursor} ${newestFirst}
         limit (select ${userFigures.followingCount} * ${sql.raw(String(SKIMMED_PER_FOLLOW))}
           from ${userFigures} where ${userFigures.id} = ${viewerId})
       ) posts
-      where (${posts.authorId} in (${followed})) is true and ${postVisible} ${limit}
+      where (${posts.authorId} in (${followed})) is true and ${postVisible} limit ${pageLimit}
     ), latest as materialized (
       select posts.* from (${followed}) followed cross join lateral (
         select id, author_id, created_at from ${posts}
         where ${posts.authorId} = followed.id and ${afterCursor} and ${postVisible}
         ${newestFirst} limit 1
-      ) posts ${newestFirst} ${limit}
+      ) posts ${newestFirst} limit ${pageLimit}
     )
-    select id from skimmed where (select count(*) from skimmed) = ${rows}
+    select id from skimmed where (select count(*) from skimmed) = ${pageLimit}
     union all (
       select ${posts.id} from latest cross join lateral (
         select id, created_at from ${posts}
         where ${posts.authorId} = latest.author_id and ${afterCursor} and ${postVisible}
-          and ${posts.createdAt} >= (select case when count(*) = ${rows}
+          and ${posts.createdAt} >= (select case when count(*) = ${pageLimit}
             then min(created_at) else '-infinity' end from latest)
-        ${newestFirst} ${limit}
+        ${newestFirst} limit ${pageLimit}
       ) posts
-      where (select count(*) from skimmed) < ${rows}
-      ${newestFirst} ${limit}
-    )`;
-});
+      where (select count(*) from skimmed) < ${pageLimit}
+      ${newestFirst} limit ${pageLimit}
+    )`);
 
 export const followingFeed = read(api.followingFeed, (reading, { query }) =>
   postsOfFollowed(reading, query),

@@ -2,7 +2,7 @@ import { api } from '@food/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { lockPerson, personColumns, personOf } from '../auth/people';
 import { newId } from '../db/columns';
-import { only, pageStatement, statement } from '../db/database';
+import { only, pageLimit, statement } from '../db/database';
 import { comments, likes, notifications, posts, users } from '../db/schema';
 import { itemVisible } from '../db/visibility';
 import { recounting } from '../figures/recount';
@@ -60,7 +60,7 @@ export const unlikePost = write(api.unlikePost, (writing, { params }) =>
   setLike(writing, params.id, false),
 );
 
-const commentPage = pageStatement((db, rows) =>
+const commentPage = statement((db) =>
   db
     .select({ comment: comments, author: personColumns })
     .from(comments)
@@ -74,13 +74,13 @@ const commentPage = pageStatement((db, rows) =>
       ),
     )
     .orderBy(desc(comments.createdAt), desc(comments.id))
-    .limit(rows),
+    .limit(pageLimit),
 );
 
 export const postComments = read(api.postComments, async (reading, { params, query }) => {
   await subject(reading, params.id);
   const values = { ...params, ...timeCursor(query.cursor), viewerId: reading.viewer.id };
-  const rows = await commentPage(reading.db, query.limit).execute(values);
+  const rows = await commentPage(reading.db).execute({ ...values, rows: query.limit + 1 });
   const { items, nextCursor } = cutPage(rows, query.limit, ({ comment }) => timeKeyOf(comment));
   return {
     items: items.map(({ comment, author }) => ({

@@ -1,7 +1,7 @@
 import type { Page, Post } from '@food/core';
-import { desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { personColumns, personOf } from '../auth/people';
-import { pageStatement, statement, type Db } from '../db/database';
+import { statement, type Db } from '../db/database';
 import { dishes, likes, posts, users, venues } from '../db/schema';
 import { itemVisible } from '../db/visibility';
 import { dishRefColumns, dishRefOf, venueRefs } from '../discovery/cards';
@@ -83,20 +83,18 @@ export async function visiblePost(reading: Reading, id: string): Promise<Post> {
   return found((await postsOf(reading, rows))[0], 'post');
 }
 
-/** A paged list, from a query for the ids of its next `rows` posts. */
+/** A paged list, from a query for the ids of its next `pageLimit` posts. */
 export function pagedPosts(
-  nextIds: (rows: Placeholder) => SQL,
+  nextIds: SQL,
 ): (
   reading: Reading,
   query: { cursor?: string; limit: number },
   values?: object,
 ) => Promise<Page<Post>> {
-  const page = pageStatement((db, rows) =>
-    selectPosts(db, sql`${posts.id} = any(array(${nextIds(rows)}))`),
-  );
+  const page = statement((db) => selectPosts(db, sql`${posts.id} = any(array(${nextIds}))`));
   return async (reading, { cursor, limit }, values) => {
     const given = { ...values, ...timeCursor(cursor), viewerId: reading.viewer.id };
-    const rows = await page(reading.db, limit).execute(given);
+    const rows = await page(reading.db).execute({ ...given, rows: limit + 1 });
     const { items, nextCursor } = cutPage(rows, limit, ({ post }) => timeKeyOf(post));
     return { items: await postsOf(reading, items), nextCursor };
   };

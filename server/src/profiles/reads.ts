@@ -2,7 +2,7 @@ import { fromValues, type ListedPerson, type Page, type Profile } from '@food/co
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { hasHandle, visibleDiner } from '../auth/people';
-import { pageStatement, statement } from '../db/database';
+import { pageLimit, statement } from '../db/database';
 import { follows, posts, recommendations, reviews, userFigures, users } from '../db/schema';
 import { hiddenVenues, personVisible, unseenPeople } from '../db/visibility';
 import { reviewCounted } from '../figures/tallies';
@@ -13,23 +13,32 @@ import { listedColumns, listedPersonOf } from './listed';
 
 const viewerId = sql.placeholder('viewerId');
 
-// A stored count includes rows that its list leaves out for this viewer. They are found from the
-// small set of unseen people or hidden venues, so a large profile costs no more than a small one.
+/** Up to this many rows are read sooner than everyone unseen is looked up among them. */
+const FEW_ROWS = 200;
 
-function lessUnseen(stored: PgColumn, diner: PgColumn, other: PgColumn): SQL<number> {
-  return sql`${stored} - (select count(*) from ${follows}
-    where ${diner} = ${users.id} and ${other} = any(array(${unseenPeople(viewerId)})))`.mapWith(
-    Number,
-  );
+/**
+ * A stored count, less the rows that its list leaves out for this viewer: those among `rows` whose
+ * `column` is in the small set `unseen`. So a large profile costs little more than a small one.
+ */
+function lessUnseen(stored: PgColumn, rows: SQL, column: PgColumn, unseen: SQL): SQL<number> {
+  return sql`${stored} - case when ${stored} <= ${sql.raw(String(FEW_ROWS))}
+    then (select count(*) ${rows} and (${column} in (${unseen})) is true)
+    else (select coalesce(sum((select count(*) ${rows} and ${column} = unseen.id)), 0)
+      from (select distinct id from (${unseen}) ids) unseen) end`.mapWith(Number);
 }
 
-function lessHidden(
+function followCount(stored: PgColumn, diner: PgColumn, other: PgColumn): SQL<number> {
+  const rows = sql`from ${follows} where ${diner} = ${users.id}`;
+  return lessUnseen(stored, rows, other, unseenPeople(viewerId));
+}
+
+function itemCount(
   stored: PgColumn,
   table: typeof posts | typeof reviews | typeof recommendations,
   counted: SQL = sql`true`,
 ): SQL<number> {
-  return sql`${stored} - (select count(*) from ${table} where ${table.authorId} = ${users.id}
-    and ${table.venueId} = any(array(${hiddenVenues})) and ${counted})`.mapWith(Number);
+  const rows = sql`from ${table} where ${table.authorId} = ${users.id} and ${counted}`;
+  return lessUnseen(stored, rows, table.venueId, hiddenVenues);
 }
 
 const profileByHandle = statement((db) =>
@@ -40,15 +49,15 @@ const profileByHandle = statement((db) =>
       cuisines: users.cuisines,
       followsViewer: sql<boolean>`exists (select from ${follows}
         where ${follows.followerId} = ${users.id} and ${follows.followeeId} = ${viewerId})`,
-      followerCount: lessUnseen(userFigures.followerCount, follows.followeeId, follows.followerId),
-      followingCount: lessUnseen(
+      followerCount: followCount(userFigures.followerCount, follows.followeeId, follows.followerId),
+      followingCount: followCount(
         userFigures.followingCount,
         follows.followerId,
         follows.followeeId,
       ),
-      postCount: lessHidden(userFigures.postCount, posts, eq(posts.status, 'visible')),
-      reviewCount: lessHidden(userFigures.reviewCount, reviews, reviewCounted),
-      recommendationCount: lessHidden(userFigures.recommendationCount, recommendations),
+      postCount: itemCount(userFigures.postCount, posts, eq(posts.status, 'visible')),
+      reviewCount: itemCount(userFigures.reviewCount, reviews, reviewCounted),
+      recommendationCount: itemCount(userFigures.recommendationCount, recommendations),
     })
     .from(users)
     .innerJoin(userFigures, eq(userFigures.id, users.id))
@@ -73,7 +82,7 @@ type FollowList = (
 
 /** The people in `other` of the follows that have the diner in `diner`. */
 function followList(diner: PgColumn, other: PgColumn): FollowList {
-  const page = pageStatement((db, rows) =>
+  const page = statement((db) =>
     db
       .select({ ...listedColumns, createdAt: follows.createdAt })
       .from(follows)
@@ -87,12 +96,12 @@ function followList(diner: PgColumn, other: PgColumn): FollowList {
         ),
       )
       .orderBy(desc(follows.createdAt), desc(other))
-      .limit(rows),
+      .limit(pageLimit),
   );
   return async ({ db, viewer }, handle, { cursor, limit }) => {
     const { id: dinerId } = await visibleDiner(db, viewer.id, handle);
-    const values = { dinerId, viewerId: viewer.id, ...timeCursor(cursor) };
-    const { items, nextCursor } = cutPage(await page(db, limit).execute(values), limit, timeKeyOf);
+    const values = { dinerId, viewerId: viewer.id, rows: limit + 1, ...timeCursor(cursor) };
+    const { items, nextCursor } = cutPage(await page(db).execute(values), limit, timeKeyOf);
     return { items: items.map((row) => listedPersonOf(viewer, row)), nextCursor };
   };
 }

@@ -44,7 +44,7 @@ async function rowsOfPage(
     cursorRank: start[0],
     cursorTime: start[1],
     cursorId: start[2],
-    limit,
+    rows: limit + 1,
   };
 
   // The nearest tastes give the exact page whenever they fill it, and spare reading the rest.

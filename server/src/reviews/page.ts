@@ -1,6 +1,6 @@
 import { MAX_DISTANCE, type ReviewOrder } from '@food/core';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import { pageStatement, type Db } from '../db/database';
+import { pageLimit, statement, type Db } from '../db/database';
 import { dishes, follows, reviews, users } from '../db/schema';
 import { personVisible } from '../db/visibility';
 import { codeDistance } from '../figures/taste-code';
@@ -42,10 +42,7 @@ export interface Listing {
 
 export type RankedRow = ReviewRow & { rank: number; venueId: string };
 type Values = Record<string, unknown>;
-type PageStatement = (
-  db: Db,
-  limit: number,
-) => { execute: (values: Values) => Promise<RankedRow[]> };
+type PageStatement = (db: Db) => { execute: (values: Values) => Promise<RankedRow[]> };
 
 function sourceOf({ kind, near }: Listing): SQL {
   const ofTarget = sql`select * from reviews where ${sql.raw(`${kind}_id`)} = ${given('id')}`;
@@ -70,7 +67,7 @@ function listingStatement(listing: Listing): PageStatement {
   const rank = RANKS[listing.order];
   const keys = [...(rank ? [rank] : []), reviews.createdAt, reviews.id];
   const cursor = [...(rank ? [given('cursorRank')] : []), given('cursorTime'), given('cursorId')];
-  return pageStatement((db, rows) => {
+  return statement((db) => {
     const page = db
       .select({
         id: sql`reviews.id`.as('page_id'),
@@ -85,7 +82,7 @@ function listingStatement(listing: Listing): PageStatement {
         ),
       )
       .orderBy(...keys.map(desc))
-      .limit(rows)
+      .limit(pageLimit)
       .as('page');
     return db
       .select({ ...reviewColumns, venueId: reviews.venueId, rank: page.rank })
@@ -100,13 +97,9 @@ function listingStatement(listing: Listing): PageStatement {
 const statements = new Map<string, PageStatement>();
 
 /** One page's rows. Each shape of list is prepared once, when it is first asked for. */
-export function pageRows(
-  db: Db,
-  listing: Listing,
-  values: Values & { limit: number },
-): Promise<RankedRow[]> {
+export function pageRows(db: Db, listing: Listing, values: Values): Promise<RankedRow[]> {
   const name = JSON.stringify(listing);
   const known = statements.get(name) ?? listingStatement(listing);
   statements.set(name, known);
-  return known(db, values.limit).execute(values);
+  return known(db).execute(values);
 }

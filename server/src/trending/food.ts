@@ -1,4 +1,13 @@
-import { api, closeness, GOOD_MATCH, id, MIN_TAGS, toValues, type Page, type TrendingQuery } from '@food/core';
+import {
+  api,
+  closeness,
+  GOOD_MATCH,
+  id,
+  MIN_TAGS,
+  toValues,
+  type Page,
+  type TrendingQuery,
+} from '@food/core';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { statement } from '../db/database';

@@ -19,7 +19,9 @@ function gap(value: number, band: number): number {
 }
 
 /** Every cell with the best match that a dish in it can have, the highest first. */
-export function* cellsAround(values: readonly number[]): Generator<[cell: number, ceiling: number]> {
+export function* cellsAround(
+  values: readonly number[],
+): Generator<[cell: number, ceiling: number]> {
   let gaps = [0];
   for (const value of values) {
     const nearer = gaps;

@@ -53,7 +53,12 @@ const DISH_WEIGHT = 0.7;
 const BEST_WITHOUT_CUISINE = 100 - CUISINE_BONUS;
 
 /** True where the venue's cuisines, flags or bounds show that it stays below `floor`. */
-export function outclassed(index: VenueIndex, slot: number, palate: Palate, floor: number): boolean {
+export function outclassed(
+  index: VenueIndex,
+  slot: number,
+  palate: Palate,
+  floor: number,
+): boolean {
   const liked = index.servesLiked(slot, palate);
   if (!liked && floor > BEST_WITHOUT_CUISINE) return true;
   if (floor > DIETARY_CAP && index.lacking(slot, palate) !== 0) return true;

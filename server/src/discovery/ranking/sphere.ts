@@ -36,7 +36,12 @@ export function metersTo(from: Point, points: ArrayLike<number>, offset = 0): nu
 }
 
 /** True only where `metersTo` is above `meters`, and far cheaper: no arc is shorter than its chord. */
-export function surelyBeyond(from: Point, points: Float64Array, offset: number, meters: number): boolean {
+export function surelyBeyond(
+  from: Point,
+  points: Float64Array,
+  offset: number,
+  meters: number,
+): boolean {
   const limit = (meters + 1) / EARTH_RADIUS_METERS;
   return chordSquared(from, points, offset) > limit * limit;
 }
