@@ -192,6 +192,16 @@ test('reviews sort by taste and filter by stars, dish, words and people followed
   await button(page, 'Any dish').click();
   await radio(page, 'Mapo tofu (1)').click();
   await expectCards('Friend');
+
+  await page.goto(`/diners/${friend.handle}/reviews`);
+  await button(page, 'Search these reviews').click();
+  const search = page.getByRole('textbox', { name: 'Search these reviews' });
+  await search.fill('noodles');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  await screenshot(page, 'diner-reviews-none');
+  await search.fill('mapo');
+  await expect(page.getByRole('article')).toHaveCount(1);
+  await screenshot(page, 'diner-reviews-found');
 });
 
 test('Trending ranks places, dishes and people, and filters them by taste', async ({

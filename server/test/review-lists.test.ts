@@ -270,6 +270,26 @@ describe("a diner's own lists", () => {
     expect((await viewer.send(api.dinerReviews, input)).status).toBe(404);
   });
 
+  test('are searched by the names of places and dishes, and by the text', async () => {
+    const author = await community.diner();
+    const venue = await addVenue(author, { name: 'Phở Đức' });
+    const ramen = await addDish(author, venue, '駅前ラーメン');
+    await review(author, venue, { stars: 1, text: 'The price was fair, and the broth deep.' });
+    await review(author, ramen, { stars: 2, text: 'Ask for a bowl of rice on the side.' });
+    await review(author, await addVenue(author), { stars: 3 });
+    const found = async (route, q) => {
+      const input = { params: { handle: author.handle }, query: { q } };
+      return (await allPages(author, route, input, 1)).map(({ stars }) => stars);
+    };
+
+    expect(await found(api.dinerReviews, 'PHO  duc')).toEqual([2, 1]);
+    expect(await found(api.dinerReviews, 'duc broth')).toEqual([1]);
+    expect(await found(api.dinerReviews, 'rice')).toEqual([2]);
+    expect(await found(api.dinerReviews, 'pho walk')).toEqual([]);
+    expect(await found(api.ownRatings, 'ラーメン')).toEqual([2]);
+    expect(await found(api.ownRatings, 'broth')).toEqual([]);
+  });
+
   test('ratings come newest first, those of reviews too', async () => {
     const author = await community.diner();
     const venue = await addVenue(author);

@@ -99,6 +99,12 @@ const reviewing = { method: 'PUT', params: byId, response: publishedReview } as 
 const listing = { method: 'GET', params: byId, response: pageOf(review) } as const;
 const summary = { method: 'GET', params: byId, response: reviewSummary } as const;
 
+const diaryQuery = pageQuery.extend({
+  q: line(TEXT_LIMITS.query)
+    .default('')
+    .describe("Words that must each be in the place's or the dish's name, or in a review's text"),
+});
+
 export const reviewsRoutes = {
   rateVenue: route({ ...rating, path: '/venues/:id/rating', summary: 'Rate a venue, or re-rate' }),
   rateDish: route({ ...rating, path: '/dishes/:id/rating', summary: 'Rate a dish, or re-rate' }),
@@ -158,14 +164,14 @@ export const reviewsRoutes = {
     path: '/users/:handle/reviews',
     summary: "A diner's reviews, newest first",
     params: byHandle,
-    query: pageQuery,
+    query: diaryQuery,
     response: pageOf(placedReview),
   }),
   ownRatings: route({
     method: 'GET',
     path: '/me/ratings',
     summary: 'Your ratings, with or without a review, newest first',
-    query: pageQuery,
+    query: diaryQuery,
     response: pageOf(placedRating),
   }),
 };

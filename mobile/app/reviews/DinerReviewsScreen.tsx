@@ -4,6 +4,7 @@ import { dateLine } from '@/components/reviews/Byline';
 import { OwnRatings } from '@/components/reviews/OwnRatings';
 import { PlaceHeading } from '@/components/reviews/PlaceHeading';
 import { ReviewEntry, ReviewSkeletons } from '@/components/reviews/ReviewEntry';
+import { NothingFound, useReviewSearch } from '@/components/reviews/useReviewSearch';
 import { EmptyState, PagedList, Screen, Segments } from '@/components/shared';
 import { usePages, usePreview } from '@/lib/api';
 import { t } from '@/lib/i18n';
@@ -17,7 +18,12 @@ export default function DinerReviewsScreen(): ReactElement {
   const { handle } = useParams('DinerReviews');
   const own = handle.toLowerCase() === useMe().handle.toLowerCase();
   const [list, setList] = useState<(typeof LISTS)[number]>('reviews');
-  const pages = usePages(api.dinerReviews, { params: { handle } });
+  const { q, button, field } = useReviewSearch();
+  const pages = usePages(
+    api.dinerReviews,
+    { params: { handle }, query: { q } },
+    { keepPrevious: true },
+  );
   const seen = usePreview(person, { handle });
   const name = (pages.items[0]?.author ?? seen)?.displayName ?? `@${handle}`;
 
@@ -33,9 +39,11 @@ export default function DinerReviewsScreen(): ReactElement {
     <Screen
       title={own ? t('common.menu.reviews') : t('reviews.diner.title', { name })}
       scroll={false}
+      action={button}
     >
+      {field}
       {own && list === 'ratings' ? (
-        <OwnRatings header={segments} />
+        <OwnRatings header={segments} q={q} />
       ) : (
         <PagedList
           pages={pages}
@@ -52,12 +60,16 @@ export default function DinerReviewsScreen(): ReactElement {
           )}
           skeleton={<ReviewSkeletons />}
           empty={
-            <EmptyState
-              icon="message-square"
-              title={t('reviews.none.title')}
-              hint={t(own ? 'reviews.diner.noneOwn' : 'reviews.diner.noneOther')}
-              action={own ? write : undefined}
-            />
+            q ? (
+              <NothingFound />
+            ) : (
+              <EmptyState
+                icon="message-square"
+                title={t('reviews.none.title')}
+                hint={t(own ? 'reviews.diner.noneOwn' : 'reviews.diner.noneOther')}
+                action={own ? write : undefined}
+              />
+            )
           }
         />
       )}

@@ -6,19 +6,11 @@ import { ReviewEntry, ReviewSkeletons } from '@/components/reviews/ReviewEntry';
 import { ReviewFilters, type ReviewChoice } from '@/components/reviews/ReviewFilters';
 import { NoReviews } from '@/components/reviews/ReviewsSection';
 import { paramsOf, routesOf, useSummary } from '@/components/reviews/target';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  Loaded,
-  PagedList,
-  Screen,
-  SearchField,
-} from '@/components/shared';
+import { useReviewSearch } from '@/components/reviews/useReviewSearch';
+import { Button, EmptyState, Loaded, PagedList, Screen } from '@/components/shared';
 import { usePages } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
-import { useSettled } from '@/lib/useSettled';
 
 export default function ReviewsScreen(): ReactElement {
   const nav = useNav();
@@ -27,9 +19,8 @@ export default function ReviewsScreen(): ReactElement {
     sort: REVIEW_ORDERS.find((order) => order === sort) ?? 'similar',
     stars: wholeStars.safeParse(Number(stars)).data,
   });
-  /** `null` while the search field is closed. */
-  const [words, setWords] = useState<string | null>(null);
-  const q = useSettled(words?.trim() ?? '');
+  const search = useReviewSearch();
+  const { q, searching } = search;
   const summary = useSummary(target);
   const pages = usePages(
     routesOf(target).list,
@@ -41,7 +32,7 @@ export default function ReviewsScreen(): ReactElement {
   const filtered = Boolean(choice.stars ?? choice.dishId) || Boolean(choice.following) || q !== '';
   const clear = (): void => {
     setChoice({ sort: choice.sort });
-    setWords(null);
+    search.close();
   };
   const refresh = (): Promise<unknown> => Promise.all([summary.refresh(), pages.refresh()]);
 
@@ -65,7 +56,7 @@ export default function ReviewsScreen(): ReactElement {
       skeleton={<ReviewSkeletons />}
       header={
         <>
-          {words === null && data.ratingCount + data.reviewCount > 0 && (
+          {!searching && data.ratingCount + data.reviewCount > 0 && (
             <RatingsCard
               summary={data}
               chosen={choice.stars}
@@ -94,20 +85,11 @@ export default function ReviewsScreen(): ReactElement {
   );
 
   const { data } = summary;
-  const searching = words !== null;
   return (
     <Screen
       title={(data?.dish ?? data?.venue)?.name ?? t('reviews.title')}
       scroll={!data}
-      action={
-        Boolean(data?.reviewCount) && (
-          <IconButton
-            icon={searching ? 'x' : 'search'}
-            label={t(searching ? 'reviews.filter.closeSearch' : 'reviews.filter.search')}
-            onPress={() => setWords(searching ? null : '')}
-          />
-        )
-      }
+      action={Boolean(data?.reviewCount) && search.button}
       footer={
         data?.ownVenue === false &&
         !searching && (
@@ -119,15 +101,7 @@ export default function ReviewsScreen(): ReactElement {
         )
       }
     >
-      {searching && (
-        <SearchField
-          autoFocus
-          label={t('reviews.filter.search')}
-          value={words}
-          onChangeText={setWords}
-          className="px-4 pt-3"
-        />
-      )}
+      {search.field}
       <Loaded
         read={{ ...summary, refresh }}
         skeleton={

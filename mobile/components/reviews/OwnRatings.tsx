@@ -10,9 +10,10 @@ import { PlaceHeading } from './PlaceHeading';
 import { RateSheet } from './RateSheet';
 import { SplitFooter } from './SplitFooter';
 import type { Target } from './target';
+import { NothingFound } from './useReviewSearch';
 
-export function OwnRatings({ header }: { header: ReactNode }): ReactElement {
-  const pages = usePages(api.ownRatings, {});
+export function OwnRatings({ header, q }: { header: ReactNode; q: string }): ReactElement {
+  const pages = usePages(api.ownRatings, { query: { q } }, { keepPrevious: true });
   // The sheet outlives its row, which leaves the list when the rating is removed.
   const [chosen, setChosen] = useState<Target | null>(null);
   const [open, setOpen] = useState(false);
@@ -44,12 +45,16 @@ export function OwnRatings({ header }: { header: ReactNode }): ReactElement {
           </Card>
         )}
         empty={
-          <EmptyState
-            icon="star"
-            title={t('reviews.noRatings')}
-            hint={t('reviews.diner.noRatingsHint')}
-            action={{ label: t('reviews.diner.findPlace'), onPress: () => openTab('Home') }}
-          />
+          q ? (
+            <NothingFound />
+          ) : (
+            <EmptyState
+              icon="star"
+              title={t('reviews.noRatings')}
+              hint={t('reviews.diner.noRatingsHint')}
+              action={{ label: t('reviews.diner.findPlace'), onPress: () => openTab('Home') }}
+            />
+          )
         }
       />
       {chosen && (

@@ -7,18 +7,24 @@ import { dishRefColumns, dishRefOf, venueRefs } from '../discovery/cards';
 import { read, type Reading } from '../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
 import { reviewColumns, reviewOf } from './shape';
+import { wordPatterns } from './words';
 
 const given = sql.placeholder;
 
 const venueColumns = { id: venues.id, name: venues.name };
 
-/** The author's next rows, at the visible venues that they do not own. */
+// A name's key has no spaces, so the marks at the start of words do not apply to it.
+const inNames = sql`concat(${venues.nameKey}, ' ', ${dishes.nameKey}) like replace(pattern, '^', '')`;
+
+/** The author's next rows that hold the words, at the visible venues that they do not own. */
 function nextOfAuthor(table: typeof ratings | typeof reviews): SQL | undefined {
+  const holdsWord = 'words' in table ? sql`${table.words} like pattern or ${inNames}` : inNames;
   return and(
     eq(table.authorId, given('authorId')),
     sql`(${table.createdAt}, ${table.id}) < (${given('cursorTime')}, ${given('cursorId')})`,
     sql`${venues.status} = 'visible'`,
     sql`${venues.ownerId} is distinct from ${table.authorId}`,
+    sql`not exists (select from unnest(${given('patterns')}::text[]) pattern where not (${holdsWord}))`,
   );
 }
 
@@ -61,6 +67,7 @@ export const dinerReviews = read(api.dinerReviews, async (reading, { params, que
   const rows = await reviewsOfAuthor(db, query.limit).execute({
     ...timeCursor(query.cursor),
     authorId: author.id,
+    patterns: wordPatterns(query.q),
     own: author.id === viewer.id,
   });
   return placedPage(reading, rows, query.limit, (row, venue) => ({
@@ -91,6 +98,7 @@ export const ownRatings = read(api.ownRatings, async (reading, { query }) => {
   const rows = await ratingsOfAuthor(db, query.limit).execute({
     ...timeCursor(query.cursor),
     authorId: viewer.id,
+    patterns: wordPatterns(query.q),
   });
   return placedPage(reading, rows, query.limit, (row, venue) => ({
     ...row,
