@@ -22,6 +22,14 @@ const EFFORT: Effort = { fewNames: 500, firstSteps: 600, mostSteps: 4000 };
 
 const STARTS_GROUP = 1;
 
+/** A Latin letter starts so many words, as do two with no longer word, that counting them is slow. */
+function isBroad(typed: string): boolean {
+  const terms = termsOf(typed);
+  return (
+    terms.some((term) => /^[a-z]$/.test(term)) || terms.every((term) => /^[a-z]{2}$/.test(term))
+  );
+}
+
 /**
  * Where many names fit, some of the viewer's best matches are among them. So this walks down the
  * ranking and asks only which of those fit. Null where they prove too rare to fill the page.
@@ -67,20 +75,15 @@ export async function bestResults(
   const queries = (await placeQueries(db, wanted)).map((query, group) =>
     group < firstGroup ? null : query,
   );
-  // A Latin letter or two start so many words that even counting to `fewNames` is slow.
-  const broad = termsOf(wanted.q).every((term) => /^[a-z]{1,2}$/.test(term));
-  const counted = (group: number): boolean => !(broad && group === STARTS_GROUP);
-  const few = await fittingNames(
-    db,
-    queries.map((query, group) => (counted(group) ? query : null)),
-    effort.fewNames,
-  );
+  const counted = isBroad(wanted.q) ? queries.slice(0, STARTS_GROUP) : queries;
+  const few = await fittingNames(db, counted, effort.fewNames);
 
   const results: Result[] = [];
   for (const [group, query] of queries.entries()) {
     const stretch = { after: group === firstGroup ? after : null, size: size - results.length };
     if (query === null || stretch.size === 0) continue;
-    const names = counted(group) ? few[group] : null;
+    const uncounted = group > STARTS_GROUP && group >= counted.length;
+    const names = uncounted ? (await fittingNames(db, [query], effort.fewNames))[0] : few[group];
     const ranks = names
       ? standings.bestOf(names, stretch)
       : ((await walk(db, query, standings, stretch, effort)) ??
