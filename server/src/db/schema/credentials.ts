@@ -1,6 +1,7 @@
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, counter, moment } from '../columns';
 import { users } from './accounts';
+import { personReference } from './references';
 
 export const passwordResets = pgTable('password_resets', {
   userId: uuid()
@@ -17,9 +18,7 @@ export const socialIdentities = pgTable(
   {
     provider: text().notNull(),
     subject: text().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: personReference(),
     /** Apple's refresh token, kept only to revoke it when the account is deleted. */
     revocableToken: text(),
   },

@@ -6,16 +6,13 @@ import { users } from './accounts';
 import { venues } from './places';
 import { comments, posts } from './posts';
 import { reviews } from './reviews';
+import { personReference } from './references';
 
 export const blocks = pgTable(
   'blocks',
   {
-    blockerId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    blockedId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    blockerId: personReference(),
+    blockedId: personReference(),
     createdAt: moment().notNull(),
   },
   (table) => [
@@ -65,9 +62,7 @@ export const reports = pgTable(
     caseId: uuid()
       .notNull()
       .references(() => reportCases.id, CASCADE),
-    reporterId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    reporterId: personReference(),
     reason: text().notNull(),
     createdAt: moment().notNull(),
   },

@@ -7,15 +7,14 @@ import { offers } from './owners';
 import { venues } from './places';
 import { comments, posts } from './posts';
 import { reviews } from './reviews';
+import { personReference } from './references';
 
 /** A notification goes when its subject does. */
 export const notifications = pgTable(
   'notifications',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: personReference(),
     type: text({ enum: NOTIFICATION_TYPES }).notNull(),
     actorId: uuid().references(() => users.id, CASCADE),
     venueId: uuid().references(() => venues.id, CASCADE),

@@ -1,30 +1,16 @@
 import { CLAIM_STATUSES, OFFER_STATUSES } from '@food/core';
 import { isNotNull, sql } from 'drizzle-orm';
-import {
-  date,
-  index,
-  pgTable,
-  primaryKey,
-  smallint,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
-import { CASCADE, moment, primaryId } from '../columns';
-import { users } from './accounts';
-import { venues } from './places';
+import { date, index, pgTable, primaryKey, smallint, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { moment, primaryId } from '../columns';
+import { personReference, venueReference } from './references';
 
 const ofVenue = {
-  venueId: uuid()
-    .notNull()
-    .references(() => venues.id, CASCADE),
+  venueId: venueReference(),
 };
 
 const ofDinerAndVenue = {
   ...ofVenue,
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, CASCADE),
+  userId: personReference(),
 };
 
 export const claims = pgTable(

@@ -1,19 +1,15 @@
 import type { Photo } from '@food/core';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, counter, itemStatus, moment, primaryId, SET_NULL } from '../columns';
-import { users } from './accounts';
-import { dishes, venues } from './places';
+import { dishes } from './places';
+import { personReference, venueReference } from './references';
 
 export const posts = pgTable(
   'posts',
   {
     id: primaryId(),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id, CASCADE),
+    authorId: personReference(),
+    venueId: venueReference(),
     dishId: uuid().references(() => dishes.id, SET_NULL),
     caption: text().notNull(),
     photoPaths: text().array().notNull(),
@@ -38,9 +34,7 @@ const reaction = {
   postId: uuid()
     .notNull()
     .references(() => posts.id, CASCADE),
-  authorId: uuid()
-    .notNull()
-    .references(() => users.id, CASCADE),
+  authorId: personReference(),
   createdAt: moment().notNull(),
 };
 

@@ -1,15 +1,10 @@
-import { bigint, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { CASCADE, moment, primaryId } from '../columns';
-import { users } from './accounts';
-import { venues } from './places';
+import { bigint, index, pgTable, primaryKey, text, unique } from 'drizzle-orm/pg-core';
+import { moment, primaryId } from '../columns';
+import { personReference, venueReference } from './references';
 
 const follow = {
-  followerId: uuid()
-    .notNull()
-    .references(() => users.id, CASCADE),
-  followeeId: uuid()
-    .notNull()
-    .references(() => users.id, CASCADE),
+  followerId: personReference(),
+  followeeId: personReference(),
   /** When this pair first followed, however often the follow has ended since. */
   createdAt: moment().notNull(),
 };
@@ -30,12 +25,8 @@ export const endedFollows = pgTable('ended_follows', follow, (table) => [
 
 const entry = {
   id: primaryId(),
-  authorId: uuid()
-    .notNull()
-    .references(() => users.id, CASCADE),
-  venueId: uuid()
-    .notNull()
-    .references(() => venues.id, CASCADE),
+  authorId: personReference(),
+  venueId: venueReference(),
   note: text().notNull(),
   /** A sort key with gaps, distinct among an author's standing and removed entries. */
   position: bigint({ mode: 'number' }).notNull(),

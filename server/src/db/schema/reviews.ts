@@ -12,18 +12,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { CASCADE, itemStatus, moment, primaryId } from '../columns';
-import { users } from './accounts';
-import { dishes, venues } from './places';
+import { dishes } from './places';
+import { personReference, venueReference } from './references';
 
 /** What ratings and reviews share. Without a dish, the target is the venue itself. */
 const verdict = {
   id: primaryId(),
-  authorId: uuid()
-    .notNull()
-    .references(() => users.id, CASCADE),
-  venueId: uuid()
-    .notNull()
-    .references(() => venues.id, CASCADE),
+  authorId: personReference(),
+  venueId: venueReference(),
   dishId: uuid().references(() => dishes.id, CASCADE),
   stars: smallint().notNull(),
   /** The author's current taste, copied here so that comparing tastes needs no join. */
@@ -87,9 +83,7 @@ export const pointEvents = pgTable(
   'point_events',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, CASCADE),
+    userId: personReference(),
     kind: text({ enum: POINT_KINDS }).notNull(),
     refId: uuid().notNull(),
     /** Negative for a reversal. */
