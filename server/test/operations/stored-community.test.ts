@@ -6,8 +6,10 @@ import { localClient } from '../../src/http/local-client';
 import { buildApp } from '../../src/app';
 import { populate } from '../requests/world';
 import { openCommunity, PASSWORD, sharedCommunity } from '../support/community';
-import { LISBON } from '../support/places';
+import { addOffer, claimVenue } from '../support/owners';
+import { addVenue, LISBON, PORTO } from '../support/places';
 import { fetchMedia } from '../support/posts';
+import { about } from '../support/profiles';
 
 /**
  * A backup made with the first release's schema, which every later migration must carry forward.
@@ -19,7 +21,14 @@ const community = sharedCommunity();
 
 async function remake() {
   const original = await openCommunity();
-  await populate(original);
+  const [diner, owner, , newcomer] = await populate(original);
+  const [owned] = (await owner.call(api.ownVenues)).items;
+  await addOffer(owner, owned);
+  await claimVenue(original, diner, await addVenue(owner, PORTO));
+  await diner.call(api.recordView, { params: { id: owned.id } });
+  await diner.call(api.block, about(newcomer));
+  const body = { targetType: 'venue', targetId: owned.id, reason: 'It has moved.' };
+  await diner.call(api.createReport, { body });
   await rm(FIXTURE, { force: true });
   await original.admin('backup', FIXTURE).finally(original.close);
 }
@@ -37,10 +46,18 @@ test("the first release's data opens, with its sign-ins, matches, figures and ph
   const feed = await diner.call(api.forYou, { query: { cityId: LISBON.id } });
   const profile = await diner.call(api.getProfile, { params });
   const posts = await diner.call(api.userPosts, { params });
+  const venues = await Promise.all(
+    feed.items.map(({ id }) => diner.call(api.getVenue, { params: { id } })),
+  );
+  const claims = await diner.call(api.ownClaims);
+  const blocked = await diner.call(api.blockedPeople);
   await app.close();
 
   expect(feed.items.map(({ match }) => match.percent)).toEqual([79, 79, 49]);
   expect(profile).toMatchObject({ followerCount: 2, followingCount: 2, points: 100 });
+  expect(venues.flatMap(({ offers }) => offers)).toMatchObject([{ title: 'Free iced tea' }]);
+  expect(claims.items).toMatchObject([{ status: 'pending' }]);
+  expect(blocked.items).toHaveLength(1);
   expect(posts.items).toHaveLength(3);
   for (const { photoPaths } of posts.items) {
     expect((await fetchMedia(community, photoPaths[0])).statusCode).toBe(200);
