@@ -18,8 +18,8 @@ export class Area {
   readonly slots: number[] = [];
   /** Those of `slots` whose venues are hidden. */
   readonly hidden = new Set<number>();
-  /** For each cell of tastes, the slots that have a dish in it. */
-  readonly slotsByCell = new Map<number, number[]>();
+  /** The dishes in each cell of tastes. */
+  readonly dishesByCell = new Map<number, number[]>();
   centre: Position | null = null;
   private anchor: Point | null = null;
   private radius = 0;

@@ -6,6 +6,9 @@ import { DIMENSIONS, percentAtDistance, TASTE_MAX, type Tags } from '@food/core'
 const BANDS = 3;
 const CELLS = BANDS ** DIMENSIONS.length;
 
+/** A cell lists each dish as one number: its place in the menu times this, plus its venue's slot. */
+export const MENU_STEP = 2 ** 26;
+
 export function cellOf({ tagSums, tagCount }: Tags): number {
   return DIMENSIONS.reduce((cell, _, at) => {
     const band = Math.floor((BANDS * (tagSums[at] ?? 0)) / (TASTE_MAX * tagCount));

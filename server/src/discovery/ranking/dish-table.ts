@@ -1,15 +1,13 @@
 import { closeness, DIMENSIONS, type Tags } from '@food/core';
-import { cellOf } from './cells';
 
 export type TastedDish = Tags & { id: string };
 
 const COUNT = DIMENSIONS.length;
-const CELL = COUNT + 1;
-const ID = CELL + 1;
+const ID = COUNT + 1;
 const ID_WORDS = 4;
 const STRIDE = ID + ID_WORDS;
 
-/** Rows of six sums, a tag count, a cell and a 16-byte id, in one typed array. */
+/** Rows of six sums, a tag count and a 16-byte id, in one typed array. */
 export class DishTable {
   readonly capacity: number;
   length = 0;
@@ -31,7 +29,6 @@ export class DishTable {
   write(row: number, { id, tagSums, tagCount }: TastedDish): void {
     this.words.set(tagSums, row * STRIDE);
     this.words[row * STRIDE + COUNT] = tagCount;
-    this.words[row * STRIDE + CELL] = cellOf({ tagSums, tagCount });
     this.bytes.write(id.replaceAll('-', ''), (row * STRIDE + ID) * 4, 'hex');
   }
 
@@ -40,10 +37,6 @@ export class DishTable {
     const row = this.claim(count);
     this.words.set(other.words.subarray(start * STRIDE, (start + count) * STRIDE), row * STRIDE);
     return row;
-  }
-
-  cell(row: number): number {
-    return this.words[row * STRIDE + CELL] ?? 0;
   }
 
   percent(row: number, values: readonly number[]): number {

@@ -7,7 +7,7 @@ import {
 } from '@food/core';
 import { reaches, type Area, type Reach, type Scope } from './areas';
 import { ceilingOf } from './bounds';
-import { cellsAround } from './cells';
+import { cellsAround, MENU_STEP } from './cells';
 import { Shortlist, type Rank } from './shortlist';
 import { pointOf, type Point } from './sphere';
 import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
@@ -103,18 +103,16 @@ function sweepDishes(
   list: Shortlist<Rank>,
 ): void {
   const { dishes } = index;
-  for (const slot of area.slotsByCell.get(cell) ?? []) {
+  for (const entry of area.dishesByCell.get(cell) ?? []) {
+    const slot = entry % MENU_STEP;
+    const row = index.firstDish(slot) + Math.floor(entry / MENU_STEP);
+    const percent = dishes.percent(row, values);
+    if (percent < list.floor || percent > list.ceiling) continue;
     if ((index.flags(slot) & mask) !== wanted) continue;
     if (served && !index.servesLiked(slot, served)) continue;
-    const first = index.firstDish(slot);
-    for (let row = first, end = first + index.dishCount(slot); row < end; row += 1) {
-      if (dishes.cell(row) !== cell) continue;
-      const percent = dishes.percent(row, values);
-      if (percent < list.floor || percent > list.ceiling) continue;
-      const meters = index.meters(slot, from);
-      if (!reaches(reach, meters) || !list.mayTake(percent, meters)) continue;
-      list.offer({ percent, meters, id: dishes.id(row) });
-    }
+    const meters = index.meters(slot, from);
+    if (!reaches(reach, meters) || !list.mayTake(percent, meters)) continue;
+    list.offer({ percent, meters, id: dishes.id(row) });
   }
 }
 

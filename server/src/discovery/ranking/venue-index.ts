@@ -7,6 +7,7 @@ import {
 } from '@food/core';
 import { Area } from './areas';
 import { BOUND_BYTES, writeBounds } from './bounds';
+import { cellOf, MENU_STEP } from './cells';
 import { DishTable, type TastedDish } from './dish-table';
 import { metersTo, pointOf, surelyBeyond, type Point } from './sphere';
 import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
@@ -136,7 +137,7 @@ export class VenueIndex {
     this.points.set(pointOf(venue.pin), slot * AXES);
     writeBounds(venue.dishes, this.meanDistances, slot);
     this.settle(slot, venue);
-    for (const slots of this.cellsOf(slot)) slots.push(slot);
+    for (const [list, entry] of this.cellEntries(slot)) list.push(entry);
   }
 
   remove(venueId: string): void {
@@ -192,21 +193,19 @@ export class VenueIndex {
     if (place) area.cover(place);
   }
 
-  /** Its area's lists for the cells that a venue has a dish in. */
-  private cellsOf(slot: number): Set<number[]> {
-    const lists = new Set<number[]>();
-    const slotsByCell = this.areaBySlot[slot]?.slotsByCell;
-    for (let offset = 0; slotsByCell && offset < this.dishCount(slot); offset += 1) {
-      const cell = this.dishes.cell(this.firstDish(slot) + offset);
-      const slots = slotsByCell.get(cell) ?? [];
-      slotsByCell.set(cell, slots);
-      lists.add(slots);
+  /** For each of a venue's dishes, the list of its cell and the number that stands for it there. */
+  private *cellEntries(slot: number): Generator<[list: number[], entry: number]> {
+    const dishesByCell = this.areaBySlot[slot]?.dishesByCell;
+    for (let place = 0; dishesByCell && place < this.dishCount(slot); place += 1) {
+      const cell = cellOf(this.dishes.tags(this.firstDish(slot) + place));
+      const list = dishesByCell.get(cell) ?? [];
+      dishesByCell.set(cell, list);
+      yield [list, place * MENU_STEP + slot];
     }
-    return lists;
   }
 
   private leaveCells(slot: number): void {
-    for (const slots of this.cellsOf(slot)) slots.splice(slots.lastIndexOf(slot), 1);
+    for (const [list, entry] of this.cellEntries(slot)) list.splice(list.lastIndexOf(entry), 1);
   }
 
   private leaveArea(slot: number): void {
