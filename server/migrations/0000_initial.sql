@@ -532,6 +532,7 @@ CREATE INDEX "search_entries_terms_index" ON "search_entries" USING gin ("terms"
 CREATE INDEX "search_entries_venue_id_index" ON "search_entries" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "search_entries_dish_id_index" ON "search_entries" USING btree ("dish_id");--> statement-breakpoint
 CREATE INDEX "search_people_terms_index" ON "search_people" USING gin ("terms") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "search_people_in_order" ON "search_people" USING btree ("handle" collate "C");--> statement-breakpoint
 CREATE INDEX "search_words_spellings_index" ON "search_words" USING gin ("spellings") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "house_numbers_lat_lon_index" ON "house_numbers" USING btree ("lat","lon");--> statement-breakpoint
 CREATE INDEX "streets_terms_index" ON "streets" USING gin ("terms") WITH (fastupdate=false);

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { customType, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE } from '../columns';
 import { users } from './accounts';
@@ -41,5 +42,8 @@ export const searchPeople = pgTable(
     handle: text().notNull(),
     terms: tsvector().notNull(),
   },
-  (table) => [index().using('gin', table.terms).with({ fastupdate: false })],
+  (table) => [
+    index().using('gin', table.terms).with({ fastupdate: false }),
+    index('search_people_in_order').on(sql`${table.handle} collate "C"`),
+  ],
 );
