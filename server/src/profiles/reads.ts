@@ -11,7 +11,8 @@ import { cutPage, timeCursor, timeKeyOf } from '../http/paging';
 import { found } from '../http/refusal';
 import { listedColumns, listedPersonOf } from './listed';
 
-const viewerId = sql.placeholder('viewerId');
+/** As a subselect, so that no viewer's own plan looks cheaper than the one that is kept. */
+const viewerId = sql`(select ${sql.placeholder('viewerId')}::uuid)`;
 
 /** Up to this many rows are read sooner than everyone unseen is looked up among them. */
 const FEW_ROWS = 200;
