@@ -50,23 +50,6 @@ export function statement<Prepared>(
  */
 export const pageLimit = sql`(select ${sql.placeholder('rows')}::int)` as unknown as Placeholder;
 
-/**
- * The same for a page of `limit` items, where `rows` stands for one more. Each size is a statement
- * of its own, because PostgreSQL plans afresh on every call when a limit is a parameter.
- */
-export function pageStatement<Prepared>(
-  build: (db: Db, rows: Placeholder) => { prepare: (name: string) => Prepared },
-): (db: Db, limit: number) => Prepared {
-  const bySize = new Map<number, (db: Db) => Prepared>();
-  return (db, limit) => {
-    // Drizzle's `limit` makes a parameter of a number, and prints anything else as it is.
-    const rows = sql.raw(String(limit + 1)) as unknown as Placeholder;
-    const sized = bySize.get(limit) ?? statement((handle) => build(handle, rows));
-    bySize.set(limit, sized);
-    return sized(db);
-  };
-}
-
 const dialect = new PgDialect(CASING);
 
 /** The same for plain SQL. Times come back as PostgreSQL's text. */

@@ -1,7 +1,7 @@
 import { api, type Page, type VenueRef } from '@food/core';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { visibleDiner } from '../auth/people';
-import { pageStatement } from '../db/database';
+import { pageLimit, statement } from '../db/database';
 import { dishes, ratings, reviews, users, venues } from '../db/schema';
 import { dishRefColumns, dishRefOf, venueRefs } from '../discovery/cards';
 import { read, type Reading } from '../http/endpoint';
@@ -49,7 +49,7 @@ async function placedPage<Row extends PlacedRow, Item>(
   return { items: items.map((row) => shape(row, refOf(row.venue))), nextCursor };
 }
 
-const reviewsOfAuthor = pageStatement((db, rows) =>
+const reviewsOfAuthor = statement((db) =>
   db
     .select({ ...reviewColumns, venue: venueColumns })
     .from(reviews)
@@ -58,13 +58,14 @@ const reviewsOfAuthor = pageStatement((db, rows) =>
     .leftJoin(dishes, eq(dishes.id, reviews.dishId))
     .where(and(nextOfAuthor(reviews), sql`(${reviews.status} = 'visible' or ${given('own')})`))
     .orderBy(desc(reviews.createdAt), desc(reviews.id))
-    .limit(rows),
+    .limit(pageLimit),
 );
 
 export const dinerReviews = read(api.dinerReviews, async (reading, { params, query }) => {
   const { db, viewer } = reading;
   const author = await visibleDiner(db, viewer.id, params.handle);
-  const rows = await reviewsOfAuthor(db, query.limit).execute({
+  const rows = await reviewsOfAuthor(db).execute({
+    rows: query.limit + 1,
     ...timeCursor(query.cursor),
     authorId: author.id,
     patterns: wordPatterns(query.q),
@@ -76,7 +77,7 @@ export const dinerReviews = read(api.dinerReviews, async (reading, { params, que
   }));
 });
 
-const ratingsOfAuthor = pageStatement((db, rows) =>
+const ratingsOfAuthor = statement((db) =>
   db
     .select({
       id: ratings.id,
@@ -90,12 +91,13 @@ const ratingsOfAuthor = pageStatement((db, rows) =>
     .leftJoin(dishes, eq(dishes.id, ratings.dishId))
     .where(nextOfAuthor(ratings))
     .orderBy(desc(ratings.createdAt), desc(ratings.id))
-    .limit(rows),
+    .limit(pageLimit),
 );
 
 export const ownRatings = read(api.ownRatings, async (reading, { query }) => {
   const { db, viewer } = reading;
-  const rows = await ratingsOfAuthor(db, query.limit).execute({
+  const rows = await ratingsOfAuthor(db).execute({
+    rows: query.limit + 1,
     ...timeCursor(query.cursor),
     authorId: viewer.id,
     patterns: wordPatterns(query.q),

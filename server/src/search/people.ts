@@ -41,7 +41,11 @@ const nextOfGroup = sql`with skimmed as materialized (
 /** The groups come one after another, so the limit spares those that a full page has no room for. */
 const named = statement((db) =>
   db
-    .select({ ...listedColumns, group: sql<number>`page.place::int`, key: sql<string>`page.handle` })
+    .select({
+      ...listedColumns,
+      group: sql<number>`page.place::int`,
+      key: sql<string>`page.handle`,
+    })
     .from(
       sql`(select wanted.place, found.*
         from unnest((select ${placeholder('queries')}::text[])::tsquery[]) with ordinality as wanted (query, place),
