@@ -89,7 +89,8 @@ test('the moderator has a claim and three reported items to decide', async () =>
 test('its figures are right, it syncs again afterwards, and removing it leaves nothing', async () => {
   const { db, services } = community;
   await community.admin('verify');
-  expect(await rowsOf(db, sql`show synchronous_commit`)).toEqual([{ synchronous_commit: 'on' }]);
+  const changed = sql`select from pg_settings where name = 'synchronous_commit' and setting <> reset_val`;
+  expect(await rowsOf(db, changed)).toEqual([]);
   await community.admin('remove-sample');
   for (const table of [
     'users',
