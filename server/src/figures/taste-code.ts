@@ -12,7 +12,11 @@ function bitsOf(value: number, index: number): number {
  * distance between two tastes is then the number of bits in which their codes differ.
  */
 export function tasteCode(taste: Taste): number {
-  return toValues(taste).reduce((code, value, index) => code | bitsOf(value, index), 0);
+  return codeOfValues(toValues(taste));
+}
+
+export function codeOfValues(values: readonly number[]): number {
+  return values.reduce((code, value, index) => code | bitsOf(value, index), 0);
 }
 
 /** The code of every taste that is at most `distance` from this one. */

@@ -1,4 +1,5 @@
 import { NEARBY_METERS, type Position } from '@food/core';
+import type { Cell } from './cells';
 import { metersTo, NO_DISTANCE, pointOf, type Point } from './sphere';
 
 /** The places in reach: a city's, measured from its centre, or else those near `origin`. */
@@ -18,8 +19,8 @@ export class Area {
   readonly slots: number[] = [];
   /** Those of `slots` whose venues are hidden. */
   readonly hidden = new Set<number>();
-  /** The dishes in each cell of tastes. */
-  readonly dishesByCell = new Map<number, number[]>();
+  /** Its dishes, by `cellOf`. */
+  readonly cells = new Map<number, Cell>();
   centre: Position | null = null;
   private anchor: Point | null = null;
   private radius = 0;

@@ -5,9 +5,10 @@ import {
   type DietaryFlag,
   type VenueKind,
 } from '@food/core';
+import { codeOfValues } from '../../figures/taste-code';
 import { reaches, type Area, type Reach, type Scope } from './areas';
 import { ceilingOf } from './bounds';
-import { cellsAround, MENU_STEP } from './cells';
+import { cellsAround, type Cell } from './cells';
 import { Shortlist, type Rank } from './shortlist';
 import { pointOf, type Point } from './sphere';
 import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
@@ -98,14 +99,16 @@ export function rankVenues(index: VenueIndex, palate: Palate | null, ranking: Ra
 function sweepDishes(
   index: VenueIndex,
   values: readonly number[],
-  cell: number,
-  { area, reach, from, mask, wanted, served }: Sweep,
+  code: number,
+  cell: Cell,
+  { reach, from, mask, wanted, served }: Sweep,
   list: Shortlist<Rank>,
 ): void {
   const { dishes } = index;
-  for (const entry of area.dishesByCell.get(cell) ?? []) {
-    const slot = entry % MENU_STEP;
-    const row = index.firstDish(slot) + Math.floor(entry / MENU_STEP);
+  for (let at = 0; at < cell.size; at += 1) {
+    if (cell.ceiling(at, code) < list.floor) continue;
+    const slot = cell.slot(at);
+    const row = index.firstDish(slot) + cell.place(at);
     const percent = dishes.percent(row, values);
     if (percent < list.floor || percent > list.ceiling) continue;
     if ((index.flags(slot) & mask) !== wanted) continue;
@@ -120,9 +123,13 @@ function sweepDishes(
 export function rankDishes(index: VenueIndex, values: readonly number[], ranking: Ranking): Rank[] {
   const list = new Shortlist<Rank>(ranking.size, ranking.after);
   const sweeps = sweepsOf(index, ranking);
-  for (const [cell, ceiling] of cellsAround(values)) {
+  const code = codeOfValues(values);
+  for (const [key, ceiling] of cellsAround(values)) {
     if (ceiling < list.floor) break;
-    for (const sweep of sweeps) sweepDishes(index, values, cell, sweep, list);
+    for (const sweep of sweeps) {
+      const cell = sweep.area.cells.get(key);
+      if (cell) sweepDishes(index, values, code, cell, sweep, list);
+    }
   }
   return list.entries;
 }

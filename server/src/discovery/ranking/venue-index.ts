@@ -3,11 +3,12 @@ import {
   type Cuisine,
   type DietaryFlag,
   type Position,
+  type Tags,
   type VenueKind,
 } from '@food/core';
 import { Area } from './areas';
 import { BOUND_BYTES, writeBounds } from './bounds';
-import { cellOf, MENU_STEP } from './cells';
+import { Cell, cellOf } from './cells';
 import { DishTable, type TastedDish } from './dish-table';
 import { metersTo, pointOf, surelyBeyond, type Point } from './sphere';
 import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
@@ -137,7 +138,7 @@ export class VenueIndex {
     this.points.set(pointOf(venue.pin), slot * AXES);
     writeBounds(venue.dishes, this.meanDistances, slot);
     this.settle(slot, venue);
-    for (const [list, entry] of this.cellEntries(slot)) list.push(entry);
+    venue.dishes.forEach((dish, place) => this.cellFor(slot, dish).add(slot, place, dish));
   }
 
   remove(venueId: string): void {
@@ -193,19 +194,17 @@ export class VenueIndex {
     if (place) area.cover(place);
   }
 
-  /** For each of a venue's dishes, the list of its cell and the number that stands for it there. */
-  private *cellEntries(slot: number): Generator<[list: number[], entry: number]> {
-    const dishesByCell = this.areaBySlot[slot]?.dishesByCell;
-    for (let place = 0; dishesByCell && place < this.dishCount(slot); place += 1) {
-      const cell = cellOf(this.dishes.tags(this.firstDish(slot) + place));
-      const list = dishesByCell.get(cell) ?? [];
-      dishesByCell.set(cell, list);
-      yield [list, place * MENU_STEP + slot];
-    }
+  private cellFor(slot: number, dish: Tags): Cell {
+    const cells = this.areaBySlot[slot]?.cells;
+    const cell = cells?.get(cellOf(dish)) ?? new Cell();
+    cells?.set(cellOf(dish), cell);
+    return cell;
   }
 
   private leaveCells(slot: number): void {
-    for (const [list, entry] of this.cellEntries(slot)) list.splice(list.lastIndexOf(entry), 1);
+    for (let place = 0; place < this.dishCount(slot); place += 1) {
+      this.cellFor(slot, this.dishes.tags(this.firstDish(slot) + place)).removeVenue(slot);
+    }
   }
 
   private leaveArea(slot: number): void {
