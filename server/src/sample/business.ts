@@ -9,6 +9,8 @@ import * as voices from './voices';
 
 // The owner's and the moderator's parts of the story.
 
+const STARS = [4, 3, 5, 4, 5, 5, 2];
+
 /** Resolves to the claim's id. */
 export async function claim(stage: Stage, claimant: Member, { id }: Place): Promise<string> {
   const proof = await stage.pictures(PROOF_PICTURE);
@@ -36,6 +38,9 @@ export async function courtDiners({ services, cast }: Stage, { id }: Place): Pro
   await diner.call(api.switchNotifications, { body: { offer: true } });
   await diner.call(api.recommend, { params: { venueId: id }, body: { note: voices.NOTES[0] } });
   await diner.call(api.reviewVenue, { params, body: { stars: 5, text: voices.PRAISE } });
+  for (const [at, member] of cast.everyone.slice(-10).entries()) {
+    await member.call(api.rateVenue, { params, body: { stars: STARS[at] ?? 5 } });
+  }
 
   const { items } = await owner.call(api.venueReviews, { params, query: { sort: 'newest' } });
   for (const [at, text] of voices.REPLIES.entries()) {

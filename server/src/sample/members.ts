@@ -49,12 +49,10 @@ async function join(
 /** Signs up the made-up diners. */
 export async function gatherCast(app: FastifyInstance, db: Db, dice: Dice): Promise<Cast> {
   const everyone: Member[] = [];
-  for (const persona of personas) {
-    const cuisines = [
-      dice.pick(TASTED_THROUGHOUT),
-      dice.pick(TASTED_THROUGHOUT),
-      'chinese' as const,
-    ];
+  for (const [at, persona] of personas.entries()) {
+    const cuisines = [dice.pick(TASTED_THROUGHOUT), dice.pick(TASTED_THROUGHOUT)];
+    // Most like what the owner cooks.
+    if (at % 4 !== 3) cuisines.push('chinese');
     everyone.push(await join(app, db, persona, cuisines));
   }
   const [diner, owner, moderator, regular] = everyone;

@@ -33,7 +33,7 @@ const PERSONAS: [name: string, bio: string, taste: string, appetite: number][] =
 
 export const personas: Persona[] = PERSONAS.map(([name, bio, taste, appetite]) => ({
   handle: `sample_${name.normalize('NFD').replace(/\W/g, '').toLowerCase()}`,
-  name: `Sample ${name}`,
+  name: `${name} Sample`,
   bio,
   taste,
   appetite,
