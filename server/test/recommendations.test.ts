@@ -228,12 +228,13 @@ describe("another's list", () => {
   });
 
   test("shows the author's stars and best-rated dish, and the distance", async () => {
-    const [{ venue }] = await listOf(author);
+    const [{ venue }, { venue: other }] = await listOf(author);
     const rate = (diner, route, { id }, stars) =>
       diner.call(route, { params: { id }, body: { stars } });
     await rate(author, api.rateVenue, venue, 4);
     await rate(author, api.rateDish, await addDish(author, venue, 'Dolma'), 5);
     await rate(author, api.rateDish, await addDish(author, venue, 'Gyros'), 3);
+    await rate(author, api.rateDish, await addDish(author, other, 'Cold chips'), 2);
     await rate(viewer, api.rateVenue, venue, 1);
     const [first, second] = await listOf(author, viewer, metersNorth(LISBON, 400));
     expect(first).toMatchObject({ stars: 4, topDish: { name: 'Dolma', stars: 5 } });

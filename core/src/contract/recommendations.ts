@@ -15,7 +15,7 @@ export const recommendation = z.object({
   topDish: dishRef
     .extend({ stars: z.number() })
     .nullable()
-    .describe('The dish that the author rated highest there'),
+    .describe('The dish that the author rated highest there, from three stars up'),
   saved: z.boolean().describe('The viewer recommends this venue too'),
 });
 export type Recommendation = z.output<typeof recommendation>;

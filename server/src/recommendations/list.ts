@@ -38,6 +38,9 @@ const entriesAfter = sqlStatement<Entry>(sql`
   order by entry.position
   limit ${placeholder('rows')}`);
 
+/** A dish that the author disliked is no tip, even as the only one that they rated. */
+const TIP_STARS = 3;
+
 /** Best first; of equals, the one rated last. */
 const votesAt = statement((db) =>
   db
@@ -92,7 +95,7 @@ export async function listRecommendations(
     const venue = cards.find(({ id }) => id === entry.venueId);
     if (!venue) return [];
     const here = votes.filter(({ venueId }) => venueId === venue.id);
-    const best = here.find(({ dish }) => dish !== null);
+    const best = here.find(({ dish, stars }) => dish !== null && stars >= TIP_STARS);
     return {
       ...entry,
       venue,
