@@ -43,7 +43,7 @@ export default function DishScreen(): ReactElement {
     />
   );
   const footer = head && !dish?.ownedByMe && (
-    <View className="flex-row-reverse gap-2">
+    <View className="flex-row gap-2">
       <VerdictActions target={{ venueId: dish?.venueId, dishId: id, name: head.name }} />
     </View>
   );

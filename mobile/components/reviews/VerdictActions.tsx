@@ -8,12 +8,12 @@ import { useOwnStars, useSummary, type Target } from './target';
 
 interface Props {
   target: Target;
-  /** For a bar with more than these two: Review leads, and icons stand above small labels. */
-  stacked?: boolean;
+  /** The bar holds more than these two. */
+  crowded?: boolean;
 }
 
-/** Rate and Review, as two children of a row. A venue's owner gets neither. */
-export function VerdictActions({ target, stacked }: Props): ReactElement | null {
+/** Review and Rate, as two children of a row. A venue's owner gets neither. */
+export function VerdictActions({ target, crowded }: Props): ReactElement | null {
   const nav = useNav();
   const summary = useSummary(target).data;
   const stars = useOwnStars(target, summary);
@@ -21,28 +21,24 @@ export function VerdictActions({ target, stacked }: Props): ReactElement | null 
   const [rating, setRating] = useState(false);
   if (summary?.ownVenue) return null;
   const venueId = target.venueId ?? summary?.venue.id;
-  const rate = (
-    <Button
-      variant={stars === null ? 'secondary' : 'mint'}
-      icon="star"
-      stacked={stacked}
-      label={stars === null ? t('reviews.rate.open') : t('reviews.rate.rated', { stars })}
-      onPress={() => setRating(true)}
-      className={stacked ? 'min-w-11 grow' : 'flex-1'}
-    />
-  );
   return (
     <>
-      {!stacked && rate}
       <Button
         icon="edit-3"
         // After a vote the labels are longer, and leave no room for a wide button.
-        stacked={stacked && (cramped || stars !== null)}
-        label={t(summary?.myReview && !(stacked && cramped) ? 'reviews.edit' : 'reviews.review')}
+        stacked={cramped || (crowded && stars !== null)}
+        label={t(summary?.myReview && !(crowded && cramped) ? 'reviews.edit' : 'reviews.review')}
         onPress={() => nav.navigate('WriteReview', { venueId, dishId: target.dishId })}
-        className={stacked ? 'grow' : 'flex-1'}
+        className={crowded ? 'grow' : 'flex-1'}
       />
-      {stacked && rate}
+      <Button
+        variant={stars === null ? 'secondary' : 'mint'}
+        icon="star"
+        stacked={cramped || crowded}
+        label={stars === null ? t('reviews.rate.open') : t('reviews.rate.rated', { stars })}
+        onPress={() => setRating(true)}
+        className={crowded ? 'min-w-11 grow' : 'flex-1'}
+      />
       <RateSheet target={target} visible={rating} onClose={() => setRating(false)} />
     </>
   );

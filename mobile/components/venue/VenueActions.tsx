@@ -24,7 +24,7 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
           className="grow-[3]"
         />
       ) : (
-        <VerdictActions stacked target={{ venueId: id, name }} />
+        <VerdictActions crowded target={{ venueId: id, name }} />
       )}
       <Button
         stacked
