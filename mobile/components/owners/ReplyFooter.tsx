@@ -1,7 +1,7 @@
 import { api, TEXT_LIMITS, type Review } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { SplitFooter } from '@/components/reviews/SplitFooter';
-import { Button, Field, Sheet, Text, type SheetAction } from '@/components/shared';
+import { Text, TextSheet, type SheetAction } from '@/components/shared';
 import { useWrite, write } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
@@ -15,18 +15,16 @@ async function removeReply(id: string, text: string): Promise<void> {
   });
 }
 
-/** The owner's actions on a review. Closing the sheet keeps what was typed. */
+/** The owner's actions on a review. */
 export function ReplyFooter({ review }: { review: Review }): ReactElement {
   const { id, author, ownerReply } = review;
   const [open, setOpen] = useState(false);
-  const [typed, setTyped] = useState<string | null>(null);
   const save = useWrite(api.replyToReview, { errors: 'form' });
-  const text = typed ?? ownerReply ?? '';
 
-  const submit = async (): Promise<void> => {
-    if (!(await save.run({ params: { id }, body: { text } })).ok) return;
-    setOpen(false);
-    showToast(t('owners.reply.published'));
+  const publish = async (text: string): Promise<boolean> => {
+    const { ok } = await save.run({ params: { id }, body: { text } });
+    if (ok) showToast(t('owners.reply.published'));
+    return ok;
   };
   const actions: SheetAction[] = [
     {
@@ -36,50 +34,35 @@ export function ReplyFooter({ review }: { review: Review }): ReactElement {
     },
   ];
   if (ownerReply !== null) {
-    const remove = (): void => {
-      setTyped(null);
-      void removeReply(id, ownerReply);
-    };
     actions.push({
       icon: 'trash-2',
       label: t('owners.reply.remove'),
       danger: true,
-      onPress: remove,
+      onPress: () => void removeReply(id, ownerReply),
     });
   }
 
   return (
     <>
       <SplitFooter actions={actions} />
-      <Sheet
+      <TextSheet
         visible={open}
         onClose={() => setOpen(false)}
         title={t('owners.reply.title', { name: author.displayName })}
-        footer={
-          <Button
-            label={t('owners.reply.publish')}
-            busy={save.pending}
-            onPress={() => void submit()}
-          />
-        }
+        field={{
+          label: t('owners.reply.field'),
+          hint: t('owners.reply.hint'),
+          limit: TEXT_LIMITS.reply,
+        }}
+        saved={ownerReply ?? ''}
+        saveLabel={t('owners.reply.publish')}
+        write={save}
+        onSave={publish}
       >
         <Text tone="ink-muted" numberOfLines={3}>
           {review.text}
         </Text>
-        <Field
-          multiline
-          autoFocus
-          label={t('owners.reply.field')}
-          hint={t('owners.reply.hint')}
-          value={text}
-          onChangeText={(next) => {
-            save.reset();
-            setTyped(next);
-          }}
-          limit={TEXT_LIMITS.reply}
-          error={save.error?.message}
-        />
-      </Sheet>
+      </TextSheet>
     </>
   );
 }

@@ -24,5 +24,6 @@ export { Stars, StarShape } from './Stars';
 export { EmptyState, ErrorState, Loaded } from './States';
 export { Notice, Tag, TierTag, type Tint } from './Tag';
 export { Text } from './Text';
+export { TextSheet } from './TextSheet';
 export { Touch } from './Touch';
 export { useAnnouncement } from './useAnnouncement';

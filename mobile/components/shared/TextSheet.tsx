@@ -1,0 +1,59 @@
+import type { TextLimit } from '@food/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ApiError } from '@/lib/api';
+import { Button } from './Button';
+import { Field } from './Field';
+import { Sheet } from './Sheet';
+
+interface Props {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  field: { label: string; hint?: string; limit: TextLimit };
+  saved: string;
+  saveLabel: string;
+  write: { pending: boolean; error: ApiError | null; reset: () => void };
+  /** Resolves to whether the text was saved. */
+  onSave: (text: string) => Promise<boolean>;
+  /** Above the field. */
+  children?: ReactNode;
+}
+
+/** Edits one saved text. Closing it keeps what was typed for the next time that it opens. */
+export function TextSheet({
+  field,
+  saved,
+  saveLabel,
+  write,
+  onSave,
+  children,
+  ...sheet
+}: Props): ReactElement {
+  const [typed, setTyped] = useState<{ text: string; sent?: true }>();
+  const text = typed?.text ?? saved;
+  const submit = async (): Promise<void> => {
+    if (!(await onSave(text))) return;
+    setTyped({ text, sent: true });
+    sheet.onClose();
+  };
+  return (
+    <Sheet
+      {...sheet}
+      onClosed={() => typed?.sent && setTyped(undefined)}
+      footer={<Button label={saveLabel} busy={write.pending} onPress={() => void submit()} />}
+    >
+      {children}
+      <Field
+        multiline
+        autoFocus
+        {...field}
+        value={text}
+        onChangeText={(next) => {
+          write.reset();
+          setTyped({ text: next });
+        }}
+        error={write.error?.message}
+      />
+    </Sheet>
+  );
+}
