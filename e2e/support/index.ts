@@ -6,7 +6,6 @@ import { createTemplate, serveAlone } from './servers';
 
 export { expect };
 export { expectAccessible, screenshot } from './app';
-export { httpClient } from '../../server/test/support/http-client';
 export { PASSWORD } from '../../server/test/support/sign-up';
 
 /** Every test gets a real server with data of its own. */

@@ -60,7 +60,6 @@ const newVenue = venueDetails
     differentPlace: z.boolean().optional().describe('Add it even though it seems already listed'),
   })
   .refine(wholePin, PIN_RULE);
-export type NewVenue = z.output<typeof newVenue>;
 
 /** A venue as a write leaves it. */
 const savedVenue = venueCard.extend({

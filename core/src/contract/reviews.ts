@@ -37,7 +37,6 @@ export type Review = z.output<typeof review>;
 
 /** A review away from its venue's page. */
 export const placedReview = review.extend({ venue: venueRef });
-export type PlacedReview = z.output<typeof placedReview>;
 
 export const publishedReview = review.extend({
   earned,

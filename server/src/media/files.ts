@@ -6,7 +6,7 @@ import type { Context } from '../services';
 import type { RenderedPhoto } from './render';
 
 /** How long a photo or proof waits for a record to carry it. */
-export const UNATTACHED_DAYS = 7;
+const UNATTACHED_DAYS = 7;
 
 export function unguessableName(): string {
   return randomBytes(16).toString('hex');

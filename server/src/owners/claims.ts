@@ -52,7 +52,7 @@ async function settle(
 }
 
 /** What the new owner said of the venue and its dishes leaves the figures. Hold their lock. */
-export async function handOver(
+async function handOver(
   transaction: Transaction,
   venueId: string,
   ownerId: string,

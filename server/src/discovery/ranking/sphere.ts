@@ -7,7 +7,7 @@ export type Point = readonly [x: number, y: number, z: number];
 /** Further than any two places are apart, so that what has no pin loses every tie. */
 export const NO_DISTANCE = 100_000_000;
 
-export const NOWHERE: Point = [NaN, NaN, NaN];
+const NOWHERE: Point = [NaN, NaN, NaN];
 
 export function positionOf(place: { lat: number | null; lon: number | null }): Position | null {
   const { lat, lon } = place;

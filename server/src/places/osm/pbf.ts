@@ -16,7 +16,7 @@ interface Header {
 }
 
 /** The file cannot be imported; the message tells the operator why. */
-export class ExtractError extends Error {}
+class ExtractError extends Error {}
 
 const SIGNATURE = 'OSMHeader';
 const SIGNATURE_WINDOW = 32;
