@@ -52,11 +52,7 @@ async function settle(
 }
 
 /** What the new owner said of the venue and its dishes leaves the figures. Hold their lock. */
-async function handOver(
-  transaction: Transaction,
-  venueId: string,
-  ownerId: string,
-): Promise<void> {
+async function handOver(transaction: Transaction, venueId: string, ownerId: string): Promise<void> {
   const { db } = transaction;
   await recounting(transaction, verdictScope(ownerId, venueId), () =>
     db.update(venues).set({ ownerId }).where(eq(venues.id, venueId)),
