@@ -3,12 +3,12 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const SOURCE = [
-  '{core,server}/src/**/*.ts',
+  '{core,server,dev}/src/**/*.ts',
   '{scripts,bench}/**/*.ts',
   'mobile/*.ts',
   'mobile/{app,components,lib,stores}/**/*.{ts,tsx}',
 ];
-const TESTS = ['{core,server,mobile}/test/**/*.{ts,tsx}', 'e2e/**/*.ts'];
+const TESTS = ['{core,server,dev,mobile}/test/**/*.{ts,tsx}', 'e2e/**/*.ts'];
 
 /** ESLint takes each plugin once, and Expo's config brings its own handle on this one. */
 const expoRules = expo.map(({ plugins = {}, ...config }) => ({
@@ -18,8 +18,11 @@ const expoRules = expo.map(({ plugins = {}, ...config }) => ({
   ),
 }));
 
-const keptApartFrom = (workspace) => ({
-  'no-restricted-imports': ['error', { patterns: [`@food/${workspace}`, `**/../${workspace}/**`] }],
+const keptApartFrom = (...folders) => ({
+  'no-restricted-imports': [
+    'error',
+    { patterns: folders.flatMap((folder) => [`@food/${folder}`, `**/../${folder}/**`]) },
+  ],
 });
 
 export default defineConfig(
@@ -37,7 +40,7 @@ export default defineConfig(
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
-      ...keptApartFrom('server'),
+      ...keptApartFrom('server', 'dev'),
     },
     settings: { 'import/resolver': { node: true, typescript: { project: 'mobile' } } },
   },
@@ -48,7 +51,7 @@ export default defineConfig(
   },
   // Node reads this file, so nothing in it waits for Metro to fill in a variable.
   { files: ['mobile/app.config.ts'], rules: { 'expo/no-env-var-destructuring': 'off' } },
-  { files: ['server/**/*.ts'], rules: keptApartFrom('mobile') },
+  { files: ['server/src/**/*.ts'], rules: keptApartFrom('mobile', 'dev') },
   {
     files: SOURCE,
     extends: [typescript.configs.strictTypeChecked],

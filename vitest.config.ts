@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const TESTS = '{core,server}/test/**';
+const TESTS = '{core,server,dev}/test/**';
 
 /** `*.data.test.ts` need the files in TEST_DATA_DIR; `*.system.test.ts` start built servers. */
 export default defineConfig({

@@ -21,14 +21,18 @@ function licences(inputs: string[]): string {
     .join('\n\n');
 }
 
-/** The root's `dependencies` hold native code or data files, and stay outside the bundle. */
-export function buildServer(): Promise<void> {
-  const sources = ['server/src', 'core/src', 'package.json', 'scripts/build-server.ts'];
-  return buildIfStale({ output: 'dist/server', sources }, async (outdir) => {
+/**
+ * Bundles the released server, or the one of `dev/` with the sample. The root's `dependencies` hold
+ * native code or data files, and stay outside the bundle.
+ */
+export function buildServer(name: 'server' | 'dev'): Promise<void> {
+  const folders = new Set([`${name}/src`, 'server/src', 'core/src']);
+  const sources = [...folders, 'package.json', 'scripts/build-server.ts'];
+  return buildIfStale({ output: `dist/${name}`, sources }, async (outdir) => {
     console.error('Building the server.');
     const { metafile } = await build({
       absWorkingDir: ROOT,
-      entryPoints: ['server/src/main.ts'],
+      entryPoints: [`${name}/src/main.ts`],
       outdir,
       bundle: true,
       splitting: true,

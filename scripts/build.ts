@@ -1,11 +1,12 @@
-// Builds what is out of date: `server`, `web`, or both when neither is named.
+// Builds those of the named parts that are out of date.
 import { buildServer } from './build-server';
 import { buildWeb } from './build-web';
 
-const named = process.argv[2];
+const named = process.argv.slice(2);
 try {
-  if (named !== 'web') await buildServer();
-  if (named !== 'server') await buildWeb();
+  if (named.includes('server')) await buildServer('server');
+  if (named.includes('dev')) await buildServer('dev');
+  if (named.includes('web')) await buildWeb();
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type * as LanNetwork from 'lan-network';
-import { EXPO_CLI, EXPO_SETTINGS, ROOT, SERVER_BUNDLE } from './project';
+import { EXPO_CLI, EXPO_SETTINGS, ROOT } from './project';
 
 // Expo finds its own address with this library, which is CommonJS only.
 const { lanNetwork } = createRequire(import.meta.url)('lan-network') as typeof LanNetwork;
@@ -11,7 +11,7 @@ const { address } = await lanNetwork();
 const apiUrl = process.env.API_URL ?? `http://${address}:${process.env.PORT ?? '4000'}`;
 console.log(`The app will use ${apiUrl}, unencrypted. Stay on a network that you trust.`);
 
-const server = spawn(process.execPath, [SERVER_BUNDLE], {
+const server = spawn(process.execPath, [join(ROOT, 'dist/dev/main.js')], {
   env: { HOST: '0.0.0.0', ...process.env, MODE: 'phone' },
   stdio: ['ignore', 'inherit', 'inherit'],
 });

@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { packageFile } from '../server/src/paths';
 
 export const ROOT = packageFile('');
-export const SERVER_BUNDLE = join(ROOT, 'dist/server/main.js');
 export const EXPO_CLI = createRequire(join(ROOT, 'mobile/')).resolve('expo/bin/cli');
 
 /** Expo's commands need no account and report to nobody. */

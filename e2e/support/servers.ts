@@ -1,15 +1,15 @@
 import { cp } from 'node:fs/promises';
-import { runAdmin, startServer } from '../../server/test/support/executable';
+import { runAdmin, startServer, WITH_SAMPLE } from '../../server/test/support/executable';
 import { createData } from '../../server/test/support/server-data';
 
-const sampleSetting = (sample: boolean) => ({ SAMPLE_DATA: sample ? '1' : '0' });
+const executable = (sample: boolean) => (sample ? WITH_SAMPLE : undefined);
 
 /** An embedded database after its first start, which is quicker to copy than to make again. */
 export async function createTemplate(sample: boolean) {
   const data = await createData(false);
-  const first = await startServer({ ...data.settings, ...sampleSetting(sample) });
+  const first = await startServer(data.settings, executable(sample));
   await first.stop();
-  return { ...data, firstOutput: first.output() };
+  return data;
 }
 
 /** The built server on data of its own. */
@@ -17,7 +17,7 @@ export async function serveAlone({ template, sample, serverSettings }) {
   const data = await createData();
   if (template) await cp(template.settings.DATA_DIR, data.settings.DATA_DIR, { recursive: true });
   const settings = { ...data.settings, ...serverSettings };
-  let running = await startServer({ ...settings, ...sampleSetting(sample && !template) });
+  let running = await startServer(settings, executable(sample));
   const { url, port } = running;
 
   async function start() {
@@ -26,8 +26,6 @@ export async function serveAlone({ template, sample, serverSettings }) {
 
   return {
     url,
-    /** What the first start printed, which holds the sample's sign-ins. */
-    firstOutput: template?.firstOutput ?? running.output(),
     output: () => running.output(),
     stop: () => running.stop(),
     start,

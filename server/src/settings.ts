@@ -15,7 +15,6 @@ export interface Settings {
   databaseUrl: string | null;
   /** The embedded database without a folder, for tests and the stand-in. */
   inMemory: boolean;
-  sampleData: boolean;
   rateLimits: boolean;
   tls: { certFile: string; keyFile: string } | null;
   /** The addresses whose `X-Forwarded-*` headers are believed. */
@@ -27,10 +26,10 @@ export interface Settings {
 const PORT_RULE = 'a number from 0 to 65535';
 const PROXY_RULE = 'the addresses or ranges of your proxies, such as 127.0.0.1 or 10.0.0.0/8';
 
-const toggle = z.stringbool({ error: 'on or off' }).default(true);
+export const toggle = z.stringbool({ error: 'on or off' }).default(true);
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
-const environment = z.object({
+const environment = {
   MODE: z.enum(['phone', 'production'], 'production, or unset').optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce
@@ -44,7 +43,6 @@ const environment = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'an address such as postgres://user:password@host/database')
     .optional(),
-  SAMPLE_DATA: toggle,
   RATE_LIMITS: toggle,
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
@@ -58,14 +56,18 @@ const environment = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
-});
-type Values = z.output<typeof environment>;
+};
+type Values = z.output<z.ZodObject<typeof environment>>;
 
-function parse(variables: NodeJS.ProcessEnv): Values {
+/** An empty variable counts as unset. A wrong one is thrown, with its name. */
+export function readVariables<Shape extends z.ZodRawShape>(
+  shape: Shape,
+  variables: NodeJS.ProcessEnv,
+): z.output<z.ZodObject<Shape>> {
   const trimmed = Object.entries(variables).map(([name, value]) => [name, value?.trim()]);
-  const { data, error } = environment.safeParse(
-    Object.fromEntries(trimmed.filter(([, value]) => value)),
-  );
+  const { data, error } = z
+    .object(shape)
+    .safeParse(Object.fromEntries(trimmed.filter(([, value]) => value)));
   if (data) return data;
   const lines = error.issues.map(({ path, message }) => `${String(path[0])} must be ${message}.`);
   throw new Error(lines.join('\n'));
@@ -93,7 +95,7 @@ function modeOf({ MODE, HOST, TRUST_PROXY }: Values): Mode {
 }
 
 export function readSettings(variables: NodeJS.ProcessEnv): Settings {
-  const values = parse(variables);
+  const values = readVariables(environment, variables);
   const mode = modeOf(values);
   const tls = together(values, ['TLS_CERT_FILE', 'TLS_KEY_FILE']);
   const s3 = together(values, [
@@ -109,7 +111,6 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     dataDir: resolve(values.DATA_DIR),
     databaseUrl: values.DATABASE_URL ?? null,
     inMemory: false,
-    sampleData: values.SAMPLE_DATA && mode !== 'production',
     rateLimits: values.RATE_LIMITS,
     tls: tls && { certFile: tls.TLS_CERT_FILE, keyFile: tls.TLS_KEY_FILE },
     proxies: values.TRUST_PROXY,

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { buildApp } from '../src/app';
 import { venueChanges, venues } from '../src/db/schema';
 import { transact } from '../src/db/transact';
-import { localClient } from '../src/http/local-client';
+import { localClient } from '../../dev/src/local-client';
 import { openServices } from '../src/services';
 import { allPages, PASSWORD, sharedCommunity } from './support/community';
 import { postgresUrl } from './support/database';

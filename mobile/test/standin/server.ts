@@ -7,7 +7,7 @@ import { pathOf } from '@food/core';
 
 /** Starts what `npm run stand-in` starts, on a free port. */
 export async function startStandIn() {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/standin/main.ts'], {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/src/standin/main.ts'], {
     cwd: join(__dirname, '../../..'),
     env: { ...process.env, PORT: '0', SAMPLE_DATA: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { readAccountSettings } from '../../src/account/settings';
 import { socialAttempts } from '../../src/db/schema';
-import { localClient } from '../../src/http/local-client';
+import { localClient } from '../../../dev/src/local-client';
 import { startApple } from '../support/apple';
 import { sharedCommunity } from '../support/community';
 import { startIdentityProvider } from '../support/identity-provider';

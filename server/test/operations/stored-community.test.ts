@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { api } from '@food/core';
 import { expect, test } from 'vitest';
-import { localClient } from '../../src/http/local-client';
+import { localClient } from '../../../dev/src/local-client';
 import { buildApp } from '../../src/app';
 import { populate } from '../requests/world';
 import { openCommunity, PASSWORD, sharedCommunity } from '../support/community';

@@ -1,5 +1,5 @@
 import { api } from '@food/core';
-import { localClient } from '../../src/http/local-client';
+import { localClient } from '../../../dev/src/local-client';
 import { PASSWORD } from '../support/community';
 import { addModerator, block, report } from '../support/moderation';
 import { addOffer, claimVenue, decideClaim } from '../support/owners';

@@ -5,7 +5,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { venues } from '../../src/db/schema';
 import { transact } from '../../src/db/transact';
 import { dishCards, venueCards } from '../../src/discovery/cards';
-import { seededDice } from '../../src/sample/dice';
+import { seededDice } from '../../../dev/src/sample/dice';
 import { bestResults } from '../../src/search/best';
 import { Standings } from '../../src/search/standings';
 import { readingsOf, spellingsOf } from '../../src/search/terms';

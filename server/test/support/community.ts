@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll } from 'vitest';
 import { buildApp } from '../../src/app';
 import { features } from '../../src/features';
-import { localClient } from '../../src/http/local-client';
+import { localClient } from '../../../dev/src/local-client';
 import { openServices } from '../../src/services';
 import { readSettings } from '../../src/settings';
 import { createDatabase, postgresUrl } from './database';

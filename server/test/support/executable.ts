@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { packageFile } from '../../src/paths';
 
 const BUILT = [process.execPath, packageFile('dist/server/main.js')];
+/** What `npm start` runs, which offers the sample. */
+export const WITH_SAMPLE = [process.execPath, packageFile('dist/dev/main.js')];
 
 /** The tester's own settings, such as a DATABASE_URL, must never reach a server under test. */
 const { PATH, HOME, TMPDIR, SystemRoot } = process.env;

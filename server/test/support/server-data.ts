@@ -11,7 +11,6 @@ export async function createData(onPostgres = Boolean(postgresUrl)) {
     settings: {
       DATA_DIR: folder,
       DATABASE_URL: database?.url,
-      SAMPLE_DATA: '0',
       RATE_LIMITS: 'off',
     },
     async remove() {

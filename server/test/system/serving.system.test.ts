@@ -8,7 +8,7 @@ import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { users } from '../../src/db/schema';
 import { postgresUrl } from '../support/database';
-import { runExecutable } from '../support/executable';
+import { runExecutable, WITH_SAMPLE } from '../support/executable';
 import { signUpAt } from '../support/http-client';
 import { dataForTest, inspect, serverForTest } from './running';
 
@@ -34,7 +34,10 @@ test.runIf(postgresUrl)(
     const wrong = await runExecutable({ ...settings, TLS_CERT_FILE: key, TLS_KEY_FILE: key });
     expect(wrong.output).toMatch(/^Cannot use TLS_CERT_FILE/);
 
-    const server = await serverForTest({ ...settings, TLS_CERT_FILE: cert, TLS_KEY_FILE: key });
+    const server = await serverForTest(
+      { ...settings, TLS_CERT_FILE: cert, TLS_KEY_FILE: key },
+      WITH_SAMPLE,
+    );
     const [response] = await once(
       get(`${server.url}/v1/me`, { ca: readFileSync(cert) }),
       'response',

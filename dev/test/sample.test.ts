@@ -3,12 +3,12 @@ import { join } from 'node:path';
 import { api, TIERS, tierFor } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { buildApp } from '../src/app';
-import { rowsOf } from '../src/db/database';
-import { users } from '../src/db/schema';
-import { localClient } from '../src/http/local-client';
+import { buildApp } from '../../server/src/app';
+import { rowsOf } from '../../server/src/db/database';
+import { users } from '../../server/src/db/schema';
+import { localClient } from '../src/local-client';
 import { offerSample } from '../src/sample/load';
-import { allPages, sharedCommunity } from './support/community';
+import { allPages, sharedCommunity } from '../../server/test/support/community';
 
 const community = sharedCommunity();
 let app, diner, owner, moderator;
@@ -18,7 +18,9 @@ const distinct = (items) => [...new Set(items)].sort();
 beforeAll(async () => {
   const { services } = community;
   vi.spyOn(console, 'log').mockImplementation(() => undefined);
-  await offerSample(services, buildApp);
+  await offerSample(services, { SAMPLE_DATA: '0' });
+  expect(await services.db.$count(users)).toBe(0);
+  await offerSample(services, {});
   // As at a real start, the ranking is built after the sample.
   app = await buildApp({ ...services, venueListeners: new Set() });
   const record = await readFile(join(services.settings.dataDir, 'sample-sign-ins.txt'), 'utf8');
@@ -86,12 +88,15 @@ test('the moderator has a claim and three reported items to decide', async () =>
   ]);
 });
 
-test('its figures are right, it syncs again afterwards, and removing it leaves nothing', async () => {
+test('its figures are right, it syncs again afterwards, and removing it is for good', async () => {
   const { db, services } = community;
   await community.admin('verify');
   const changed = sql`select from pg_settings where name = 'synchronous_commit' and setting <> reset_val`;
   expect(await rowsOf(db, changed)).toEqual([]);
   await community.admin('remove-sample');
+  console.log.mockClear();
+  await offerSample(services, {});
+  expect(console.log).not.toHaveBeenCalled();
   for (const table of [
     'users',
     'venues',

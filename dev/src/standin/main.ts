@@ -1,8 +1,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { serve } from '../cli/serve';
-import { readSettings } from '../settings';
+import { buildApp } from '../../../server/src/app';
+import { serve } from '../../../server/src/cli/serve';
+import { readSettings } from '../../../server/src/settings';
+import { offerSample } from '../sample/load';
 import { addFaults, FAULTS_PATH } from './faults';
 
 const dataDir = mkdtempSync(join(tmpdir(), 'food-stand-in-'));
@@ -11,7 +13,11 @@ process.on('exit', () => {
 });
 
 // Anyone who reaches the switches can use them, so it stays on loopback and away from real data.
-const { PORT, SAMPLE_DATA } = process.env;
-const settings = readSettings({ PORT, SAMPLE_DATA, DATA_DIR: dataDir, RATE_LIMITS: 'off' });
-await serve({ ...settings, inMemory: true }, addFaults);
+const settings = readSettings({ PORT: process.env.PORT, DATA_DIR: dataDir, RATE_LIMITS: 'off' });
+await serve({ ...settings, inMemory: true }, async (services) => {
+  await offerSample(services, process.env);
+  const app = await buildApp(services);
+  addFaults(app);
+  return app;
+});
 console.log(`This stand-in forgets everything when it stops. Its switches are at ${FAULTS_PATH}.`);

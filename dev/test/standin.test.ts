@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { addFaults, FAULTS_PATH } from '../src/standin/faults';
-import { openCommunity } from './support/community';
+import { openCommunity } from '../../server/test/support/community';
 
 let community, address, ana;
 beforeAll(async () => {

@@ -1,10 +1,10 @@
 import { api, fromValues, type Cuisine } from '@food/core';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { newSecret } from '../auth/sessions';
-import type { Db } from '../db/database';
-import { users } from '../db/schema';
-import { localClient, type LocalClient } from '../http/local-client';
+import { newSecret } from '../../../server/src/auth/sessions';
+import type { Db } from '../../../server/src/db/database';
+import { users } from '../../../server/src/db/schema';
+import { localClient, type LocalClient } from '../local-client';
 import type { Dice } from './dice';
 import { valuesOf } from './menus';
 import { personas, type Persona } from './voices';

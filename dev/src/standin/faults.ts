@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fieldMessages } from '@food/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { invalid } from '../http/refusal';
+import { invalid } from '../../../server/src/http/refusal';
 
 export const FAULTS_PATH = '/stand-in/faults';
 
