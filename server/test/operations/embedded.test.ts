@@ -16,7 +16,6 @@ describe('the embedded database', () => {
     fs.writeFileSync(join(folder, 'unfinished'), '');
 
     const { client, close } = await openEmbedded(folder);
-    await client.exec('create extension pg_trgm; create extension btree_gin');
     const { rows } = await client.query(
       `select 7::int8 as big, 2.5::numeric as exact, current_setting('timezone') as zone`,
     );
@@ -55,6 +54,23 @@ describe('the embedded database', () => {
     const shares = answers.map((answer) => (answer.rows ? answer.rows[0].share : answer));
     expect(shares).toEqual([6, '22012', null, 4, '22012', 3]);
     expect(kept.rows).toEqual([{ count: 1 }]);
+  });
+
+  test('keeps a query out of a transaction that is open', async () => {
+    const { client, close } = await openEmbedded(null);
+    await client.exec('create table notes (text text)');
+    let outside;
+    const undone = client.transaction(async (open) => {
+      await open.query(`insert into notes values ('inside')`);
+      outside = client.query(`insert into notes values ('outside')`);
+      await open.query('select 1');
+      throw new Error('undo');
+    });
+    await expect(undone).rejects.toThrow('undo');
+    await outside;
+    const { rows } = await client.query('select text from notes');
+    await close();
+    expect(rows).toEqual([{ text: 'outside' }]);
   });
 
   test('refuses a second process, and opens with every commit once the first is killed', async () => {
