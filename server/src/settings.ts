@@ -65,10 +65,10 @@ export function readVariables<Shape extends z.ZodRawShape>(
   variables: NodeJS.ProcessEnv,
 ): z.output<z.ZodObject<Shape>> {
   const trimmed = Object.entries(variables).map(([name, value]) => [name, value?.trim()]);
-  const { data, error } = z
+  const { success, data, error } = z
     .object(shape)
     .safeParse(Object.fromEntries(trimmed.filter(([, value]) => value)));
-  if (data) return data;
+  if (success) return data;
   const lines = error.issues.map(({ path, message }) => `${String(path[0])} must be ${message}.`);
   throw new Error(lines.join('\n'));
 }
