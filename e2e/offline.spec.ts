@@ -36,7 +36,7 @@ test('check 10: a post made offline waits through a reload, then reaches followe
   await bruno.call(api.follow, { params: { handle: 'ana' } });
   await openAs(ana, '/profile');
   // The name comes from the session. Leaving before the answers would cancel them, and save nothing.
-  await expect(button(page, '0 Followers')).toBeVisible();
+  await expect(button(page, '1 Follower')).toBeVisible();
   await expect(shown(page, 'Start your food diary')).toBeVisible();
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(shown(page, 'Tasca Funda')).toBeVisible();

@@ -208,7 +208,7 @@ test("another's profile, from a shared link", async ({ page, context, diner, ope
     await route.continue();
   });
   await button(page, 'Follow Ben').click();
-  await button(page, /^1 Followers/).click();
+  await button(page, /^1 Follower$/).click();
   await expect(page.getByText('@ana')).toBeVisible();
   await expectAccessible(page);
 });
@@ -236,7 +236,7 @@ test('editing the profile', async ({ page, diner, openAs }) => {
 
   await expect(page.getByText('@ana_eats', { exact: true })).toBeVisible();
   await expect(page.getByText('Chilli first.')).toBeVisible();
-  await expect(button(page, /^1 Followers/)).toBeVisible();
+  await expect(button(page, /^1 Follower$/)).toBeVisible();
   const { avatarPath } = await ana.call(api.getMe);
   const avatar = await page.request.get(`/v1/media/${avatarPath}?size=full`);
   expect(await sharp(await avatar.body()).metadata()).toMatchObject({ width: 600, height: 600 });

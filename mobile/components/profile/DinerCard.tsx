@@ -76,7 +76,7 @@ function Figures({ profile, own }: { profile: Profile; own: boolean }): ReactEle
     <View className="flex-row flex-wrap gap-2">
       <StatTile
         value={profile.followerCount}
-        label={t('profile.followers')}
+        label={t('profile.followerCount', { count: profile.followerCount })}
         onPress={() => nav.push('People', { handle, list: 'followers' })}
       />
       <StatTile
@@ -87,7 +87,7 @@ function Figures({ profile, own }: { profile: Profile; own: boolean }): ReactEle
       {!own && (
         <StatTile
           value={profile.reviewCount}
-          label={t('profile.reviews')}
+          label={t('profile.reviewCount', { count: profile.reviewCount })}
           onPress={() => nav.push('DinerReviews', { handle })}
         />
       )}
