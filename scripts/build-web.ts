@@ -2,10 +2,25 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
 import { EXPO_CLI, EXPO_SETTINGS, ROOT, runNode } from './project';
 import { buildIfStale } from './stale';
 
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/** Metro keeps all that a library exports, and three quarters of zod are unused. esbuild drops them. */
+async function bundleCore(): Promise<string> {
+  const outfile = join(ROOT, 'core/dist/web.js');
+  await build({
+    entryPoints: [join(ROOT, 'core/src/index.ts')],
+    outfile,
+    bundle: true,
+    format: 'esm',
+    // The app uses it too.
+    external: ['date-fns'],
+  });
+  return outfile;
+}
 
 /** The server sends these copies as they are, and spends no time compressing. */
 async function precompress(folder: string): Promise<void> {
@@ -24,32 +39,16 @@ async function precompress(folder: string): Promise<void> {
   );
 }
 
-const addToHead = (page: string, tags: string): string => page.replace('</head>', `${tags}</head>`);
-
-/**
- * Expo puts what later screens share into one script, and has the page load it first although no
- * first screen uses it. The page only names it here, and `sharedScript.web.ts` fetches it.
- */
-function postponeSharedScript(page: string): string {
-  const [tag, address] = /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/.exec(page) ?? [];
-  if (!tag) throw new Error('The page does not load a shared script the way that Expo used to.');
-  return addToHead(page.replace(tag, ''), `<meta name="shared-script" content="${address}">`);
-}
-
 /** The app draws nothing without its fonts, and would only ask for them once its script has run. */
-function preloadFonts(page: string, files: string[]): string {
-  const links = files
+async function preloadFonts(folder: string): Promise<void> {
+  const path = join(folder, 'index.html');
+  const links = (await readdir(folder, { recursive: true }))
     .filter((file) => file.endsWith('.ttf'))
     .map(
       (file) => `<link rel="preload" as="font" href="/${file.replaceAll(sep, '/')}" crossorigin>`,
     );
-  return addToHead(page, links.join(''));
-}
-
-async function arrangeLoading(folder: string): Promise<void> {
-  const path = join(folder, 'index.html');
-  const page = postponeSharedScript(await readFile(path, 'utf8'));
-  await writeFile(path, preloadFonts(page, await readdir(folder, { recursive: true })));
+  const page = await readFile(path, 'utf8');
+  await writeFile(path, page.replace('</head>', `${links.join('')}</head>`));
 }
 
 /** `FAST_BUILD=1` leaves the app unminified and uncompressed, for work on screens. */
@@ -65,11 +64,16 @@ export function buildWeb(): Promise<void> {
     const options = ['--platform=web', `--output-dir=${folder}`, ...(fast ? ['--no-minify'] : [])];
     const built = await runNode([EXPO_CLI, 'export', ...options], {
       cwd: join(ROOT, 'mobile'),
-      env: { ...process.env, ...EXPO_SETTINGS, API_URL: undefined },
+      env: {
+        ...process.env,
+        ...EXPO_SETTINGS,
+        API_URL: undefined,
+        CORE_BUNDLE: await bundleCore(),
+      },
       stdio: ['ignore', process.stderr, process.stderr],
     });
     if (!built) throw new Error('The web build failed.');
-    await arrangeLoading(folder);
+    await preloadFonts(folder);
     if (!fast) await precompress(folder);
   });
 }

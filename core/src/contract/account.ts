@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { cancelDeletion, email, newcomer, newPassword, password, signedIn } from './auth';
 import { route } from './route';
 import { done } from './shapes';

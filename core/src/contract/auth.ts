@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ROLES } from '../kinds';
 import { TEXT_LIMITS } from '../limits';
 import { handle, line, tasteProfile } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { VENUE_KINDS } from '../kinds';
 import { DIMENSIONS } from '../taste';
 import { cuisine, dietaryFlag } from './fields';

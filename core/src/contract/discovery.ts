@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DIETARY_SOURCES, VENUE_KINDS } from '../kinds';
 import { DIMENSIONS, mapDimensions, TASTE_MAX } from '../taste';
 import { dishCard, tasteGap, venueCard, venueRef } from './cards';

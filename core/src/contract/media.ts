@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { mediaPath } from './fields';
 import { route } from './route';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { REPORT_TARGETS } from '../kinds';
 import { TEXT_LIMITS } from '../limits';
 import { byHandle, byId, id, pageQuery, prose } from './fields';

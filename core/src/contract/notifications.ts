@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { NOTIFICATION_TYPES, REPORT_TARGETS } from '../kinds';
 import { venueRef } from './cards';
 import { id, pageQuery } from './fields';

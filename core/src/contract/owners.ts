@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { TEXT_LIMITS } from '../limits';
 import { CLAIM_STATUSES, OFFER_STATUSES } from '../owners';
 import { venueCard, venueRef } from './cards';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { VENUE_KINDS } from '../kinds';
 import { MAX_PHOTOS, TEXT_LIMITS } from '../limits';
 import { me } from './auth';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { POINT_KINDS } from '../points';
 import { pageQuery } from './fields';
 import { route } from './route';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_PHOTOS, TEXT_LIMITS } from '../limits';
 import { dishRef, venueCard, venueRef } from './cards';
 import { byHandle, byId, id, mediaPath, pageQuery, prose, scopeQuery } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { TEXT_LIMITS } from '../limits';
 import { dishRef, venueCard } from './cards';
 import { byHandle, cityId, id, pageQuery, positionQuery, prose, queryFlag } from './fields';

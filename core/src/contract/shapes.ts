@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { TIERS } from '../points';
 
 /** The answer of a write that has nothing to tell. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { dishCard, venueCard } from './cards';
 import { pageQuery, queryFlag, scopeQuery } from './fields';
 import { listedPerson } from './profiles';
