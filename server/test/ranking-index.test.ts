@@ -61,12 +61,13 @@ const ranking = fc.record({
 function venueOf(number, { spot: { cityId: city, pin }, unpinned, menu, ...traits }) {
   const dishes = menu.map((tags, place) => ({
     id: idOf(number * 10 + place),
+    name: 'Soup',
     tags,
     tagCount: tags.length,
     tagSums: tags[0].map((_, at) => tags.reduce((sum, tag) => sum + tag[at], 0)),
   }));
   const place = { cityId: city, cityCentre: CITIES[city], pin: unpinned ? null : pin };
-  return { id: idOf(number), ...traits, ...place, dishes };
+  return { id: idOf(number), name: 'Tasca', ...traits, ...place, dishes };
 }
 
 function everyPage(pageAfter) {

@@ -1,6 +1,6 @@
 import type { Db } from '../db/database';
 import type { Rank } from '../discovery/ranking/shortlist';
-import { fittingAmong, fittingNames, placeQueries, type Wanted } from './fitting';
+import { fittingAmong, fittingNames, placeGroups, type Group, type Wanted } from './fitting';
 import type { Standings, Stretch } from './standings';
 import { termsOf } from './terms';
 
@@ -18,7 +18,7 @@ export interface Effort {
   mostSteps: number;
 }
 
-const EFFORT: Effort = { fewNames: 500, firstSteps: 600, mostSteps: 4000 };
+const EFFORT: Effort = { fewNames: 500, firstSteps: 80, mostSteps: 4000 };
 
 const STARTS_GROUP = 1;
 
@@ -32,11 +32,11 @@ function isBroad(typed: string): boolean {
 
 /**
  * Where many names fit, some of the viewer's best matches are among them. So this walks down the
- * ranking and asks only which of those fit. Null where they prove too rare to fill the page.
+ * ranking and asks which of those with the marks fit. Null where they are too rare to fill the page.
  */
 async function walk(
   db: Db,
-  query: string,
+  { query, marks }: Group,
   standings: Standings,
   { after, size }: Stretch,
   { firstSteps, mostSteps }: Effort,
@@ -44,7 +44,7 @@ async function walk(
   const found: Rank[] = [];
   let next: Stretch = { after, size: firstSteps };
   for (let walked = next.size; walked <= mostSteps; walked += next.size) {
-    const leaders = standings.leaders(next);
+    const leaders = standings.leaders(marks, next);
     const fitting = await fittingAmong(
       db,
       query,
@@ -72,21 +72,23 @@ export async function bestResults(
   effort = EFFORT,
 ): Promise<Result[]> {
   const firstGroup = after?.group ?? 0;
-  const queries = (await placeQueries(db, wanted)).map((query, group) =>
-    group < firstGroup ? null : query,
+  const groups = (await placeGroups(db, wanted)).map((sought, group) =>
+    group < firstGroup ? null : sought,
   );
+  const queries = groups.map((sought) => sought && sought.query);
   const counted = isBroad(wanted.q) ? queries.slice(0, STARTS_GROUP) : queries;
   const few = await fittingNames(db, counted, effort.fewNames);
 
   const results: Result[] = [];
-  for (const [group, query] of queries.entries()) {
+  for (const [group, sought] of groups.entries()) {
     const stretch = { after: group === firstGroup ? after : null, size: size - results.length };
-    if (query === null || stretch.size === 0) continue;
+    if (sought === null || stretch.size === 0) continue;
+    const { query } = sought;
     const uncounted = group > STARTS_GROUP && group >= counted.length;
     const names = uncounted ? (await fittingNames(db, [query], effort.fewNames))[0] : few[group];
     const ranks = names
       ? standings.bestOf(names, stretch)
-      : ((await walk(db, query, standings, stretch, effort)) ??
+      : ((await walk(db, sought, standings, stretch, effort)) ??
         standings.bestOf((await fittingNames(db, [query], null))[0] ?? [], stretch));
     results.push(...ranks.map((rank) => ({ ...rank, group })));
   }

@@ -1,8 +1,9 @@
-import type { Cuisine } from '@food/core';
+import { nameKey, type Cuisine } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { sqlStatement, type Db } from '../db/database';
 import { venueVisible } from '../db/visibility';
 import { cuisineKey, folderOf, groupQueries, lexeme, type PlaceKind } from './lexemes';
+import { marksOfQuery } from './marks';
 import { readingsOf, spellingsOf, termsOf } from './terms';
 
 // What the database knows: which names fit the words and the filters.
@@ -35,8 +36,14 @@ async function corrections(db: Db, typed: string): Promise<(term: string) => str
   };
 }
 
+export interface Group {
+  query: string;
+  /** Every name that fits the query has these. */
+  marks: number;
+}
+
 /** The `groupQueries` of a search for places, with its filters. */
-export async function placeQueries(db: Db, wanted: Wanted): Promise<(string | null)[]> {
+export async function placeGroups(db: Db, wanted: Wanted): Promise<(Group | null)[]> {
   const { q, kinds, cityId, cuisine } = wanted;
   const corrected = await corrections(db, q);
   const [first = [], ...others] = kinds.map((kind) => {
@@ -44,8 +51,11 @@ export async function placeQueries(db: Db, wanted: Wanted): Promise<(string | nu
     const filter = cuisine ? ` & ${lexeme(cuisineKey(cuisine), folder)}` : '';
     return groupQueries(q, corrected, folder).map((query) => query && query + filter);
   });
-  return first.map(
-    (query, group) => query && [query, ...others.map((other) => other[group])].join(' | '),
+  const marks = [marksOfQuery(nameKey(q)), marksOfQuery(q), marksOfQuery(q, corrected)];
+  return marks.map((each, group) =>
+    first[group]
+      ? { query: [first, ...others].map((queries) => queries[group]).join(' | '), marks: each }
+      : null,
   );
 }
 

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { nameKey, type Cuisine } from '@food/core';
-import { termsOf } from './terms';
+import { termsOf, termsOfName } from './terms';
 
 // How names are written into a `tsvector`, and typed text into a `tsquery`. What is not a term
 // starts with punctuation, which folding removes from text, so no prefix of a term reaches it.
@@ -33,9 +33,8 @@ function wholeNameKey(name: string): string {
   return `!${hash('sha1', nameKey(name), 'base64url').slice(0, 12)}`;
 }
 
-/** The name without its spaces lets "phoduc" and "blt" find "Phở Đức" and "B.L.T.". */
 export function keysOfName(name: string): string[] {
-  return [wholeNameKey(name), ...termsOf(`${name} ${nameKey(name)}`)];
+  return [wholeNameKey(name), ...termsOfName(name)];
 }
 
 /**

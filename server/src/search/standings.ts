@@ -52,11 +52,11 @@ export class Standings {
     return list.entries;
   }
 
-  /** The best of all places that pass the filters and have a match, whatever their names. */
-  leaders({ after, size }: Stretch): Rank[] {
+  /** The best of all places that pass the filters and have a match and these marks. */
+  leaders(marks: number, { after, size }: Stretch): Rank[] {
     const { index, palate, origin } = this;
     const { kinds, cityId, cuisine } = this.wanted;
-    const ranking = { scope: { cityId, origin, unbounded: true }, cuisine, after, size };
+    const ranking = { scope: { cityId, origin, unbounded: true }, cuisine, marks, after, size };
     const list = new Shortlist<Rank>(size, null);
     const venues = kinds.includes('venue') ? rankVenues(index, palate, ranking) : [];
     const dishes =

@@ -1,4 +1,4 @@
-import { fold } from '@food/core';
+import { fold, nameKey } from '@food/core';
 
 /** Scripts that put no space between words. */
 const UNSPACED_RUN =
@@ -30,6 +30,11 @@ export function termsOf(text: string): string[] {
     .filter(Boolean)
     .map((term) => characters(term).slice(0, MAX_TERM_LENGTH).join(''));
   return [...new Set(terms)];
+}
+
+/** The name without its spaces lets "phoduc" and "blt" find "Phở Đức" and "B.L.T.". */
+export function termsOfName(name: string): string[] {
+  return termsOf(`${name} ${nameKey(name)}`);
 }
 
 /** Stands for any one letter. Folding removes it from text, so no term holds it. */

@@ -1,5 +1,7 @@
 import { DIMENSIONS, MAX_DISTANCE, percentAtDistance, TASTE_MAX, type Tags } from '@food/core';
 import { codeOfValues } from '../../figures/taste-code';
+import { marksOfName } from '../../search/marks';
+import type { TastedDish } from './dish-table';
 
 // Each dimension is cut into three bands, and so all tastes into 729 cells. The best dishes for a
 // diner lie in the few cells around their taste, and the other cells need no look.
@@ -44,17 +46,17 @@ function bitCount(word: number): number {
 const PERCENT_AT_STEPS = Uint8Array.from({ length: MAX_DISTANCE + 1 }, (_, steps) =>
   percentAtDistance(steps, 1),
 );
-const WORDS = 4;
+const WORDS = 5;
 
 /**
- * The dishes of one cell. Each has its venue's slot, its place in the menu, and the taste codes of
- * its means rounded down and up, by which most are ruled out without a look at their sums.
+ * The dishes of one cell. Each has its venue's slot and its place in the menu. The taste codes of its
+ * means rounded down and up, and its name's marks, rule most out without a look at their sums.
  */
 export class Cell {
   size = 0;
   private words = new Int32Array(WORDS);
 
-  add(slot: number, place: number, { tagSums, tagCount }: Tags): void {
+  add(slot: number, place: number, { tagSums, tagCount, name }: TastedDish): void {
     if (this.size * WORDS === this.words.length) {
       const larger = new Int32Array(Math.ceil(this.size * 1.25) * WORDS);
       larger.set(this.words);
@@ -62,7 +64,7 @@ export class Cell {
     }
     const means = Array.from(tagSums, (sum) => sum / tagCount);
     const codes = [Math.floor, Math.ceil].map((round) => codeOfValues(means.map(round)));
-    this.words.set([slot, place, ...codes], this.size * WORDS);
+    this.words.set([slot, place, ...codes, marksOfName(name)], this.size * WORDS);
     this.size += 1;
   }
 
@@ -80,6 +82,10 @@ export class Cell {
 
   place(at: number): number {
     return this.words[at * WORDS + 1] ?? 0;
+  }
+
+  marks(at: number): number {
+    return this.words[at * WORDS + 4] ?? 0;
   }
 
   /** No less than the dish's match, from the whole steps by which the taste with this code misses. */

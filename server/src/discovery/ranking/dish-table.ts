@@ -1,6 +1,6 @@
 import { closeness, DIMENSIONS, type Tags } from '@food/core';
 
-export type TastedDish = Tags & { id: string };
+export type TastedDish = Tags & { id: string; name: string };
 
 const COUNT = DIMENSIONS.length;
 const ID = COUNT + 1;

@@ -10,10 +10,10 @@ function position(table: string): SQL {
     then json_build_object('lat', ${table}.lat, 'lon', ${table}.lon) end`);
 }
 
-const rankedVenues = sql`select v.id, v.city_id as "cityId", v.kind, v.cuisines, v.dietary,
+const rankedVenues = sql`select v.id, v.name, v.city_id as "cityId", v.kind, v.cuisines, v.dietary,
     v.status = 'hidden' as hidden, ${position('v')} as pin, ${position('c')} as "cityCentre",
-    (select coalesce(json_agg(json_build_object(
-        'id', d.id, 'tagCount', d.tag_count, 'tagSums', d.tag_sums) order by d.id), '[]')
+    (select coalesce(json_agg(json_build_object('id', d.id, 'name', d.name,
+        'tagCount', d.tag_count, 'tagSums', d.tag_sums) order by d.id), '[]')
       from dishes d
       where d.venue_id = v.id and d.tag_count >= ${sql.raw(String(MIN_TAGS))}) as dishes
   from venues v join cities c on c.id = v.city_id`;

@@ -20,6 +20,8 @@ export interface Ranking {
   cuisine?: Cuisine;
   dietary?: readonly DietaryFlag[];
   tastedOnly?: boolean;
+  /** Only names with all these bits of `marksOfName`. */
+  marks?: number;
   after: Rank | null;
   size: number;
 }
@@ -33,10 +35,11 @@ interface Sweep {
   wanted: number;
   /** Where given, it must also serve this cuisine. */
   served: Traits | undefined;
+  marks: number;
 }
 
 function sweepsOf(index: VenueIndex, ranking: Ranking): Sweep[] {
-  const { scope, kind, cuisine, dietary = [], tastedOnly } = ranking;
+  const { scope, kind, cuisine, dietary = [], tastedOnly, marks = 0 } = ranking;
   const from = pointOf(scope.origin);
   const required = (tastedOnly ? TASTED : 0) | traitsOf({ cuisines: [], dietary }).dietary;
   const mask = HIDDEN | required | (kind ? CAFE : 0);
@@ -45,7 +48,7 @@ function sweepsOf(index: VenueIndex, ranking: Ranking): Sweep[] {
   const sweeps: Sweep[] = [];
   for (const area of index.areas.values()) {
     const reach = area.reach(scope, from);
-    if (reach) sweeps.push({ area, reach, from, mask, wanted, served });
+    if (reach) sweeps.push({ area, reach, from, mask, wanted, served, marks });
   }
   return sweeps;
 }
@@ -71,10 +74,11 @@ export function outclassed(
 function sweepVenues(
   index: VenueIndex,
   palate: Palate | null,
-  { area, reach, from, mask, wanted, served }: Sweep,
+  { area, reach, from, mask, wanted, served, marks }: Sweep,
   list: Shortlist<Rank>,
 ): void {
   for (const slot of area.slots) {
+    if (marks !== 0 && (index.marks(slot) & marks) !== marks) continue;
     const ruledOut = palate
       ? outclassed(index, slot, palate, list.floor)
       : index.surelyBeyond(slot, from, list.furthest);
@@ -101,12 +105,12 @@ function sweepDishes(
   values: readonly number[],
   code: number,
   cell: Cell,
-  { reach, from, mask, wanted, served }: Sweep,
+  { reach, from, mask, wanted, served, marks }: Sweep,
   list: Shortlist<Rank>,
 ): void {
   const { dishes } = index;
   for (let at = 0; at < cell.size; at += 1) {
-    if (cell.ceiling(at, code) < list.floor) continue;
+    if ((cell.marks(at) & marks) !== marks || cell.ceiling(at, code) < list.floor) continue;
     const slot = cell.slot(at);
     const row = index.firstDish(slot) + cell.place(at);
     const percent = dishes.percent(row, values);

@@ -6,6 +6,7 @@ import {
   type Tags,
   type VenueKind,
 } from '@food/core';
+import { marksOfName } from '../../search/marks';
 import { Area } from './areas';
 import { BOUND_BYTES, writeBounds } from './bounds';
 import { Cell, cellOf } from './cells';
@@ -16,6 +17,7 @@ import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './trai
 /** All that a venue's rank depends on. */
 export interface RankedVenue {
   id: string;
+  name: string;
   cityId: string;
   cityCentre: Position | null;
   pin: Position | null;
@@ -32,7 +34,8 @@ const HIGH_CUISINES = 1;
 const FLAGS = 2;
 const FIRST_DISH = 3;
 const DISH_COUNT = 4;
-const WORDS = 5;
+const MARKS = 5;
+const WORDS = 6;
 const AXES = 3;
 
 const GROWTH = 1.25;
@@ -91,6 +94,10 @@ export class VenueIndex {
     return this.words[slot * WORDS + DISH_COUNT] ?? 0;
   }
 
+  marks(slot: number): number {
+    return this.words[slot * WORDS + MARKS] ?? 0;
+  }
+
   meters(slot: number, from: Point): number {
     return metersTo(from, this.points, slot * AXES);
   }
@@ -135,6 +142,7 @@ export class VenueIndex {
       this.dishes.write(first + offset, dish);
     });
     this.words.set([lowCuisines, highCuisines, flags, first, venue.dishes.length], slot * WORDS);
+    this.words[slot * WORDS + MARKS] = marksOfName(venue.name);
     this.points.set(pointOf(venue.pin), slot * AXES);
     writeBounds(venue.dishes, this.meanDistances, slot);
     this.settle(slot, venue);
