@@ -155,7 +155,7 @@ test.describe('with a position', () => {
       'Much hotter than you like',
     );
     await expect(page.getByRole('button', { name: /^Red Lantern/ })).toContainText(
-      /400 m.*Order: Noodles/,
+      /400\sm.*Order: Noodles/,
     );
     await expect(page.getByText('Nut-free not confirmed')).toHaveCount(2);
     await expectAccessible(page);

@@ -70,7 +70,7 @@ export function MatchRow({
         <BadgeLine item={item}>{badge || <MatchLabel item={item} />}</BadgeLine>
       ) : (
         noteBelow && (
-          <View className="pl-[68px]">
+          <View className={leading ? 'pl-[100px]' : 'pl-[68px]'}>
             <FitNote item={item} />
           </View>
         )

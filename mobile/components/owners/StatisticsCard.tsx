@@ -44,7 +44,11 @@ export function StatisticsCard({ statistics }: { statistics: VenueStatistics }):
       <SectionTitle title={t('owners.statistics.title', { days: STATISTICS_DAYS })} />
       <View className="flex-row flex-wrap gap-1.5">
         {(['views', 'saves', 'reviews'] as const).map((kind) => (
-          <StatTile key={kind} value={statistics[kind]} label={t(`owners.statistics.${kind}`)} />
+          <StatTile
+            key={kind}
+            value={statistics[kind]}
+            label={t(`owners.statistics.${kind}`, { count: statistics[kind] })}
+          />
         ))}
         <StatTile
           value={

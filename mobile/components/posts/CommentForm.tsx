@@ -40,7 +40,7 @@ export function CommentForm({ postId, onSent, fieldRef }: Props): ReactElement {
         }
         style={{ minHeight: HEIGHT.least, maxHeight: HEIGHT.most }}
         label={t('posts.comments.field')}
-        placeholder={t('posts.comments.field')}
+        placeholder={t('posts.comments.placeholder')}
         value={text}
         onChangeText={(typed) => {
           add.reset();

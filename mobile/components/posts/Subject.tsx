@@ -13,7 +13,8 @@ type Props = { venue: VenueRef; dish?: undefined } | { dish: DishRef; venue?: un
 /** The venue or dish that a post is about, with the viewer's match. */
 export function Subject(subject: Props): ReactElement {
   const nav = useNav();
-  const item = subject.venue ?? subject.dish;
+  // A dish stands under its venue, which has already named the unconfirmed needs.
+  const item = subject.venue ?? { ...subject.dish, fit: { ...subject.dish.fit, unconfirmed: [] } };
   const cramped = useCramped();
   return (
     <View>
@@ -21,7 +22,7 @@ export function Subject(subject: Props): ReactElement {
         <Touch
           role="link"
           onPress={() => nav.push(subject.venue ? 'Venue' : 'Dish', { id: item.id })}
-          className="min-h-11 flex-1 flex-row items-center gap-2.5"
+          className="min-h-11 flex-1 flex-row items-center gap-2.5 py-1"
         >
           <IconTile icon={subject.venue ? 'map-pin' : DISH_ICON} size={36} />
           <View className="flex-1">

@@ -1,7 +1,7 @@
 import { MIN_ALIKE_VOTES, type ReviewSummary } from '@food/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, ProgressBar, Skeleton, Stars, Text, Touch } from '@/components/shared';
 import { formatAverage, formatCount } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -14,7 +14,11 @@ interface Props {
   onChoose: (stars: number | undefined) => void;
 }
 
+/** The widest digit of a caption, in points. Columns of one width keep the bars comparable. */
+const DIGIT_WIDTH = 9;
+
 function Histogram({ summary: { starCounts }, chosen, onChoose }: Props): ReactElement {
+  const digitWidth = DIGIT_WIDTH * useWindowDimensions().fontScale;
   const tallest = Math.max(...starCounts);
   const digits = Math.max(...starCounts.map((count) => formatCount(count).length));
   return (
@@ -38,7 +42,8 @@ function Histogram({ summary: { starCounts }, chosen, onChoose }: Props): ReactE
             <Text
               variant="caption"
               tone={selected ? 'ember-deep' : undefined}
-              className="min-w-2.5 text-center"
+              className="text-center"
+              style={{ minWidth: digitWidth }}
             >
               {stars}
             </Text>
@@ -47,7 +52,7 @@ function Histogram({ summary: { starCounts }, chosen, onChoose }: Props): ReactE
               variant="caption"
               tone={selected ? 'ember-deep' : undefined}
               className="text-right"
-              style={{ minWidth: digits * 8 }}
+              style={{ minWidth: digits * digitWidth }}
             >
               {formatCount(count)}
             </Text>

@@ -1,13 +1,13 @@
 import { formatAgo, formatAverage, formatCount, formatDistance, joinFacts } from '@/lib/format';
 
 test.each([
-  [0, '10 m'],
-  [404, '400 m'],
-  [994, '990 m'],
-  [995, '1.0 km'],
-  [1250, '1.3 km'],
-  [9950, '10 km'],
-  [1_234_000, '1,234 km'],
+  [0, '10\u00a0m'],
+  [404, '400\u00a0m'],
+  [994, '990\u00a0m'],
+  [995, '1.0\u00a0km'],
+  [1250, '1.3\u00a0km'],
+  [9950, '10\u00a0km'],
+  [1_234_000, '1,234\u00a0km'],
 ])('%d metres read as %s', (meters, text) => expect(formatDistance(meters)).toBe(text));
 
 test.each([
