@@ -60,6 +60,8 @@ test('check 1: a new account must set its taste, and Save waits for a cuisine', 
   await page.mouse.up();
 
   await page.getByRole('checkbox', { name: 'Halal' }).click();
+  await expect(preview).toContainText('Halal not confirmed');
+  await screenshot(page, 'taste-needs');
   await expect(save).toBeDisabled();
   await page.getByRole('checkbox', { name: 'Thai' }).click();
   await save.click();

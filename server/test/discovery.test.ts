@@ -247,6 +247,24 @@ test('the preview follows unsaved values, and looks further when nothing is in r
   });
 });
 
+test('the preview prefers a place that lists the unsaved needs, and else names them', async () => {
+  const ana = await community.diner({ taste: null });
+  const { position, place } = newTown();
+  const grill = await addVenue(ana, { ...place, name: 'Grill' });
+  const garden = await addVenue(ana, { ...place, name: 'Garden', dietary: ['vegetarian'] });
+  await tastedDish(ana, grill, 'Ribs', [3, 3, 3, 3, 3, 3]);
+  await tastedDish(ana, garden, 'Dal', [3, 3, 3, 3, 3, 0]);
+  const query = { ...fromValues([3, 3, 3, 3, 3, 3]), ...position };
+  const preview = async (dietary) => {
+    const { dish } = await ana.call(api.previewTaste, { query: { ...query, dietary } });
+    return [dish.name, dish.fit.unconfirmed];
+  };
+
+  expect(await preview(undefined)).toEqual(['Ribs', []]);
+  expect(await preview('vegetarian')).toEqual(['Dal', []]);
+  expect(await preview('halal')).toEqual(['Ribs', ['halal']]);
+});
+
 test('a server that starts later ranks as one that followed every change', async () => {
   const ana = await community.diner({ taste: [4, 1, 4, 2, 3, 4] });
   const { position, place } = newTown();

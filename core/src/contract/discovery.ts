@@ -120,8 +120,13 @@ export const discoveryRoutes = {
   previewTaste: route({
     method: 'GET',
     path: '/taste/preview',
-    summary: 'The best dish for six values that are not saved: in reach, or else anywhere',
-    query: scopeQuery.extend(mapDimensions(() => queryNumber(z.int().min(0).max(TASTE_MAX)))),
+    summary: 'The best dish for a taste that is not saved: in reach, or else anywhere',
+    query: scopeQuery.extend({
+      ...mapDimensions(() => queryNumber(z.int().min(0).max(TASTE_MAX))),
+      dietary: dietaryQuery
+        .optional()
+        .describe('Needs, with commas. Places that list them come first'),
+    }),
     response: z.object({ dish: dishCard.nullable(), inReach: z.boolean() }),
   }),
   getVenue: route({

@@ -1,19 +1,23 @@
-import { api, mapDimensions, type Taste } from '@food/core';
+import { api, mapDimensions, type TasteProfile } from '@food/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { MatchLabel } from '@/components/match/MatchBadge';
-import { capitalised, distanceWords, gapWords } from '@/components/match/words';
+import { capitalised, distanceWords, gapWords, unconfirmedWords } from '@/components/match/words';
 import { Photo, Text } from '@/components/shared';
 import { useRead } from '@/lib/api';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useScope } from '@/lib/scope';
 
-/** Follows the sliders. It is an extra, so without a dish or a connection it draws nothing. */
-export function BestMatchPreview({ taste }: { taste: Taste }): ReactElement | null {
+/** Follows the sliders and needs. Without a dish or a connection it draws nothing. */
+export function BestMatchPreview({ taste }: { taste: TasteProfile }): ReactElement | null {
   const scope = useScope();
-  const query = { ...scope.query, ...mapDimensions((dimension) => taste[dimension]) };
+  const query = {
+    ...scope.query,
+    ...mapDimensions((dimension) => taste[dimension]),
+    dietary: taste.dietary.join(',') || undefined,
+  };
   const { data } = useRead(
     api.previewTaste,
     { query },
@@ -21,7 +25,7 @@ export function BestMatchPreview({ taste }: { taste: Taste }): ReactElement | nu
   );
   if (!data?.dish) return null;
   const { dish, inReach } = data;
-  const { gap } = dish.fit;
+  const { gap, unconfirmed } = dish.fit;
   return (
     <View accessible role="status" className="flex-row items-center gap-3 pb-1">
       <Photo
@@ -40,6 +44,11 @@ export function BestMatchPreview({ taste }: { taste: Taste }): ReactElement | nu
         <Text variant="caption" tone={gap?.wide ? 'ember' : 'ink-muted'} numberOfLines={1}>
           {gap?.wide ? capitalised(gapWords(gap)) : joinFacts(dish.venue.name, distanceWords(dish))}
         </Text>
+        {unconfirmed.length > 0 && (
+          <Text variant="caption" tone="ember">
+            {unconfirmedWords(unconfirmed)}
+          </Text>
+        )}
       </View>
       <MatchLabel item={dish} />
     </View>

@@ -50,6 +50,16 @@ test('a drag across a slider moves it, and a scroll that starts on it does not',
   expect(screen.getByText('Spicy · 5')).toBeTruthy();
 });
 
+test('the preview follows a need as soon as it is chosen', async () => {
+  const { server } = await openSetup(null);
+  const fit = { capped: false, gap: null, unconfirmed: ['halal'] };
+  const dish = venueCard({ name: 'Ribs', venue: venueCard(), fit });
+  server.on(api.previewTaste, () => ({ dish, inReach: true }));
+  fireEvent.press(screen.getByText('Halal'));
+  expect(await screen.findByText('Halal not confirmed')).toBeTruthy();
+  expect(server.requests(api.previewTaste).at(-1).query.dietary).toBe('halal');
+});
+
 test('an eleventh cuisine cannot be chosen', async () => {
   await openSetup(null);
   expect(save()).toBeDisabled();

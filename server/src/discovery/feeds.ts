@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { read } from '../http/endpoint';
 import { cutPage, readCursor } from '../http/paging';
 import { dishCards, venueCards } from './cards';
-import { EVERYWHERE } from './ranking/areas';
+import { EVERYWHERE, type Scope } from './ranking/areas';
 import { rankingIndex } from './ranking/live';
 import { rankDishes, rankVenues } from './ranking/rank';
 import type { Rank } from './ranking/shortlist';
@@ -58,9 +58,15 @@ export const previewTaste = read(api.previewTaste, async (reading, { query }) =>
   const values = toValues(query);
   const index = rankingIndex(reading.services);
   const scope = scopeOf(reading, query);
-  const [near] = scope ? rankDishes(index, values, { scope, after: null, size: 1 }) : [];
-  const best = near ?? rankDishes(index, values, { scope: EVERYWHERE, after: null, size: 1 })[0];
-  const taste = { cuisines: [], dietary: [], ...reading.viewer.taste, ...fromValues(values) };
+  const { dietary = [] } = query;
+  const bestIn = (within: Scope): Rank | undefined => {
+    const ranking = { scope: within, after: null, size: 1 };
+    const [suitable] = rankDishes(index, values, { ...ranking, dietary });
+    return suitable ?? rankDishes(index, values, ranking)[0];
+  };
+  const near = scope ? bestIn(scope) : undefined;
+  const best = near ?? bestIn(EVERYWHERE);
+  const taste = { cuisines: [], ...reading.viewer.taste, ...fromValues(values), dietary };
   const trying = { ...reading, viewer: { ...reading.viewer, taste } };
   const [dish] = await dishCards(trying, best ? [best.id] : [], near && scope?.origin);
   return { dish: dish ?? null, inReach: near !== undefined };
