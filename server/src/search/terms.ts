@@ -2,10 +2,10 @@ import { fold, nameKey } from '@food/core';
 
 /** Scripts that put no space between words. */
 const UNSPACED_RUN =
-  /([\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}]+)/u;
+  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}]+/gu;
 
-/** A word is cut to this many characters, which keeps it under PostgreSQL's limit for a lexeme. */
-const MAX_TERM_LENGTH = 40;
+/** A word's first 40 characters, which keeps it under PostgreSQL's limit for a lexeme. */
+const TERM = /(?<=^| )[^ ]{1,40}/gu;
 
 /** Shorter words are too near each other for a typo to be told from another word. */
 const MIN_TYPO_LENGTH = 4;
@@ -23,12 +23,8 @@ function pairs(run: string): string[] {
 export function termsOf(text: string): string[] {
   const terms = fold(text)
     .replace(/\p{S}/gu, ' $& ')
-    .split(' ')
-    .flatMap((word) =>
-      word.split(UNSPACED_RUN).flatMap((part, index) => (index % 2 ? pairs(part) : part)),
-    )
-    .filter(Boolean)
-    .map((term) => characters(term).slice(0, MAX_TERM_LENGTH).join(''));
+    .replace(UNSPACED_RUN, (run) => ` ${pairs(run).join(' ')} `)
+    .match(TERM);
   return [...new Set(terms)];
 }
 
