@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { api } from '@food/core';
 import { addVenue, LISBON, metersNorth } from '../server/test/support/places';
 import { plainJpeg } from '../server/test/support/posts';
-import { expect, expectAccessible, screenshot, test } from './support';
+import { expect, expectAccessible, screenshot, test, townsIndexed } from './support';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -56,7 +56,7 @@ test.describe('at a position 100 m from a listed place', () => {
     await button(page, 'Add place').click();
     await expect(page.getByText('Fill this in.')).toHaveCount(3);
     await field(page, 'Location').fill('Rua Augusta');
-    await expect(page.getByText('The search is not answering')).toBeVisible({ timeout: 15_000 });
+    await expect(page.getByText('The search is not answering')).toBeVisible();
     await screenshot(page, 'add-venue-failing');
     const typed = {
       Name: 'Tasca Nova',
@@ -112,10 +112,12 @@ test('in imported Porto, an address is found and streets lie under its pin', asy
 }) => {
   test.skip(!existsSync(porto), 'TEST_DATA_DIR has no Porto extract');
   await server.admin('import-osm', porto);
-  await openAs(await diner(), '/add-place?name=Tasca%20Nova');
+  const ana = await diner();
+  await townsIndexed(ana);
+  await openAs(ana, '/add-place?name=Tasca%20Nova');
   await field(page, 'Location').fill('Mouzinho da Silveira 249');
   const result = button(page, 'Rua de Mouzinho da Silveira 249, Porto');
-  await expect(result).toBeVisible({ timeout: 20_000 });
+  await expect(result).toBeVisible();
   await screenshot(page, 'add-venue-search');
   await result.click();
   const tile = page.waitForResponse(
