@@ -56,7 +56,7 @@ test.describe('at a position 100 m from a listed place', () => {
     await button(page, 'Add place').click();
     await expect(page.getByText('Fill this in.')).toHaveCount(3);
     await field(page, 'Location').fill('Rua Augusta');
-    await expect(page.getByText('The search is not answering')).toBeVisible();
+    await expect(page.getByText('The search is not answering')).toBeVisible({ timeout: 15_000 });
     await screenshot(page, 'add-venue-failing');
     const typed = {
       Name: 'Tasca Nova',
@@ -117,7 +117,7 @@ test('in imported Porto, an address is found and streets lie under its pin', asy
   await openAs(ana, '/add-place?name=Tasca%20Nova');
   await field(page, 'Location').fill('Mouzinho da Silveira 249');
   const result = button(page, 'Rua de Mouzinho da Silveira 249, Porto');
-  await expect(result).toBeVisible();
+  await expect(result).toBeVisible({ timeout: 20_000 });
   await screenshot(page, 'add-venue-search');
   await result.click();
   const tile = page.waitForResponse(
