@@ -104,6 +104,15 @@ describe("another's profile", () => {
     expect(screen.queryAllByLabelText(/ badge$/)).toHaveLength(count);
   });
 
+  test.each([
+    ['gold', 0],
+    ['platinum', 1],
+  ])("a %s diner's recommendations tab has %i rosettes", async (tier, count) => {
+    await openDiner({ ...ben, tier });
+    const tab = screen.getByRole('tab', { name: /Recommendations/ });
+    expect(tab.findAllByProps({ name: 'award' }, { deep: false })).toHaveLength(count);
+  });
+
   test("the system's share sheet gets the link once", async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     await openDiner(ben);
