@@ -7,6 +7,9 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    globalSetup: 'server/test/support/migrate-once.ts',
+    // A worker loads the server and the towns once, for all of its files.
+    isolate: false,
     projects: [
       {
         extends: true,

@@ -11,8 +11,8 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from '@/components/shared/Toasts';
-import { ApiProvider } from '@/lib/api';
 import { fonts } from '@/lib/theme';
+import { ApiProvider } from './shell/ApiProvider';
 import { GestureRoot } from './shell/GestureRoot';
 import { Navigation } from './shell/Navigation';
 

@@ -1,6 +1,6 @@
-import type { RouteEntry, Routes, ScreenName } from '@/lib/navigation';
+import type { LoadScreen, RouteEntry, Routes, ScreenName } from '@/lib/navigation';
 import { accountRoutes, type AccountParams } from './account/routes';
-import { matchRoutes, type MatchParams } from './match/routes';
+import { homeRoutes, type HomeParams } from './home/routes';
 import { moderationRoutes, type ModerationParams } from './moderation/routes';
 import { ownersRoutes, type OwnersParams } from './owners/routes';
 import { placesRoutes, type PlacesParams } from './places/routes';
@@ -9,11 +9,13 @@ import { profileRoutes, type ProfileParams } from './profile/routes';
 import { reviewsRoutes, type ReviewsParams } from './reviews/routes';
 import { searchRoutes, type SearchParams } from './search/routes';
 import { settingsRoutes, type SettingsParams } from './settings/routes';
+import { tasteRoutes, type TasteParams } from './taste/routes';
 import { trendingRoutes, type TrendingParams } from './trending/routes';
+import { venueRoutes, type VenueParams } from './venue/routes';
 import { welcomeRoutes, type WelcomeParams } from './welcome/routes';
 
-export type ScreenParams = AccountParams &
-  MatchParams &
+type AllParams = AccountParams &
+  HomeParams &
   ModerationParams &
   OwnersParams &
   PlacesParams &
@@ -22,12 +24,19 @@ export type ScreenParams = AccountParams &
   ReviewsParams &
   SearchParams &
   SettingsParams &
+  TasteParams &
   TrendingParams &
+  VenueParams &
   WelcomeParams;
 
-const routes: Routes<ScreenParams> = {
+declare module '@/lib/navigation/types' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface ScreenParams extends AllParams {}
+}
+
+const routes: Routes<AllParams> = {
   ...accountRoutes,
-  ...matchRoutes,
+  ...homeRoutes,
   ...moderationRoutes,
   ...ownersRoutes,
   ...placesRoutes,
@@ -36,8 +45,20 @@ const routes: Routes<ScreenParams> = {
   ...reviewsRoutes,
   ...searchRoutes,
   ...settingsRoutes,
+  ...tasteRoutes,
   ...trendingRoutes,
+  ...venueRoutes,
   ...welcomeRoutes,
 };
 
-export const screens = Object.entries(routes) as [ScreenName, RouteEntry][];
+function gestureScreen(name: string): LoadScreen {
+  return async () => {
+    const all = await import('./gestureScreens');
+    return { default: all[name as keyof typeof all] };
+  };
+}
+
+export const screens = Object.entries(routes).map(([name, entry]): [ScreenName, RouteEntry] => [
+  name as ScreenName,
+  'gestures' in entry ? { ...entry, load: gestureScreen(name) } : entry,
+]);

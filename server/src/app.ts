@@ -4,7 +4,7 @@ import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { log, reasonOf } from './faults';
+import { log, reasonOf } from './platform/faults';
 import { features } from './features';
 import { answerErrors, refuse } from './http/errors';
 import { mountEndpoints } from './http/mount';
@@ -12,8 +12,8 @@ import { protect } from './http/protection';
 import { limitRates } from './http/rate-limits';
 import { notFound } from './http/refusal';
 import { serveWebBuild } from './http/web';
-import type { Services } from './services';
-import type { Settings } from './settings';
+import type { Services } from './platform/services';
+import type { Settings } from './platform/settings';
 
 const BODY_LIMIT_BYTES = 256 * 1024;
 /** Long enough for a piece of an upload on a poor connection. */

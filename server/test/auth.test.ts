@@ -1,7 +1,7 @@
 import { api, fromValues } from '@food/core';
 import { addDays } from 'date-fns';
 import { afterEach, expect, test } from 'vitest';
-import { sessions, users } from '../src/db/schema';
+import { sessions, users } from '../src/platform/db/schema';
 import { PASSWORD, sharedCommunity } from './support/community';
 
 const community = sharedCommunity();

@@ -1,7 +1,7 @@
 import { distanceMeters } from '@food/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { gazetteer } from '../src/places/gazetteer';
+import { gazetteer } from '../src/features/places/gazetteer';
 
 const SEEDED = { seed: 7, numRuns: 200 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });

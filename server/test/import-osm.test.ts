@@ -1,6 +1,6 @@
 import { api, distanceMeters } from '@food/core';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { streets, streetTiles, venues } from '../src/db/schema';
+import { streets, streetTiles, venues } from '../src/platform/db/schema';
 import { sharedCommunity } from './support/community';
 import { importExtract, node, road, tileFeatures, way } from './support/extracts';
 import { encodePbf } from './support/pbf';

@@ -1,9 +1,9 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { blocks, notifications, posts } from '../src/db/schema';
-import { transact } from '../src/db/transact';
-import { notify } from '../src/notifications/notify';
+import { blocks, notifications, posts } from '../src/platform/db/schema';
+import { transact } from '../src/platform/transact';
+import { notify } from '../src/domain/notifications/notify';
 import { allPages, sharedCommunity } from './support/community';
 import { addVenue } from './support/places';
 import { addPost } from './support/posts';

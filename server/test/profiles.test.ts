@@ -9,10 +9,10 @@ import {
   userFigures,
   users,
   venues,
-} from '../src/db/schema';
-import { transact } from '../src/db/transact';
-import { recounting } from '../src/figures/recount';
-import { endFollowsBetween } from '../src/profiles/follows';
+} from '../src/platform/db/schema';
+import { transact } from '../src/platform/transact';
+import { recounting } from '../src/domain/counters/recount';
+import { endFollowsBetween } from '../src/features/profiles/follows';
 import { allPages, sharedCommunity } from './support/community';
 import { addVenue } from './support/places';
 import { addPost, fetchMedia, upload } from './support/posts';

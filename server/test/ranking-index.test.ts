@@ -1,10 +1,10 @@
 import { CUISINES, DIETARY_FLAGS, fromValues } from '@food/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { rankDishes, rankVenues } from '../src/discovery/ranking/rank';
-import { NO_DISTANCE } from '../src/discovery/ranking/sphere';
-import { palateOf, traitsOf } from '../src/discovery/ranking/traits';
-import { VenueIndex } from '../src/discovery/ranking/venue-index';
+import { rankDishes, rankVenues } from '../src/domain/ranking/rank';
+import { NO_DISTANCE } from '../src/domain/ranking/sphere';
+import { palateOf, traitsOf } from '../src/domain/ranking/traits';
+import { VenueIndex } from '../src/domain/ranking/venue-index';
 import { dishRanking, venueRanking } from './support/match-reference';
 
 // Neighbours, a city across the date line, and a town without a centre.

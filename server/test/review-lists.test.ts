@@ -1,7 +1,7 @@
 import { api, fromValues, REVIEW_ORDERS, similarity } from '@food/core';
 import { eq, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { blocks, venues } from '../src/db/schema';
+import { blocks, venues } from '../src/platform/db/schema';
 import { allPages, sharedCommunity } from './support/community';
 import { addDish, addVenue } from './support/places';
 import { rate, review, routesOf, summaryOf } from './support/reviews';

@@ -1,7 +1,7 @@
 import { api, fromValues } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { ratings, venues } from '../src/db/schema';
+import { ratings, venues } from '../src/platform/db/schema';
 import { sharedCommunity } from './support/community';
 import { addDish, addVenue } from './support/places';
 import {

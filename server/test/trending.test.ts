@@ -1,6 +1,6 @@
 import { api } from '@food/core';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { Week } from '../src/trending/week';
+import { Week } from '../src/features/trending/week';
 import { allPages, sharedCommunity } from './support/community';
 import { addDish, addVenue, LISBON, metersNorth, PORTO } from './support/places';
 import { deleteReview, review, tagDish } from './support/reviews';

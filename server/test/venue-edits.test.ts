@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { dishes, venues } from '../src/db/schema';
+import { dishes, venues } from '../src/platform/db/schema';
 import { sharedCommunity } from './support/community';
 import { addDish, addVenue, LISBON, metersNorth, PORTO, venueBody } from './support/places';
 import { fetchMedia, upload } from './support/posts';

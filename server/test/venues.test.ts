@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { cities, venues } from '../src/db/schema';
+import { cities, venues } from '../src/platform/db/schema';
 import { allPages, sharedCommunity } from './support/community';
 import { addDish, addVenue, LISBON, metersNorth, PORTO, venueBody } from './support/places';
 

@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { addDays } from 'date-fns/addDays';
-import { saveMedia } from '../../../server/src/media/files';
-import { contextOf } from '../../../server/src/services';
+import { saveMedia } from '../../../server/src/domain/media/files';
+import { contextOf } from '../../../server/src/platform/services';
 import type { Member } from './members';
 import { PROOF_PICTURE } from './pictures';
 import type { Place, Stage } from './stage';

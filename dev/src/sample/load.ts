@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { millisecondsInDay } from 'date-fns/constants';
 import { eq, sql } from 'drizzle-orm';
 import { buildApp } from '../../../server/src/app';
-import { users, venues } from '../../../server/src/db/schema';
-import { removeSample } from '../../../server/src/sample';
-import type { Services } from '../../../server/src/services';
-import { readVariables, toggle } from '../../../server/src/settings';
+import { users, venues } from '../../../server/src/platform/db/schema';
+import { removeSample } from '../../../server/src/features/sample';
+import type { Services } from '../../../server/src/platform/services';
+import { readVariables, toggle } from '../../../server/src/platform/settings';
 
 /** The embedded database syncs to disk once at the end, since half a sample is of no use. */
 async function unsynced<Result>(

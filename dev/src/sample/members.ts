@@ -1,9 +1,9 @@
 import { api, fromValues, type Cuisine } from '@food/core';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { newSecret } from '../../../server/src/auth/sessions';
-import type { Db } from '../../../server/src/db/database';
-import { users } from '../../../server/src/db/schema';
+import { newSecret } from '../../../server/src/http/sessions';
+import type { Db } from '../../../server/src/platform/db/database';
+import { users } from '../../../server/src/platform/db/schema';
 import { localClient, type LocalClient } from '../local-client';
 import type { Dice } from './dice';
 import { valuesOf } from './menus';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
-import { renderPhoto, type RenderedPhoto } from '../../../server/src/media/render';
+import { renderPhoto, type RenderedPhoto } from '../../../server/src/domain/media/render';
 
 interface IconSet {
   icons: Record<string, { body: string } | undefined>;

@@ -1,4 +1,4 @@
-import type { Services } from '../../../server/src/services';
+import type { Services } from '../../../server/src/platform/services';
 import type { Dice } from './dice';
 import type { Cast } from './members';
 import type { MenuCuisine } from './menus';

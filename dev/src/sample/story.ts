@@ -1,8 +1,8 @@
 import { api, STATISTICS_DAYS, type Cuisine, type DietaryFlag } from '@food/core';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { venues } from '../../../server/src/db/schema';
-import type { Services } from '../../../server/src/services';
+import { venues } from '../../../server/src/platform/db/schema';
+import type { Services } from '../../../server/src/platform/services';
 import { claim, courtDiners, lookIn, raiseReports, takeOver } from './business';
 import { seededDice } from './dice';
 import { gatherCast } from './members';

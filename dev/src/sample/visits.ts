@@ -1,6 +1,6 @@
 import { api, closeness, DIMENSIONS, fromValues, MIN_TAGS } from '@food/core';
-import { saveMedia } from '../../../server/src/media/files';
-import { contextOf } from '../../../server/src/services';
+import { saveMedia } from '../../../server/src/domain/media/files';
+import { contextOf } from '../../../server/src/platform/services';
 import { tastedAs } from './dice';
 import type { Member } from './members';
 import { MENUS, valuesOf, type MenuLine } from './menus';

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildApp } from '../../../server/src/app';
 import { serve } from '../../../server/src/cli/serve';
-import { readSettings } from '../../../server/src/settings';
+import { readSettings } from '../../../server/src/platform/settings';
 import { offerSample } from '../sample/load';
 import { addFaults, FAULTS_PATH } from './faults';
 
@@ -14,7 +14,7 @@ process.on('exit', () => {
 
 // Anyone who reaches the switches can use them, so it stays on loopback and away from real data.
 const settings = readSettings({ PORT: process.env.PORT, DATA_DIR: dataDir, RATE_LIMITS: 'off' });
-await serve({ ...settings, inMemory: true }, async (services) => {
+await serve({ ...settings, inMemory: {} }, async (services) => {
   await offerSample(services, process.env);
   const app = await buildApp(services);
   addFaults(app);

@@ -2,7 +2,7 @@ import { api, type VenueCard } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { useVenue } from '@/components/owners/Editing';
 import { ProofField, type Proof } from '@/components/owners/ProofField';
-import { ChoiceField } from '@/components/posts/ChoiceField';
+import { ChoiceField } from '@/components/shared/ChoiceField';
 import { VenuePicker } from '@/components/posts/VenuePicker';
 import {
   Button,

@@ -1,5 +1,4 @@
 import type { Routes } from '@/lib/navigation';
-import { gestureScreen } from '../shell/gestureScreen';
 
 export interface OwnersParams {
   Dashboard: undefined;
@@ -14,9 +13,9 @@ export interface OwnersParams {
 export const ownersRoutes: Routes<OwnersParams> = {
   Dashboard: { path: 'dashboard', load: () => import('./DashboardScreen') },
   ManageVenue: { path: 'dashboard/:id', load: () => import('./ManageVenueScreen') },
-  EditVenue: { path: 'venues/:id/edit', load: gestureScreen('EditVenue') },
+  EditVenue: { path: 'venues/:id/edit', gestures: true },
   Dishes: { path: 'venues/:venueId/edit/dishes', load: () => import('./DishesScreen') },
-  DishForm: { path: 'venues/:venueId/edit/dish', load: gestureScreen('DishForm') },
+  DishForm: { path: 'venues/:venueId/edit/dish', gestures: true },
   OfferForm: { path: 'dashboard/:venueId/offer', load: () => import('./OfferFormScreen') },
   Claim: { path: 'claim', load: () => import('./ClaimScreen') },
 };

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { DishPicker } from '@/components/match/DishPicker';
 import { DISH_ICON } from '@/components/match/DishRow';
-import { ChoiceField } from '@/components/posts/ChoiceField';
+import { ChoiceField } from '@/components/shared/ChoiceField';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
 import { named, usePostDraft } from '@/components/posts/usePostDraft';
 import { VenuePicker } from '@/components/posts/VenuePicker';

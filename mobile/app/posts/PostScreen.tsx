@@ -2,7 +2,7 @@ import { api, post as postShape, type Post, type PostComment } from '@food/core'
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
-import { AuthorLine } from '@/components/posts/AuthorLine';
+import { AuthorLine } from '@/components/shared/AuthorLine';
 import { CommentForm } from '@/components/posts/CommentForm';
 import { CommentRow } from '@/components/posts/CommentRow';
 import { PhotoPager } from '@/components/posts/PhotoPager';

@@ -1,5 +1,4 @@
 import type { Routes } from '@/lib/navigation';
-import { gestureScreen } from '../shell/gestureScreen';
 
 export interface PostsParams {
   Post: { id: string };
@@ -8,5 +7,5 @@ export interface PostsParams {
 
 export const postsRoutes: Routes<PostsParams> = {
   Post: { path: 'posts/:id', load: () => import('./PostScreen') },
-  Compose: { path: 'compose', load: gestureScreen('Compose') },
+  Compose: { path: 'compose', gestures: true },
 };

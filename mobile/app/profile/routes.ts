@@ -1,5 +1,4 @@
 import type { Routes } from '@/lib/navigation';
-import { gestureScreen } from '../shell/gestureScreen';
 
 export interface ProfileParams {
   Profile: undefined;
@@ -9,8 +8,8 @@ export interface ProfileParams {
 }
 
 export const profileRoutes: Routes<ProfileParams> = {
-  Profile: { path: 'profile', load: gestureScreen('Profile') },
-  Diner: { path: 'diners/:handle', load: gestureScreen('Diner') },
+  Profile: { path: 'profile', gestures: true },
+  Diner: { path: 'diners/:handle', gestures: true },
   People: { path: 'diners/:handle/people/:list', load: () => import('./PeopleScreen') },
   ProfileForm: { path: 'profile/edit', load: () => import('./ProfileFormScreen') },
 };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Filters, type PlaceFilters } from '@/components/search/Filters';
-import { queryProblem } from '@/components/search/queryProblem';
+import { queryProblem } from '@/lib/queryProblem';
 import { PeopleResults, PlaceResults } from '@/components/search/Results';
 import {
   EmptyState,

@@ -6,7 +6,7 @@ import { HomeCityRow } from '@/components/settings/HomeCityRow';
 import { NotificationToggles } from '@/components/settings/NotificationToggles';
 import { OperatorRows } from '@/components/settings/OperatorRows';
 import { Button, Card, ListRow, Screen, SectionTitle } from '@/components/shared';
-import { askToSignOut } from '@/lib/api';
+import { askToSignOut } from '@/lib/session/account';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { useMe } from '@/stores/session';

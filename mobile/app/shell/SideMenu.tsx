@@ -15,7 +15,7 @@ import {
   type IconName,
 } from '@/components/shared';
 import { Overlay } from '@/components/shared/Overlay';
-import { askToSignOut } from '@/lib/api';
+import { askToSignOut } from '@/lib/session/account';
 import { t } from '@/lib/i18n';
 import { openTab, useNav, type Nav, type ScreenName } from '@/lib/navigation';
 import { useMe } from '@/stores/session';

@@ -1,7 +1,7 @@
 import type { Claim } from '@food/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AuthorLine } from '@/components/posts/AuthorLine';
+import { AuthorLine } from '@/components/shared/AuthorLine';
 import { Card, ListRow } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/shared/Dialog';
-import { signOut, useSignOutQuestion } from '@/lib/api/account';
+import { signOut, useSignOutQuestion } from '@/lib/session/account';
 import { t } from '@/lib/i18n';
 
 export function SignOutQuestion(): ReactElement {

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { ChoiceField } from '@/components/posts/ChoiceField';
+import { ChoiceField } from '@/components/shared/ChoiceField';
 import { Button, Sheet } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { colors } from '@/lib/theme';

@@ -1,7 +1,7 @@
 import { api, type Offer } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { SplitFooter } from '@/components/reviews/SplitFooter';
+import { SplitFooter } from '@/components/shared/SplitFooter';
 import { Card, ConfirmDialog, Tag, Text, type SheetAction, type Tint } from '@/components/shared';
 import { useWrite } from '@/lib/api';
 import { joinFacts } from '@/lib/format';

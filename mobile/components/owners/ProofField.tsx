@@ -2,7 +2,7 @@ import { MAX_UPLOAD_MEGABYTES, maxUploadBytes } from '@food/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChoiceField } from '@/components/posts/ChoiceField';
+import { ChoiceField } from '@/components/shared/ChoiceField';
 import { FieldNote } from '@/components/shared';
 import { t } from '@/lib/i18n';
 

@@ -1,6 +1,6 @@
 import { api, TEXT_LIMITS, type Review } from '@food/core';
 import { useState, type ReactElement } from 'react';
-import { SplitFooter } from '@/components/reviews/SplitFooter';
+import { SplitFooter } from '@/components/shared/SplitFooter';
 import { Text, TextSheet, type SheetAction } from '@/components/shared';
 import { useWrite, write } from '@/lib/api';
 import { t } from '@/lib/i18n';

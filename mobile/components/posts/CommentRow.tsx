@@ -6,7 +6,7 @@ import { Card, ConfirmDialog, MoreMenu, Text } from '@/components/shared';
 import { write } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useMe } from '@/stores/session';
-import { AuthorLine } from './AuthorLine';
+import { AuthorLine } from '@/components/shared/AuthorLine';
 
 function deleteComment(id: string): void {
   void write(

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card, Skeleton, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
-import { AuthorLine } from './AuthorLine';
+import { AuthorLine } from '@/components/shared/AuthorLine';
 import { PhotoPager } from './PhotoPager';
 import { Reactions } from './Reactions';
 import { Subject } from './Subject';

@@ -2,7 +2,7 @@ import { api, fold, type VenueCard } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueRow } from '@/components/match/VenueRow';
-import { queryProblem } from '@/components/search/queryProblem';
+import { queryProblem } from '@/lib/queryProblem';
 import {
   afterOverlays,
   Button,

@@ -8,7 +8,7 @@ import { t } from '@/lib/i18n';
 import { openTab } from '@/lib/navigation';
 import { PlaceHeading } from './PlaceHeading';
 import { RateSheet } from './RateSheet';
-import { SplitFooter } from './SplitFooter';
+import { SplitFooter } from '@/components/shared/SplitFooter';
 import type { Target } from './target';
 import { NothingFound } from './useReviewSearch';
 

@@ -5,7 +5,7 @@ import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { publish, usePending } from '@/lib/outbox';
 import { showToast } from '@/stores/toast';
-import { SplitFooter } from './SplitFooter';
+import { SplitFooter } from '@/components/shared/SplitFooter';
 
 interface Props {
   review: Review;

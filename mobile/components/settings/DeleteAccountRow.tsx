@@ -1,7 +1,8 @@
 import { api, DELETION_WAIT_DAYS, DELETION_WORD } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { ConfirmDialog, Field, FormProblem, ListRow } from '@/components/shared';
-import { forgetAccount, useWrite } from '@/lib/api';
+import { useWrite } from '@/lib/api';
+import { forgetAccount } from '@/lib/session/account';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
 

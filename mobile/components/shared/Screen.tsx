@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OfflineBanner } from '@/components/offline/OfflineBanner';
+import { OfflineBanner } from './OfflineBanner';
 import { useNav } from '@/lib/navigation';
 import { colors, GUTTER } from '@/lib/theme';
 import { Header, type HeaderProps } from './Header';

@@ -2,7 +2,8 @@ import type { api } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import type { z } from 'zod';
 import { ConfirmDialog } from '@/components/shared';
-import { startSession, useWrite, type ApiError } from '@/lib/api';
+import { useWrite, type ApiError } from '@/lib/api';
+import { startSession } from '@/lib/session/account';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
 

@@ -1,7 +1,5 @@
 export { useOnline } from '@/stores/connection';
-export { askToSignOut, forgetAccount, signOut, startSession } from './account';
 export { apiUrl, mediaUrl, serverAddress } from './address';
-export { ApiProvider } from './ApiProvider';
 export { authHeaders } from './attempt';
 export { ApiError } from './error';
 export type { CacheEditor } from './optimistic';

@@ -4,10 +4,17 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import type { ScreenParams } from '@/app/routes';
-import type { Nav, ScreenName, StackParams, TabName } from './types';
+import type { Nav, ScreenName, ScreenParams, StackParams, TabName } from './types';
 
-export type { LoadScreen, Nav, RouteEntry, Routes, ScreenName, TabName } from './types';
+export type {
+  LoadScreen,
+  Nav,
+  RouteEntry,
+  Routes,
+  ScreenName,
+  ScreenParams,
+  TabName,
+} from './types';
 export { linkTo } from './links';
 
 export const navigationRef = createNavigationContainerRef<StackParams>();

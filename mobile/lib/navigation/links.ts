@@ -4,9 +4,14 @@ import {
   type LinkingOptions,
   type PathConfigMap,
 } from '@react-navigation/native';
-import type { ScreenParams } from '@/app/routes';
 import { serverAddress } from '@/lib/api/address';
-import { TABS, type RouteEntry, type ScreenName, type StackParams } from './types';
+import {
+  TABS,
+  type RouteEntry,
+  type ScreenName,
+  type ScreenParams,
+  type StackParams,
+} from './types';
 
 type LinkConfig = NonNullable<LinkingOptions<StackParams>['config']>;
 

@@ -1,29 +1,36 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import type { ScreenParams } from '@/app/routes';
+
+/** Each screen's params by its name. `app/routes.ts` fills it in, so that `lib` imports no screen. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface ScreenParams {}
 
 export type LoadScreen = () => Promise<{ default: ComponentType }>;
 
-export type RouteEntry = {
+interface Link {
   /** The link that opens it. Params that the path does not name go in the query. */
   path: string;
   /** Shown to people who are signed out, and only to them. */
   open?: boolean;
-} & (
-  | {
-      /** The screen's module, fetched when first needed. */
-      load: LoadScreen;
-      screen?: undefined;
-    }
-  | {
-      /** For a screen of the first paint. */
-      screen: ComponentType;
-      load?: undefined;
-    }
-);
+}
 
-export type Routes<Params> = Record<keyof Params, RouteEntry>;
+export type RouteEntry = Link &
+  (
+    | {
+        /** The screen's module, fetched when first needed. */
+        load: LoadScreen;
+        screen?: undefined;
+      }
+    | {
+        /** For a screen of the first paint. */
+        screen: ComponentType;
+        load?: undefined;
+      }
+  );
+
+/** With `gestures`, the screen is the one of its name in `app/gestureScreens.ts`. */
+export type Routes<Params> = Record<keyof Params, RouteEntry | (Link & { gestures: true })>;
 
 export const TABS = ['Home', 'Search', 'Trending', 'Profile'] as const;
 export type TabName = (typeof TABS)[number];

@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
-import TasteSetupScreen from '@/app/match/TasteSetupScreen';
+import TasteSetupScreen from '@/app/taste/TasteSetupScreen';
 import { account, fakeServer, signInAs, TestApi } from '@/test/api';
 import { renderScreen } from '@/test/support/screen';
 import { TASTE, venueCard } from './fixtures';

@@ -3,8 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
-import { askToSignOut, forgetAccount, signOut } from '@/lib/api';
-import { restoreSession, useSignOutQuestion } from '@/lib/api/account';
+import {
+  askToSignOut,
+  forgetAccount,
+  signOut,
+  restoreSession,
+  useSignOutQuestion,
+} from '@/lib/session/account';
 import { publish, useDraft, usePending, usePendingPoints } from '@/lib/outbox';
 import { closeUnsent } from '@/lib/outbox/store';
 import { useSession } from '@/stores/session';

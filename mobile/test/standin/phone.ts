@@ -109,9 +109,9 @@ export function createPhone() {
     }));
     Object.assign(
       app,
-      require('@/lib/api/account'),
+      require('@/lib/session/account'),
       require('@/lib/api/client'),
-      require('@/lib/api/lifecycle'),
+      require('@/lib/session/lifecycle'),
       require('@/lib/api/upload'),
       require('@/lib/outbox/publish'),
       require('@/lib/outbox/sender'),

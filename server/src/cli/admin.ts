@@ -1,7 +1,7 @@
-import type { Command } from '../feature';
+import type { Command } from '../http/feature';
 import { features } from '../features';
-import { openServices } from '../services';
-import type { Settings } from '../settings';
+import { openServices } from '../platform/services';
+import type { Settings } from '../platform/settings';
 
 const commands = features.flatMap((feature) => feature.commands ?? []);
 

@@ -2,10 +2,10 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { features } from '../features';
-import { scheduleJobs } from '../jobs/schedule';
-import { embeddedUpkeep } from '../jobs/upkeep';
-import { openServices } from '../services';
-import { checkFitToServe, type Settings } from '../settings';
+import { scheduleJobs } from './jobs/schedule';
+import { embeddedUpkeep } from './jobs/upkeep';
+import { openServices } from '../platform/services';
+import { checkFitToServe, type Settings } from '../platform/settings';
 
 /** How long requests under way get to finish. */
 const GRACE_MS = 10_000;

@@ -1,7 +1,7 @@
 import type { Answer, Parsed, Route } from '@food/core';
 import { z } from 'zod';
-import { authenticate, type Viewer } from '../auth/viewer';
-import type { Context } from '../services';
+import { authenticate, type Viewer } from './viewer';
+import type { Context } from '../platform/services';
 import { forbidden } from './refusal';
 import { runWrite, type Writing } from './write';
 

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
-import { sqlFault } from '../db/database';
-import { isOutage } from '../faults';
-import type { Services } from '../services';
+import { sqlFault } from '../platform/db/database';
+import { isOutage } from '../platform/faults';
+import type { Services } from '../platform/services';
 import { invalid, notFound, Refusal } from './refusal';
 
 const FOREIGN_KEY_VIOLATION = '23503';

@@ -1,7 +1,7 @@
 import { fieldMessages, problem, type Route } from '@food/core';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { z } from 'zod';
-import { contextOf, type Services } from '../services';
+import { contextOf, type Services } from '../platform/services';
 import type { Endpoint } from './endpoint';
 import { invalid, notFound } from './refusal';
 

@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
-import type { Settings } from '../settings';
+import type { Settings } from '../platform/settings';
 import { Refusal } from './refusal';
 
 const SELF = "'self'";

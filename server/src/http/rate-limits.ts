@@ -4,7 +4,7 @@ import { email } from '@food/core';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { bearerToken } from '../auth/viewer';
+import { bearerToken } from './viewer';
 import { RATE_RULES, type Counted, type RateRule } from './rate-rules';
 import { Refusal } from './refusal';
 

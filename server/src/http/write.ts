@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
-import { lockViewer, type Viewer } from '../auth/viewer';
-import { idempotencyKeys } from '../db/schema';
-import { transact, type Transaction } from '../db/transact';
-import type { Context } from '../services';
+import { lockViewer, type Viewer } from './viewer';
+import { idempotencyKeys } from '../platform/db/schema';
+import { transact, type Transaction } from '../platform/transact';
+import type { Context } from '../platform/services';
 import { invalid } from './refusal';
 
 /** A signed-in diner's transaction. Their row is locked, so their writes run one at a time. */

@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { addMinutes, addSeconds } from 'date-fns';
 import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest';
-import { readAccountSettings } from '../../src/account/settings';
+import { readAccountSettings } from '../../src/platform/account-settings';
 import { PASSWORD, sharedCommunity } from '../support/community';
 import { postgresUrl } from '../support/database';
 import { queueOnDiner } from '../support/lock-queue';

@@ -1,11 +1,11 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
-import { dishes, posts, users, venues } from '../../src/db/schema';
-import { transact } from '../../src/db/transact';
-import { recounting } from '../../src/figures/recount';
-import { forgetMediaOf } from '../../src/media/attach';
-import { dishCover, venueCover } from '../../src/posts/covers';
+import { dishes, posts, users, venues } from '../../src/platform/db/schema';
+import { transact } from '../../src/platform/transact';
+import { recounting } from '../../src/domain/counters/recount';
+import { forgetMediaOf } from '../../src/domain/media/attach';
+import { dishCover, venueCover } from '../../src/domain/cards/covers';
 import { sharedCommunity } from '../support/community';
 import { addDish, addVenue } from '../support/places';
 import { addPost, fetchMedia, sendBytes, storedKeys, upload } from '../support/posts';

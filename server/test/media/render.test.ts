@@ -5,8 +5,8 @@ import { text } from 'node:stream/consumers';
 import { PHOTO_SIZES } from '@food/core';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { renderPhoto } from '../../src/media/render';
-import { openMediaStore } from '../../src/media/store';
+import { renderPhoto } from '../../src/domain/media/render';
+import { openMediaStore } from '../../src/platform/storage/open';
 import { plainJpeg } from '../support/posts';
 
 const canvas = (width, height, background, channels = 3) =>

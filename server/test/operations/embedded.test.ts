@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, test, vi } from 'vitest';
-import { openEmbedded } from '../../src/db/embedded';
+import { openInMemory, openOnDisk } from '../../src/platform/db/embedded';
 
 const folder = fs.mkdtempSync(join(tmpdir(), 'food-embedded-'));
 afterAll(() => fs.rmSync(folder, { recursive: true, force: true }));
@@ -15,7 +15,7 @@ describe('the embedded database', () => {
     fs.writeFileSync(join(folder, 'postgres', 'PG_VERSION'), '19\n');
     fs.writeFileSync(join(folder, 'unfinished'), '');
 
-    const { client, close } = await openEmbedded(folder);
+    const { client, close } = await openOnDisk(folder);
     const { rows } = await client.query(
       `select 7::int8 as big, 2.5::numeric as exact, current_setting('timezone') as zone`,
     );
@@ -24,7 +24,7 @@ describe('the embedded database', () => {
   });
 
   test('syncs its log to the disk before a commit returns', async () => {
-    const { client, close } = await openEmbedded(folder);
+    const { client, close } = await openOnDisk(folder);
     await client.exec('create table notes (text text)');
     const fsync = vi.spyOn(fs, 'fsyncSync');
     await client.query(`insert into notes values ('synced')`);
@@ -37,7 +37,7 @@ describe('the embedded database', () => {
   });
 
   test('plans a repeated query once, and carries on after one that fails', async () => {
-    const { client, close } = await openEmbedded(null);
+    const { client, close } = await openInMemory();
     const share = (among, on = client) => on.query('select 12 / $1::int as share', [among]);
     const answers = await Promise.all([share(2), share(0).catch(({ code }) => code), share(null)]);
     const failing = client.transaction(async (open) => {
@@ -57,7 +57,7 @@ describe('the embedded database', () => {
   });
 
   test('keeps a query out of a transaction that is open', async () => {
-    const { client, close } = await openEmbedded(null);
+    const { client, close } = await openInMemory();
     await client.exec('create table notes (text text)');
     let outside;
     const undone = client.transaction(async (open) => {
@@ -74,10 +74,10 @@ describe('the embedded database', () => {
   });
 
   test('refuses a second process, and opens with every commit once the first is killed', async () => {
-    const source = new URL('../../src/db/embedded.ts', import.meta.url).href;
+    const source = new URL('../../src/platform/db/embedded.ts', import.meta.url).href;
     const program = `
-      const { openEmbedded } = await import(${JSON.stringify(source)});
-      const { client } = await openEmbedded(process.argv[1]);
+      const { openOnDisk } = await import(${JSON.stringify(source)});
+      const { client } = await openOnDisk(process.argv[1]);
       await client.exec('create table kept as select 42 as answer');
       console.log('committed');
       setInterval(() => {}, 1000);`;
@@ -88,13 +88,13 @@ describe('the embedded database', () => {
     );
     try {
       await once(first.stdout, 'data');
-      await expect(openEmbedded(folder)).rejects.toThrow(/Stop the server first/);
+      await expect(openOnDisk(folder)).rejects.toThrow(/Stop the server first/);
     } finally {
       first.kill('SIGKILL');
       await once(first, 'exit');
     }
 
-    const { client, close } = await openEmbedded(folder);
+    const { client, close } = await openOnDisk(folder);
     const { rows } = await client.query('select answer from kept');
     await close();
     expect(rows).toEqual([{ answer: 42 }]);

@@ -1,8 +1,8 @@
 import { Cron } from 'croner';
 import { describe, expect, test, vi } from 'vitest';
 import { features } from '../../src/features';
-import { runDueJobs } from '../../src/jobs/schedule';
-import { embeddedUpkeep } from '../../src/jobs/upkeep';
+import { runDueJobs } from '../../src/cli/jobs/schedule';
+import { embeddedUpkeep } from '../../src/cli/jobs/upkeep';
 import { sharedCommunity } from '../support/community';
 
 const community = sharedCommunity();

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { checkFitToServe, readSettings } from '../../src/settings';
+import { checkFitToServe, readSettings } from '../../src/platform/settings';
 
 const DATABASE_URL = 'postgres://app@127.0.0.1/food';
 

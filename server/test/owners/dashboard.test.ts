@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { venueViews } from '../../src/db/schema';
+import { venueViews } from '../../src/platform/db/schema';
 import { sharedCommunity } from '../support/community';
 import { claimVenue, decideClaim, ownedVenue } from '../support/owners';
 import { addDish, addVenue } from '../support/places';

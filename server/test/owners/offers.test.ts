@@ -1,7 +1,7 @@
 import { api, TIER_POINTS } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { pointEvents, users } from '../../src/db/schema';
+import { pointEvents, users } from '../../src/platform/db/schema';
 import { allPages, sharedCommunity } from '../support/community';
 import { postgresUrl } from '../support/database';
 import { addOffer, makeTasted, MATCHING, offerBody, ownedVenue } from '../support/owners';

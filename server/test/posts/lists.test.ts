@@ -2,10 +2,10 @@ import { api } from '@food/core';
 import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { newId } from '../../src/db/columns';
-import { blocks, follows, posts, users, venues } from '../../src/db/schema';
-import { transact } from '../../src/db/transact';
-import { recounting } from '../../src/figures/recount';
+import { newId } from '../../src/platform/db/columns';
+import { blocks, follows, posts, users, venues } from '../../src/platform/db/schema';
+import { transact } from '../../src/platform/transact';
+import { recounting } from '../../src/domain/counters/recount';
 import { allPages, sharedCommunity } from '../support/community';
 import { addVenue } from '../support/places';
 

@@ -2,7 +2,7 @@ import { api } from '@food/core';
 import { and, eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { blocks, notifications } from '../../src/db/schema';
+import { blocks, notifications } from '../../src/platform/db/schema';
 import { allPages, sharedCommunity } from '../support/community';
 import { addDish, addVenue, metersNorth, PORTO } from '../support/places';
 import { addPost, fetchMedia, plainJpeg, storedKeys, upload } from '../support/posts';

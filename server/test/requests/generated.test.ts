@@ -1,7 +1,7 @@
 import { api, problem } from '@food/core';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { reasonOf } from '../../src/faults';
+import { reasonOf } from '../../src/platform/faults';
 import { sharedCommunity } from '../support/community';
 import { BROKEN_BODIES, fitting, forgeries, spoilings } from './values';
 import { knownValues, populate, storedIds } from './world';

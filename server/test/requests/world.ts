@@ -1,8 +1,8 @@
 import { api } from '@food/core';
 import { eq, sql } from 'drizzle-orm';
-import { allTables } from '../../src/backup/tables';
-import { rowsOf } from '../../src/db/database';
-import { venues } from '../../src/db/schema';
+import { allTables } from '../../src/features/backup/tables';
+import { rowsOf } from '../../src/platform/db/database';
+import { venues } from '../../src/platform/db/schema';
 import { PASSWORD } from '../support/community';
 import { addDish, addVenue, LISBON } from '../support/places';
 import { addPost, plainJpeg, sendBytes, upload } from '../support/posts';

@@ -1,7 +1,7 @@
 import { nameKey } from '@food/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { marksOfName, marksOfQuery } from '../../src/search/marks';
+import { marksOfName, marksOfQuery } from '../../src/domain/name-index/marks';
 
 const passes = (name, marks) => (marksOfName(name) & marks) === marks;
 

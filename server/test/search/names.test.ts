@@ -1,8 +1,8 @@
 import { api, TEXT_LIMITS } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { allTables } from '../../src/backup/tables';
-import { rowsOf } from '../../src/db/database';
+import { allTables } from '../../src/features/backup/tables';
+import { rowsOf } from '../../src/platform/db/database';
 import { allPages, sharedCommunity } from '../support/community';
 import { addDish, addVenue, LISBON, metersNorth, PORTO } from '../support/places';
 

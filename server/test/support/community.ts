@@ -1,12 +1,13 @@
+import { openAsBlob } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, inject } from 'vitest';
 import { buildApp } from '../../src/app';
 import { features } from '../../src/features';
 import { localClient } from '../../../dev/src/local-client';
-import { openServices } from '../../src/services';
-import { readSettings } from '../../src/settings';
+import { openServices } from '../../src/platform/services';
+import { readSettings } from '../../src/platform/settings';
 import { createDatabase, postgresUrl } from './database';
 import { signUp } from './sign-up';
 
@@ -14,7 +15,9 @@ export { PASSWORD } from './sign-up';
 
 /** The real server on an empty database, with a clock that tests can set. */
 export async function openCommunity(variables = {}) {
-  const database = postgresUrl ? await createDatabase() : null;
+  const template = inject('template');
+  const database = postgresUrl ? await createDatabase(template) : null;
+  const inMemory = database ? null : { dump: await openAsBlob(template) };
   const dataDir = await mkdtemp(join(tmpdir(), 'community-'));
   const settings = readSettings({
     DATA_DIR: dataDir,
@@ -23,7 +26,7 @@ export async function openCommunity(variables = {}) {
     ...variables,
   });
   let setTime = null;
-  const services = await openServices({ ...settings, inMemory: true }, () => setTime ?? new Date());
+  const services = await openServices({ ...settings, inMemory }, () => setTime ?? new Date());
   const app = await buildApp(services);
   const stranger = localClient(app);
 

@@ -10,11 +10,11 @@ async function run(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty database on the tests' PostgreSQL. */
-export async function createDatabase() {
+/** A database on the tests' PostgreSQL: an empty one, or a copy of the one named `template`. */
+export async function createDatabase(template = 'template1') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await run(`create database ${name}`);
+  await run(`create database ${name} template ${template}`);
   const url = new URL(postgresUrl);
   url.pathname = name;
-  return { url: url.href, drop: () => run(`drop database ${name} with (force)`) };
+  return { name, url: url.href, drop: () => run(`drop database ${name} with (force)`) };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { lockPerson } from '../../src/auth/people';
-import { rowsOf } from '../../src/db/database';
+import { lockPerson } from '../../src/domain/people/people';
+import { rowsOf } from '../../src/platform/db/database';
 
 /**
  * On PostgreSQL, makes a race certain: each step starts while a diner's row is locked, and gets as

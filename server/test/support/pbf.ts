@@ -1,6 +1,6 @@
 import { deflateSync } from 'node:zlib';
 import Pbf from 'pbf';
-import type { OsmElement, Tags } from '../../src/places/osm/pbf';
+import type { OsmElement, Tags } from '../../src/features/places/osm/pbf';
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
 

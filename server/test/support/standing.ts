@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { lockPerson } from '../../src/auth/people';
-import { reviews, users, venues } from '../../src/db/schema';
-import { transact } from '../../src/db/transact';
-import { recounting, recountingPerson, verdictScope } from '../../src/figures/recount';
+import { lockPerson } from '../../src/domain/people/people';
+import { reviews, users, venues } from '../../src/platform/db/schema';
+import { transact } from '../../src/platform/transact';
+import { recounting, recountingPerson, verdictScope } from '../../src/domain/counters/recount';
 
 // The changes of standing that move figures, without the reports and claims that lead to them.
 

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { api, fromValues } from '@food/core';
 import fc from 'fast-check';
 import { sql } from 'drizzle-orm';
-import { rowsOf } from '../../src/db/database';
+import { rowsOf } from '../../src/platform/db/database';
 import { httpClient, signUpAt } from '../support/http-client';
 import { addDish, addVenue, LISBON } from '../support/places';
 import { plainJpeg } from '../support/posts';

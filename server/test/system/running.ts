@@ -1,10 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { expect, onTestFinished } from 'vitest';
-import { media, posts } from '../../src/db/schema';
-import { keysOfMedia } from '../../src/media/files';
-import { openServices } from '../../src/services';
-import { readSettings } from '../../src/settings';
+import { media, posts } from '../../src/platform/db/schema';
+import { keysOfMedia } from '../../src/domain/media/files';
+import { openServices } from '../../src/platform/services';
+import { readSettings } from '../../src/platform/settings';
 import { runAdmin, startServer } from '../support/executable';
 import { createData } from '../support/server-data';
 

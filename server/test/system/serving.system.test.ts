@@ -6,7 +6,7 @@ import { get } from 'node:https';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
-import { users } from '../../src/db/schema';
+import { users } from '../../src/platform/db/schema';
 import { postgresUrl } from '../support/database';
 import { runExecutable, WITH_SAMPLE } from '../support/executable';
 import { signUpAt } from '../support/http-client';

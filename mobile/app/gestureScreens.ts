@@ -1,0 +1,8 @@
+// Every screen that uses Reanimated or gesture-handler. As one module they are one script on the
+// web, which holds those libraries; split up, they would put them into the script that all share.
+export { default as AddVenue } from './places/AddVenueScreen';
+export { default as Compose } from './posts/ComposeScreen';
+export { default as Diner } from './profile/DinerScreen';
+export { default as DishForm } from './owners/DishFormScreen';
+export { default as EditVenue } from './owners/EditVenueScreen';
+export { default as Profile } from './profile/ProfileScreen';

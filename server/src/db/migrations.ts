@@ -1,3 +1,0 @@
-import { packageFile } from '../paths';
-
-export const MIGRATIONS = { migrationsFolder: packageFile('server/migrations') };

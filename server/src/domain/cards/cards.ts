@@ -1,0 +1,128 @@
+import {
+  ratingFigures,
+  type DishCard,
+  type Position,
+  type Tags,
+  type VenueCard,
+  type VenueRef,
+} from '@food/core';
+import { sql } from 'drizzle-orm';
+import { sqlStatement } from '../../platform/db/database';
+import { dishes } from '../../platform/db/schema';
+import { venueVisible } from '../../platform/db/visibility';
+import type { Reading } from '../../http/endpoint';
+import { dishCover, venueCover } from './covers';
+import { dishRefOf, standingsOf } from './matches';
+
+export { dishRefOf };
+
+export const dishRefColumns = {
+  id: dishes.id,
+  name: dishes.name,
+  tagCount: dishes.tagCount,
+  tagSums: dishes.tagSums,
+};
+
+type NamedTags = Tags & { id: string; name: string };
+type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount'> & { starCounts: number[] };
+type VenueRow = Figures &
+  Pick<VenueCard, 'id' | 'name' | 'kind' | 'cuisines' | 'city' | 'cityId' | 'sample'> & {
+    best: NamedTags | null;
+  };
+type DishRow = Figures & NamedTags & { venueId: string; venueName: string };
+
+const viewerId = sql.placeholder('viewerId');
+
+// The subselects hide the arrays' length from the planner, so that it keeps one plan for all calls.
+const ids = sql`(select ${sql.placeholder('ids')}::uuid[])`;
+const bestIds = sql`(select ${sql.placeholder('bestIds')}::uuid[])`;
+
+const venueRows =
+  sqlStatement<VenueRow>(sql`select venues.id, venues.name, venues.kind, venues.sample,
+    to_json(venues.cuisines) as cuisines, to_json(venues.star_counts) as "starCounts",
+    venues.review_count as "reviewCount", venues.city_id as "cityId",
+    (select name from cities where id = venues.city_id) as city,
+    coalesce(${venueCover(viewerId)}, case when dishes.photo_path is not null
+      then ${dishCover(viewerId)} end) as "photoPath",
+    case when dishes.id is not null then json_build_object(
+      'id', dishes.id, 'name', dishes.name, 'tagCount', dishes.tag_count, 'tagSums', dishes.tag_sums) end as best
+  from unnest(${ids}, ${bestIds}) with ordinality as wanted (id, best_id, place)
+  join venues on venues.id = wanted.id
+  left join dishes on dishes.id = wanted.best_id
+  where ${venueVisible(sql`venues.id`)}
+  order by wanted.place`);
+
+const dishRows =
+  sqlStatement<DishRow>(sql`select dishes.id, dishes.name, dishes.tag_count as "tagCount",
+    to_json(dishes.tag_sums) as "tagSums", to_json(dishes.star_counts) as "starCounts",
+    dishes.review_count as "reviewCount", ${dishCover(viewerId)} as "photoPath",
+    venues.id as "venueId", venues.name as "venueName"
+  from unnest(${ids}) with ordinality as wanted (id, place)
+  join dishes on dishes.id = wanted.id
+  join venues on venues.id = dishes.venue_id
+  where ${venueVisible(sql`venues.id`)}
+  order by wanted.place`);
+
+/** The cards of the visible venues among `venueIds`, in that order. */
+export async function venueCards(
+  reading: Reading,
+  venueIds: string[],
+  origin: Position | null = null,
+): Promise<VenueCard[]> {
+  if (venueIds.length === 0) return [];
+  const { db, viewer } = reading;
+  const distinct = [...new Set(venueIds)];
+  const standingOf = await standingsOf(reading, distinct, origin);
+  const standings = new Map(distinct.map((id) => [id, standingOf(id)]));
+  const rows = await venueRows(db, {
+    ids: distinct,
+    bestIds: [...standings.values()].map(({ bestDishId }) => bestDishId),
+    viewerId: viewer.id,
+  });
+  return rows.map((row) => {
+    const { match, fit, distanceMeters } = standings.get(row.id) ?? standingOf(row.id);
+    const bestDish = row.best && dishRefOf(viewer, row.best, { fit });
+    return Object.assign(row, ratingFigures(row.starCounts), {
+      match,
+      fit,
+      distanceMeters,
+      bestDish,
+    });
+  });
+}
+
+/** Resolves to a function that adds the viewer's match to any of these venues. */
+export async function venueRefs(
+  reading: Reading,
+  venueIds: string[],
+): Promise<(venue: { id: string; name: string }) => VenueRef> {
+  const standingOf = await standingsOf(reading, venueIds);
+  return ({ id, name }) => {
+    const { match, fit } = standingOf(id);
+    return { id, name, match, fit };
+  };
+}
+
+/** The cards of the visible dishes among `dishIds`, in that order. */
+export async function dishCards(
+  reading: Reading,
+  dishIds: string[],
+  origin: Position | null = null,
+): Promise<DishCard[]> {
+  if (dishIds.length === 0) return [];
+  const { db, viewer } = reading;
+  const rows = await dishRows(db, { ids: [...new Set(dishIds)], viewerId: viewer.id });
+  const venueIds = rows.map(({ venueId }) => venueId);
+  const standingOf = await standingsOf(reading, venueIds, origin);
+  return rows.map((row) => {
+    const { match, fit, distanceMeters } = standingOf(row.venueId);
+    return {
+      ...dishRefOf(viewer, row, { fit }),
+      ...ratingFigures(row.starCounts),
+      venue: { id: row.venueId, name: row.venueName, match, fit },
+      reviewCount: row.reviewCount,
+      photoPath: row.photoPath,
+      distanceMeters,
+    };
+  });
+}

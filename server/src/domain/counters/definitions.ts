@@ -1,0 +1,120 @@
+import { DIMENSIONS } from '@food/core';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import {
+  comments,
+  dishes,
+  follows,
+  likes,
+  posts,
+  ratings,
+  recommendations,
+  reviews,
+  userFigures,
+  venues,
+} from '../../platform/db/schema';
+import { notByOwner, personVisible } from '../../platform/db/visibility';
+
+/** A stored column, with the aggregate that it equals: one for each element of an array column. */
+export interface Figure {
+  column: PgColumn;
+  terms: SQL[];
+}
+
+/** Figures on the rows of `target`, each counted from the `source` rows whose `key` names it. */
+export interface Tally {
+  source: PgTable;
+  counted: SQL;
+  key: PgColumn;
+  target: PgTable & { id: PgColumn };
+  figures: Figure[];
+}
+
+const everyRow = sql`true`;
+
+function count(column: PgColumn): Figure {
+  return { column, terms: [sql`count(*)`] };
+}
+
+function histogram(column: PgColumn): Figure {
+  const terms = [1, 2, 3, 4, 5].map((stars) => sql.raw(`count(*) filter (where stars = ${stars})`));
+  return { column, terms };
+}
+
+function tagPowers(column: PgColumn, term: (tag: string) => string): Figure {
+  const tags = DIMENSIONS.map((_, index) => `taste_tags[${index + 1}]`);
+  return { column, terms: tags.map((tag) => sql.raw(`coalesce(sum(${term(tag)}), 0)`)) };
+}
+
+/** The reviews that stand in the figures. A hidden venue keeps its own for when it returns. */
+export const reviewCounted = sql`(${reviews.status} = 'visible'
+  and ${personVisible(null, reviews.authorId)} and ${notByOwner(reviews)})`;
+
+/** False for the vote of a hidden review. */
+export const voteShown = sql`not exists (select from reviews hidden where hidden.status = 'hidden'
+  and hidden.author_id = ${ratings.authorId} and hidden.venue_id = ${ratings.venueId}
+  and hidden.dish_id is not distinct from ${ratings.dishId})`;
+
+export const voteCounted = sql`(${personVisible(null, ratings.authorId)} and ${notByOwner(ratings)}
+  and ${voteShown})`;
+
+function ofPerson(source: PgTable, key: PgColumn, column: PgColumn, counted = everyRow): Tally {
+  return { source, counted, key, target: userFigures, figures: [count(column)] };
+}
+
+/** Every stored figure, defined once. The order of the targets is the order of their locks. */
+export const tallies: Tally[] = [
+  {
+    source: ratings,
+    counted: sql`${ratings.dishId} is null and ${voteCounted}`,
+    key: ratings.venueId,
+    target: venues,
+    figures: [histogram(venues.starCounts)],
+  },
+  {
+    source: reviews,
+    counted: reviewCounted,
+    key: reviews.venueId,
+    target: venues,
+    figures: [count(venues.reviewCount)],
+  },
+  {
+    source: ratings,
+    counted: voteCounted,
+    key: ratings.dishId,
+    target: dishes,
+    figures: [histogram(dishes.starCounts)],
+  },
+  {
+    source: reviews,
+    counted: reviewCounted,
+    key: reviews.dishId,
+    target: dishes,
+    figures: [
+      count(dishes.reviewCount),
+      { column: dishes.tagCount, terms: [sql`count(${reviews.tasteTags})`] },
+      tagPowers(dishes.tagSums, (tag) => tag),
+      tagPowers(dishes.tagSquares, (tag) => `${tag} * ${tag}`),
+    ],
+  },
+  {
+    source: likes,
+    counted: personVisible(null, likes.authorId),
+    key: likes.postId,
+    target: posts,
+    figures: [count(posts.likeCount)],
+  },
+  {
+    source: comments,
+    counted: sql`${comments.status} = 'visible' and ${personVisible(null, comments.authorId)}`,
+    key: comments.postId,
+    target: posts,
+    figures: [count(posts.commentCount)],
+  },
+  ofPerson(reviews, reviews.authorId, userFigures.reviewCount, reviewCounted),
+  ofPerson(posts, posts.authorId, userFigures.postCount, sql`${posts.status} = 'visible'`),
+  ofPerson(recommendations, recommendations.authorId, userFigures.recommendationCount),
+  // Every follow is counted; a profile subtracts those that its viewer may not see.
+  ofPerson(follows, follows.followeeId, userFigures.followerCount),
+  ofPerson(follows, follows.followerId, userFigures.followingCount),
+];

@@ -1,0 +1,66 @@
+import { DELETION_WAIT_DAYS, type SignedIn } from '@food/core';
+import { addHours } from 'date-fns/addHours';
+import { eq } from 'drizzle-orm';
+import { userFigures, users } from '../../platform/db/schema';
+import type { Transaction } from '../../platform/transact';
+import { recountingPerson } from '../../domain/counters/recount';
+import { conflict, forbidden, type Refusal } from '../../http/refusal';
+import { indexPeople } from '../../domain/name-index/entries';
+import { loadMe } from './me';
+import { handleTaken, hasHandle, type UserRow } from '../../domain/people/people';
+import { startSession } from '../../http/sessions';
+
+type NewAccount = Pick<
+  typeof users.$inferInsert,
+  'handle' | 'displayName' | 'timeZone' | 'email' | 'passwordHash'
+>;
+
+export async function createAccount(
+  { services, db, now }: Transaction,
+  fields: NewAccount,
+): Promise<UserRow> {
+  const { termsUrl, privacyUrl } = services.settings.account;
+  const acceptedTerms = [termsUrl, privacyUrl].filter((address) => address !== null);
+  const [user] = await db
+    .insert(users)
+    .values({ ...fields, acceptedTerms, createdAt: now })
+    .onConflictDoNothing()
+    .returning();
+  if (!user) {
+    if (await db.$count(users, hasHandle(fields.handle))) throw handleTaken();
+    const message = 'This email has an account already. Sign in instead.';
+    throw conflict('email_taken', message, { fields: { email: message } });
+  }
+  await db.insert(userFigures).values({ id: user.id });
+  await indexPeople(db, [user.id]);
+  return user;
+}
+
+function deletionPending(requestedAt: Date, timeZone: string): Refusal {
+  const due = addHours(requestedAt, DELETION_WAIT_DAYS * 24);
+  const day = due.toLocaleDateString('en', { dateStyle: 'long', timeZone });
+  const message = `You asked to delete this account. It will be erased for good on ${day}.`;
+  return conflict('deletion_pending', message);
+}
+
+/** Signs in someone who has proved who they are, and whose row this transaction has locked. */
+export async function admit(
+  transaction: Transaction,
+  user: UserRow,
+  cancelDeletion: boolean,
+): Promise<SignedIn> {
+  if (user.suspendedAt) {
+    const contact = transaction.services.settings.account.contactEmail ?? 'the operator';
+    throw forbidden(`This account is suspended. Contact ${contact}.`);
+  }
+  if (user.deletionRequestedAt) {
+    if (!cancelDeletion) throw deletionPending(user.deletionRequestedAt, user.timeZone);
+    await recountingPerson(transaction, user.id, () =>
+      transaction.db.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, user.id)),
+    );
+  }
+  return {
+    token: await startSession(transaction, user.id),
+    user: await loadMe(transaction, user.id),
+  };
+}

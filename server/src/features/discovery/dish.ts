@@ -1,0 +1,42 @@
+import { api, explainDish, mapDimensions, splitDimensions, type DishDetail } from '@food/core';
+import { sql } from 'drizzle-orm';
+import { sqlStatement } from '../../platform/db/database';
+import { venueVisible } from '../../platform/db/visibility';
+import { read } from '../../http/endpoint';
+import { found } from '../../http/refusal';
+import { viralDishes } from '../trending/viral';
+import { standingsOf } from '../../domain/cards/matches';
+import { menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
+import { originOf } from '../../domain/ranking/scope';
+
+type DishRow = MenuRow &
+  Pick<
+    DishDetail,
+    'venueId' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'sample'
+  > & { venueName: string; tagSquares: number[]; storedPath: string | null };
+
+const dishRow = sqlStatement<DishRow>(sql`select ${menuColumns}, dishes.tag_squares as "tagSquares",
+    dishes.photo_path as "storedPath",
+    venues.id as "venueId", venues.name as "venueName", ${verdictColumns(sql`dish_id = dishes.id`)}
+  from dishes join venues on venues.id = dishes.venue_id
+  where dishes.id = ${sql.placeholder('id')} and ${venueVisible(sql`venues.id`)}`);
+
+export const getDish = read(api.getDish, async (reading, { params, query }) => {
+  const { db, viewer } = reading;
+  const origin = originOf(query);
+  const [row] = await dishRow(db, { id: params.id, viewerId: viewer.id });
+  const dish = found(row, 'dish');
+  const { venueId, tagSums, tagCount } = dish;
+  const standingOf = await standingsOf(reading, [venueId], origin);
+  const { match, fit, distanceMeters } = standingOf(venueId);
+  return {
+    ...dish,
+    ...menuDishOf(viewer, dish, { fit }, viralDishes(reading, venueId).has(dish.id)),
+    venue: { id: venueId, name: dish.venueName, match, fit },
+    distanceMeters,
+    ownPhotoPath: dish.photoPath === dish.storedPath ? dish.photoPath : null,
+    tasteAvg: tagCount === 0 ? null : mapDimensions((_, at) => (tagSums[at] ?? 0) / tagCount),
+    splitOn: splitDimensions(dish),
+    why: viewer.taste && explainDish(viewer.taste, dish),
+  };
+});

@@ -1,0 +1,97 @@
+import {
+  api,
+  distanceMeters,
+  explainVenue,
+  MIN_TAGS,
+  ratingFigures,
+  toValues,
+  unconfirmedNeeds,
+  widestGap,
+  type VenueDetail,
+} from '@food/core';
+import { sql } from 'drizzle-orm';
+import { sqlStatement } from '../../platform/db/database';
+import { posts } from '../../platform/db/schema';
+import { itemVisible, personVisible, venueVisible } from '../../platform/db/visibility';
+import { read } from '../../http/endpoint';
+import { found } from '../../http/refusal';
+import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers';
+import { venuePhotos } from '../../domain/cards/covers';
+import { viralDishes } from '../trending/viral';
+import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
+import { positionOf } from '../../domain/ranking/sphere';
+import { originOf } from '../../domain/ranking/scope';
+
+const GALLERY_POSTS = 6;
+const viewerId = sql.placeholder('viewerId');
+
+// prettier-ignore
+type VenueRow = Pick<VenueDetail,
+  | 'id' | 'name' | 'kind' | 'lat' | 'lon' | 'address' | 'cityId' | 'city' | 'country' | 'timeZone'
+  | 'geoSourceId' | 'cuisines' | 'photoPaths' | 'ownerId' | 'createdBy' | 'starCounts'
+  | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource'
+  | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending'
+> & { postPhotos: string[]; menu: MenuRow[]; nearOffers: OfferJson[] | null };
+
+const venueRow =
+  sqlStatement<VenueRow>(sql`select venues.id, venues.name, venues.kind, venues.lat, venues.lon, venues.address,
+    venues.city_id as "cityId", c.name as city, c.country, c.time_zone as "timeZone",
+    venues.geo_source_id as "geoSourceId", venues.cuisines, ${venuePhotos} as "photoPaths",
+    case when ${personVisible(null, sql`venues.owner_id`)} then venues.owner_id end as "ownerId",
+    case when ${personVisible(viewerId, sql`venues.created_by`)} then venues.created_by end as "createdBy",
+    venues.owner_id is not null as claimed, to_json(venues.created_at) as "createdAt",
+    venues.star_counts as "starCounts", venues.review_count as "reviewCount",
+    ${verdictColumns(sql`dish_id is null`)},
+    (select json_build_object('note', note) from recommendations
+      where author_id = ${viewerId} and venue_id = venues.id) as "myRecommendation",
+    exists (select from claims where venue_id = venues.id and user_id = ${viewerId}
+      and claims.status = 'pending') as "claimPending",
+    ${nearOffers} as "nearOffers",
+    array(select photo_paths[1] from posts
+      where posts.venue_id = venues.id and ${itemVisible(viewerId, posts)}
+      order by posts.created_at desc limit ${sql.raw(String(GALLERY_POSTS))}) as "postPhotos",
+    (select coalesce(json_agg(dish order by dish.id), '[]')
+      from (select ${menuColumns} from dishes where dishes.venue_id = venues.id) dish) as menu
+  from venues join cities c on c.id = venues.city_id
+  where venues.id = ${sql.placeholder('id')} and ${venueVisible(sql`venues.id`)}`);
+
+/** One statement reads the venue and its dishes, so its match always agrees with its menu. */
+export const getVenue = read(api.getVenue, async (reading, { params, query }) => {
+  const { db, viewer, now } = reading;
+  const { taste } = viewer;
+  const origin = originOf(query);
+  const [row] = await venueRow(db, { id: params.id, viewerId: viewer.id, now: now.toISOString() });
+  const venue = found(row, 'place');
+  const tasted = venue.menu.filter(({ tagCount }) => tagCount >= MIN_TAGS);
+  const why = taste && explainVenue(taste, venue, venue.menu);
+  const match = { percent: why?.percent ?? null, estimate: tasted.length === 0 };
+  const fit = {
+    capped: why !== null && why.uncapped > why.percent,
+    gap: taste && widestGap(toValues(taste), tasted),
+    unconfirmed: unconfirmedNeeds(taste, venue.dietary),
+  };
+  const viral = viralDishes(reading, venue.id);
+  const dishes = venue.menu
+    .map((dish) => menuDishOf(viewer, dish, { fit }, viral.has(dish.id)))
+    .sort(inOrderOfMatch);
+  const bestDish = dishes.find((dish) => dish.match.percent !== null) ?? null;
+  const photos = [...new Set([...venue.photoPaths, ...venue.postPhotos])];
+  const gallery = photos.length === 0 && bestDish?.photoPath ? [bestDish.photoPath] : photos;
+  const pin = positionOf(venue);
+  return {
+    ...venue,
+    ...ratingFigures(venue.starCounts),
+    match,
+    fit,
+    why,
+    dishes,
+    bestDish,
+    gallery,
+    offers: offersShown(reading, venue, match.percent),
+    photoPath: gallery[0] ?? null,
+    distanceMeters: origin && pin && distanceMeters(origin, pin),
+    locationUnverified: pin === null,
+    fromOpenStreetMap: venue.geoSourceId !== null,
+    createdAt: new Date(venue.createdAt).toISOString(),
+  };
+});

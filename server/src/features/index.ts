@@ -1,0 +1,40 @@
+import type { Feature } from '../http/feature';
+import { accountFeature } from './account';
+import { authFeature } from './auth';
+import { backupFeature } from './backup';
+import { discoveryFeature } from './discovery';
+import { verifyFeature } from './verify';
+import { mediaFeature } from './media';
+import { moderationFeature } from './moderation';
+import { notificationsFeature } from './notifications';
+import { ownersFeature } from './owners';
+import { placesFeature } from './places';
+import { pointsFeature } from './points';
+import { postsFeature } from './posts';
+import { profilesFeature } from './profiles';
+import { recommendationsFeature } from './recommendations';
+import { reviewsFeature } from './reviews';
+import { sampleFeature } from './sample';
+import { searchFeature } from './search';
+import { trendingFeature } from './trending';
+
+export const features: Feature[] = [
+  accountFeature,
+  authFeature,
+  backupFeature,
+  discoveryFeature,
+  verifyFeature,
+  mediaFeature,
+  moderationFeature,
+  notificationsFeature,
+  ownersFeature,
+  placesFeature,
+  pointsFeature,
+  postsFeature,
+  profilesFeature,
+  recommendationsFeature,
+  reviewsFeature,
+  sampleFeature,
+  searchFeature,
+  trendingFeature,
+];

@@ -1,0 +1,83 @@
+import { api, fold, MAX_PAGE_SIZE, type City, type Position } from '@food/core';
+import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { loadMe } from '../auth/me';
+import { statement } from '../../platform/db/database';
+import { cities, users } from '../../platform/db/schema';
+import { rankingIndex } from '../../domain/ranking/live';
+import { preparedWrite, read } from '../../http/endpoint';
+import { cutPage, readCursor } from '../../http/paging';
+import { invalid } from '../../http/refusal';
+import type { Context } from '../../platform/services';
+import { findCity, keepCities, type CityRow } from './city-choice';
+import { gazetteer } from './gazetteer';
+import { countryName } from './gazetteer/countries';
+import { pinOf } from './pin';
+
+function cityOf(row: Omit<CityRow, 'timeZone'>, venueCount: number): City {
+  return { ...row, countryName: countryName(row.country), venueCount };
+}
+
+const citiesById = statement((db) =>
+  db
+    .select()
+    .from(cities)
+    .where(sql`${cities.id} = any((select ${sql.placeholder('ids')}::text[])::text[])`),
+);
+
+/** The ranking index knows the counts, which SQL could get only by reading every venue. */
+async function citiesWithVenues({ services, db }: Context): Promise<City[]> {
+  const counts = new Map<string, number>();
+  for (const { cityId, slots, hidden } of rankingIndex(services).areas.values()) {
+    if (slots.length > hidden.size) counts.set(cityId, slots.length - hidden.size);
+  }
+  const rows = await citiesById(db).execute({ ids: [...counts.keys()] });
+  return rows.map((row) => cityOf(row, counts.get(row.id) ?? 0));
+}
+
+/** Cities that have venues and start with the text, then the gazetteer's. */
+async function searchCities(inUse: City[], text: string, near: Position | null): Promise<City[]> {
+  const prefix = fold(text);
+  const matches = await (await gazetteer()).search(text, { limit: MAX_PAGE_SIZE, near });
+  const counts = new Map(inUse.map(({ id, venueCount }) => [id, venueCount]));
+  const found = [
+    ...inUse
+      .filter(({ name }) => prefix && fold(name).startsWith(prefix))
+      .sort((one, other) => other.venueCount - one.venueCount),
+    // A neighbourhood stands for its city only once its whole name is typed.
+    ...matches
+      .filter(({ town, city, whole }) => whole || town.id === city.id)
+      .map(({ city }) => cityOf(city, counts.get(city.id) ?? 0)),
+  ];
+  return [...new Map(found.map((city) => [city.id, city])).values()];
+}
+
+const cityKey = z.tuple([z.number(), z.string()]);
+
+export const cityEndpoints = [
+  read(api.listCities, async (reading, { query }) => {
+    const inUse = await citiesWithVenues(reading);
+    const ranked = query.q
+      ? (await searchCities(inUse, query.q, pinOf(query))).map((city, rank) => ({ city, rank }))
+      : inUse.map((city) => ({ city, rank: -city.venueCount }));
+    const [afterRank, afterId] = readCursor(query.cursor, cityKey, [-Infinity, '']);
+    const rest = ranked
+      .filter(({ city, rank }) => rank > afterRank || (rank === afterRank && city.id > afterId))
+      .sort((one, other) => one.rank - other.rank || (one.city.id < other.city.id ? -1 : 1));
+    const page = cutPage(rest, query.limit, ({ city, rank }) => [rank, city.id]);
+    return { ...page, items: page.items.map(({ city }) => city) };
+  }),
+
+  preparedWrite(
+    api.saveHomeCity,
+    async ({ db }, { body }) => (body.cityId ? findCity(db, body.cityId) : null),
+    async (writing, { body }, city) => {
+      const { db, viewer } = writing;
+      if (body.cityId && !city) throw invalid({ cityId: 'Choose a city from the list.' });
+      await keepCities(db, city ? [city] : []);
+      const homeCityId = city?.id ?? null;
+      await db.update(users).set({ homeCityId }).where(eq(users.id, viewer.id));
+      return loadMe(writing, viewer.id);
+    },
+  ),
+];

@@ -1,0 +1,90 @@
+import { api, nameKey } from '@food/core';
+import { and, eq } from 'drizzle-orm';
+import { only, type Db } from '../../platform/db/database';
+import { dishes, ratings, reviews } from '../../platform/db/schema';
+import { dishCards } from '../../domain/cards/cards';
+import { recounting } from '../../domain/counters/recount';
+import { write, type Writing } from '../../http/endpoint';
+import { conflict, found, invalid } from '../../http/refusal';
+import { attachMedia, detachMedia } from '../../domain/media/attach';
+import { reversePoints } from '../../domain/points/ledger';
+import { announce, assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
+
+async function dishNamed(db: Db, venueId: string, name: string): Promise<string | undefined> {
+  const [dish] = await db
+    .select({ id: dishes.id })
+    .from(dishes)
+    .where(and(eq(dishes.venueId, venueId), eq(dishes.nameKey, nameKey(name))));
+  return dish?.id;
+}
+
+/** Holding the dish keeps a vote on it from arriving meanwhile. */
+async function lockDishToEdit(writing: Writing, id: string): Promise<VenueRow> {
+  const dish = writing.db.select({ venueId: dishes.venueId }).from(dishes).where(eq(dishes.id, id));
+  const venue = await lockVenue(writing, found((await dish)[0], 'dish').venueId);
+  assertMayEdit(writing, venue);
+  found((await dish.for('update'))[0], 'dish');
+  return venue;
+}
+
+/** Removes a dish's votes and reviews, with the points that they earned. */
+async function clearVerdicts(writing: Writing, venue: VenueRow, dishId: string): Promise<void> {
+  const { db, viewer } = writing;
+  for (const table of [reviews, ratings]) {
+    const onDish = eq(table.dishId, dishId);
+    const verdicts = await db
+      .select({ id: table.id, authorId: table.authorId })
+      .from(table)
+      .where(onDish)
+      .orderBy(table.authorId);
+    // Rights follow the venue: a moderator who owns it is its owner here.
+    if (venue.ownerId === viewer.id && verdicts.some(({ authorId }) => authorId !== viewer.id)) {
+      throw conflict('dish_reviewed', 'Diners have rated or reviewed this dish, so it stays.');
+    }
+    for (const { id, authorId } of verdicts) await reversePoints(writing, authorId, id);
+    await recounting(writing, [[table, onDish]], () => db.delete(table).where(onDish));
+  }
+}
+
+export const dishEndpoints = [
+  write(api.addDish, async (writing, { params, body: { name } }) => {
+    const { db, now } = writing;
+    const { id: venueId } = await lockVenue(writing, params.id);
+    let id = await dishNamed(db, venueId, name);
+    if (!id) {
+      const dish = { venueId, name, nameKey: nameKey(name), createdAt: now };
+      ({ id } = only(await db.insert(dishes).values(dish).returning({ id: dishes.id })));
+      await announce(writing, venueId);
+    }
+    return only(await dishCards(writing, [id]));
+  }),
+
+  write(api.editDish, async (writing, { params: { id }, body: { name, photoPath } }) => {
+    const { db } = writing;
+    const venue = await lockDishToEdit(writing, id);
+    if (name !== undefined) {
+      if (((await dishNamed(db, venue.id, name)) ?? id) !== id) {
+        throw invalid({ name: 'Another dish here has this name.' });
+      }
+      await db
+        .update(dishes)
+        .set({ name, nameKey: nameKey(name) })
+        .where(eq(dishes.id, id));
+    }
+    if (photoPath !== undefined) {
+      await attachMedia(writing, { dishId: id }, photoPath ? [photoPath] : [], 'photoPath');
+      await db.update(dishes).set({ photoPath }).where(eq(dishes.id, id));
+    }
+    await announce(writing, venue.id);
+    return only(await dishCards(writing, [id]));
+  }),
+
+  write(api.deleteDish, async (writing, { params: { id } }) => {
+    const venue = await lockDishToEdit(writing, id);
+    await clearVerdicts(writing, venue, id);
+    await detachMedia(writing, { dishId: id });
+    await writing.db.delete(dishes).where(eq(dishes.id, id));
+    writing.changedVenues.add(venue.id);
+    return {};
+  }),
+];

@@ -1,0 +1,97 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { streetTileAt, type Position } from '@food/core';
+import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
+import { fromVectorTileJs } from '@maplibre/vt-pbf';
+import { and, eq, sql } from 'drizzle-orm';
+import Pbf from 'pbf';
+import { statement, type Db } from '../../../platform/db/database';
+import { streetTiles } from '../../../platform/db/schema';
+import type { CutTile } from './cut-tiles';
+
+/** A tile is judged in 8 by 8 squares, each 300 m wide at the equator. */
+const SQUARES_ACROSS = 8;
+
+/** The square at a place in a tile, given as shares of its side; null outside it. */
+function squareAt(x: number, y: number): number | null {
+  if (x < 0 || x >= 1 || y < 0 || y >= 1) return null;
+  return Math.floor(y * SQUARES_ACROSS) * SQUARES_ACROSS + Math.floor(x * SQUARES_ACROSS);
+}
+
+function featuresOf(tile: VectorTile, name: string): VectorTileFeature[] {
+  const layer = tile.layers[name];
+  return layer ? Array.from({ length: layer.length }, (_, index) => layer.feature(index)) : [];
+}
+
+function builtSquares(tile: VectorTile): Set<number> {
+  const squares = new Set<number>();
+  for (const feature of [...featuresOf(tile, 'road'), ...featuresOf(tile, 'building')]) {
+    for (const { x, y } of feature.loadGeometry().flat()) {
+      const square = squareAt(x / feature.extent, y / feature.extent);
+      if (square !== null) squares.add(square);
+    }
+  }
+  return squares;
+}
+
+/** Whether a feature lies well inside the part of a tile that an extract covers. */
+function isSurrounded(feature: VectorTileFeature, squares: Set<number>): boolean {
+  const [left = 0, top = 0] = feature.bbox();
+  const steps = [-1, 0, 1].map((step) => step / SQUARES_ACROSS);
+  return steps.every((across) =>
+    steps.every((down) => {
+      const square = squareAt(left / feature.extent + across, top / feature.extent + down);
+      return square === null || squares.has(square);
+    }),
+  );
+}
+
+/** A new tile, with what the old one showed beyond the new extract's edge. */
+function overlay(fresh: VectorTile, old: VectorTile): Uint8Array {
+  const squares = builtSquares(fresh);
+  const layers = Object.entries({ ...old.layers, ...fresh.layers }).map(([name, layer]) => {
+    const features = featuresOf(fresh, name);
+    const ids = new Set(features.map(({ id }) => id));
+    for (const feature of featuresOf(old, name)) {
+      if (!ids.has(feature.id) && !isSurrounded(feature, squares)) features.push(feature);
+    }
+    const feature = (index: number): VectorTileFeature => features[index] as VectorTileFeature;
+    const { version, extent } = layer;
+    return [name, { name, version, extent, length: features.length, feature }] as const;
+  });
+  return fromVectorTileJs({ layers: Object.fromEntries(layers) });
+}
+
+const decode = (bytes: Uint8Array): VectorTile => new VectorTile(new Pbf(bytes));
+
+const isTile = and(
+  eq(streetTiles.x, sql.placeholder('x')),
+  eq(streetTiles.y, sql.placeholder('y')),
+);
+const tileBytes = statement((db) =>
+  db.select({ gzipped: streetTiles.gzipped }).from(streetTiles).where(isTile),
+);
+const tileSquares = statement((db) =>
+  db.select({ squares: streetTiles.squares }).from(streetTiles).where(isTile),
+);
+
+export async function gzippedTile(db: Db, x: number, y: number): Promise<Uint8Array | null> {
+  const [tile] = await tileBytes(db).execute({ x, y });
+  return tile?.gzipped ?? null;
+}
+
+export async function storeTile(db: Db, { x, y, bytes }: CutTile): Promise<void> {
+  const old = await gzippedTile(db, x, y);
+  const merged = old ? overlay(decode(bytes), decode(gunzipSync(old))) : bytes;
+  const content = { gzipped: gzipSync(merged), squares: [...builtSquares(decode(merged))] };
+  await db
+    .insert(streetTiles)
+    .values({ x, y, ...content })
+    .onConflictDoUpdate({ target: [streetTiles.x, streetTiles.y], set: content });
+}
+
+export async function hasStreetsAt(db: Db, position: Position): Promise<boolean> {
+  const { x, y } = streetTileAt(position);
+  const [tile] = await tileSquares(db).execute({ x: Math.floor(x), y: Math.floor(y) });
+  const square = squareAt(x % 1, y % 1);
+  return tile?.squares.some((built) => built === square) ?? false;
+}

@@ -1,0 +1,44 @@
+import type { SavedVenue } from '@food/core';
+import { and, eq } from 'drizzle-orm';
+import { only, type Db } from '../../platform/db/database';
+import { cities, venues } from '../../platform/db/schema';
+import { venueVisible } from '../../platform/db/visibility';
+import { venueCards } from '../../domain/cards/cards';
+import type { Writing } from '../../http/endpoint';
+import { forbidden, found } from '../../http/refusal';
+import { indexNames } from '../../domain/name-index/entries';
+import type { CityRow } from './city-choice';
+
+export type VenueRow = typeof venues.$inferSelect;
+
+/** Changes to one venue and its dishes run one at a time. */
+export async function lockVenue({ db }: Writing, id: string): Promise<VenueRow> {
+  const [venue] = await db
+    .select()
+    .from(venues)
+    .where(and(eq(venues.id, id), venueVisible(venues.id)))
+    .for('no key update');
+  return found(venue, 'place');
+}
+
+export function assertMayEdit({ viewer }: Writing, venue: VenueRow): void {
+  if (venue.ownerId !== viewer.id && viewer.role !== 'moderator') {
+    throw forbidden("Only this place's owner or a moderator can change it.");
+  }
+}
+
+export async function cityOfVenue(db: Db, { cityId }: VenueRow): Promise<CityRow> {
+  return only(await db.select().from(cities).where(eq(cities.id, cityId)));
+}
+
+/** Tells search and the ranking that a venue or its menu changed. */
+export async function announce(writing: Writing, venueId: string): Promise<void> {
+  await indexNames(writing.db, [venueId]);
+  writing.changedVenues.add(venueId);
+}
+
+export async function savedVenue(writing: Writing, venue: VenueRow): Promise<SavedVenue> {
+  const { country } = await cityOfVenue(writing.db, venue);
+  const card = only(await venueCards(writing, [venue.id]));
+  return { ...venue, ...card, country, locationUnverified: venue.lat === null };
+}

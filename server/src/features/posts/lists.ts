@@ -1,0 +1,63 @@
+import { api } from '@food/core';
+import { sql } from 'drizzle-orm';
+import { hasHandle, visibleDiner } from '../../domain/people/people';
+import { pageLimit } from '../../platform/db/database';
+import { follows, posts, userFigures, users } from '../../platform/db/schema';
+import { read } from '../../http/endpoint';
+import { afterCursor, newestFirst, pagedPosts, postVisible, viewerId } from './rows';
+
+const postsOfHandle = pagedPosts(
+  sql`select ${posts.id} from ${posts}
+    where ${posts.authorId} = (select ${users.id} from ${users} where ${hasHandle(sql.placeholder('handle'))})
+      and ${afterCursor} and ${postVisible}
+    ${newestFirst} limit ${pageLimit}`,
+);
+
+export const userPosts = read(api.userPosts, async (reading, { params, query }) => {
+  const page = await postsOfHandle(reading, query, params);
+  if (page.items.length === 0) await visibleDiner(reading.db, reading.viewer.id, params.handle);
+  return page;
+});
+
+/** Skimming this many posts costs about as much as looking up one person's latest. */
+const SKIMMED_PER_FOLLOW = 8;
+
+const followed = sql`select ${follows.followeeId} as id from ${follows}
+  where ${follows.followerId} = ${viewerId}`;
+
+/**
+ * Someone who follows many finds a page among everyone's latest posts, so those are skimmed first,
+ * for no longer than the other way would take. That way finds the people who posted last and reads
+ * only their posts. (`is true` keeps the skim in index order, so that it stops at a full page.)
+ */
+const postsOfFollowed = pagedPosts(sql`
+    with skimmed as materialized (
+      select ${posts.id} from (
+        select id, author_id, venue_id, status from ${posts} where ${afterCursor} ${newestFirst}
+        limit (select ${userFigures.followingCount} * ${sql.raw(String(SKIMMED_PER_FOLLOW))}
+          from ${userFigures} where ${userFigures.id} = ${viewerId})
+      ) posts
+      where (${posts.authorId} in (${followed})) is true and ${postVisible} limit ${pageLimit}
+    ), latest as materialized (
+      select posts.* from (${followed}) followed cross join lateral (
+        select id, author_id, created_at from ${posts}
+        where ${posts.authorId} = followed.id and ${afterCursor} and ${postVisible}
+        ${newestFirst} limit 1
+      ) posts ${newestFirst} limit ${pageLimit}
+    )
+    select id from skimmed where (select count(*) from skimmed) = ${pageLimit}
+    union all (
+      select ${posts.id} from latest cross join lateral (
+        select id, created_at from ${posts}
+        where ${posts.authorId} = latest.author_id and ${afterCursor} and ${postVisible}
+          and ${posts.createdAt} >= (select case when count(*) = ${pageLimit}
+            then min(created_at) else '-infinity' end from latest)
+        ${newestFirst} limit ${pageLimit}
+      ) posts
+      where (select count(*) from skimmed) < ${pageLimit}
+      ${newestFirst} limit ${pageLimit}
+    )`);
+
+export const followingFeed = read(api.followingFeed, (reading, { query }) =>
+  postsOfFollowed(reading, query),
+);

@@ -1,0 +1,68 @@
+import { api, type NewPost } from '@food/core';
+import { and, eq } from 'drizzle-orm';
+import { newId } from '../../platform/db/columns';
+import { comments, dishes, posts, venues } from '../../platform/db/schema';
+import { venueVisible } from '../../platform/db/visibility';
+import { recounting } from '../../domain/counters/recount';
+import { write, type Writing } from '../../http/endpoint';
+import { forbidden, invalid } from '../../http/refusal';
+import { attachMedia, detachMedia } from '../../domain/media/attach';
+import { awardPoints, reversePoints } from '../../domain/points/ledger';
+import { visiblePost } from './rows';
+
+async function checkSubject({ db }: Writing, { venueId, dishId }: NewPost): Promise<void> {
+  if (!(await db.$count(venues, and(eq(venues.id, venueId), venueVisible(venues.id))))) {
+    throw invalid({ venueId: 'This place is no longer listed. Choose another.' });
+  }
+  if (
+    dishId &&
+    !(await db.$count(dishes, and(eq(dishes.id, dishId), eq(dishes.venueId, venueId))))
+  ) {
+    throw invalid({ dishId: "That dish is not on this place's menu." });
+  }
+}
+
+export const createPost = write(api.createPost, async (writing, { body }) => {
+  const { db, viewer, now } = writing;
+  await checkSubject(writing, body);
+  const id = newId();
+  await recounting(writing, [[posts, eq(posts.id, id)]], () =>
+    db.insert(posts).values({ ...body, id, authorId: viewer.id, createdAt: now }),
+  );
+  const photos = await attachMedia(writing, { postId: id }, body.photoPaths, 'photoPaths');
+  const photoLooks = photos.map(({ width, height, blurhash }) => ({ width, height, blurhash }));
+  await db.update(posts).set({ photoLooks }).where(eq(posts.id, id));
+  const earned = await awardPoints(writing, 'post', id);
+  return { ...(await visiblePost(writing, id)), earned };
+});
+
+export const editCaption = write(api.editCaption, async (writing, { params, body }) => {
+  const post = await visiblePost(writing, params.id);
+  if (post.author.id !== writing.viewer.id) throw forbidden('Only its author can edit a post.');
+  if (post.caption === body.caption) return post;
+  const change = { caption: body.caption, edited: true };
+  await writing.db.update(posts).set(change).where(eq(posts.id, post.id));
+  return { ...post, ...change };
+});
+
+/** An author can also delete a post that is hidden. */
+export const deletePost = write(api.deletePost, async (writing, { params: { id } }) => {
+  const { db, viewer } = writing;
+  const own = and(eq(posts.id, id), eq(posts.authorId, viewer.id));
+  // The lock keeps out a comment whose points would otherwise outlive it.
+  const [post] = await db.select({ id: posts.id }).from(posts).where(own).for('update');
+  if (!post) {
+    await visiblePost(writing, id);
+    throw forbidden('Only its author can delete a post.');
+  }
+  const thread = await db
+    .select()
+    .from(comments)
+    .where(eq(comments.postId, id))
+    .orderBy(comments.authorId);
+  for (const comment of thread) await reversePoints(writing, comment.authorId, comment.id);
+  await reversePoints(writing, viewer.id, id);
+  await detachMedia(writing, { postId: id });
+  await recounting(writing, [[posts, own]], () => db.delete(posts).where(own));
+  return {};
+});

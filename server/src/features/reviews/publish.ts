@@ -1,0 +1,63 @@
+import { isDeepStrictEqual } from 'node:util';
+import { dishPercent, toValues, type PublishedReview, type ReviewBody } from '@food/core';
+import { eq } from 'drizzle-orm';
+import { ratings, reviews } from '../../platform/db/schema';
+import type { Writing } from '../../http/endpoint';
+import { forbidden, found } from '../../http/refusal';
+import { awardPoints, reversePoints } from '../../domain/points/ledger';
+import { ownReview } from './own';
+import { reviewOf, venueRefOf } from './shape';
+import { hasKey, verdictKey, type TargetKind } from './target';
+import { changingVerdict, newVerdict, openTarget, setVote } from './votes';
+import { searchWords } from './words';
+
+/** Writes the viewer's one review of the target, or edits it. */
+export async function publishReview(
+  writing: Writing,
+  kind: TargetKind,
+  id: string,
+  { stars, text, tasteTags: tags }: ReviewBody,
+): Promise<PublishedReview> {
+  const { db, viewer, now } = writing;
+  const target = await openTarget(writing, kind, id);
+  const key = verdictKey(viewer.id, target);
+  const earlier = await ownReview(db, key);
+  const tasteTags = tags ? toValues(tags) : null;
+  const content = { stars, text, tasteTags, words: searchWords(text) };
+  const unchanged =
+    earlier?.stars === stars &&
+    earlier.text === text &&
+    isDeepStrictEqual(earlier.tasteTags, tasteTags);
+
+  if (!unchanged) {
+    await changingVerdict(writing, key, async () => {
+      const ratedFirst = (await setVote(writing, key, stars)) === null;
+      await db
+        .insert(reviews)
+        .values({ ...newVerdict(writing, key, stars), ...content, ratedFirst })
+        .onConflictDoUpdate({
+          target: [reviews.authorId, reviews.venueId, reviews.dishId],
+          set: { ...content, editedAt: now },
+        });
+    });
+  }
+
+  const row = found(await ownReview(db, key), 'review');
+  const { dish } = target;
+  return {
+    ...reviewOf(viewer, row, await venueRefOf(writing, target)),
+    earned: earlier ? null : await awardPoints(writing, 'review', row.id),
+    matchBefore: viewer.taste && dish && dishPercent(viewer.taste, dish.tagSums, dish.tagCount),
+  };
+}
+
+export async function deleteReview(writing: Writing, id: string): Promise<void> {
+  const { db, viewer } = writing;
+  const review = found((await db.select().from(reviews).where(eq(reviews.id, id)))[0], 'review');
+  if (review.authorId !== viewer.id) throw forbidden('Only its author can delete a review.');
+  await changingVerdict(writing, review, async () => {
+    await db.delete(reviews).where(eq(reviews.id, id));
+    if (!review.ratedFirst) await db.delete(ratings).where(hasKey(ratings, review));
+  });
+  await reversePoints(writing, viewer.id, id);
+}

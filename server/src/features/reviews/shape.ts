@@ -1,0 +1,61 @@
+import { closeness, fromValues, toValues, type Review, type VenueRef } from '@food/core';
+import { sql } from 'drizzle-orm';
+import { personColumns, personOf, type UserRow } from '../../domain/people/people';
+import type { Viewer } from '../../http/viewer';
+import { reviews, users } from '../../platform/db/schema';
+import { withdrawnPeople } from '../../platform/db/visibility';
+import { dishRefColumns, dishRefOf, venueRefs } from '../../domain/cards/cards';
+import type { Reading } from '../../http/endpoint';
+import type { DishFacts, Target } from './target';
+
+const ownColumns = {
+  id: reviews.id,
+  stars: reviews.stars,
+  text: reviews.text,
+  tasteTags: reviews.tasteTags,
+  // A reply is hidden with its writer.
+  ownerReply: sql<string | null>`case when reviews.owner_reply is not null and not exists (
+    select from venues answered where answered.id = reviews.venue_id
+      and answered.owner_id in (${withdrawnPeople})) then reviews.owner_reply end`,
+  status: reviews.status,
+  editedAt: reviews.editedAt,
+  createdAt: reviews.createdAt,
+};
+
+/** For a select from reviews that joins their authors and, on the left, their dishes. */
+export const reviewColumns = {
+  ...ownColumns,
+  author: { ...personColumns, taste: users.taste },
+  dish: dishRefColumns,
+};
+
+export interface ReviewRow extends Pick<typeof reviews.$inferSelect, keyof typeof ownColumns> {
+  author: Pick<UserRow, keyof typeof reviewColumns.author>;
+  dish: DishFacts | null;
+}
+
+export function reviewOf(
+  viewer: Viewer,
+  row: ReviewRow,
+  venue: Pick<VenueRef, 'id' | 'fit'>,
+): Review {
+  const { id, stars, text, ownerReply, author, dish } = row;
+  return {
+    id,
+    stars,
+    text,
+    ownerReply,
+    author: personOf(author),
+    similarity: viewer.taste && author.taste && closeness(toValues(viewer.taste), author.taste, 1),
+    venueId: venue.id,
+    dish: dish && dishRefOf(viewer, dish, venue),
+    tasteTags: row.tasteTags && fromValues(row.tasteTags),
+    edited: row.editedAt !== null,
+    hidden: row.status === 'hidden',
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function venueRefOf(reading: Reading, { venue }: Target): Promise<VenueRef> {
+  return (await venueRefs(reading, [venue.id]))(venue);
+}

@@ -1,0 +1,101 @@
+import { ratingFigures, type Answer, type Api } from '@food/core';
+import { and, ne } from 'drizzle-orm';
+import { newId } from '../../platform/db/columns';
+import { ratings, reviews } from '../../platform/db/schema';
+import { recounting, verdictScope } from '../../domain/counters/recount';
+import { tasteCode } from '../../domain/counters/taste-code';
+import type { Writing } from '../../http/endpoint';
+import { conflict, forbidden } from '../../http/refusal';
+import { awardPoints, reversePoints } from '../../domain/points/ledger';
+import { ownReview, ownVote } from './own';
+import {
+  findTarget,
+  hasKey,
+  verdictKey,
+  type Target,
+  type TargetKind,
+  type VerdictKey,
+} from './target';
+
+/** The target, where the viewer may rate and review it. */
+export async function openTarget(writing: Writing, kind: TargetKind, id: string): Promise<Target> {
+  const target = await findTarget(writing.db, kind, id);
+  if (target.venue.ownerId === writing.viewer.id) {
+    throw forbidden('You own this place, so you cannot rate or review it or its dishes.');
+  }
+  return target;
+}
+
+/** Runs a change to one vote and review, and moves the figures with it. */
+export function changingVerdict<Result>(
+  writing: Writing,
+  { authorId, venueId, dishId }: VerdictKey,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  return recounting(writing, verdictScope(authorId, venueId, dishId), change);
+}
+
+/** The columns that a new vote and a new review share. */
+export function newVerdict(
+  { viewer, now }: Writing,
+  key: VerdictKey,
+  stars: number,
+): typeof ratings.$inferSelect {
+  const code = viewer.taste && tasteCode(viewer.taste);
+  return { ...key, id: newId(), stars, tasteCode: code, createdAt: now };
+}
+
+/** Casts the vote or changes its stars. Resolves to its id if it is new. */
+export async function setVote(
+  writing: Writing,
+  key: VerdictKey,
+  stars: number,
+): Promise<string | null> {
+  const vote = newVerdict(writing, key, stars);
+  const [stored] = await writing.db
+    .insert(ratings)
+    .values(vote)
+    .onConflictDoUpdate({
+      target: [ratings.authorId, ratings.venueId, ratings.dishId],
+      set: { stars },
+    })
+    .returning({ id: ratings.id });
+  return stored?.id === vote.id ? vote.id : null;
+}
+
+export async function rate(
+  writing: Writing,
+  kind: TargetKind,
+  id: string,
+  stars: number,
+): Promise<Answer<Api['rateVenue']>> {
+  const { db, viewer, now } = writing;
+  const key = verdictKey(viewer.id, await openTarget(writing, kind, id));
+  const newVoteId = await changingVerdict(writing, key, async () => {
+    await db
+      .update(reviews)
+      .set({ stars, editedAt: now })
+      .where(and(hasKey(reviews, key), ne(reviews.stars, stars)));
+    return setVote(writing, key, stars);
+  });
+  const earned = newVoteId ? await awardPoints(writing, 'rating', newVoteId) : null;
+  return { ...ratingFigures((await findTarget(db, kind, id)).starCounts), stars, earned };
+}
+
+export async function unrate(
+  writing: Writing,
+  kind: TargetKind,
+  id: string,
+): Promise<Answer<Api['unrateVenue']>> {
+  const { db, viewer } = writing;
+  const key = verdictKey(viewer.id, await findTarget(db, kind, id));
+  if (await ownReview(db, key)) {
+    throw conflict('reviewed', 'These stars belong to your review. Delete the review first.');
+  }
+  const vote = await ownVote(db, key);
+  if (vote) {
+    await changingVerdict(writing, key, () => db.delete(ratings).where(hasKey(ratings, key)));
+    await reversePoints(writing, viewer.id, vote.id);
+  }
+  return ratingFigures((await findTarget(db, kind, id)).starCounts);
+}

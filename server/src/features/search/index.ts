@@ -1,0 +1,5 @@
+import type { Feature } from '../../http/feature';
+import { searchPeople } from './people';
+import { searchPlaces } from './places';
+
+export const searchFeature: Feature = { endpoints: [searchPlaces, searchPeople] };

@@ -1,0 +1,3 @@
+import { packageFile } from '../../paths';
+
+export const MIGRATIONS = { migrationsFolder: packageFile('server/migrations') };
