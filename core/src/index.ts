@@ -12,3 +12,4 @@ export * from './ratings';
 export * from './taste';
 export * from './text';
 export * from './trending';
+export * from './venue-facts';

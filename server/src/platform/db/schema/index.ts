@@ -13,3 +13,4 @@ export * from './profiles';
 export * from './reviews';
 export * from './search';
 export * from './streets';
+export * from './venue-facts';

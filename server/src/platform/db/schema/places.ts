@@ -1,4 +1,11 @@
-import { DIETARY_SOURCES, VENUE_KINDS, type Cuisine, type DietaryFlag } from '@food/core';
+import {
+  DIETARY_SOURCES,
+  VENUE_KINDS,
+  WHEELCHAIR_ACCESS,
+  type Cuisine,
+  type DietaryFlag,
+  type FactSources,
+} from '@food/core';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -10,6 +17,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { CASCADE, counter, itemStatus, moment, primaryId, SET_NULL } from '../columns';
 import { users } from './accounts';
@@ -27,10 +35,16 @@ export const venues = pgTable(
     id: primaryId(),
     name: text().notNull(),
     nameKey: text().notNull(),
+    /** Translations, former names and brands, which search also finds. */
+    otherNames: text().array().notNull().default([]),
     kind: text({ enum: VENUE_KINDS }).notNull(),
     lat: doublePrecision(),
     lon: doublePrecision(),
+    /** The pin marks a street or a spot between two houses, and not the door. */
+    pinRough: boolean().notNull().default(false),
     address: text().notNull().default(''),
+    /** The closest known address, for a venue without its own. */
+    nearAddress: text(),
     cityId: text()
       .notNull()
       .references(() => cities.id),
@@ -38,6 +52,25 @@ export const venues = pgTable(
     /** How the last import saw it, by which the next one knows it after an owner's edits. */
     imported: jsonb().$type<{ nameKey: string; lat: number; lon: number }>(),
     cuisines: text().array().$type<Cuisine[]>().notNull().default([]),
+    /** `cuisines` holds the guess, since nobody has stated any. */
+    cuisinesGuessed: boolean().notNull().default(false),
+    /** The last import's guess, which returns when a diner's word is withdrawn. */
+    cuisineGuess: text().array().$type<Cuisine[]>().notNull().default([]),
+    /** Finer than a cuisine, and folded: "sushi", "francesinha". */
+    foods: text().array().notNull().default([]),
+    /** In OpenStreetMap's syntax, and in the time zone of the venue's city. */
+    hours: text(),
+    phone: text(),
+    website: text(),
+    wheelchair: text({ enum: WHEELCHAIR_ACCESS }),
+    outdoorSeating: boolean(),
+    /** The owner's or a moderator's, or else the median of what diners say. */
+    priceBand: integer(),
+    closedDown: boolean().notNull().default(false),
+    /** A fact that is not named here came with the listing. */
+    factSources: jsonb().$type<FactSources>().notNull().default({}),
+    /** The venue that took over this twin's reviews and dishes. */
+    mergedInto: uuid().references((): AnyPgColumn => venues.id, SET_NULL),
     dietary: text().array().$type<DietaryFlag[]>().notNull().default([]),
     dietarySource: text({ enum: DIETARY_SOURCES }).notNull().default('diner'),
     photoPaths: text().array().notNull().default([]),
@@ -56,6 +89,9 @@ export const venues = pgTable(
     index()
       .on(table.ownerId)
       .where(sql`${table.ownerId} is not null`),
+    index()
+      .on(table.mergedInto)
+      .where(sql`${table.mergedInto} is not null`),
     index('venues_hidden')
       .on(table.id)
       .where(sql`${table.status} = 'hidden'`),
@@ -72,6 +108,8 @@ export const dishes = pgTable(
     name: text().notNull(),
     nameKey: text().notNull(),
     photoPath: text(),
+    createdBy: uuid().references(() => users.id, SET_NULL),
+    status: itemStatus(),
     createdAt: moment().notNull(),
     ...reviewFigures,
     tagCount: counter(),
@@ -79,5 +117,13 @@ export const dishes = pgTable(
     /** Sums of squares, from which the tasters' disagreement follows. */
     tagSquares: integer().array().notNull().default([0, 0, 0, 0, 0, 0]),
   },
-  (table) => [uniqueIndex().on(table.venueId, table.nameKey)],
+  (table) => [
+    uniqueIndex().on(table.venueId, table.nameKey),
+    index()
+      .on(table.createdBy, table.createdAt)
+      .where(sql`${table.createdBy} is not null`),
+    index('dishes_hidden')
+      .on(table.id)
+      .where(sql`${table.status} = 'hidden'`),
+  ],
 );

@@ -1,0 +1,26 @@
+/** What is known of a venue beside its name, each with a source of its own. */
+export const VENUE_FACTS = [
+  'cuisines',
+  'pin',
+  'hours',
+  'phone',
+  'website',
+  'wheelchair',
+  'outdoorSeating',
+  'priceBand',
+  'closedDown',
+] as const;
+export type VenueFact = (typeof VENUE_FACTS)[number];
+
+/** The facts that any diner may fill in on an unclaimed venue. */
+export const FILLABLE_FACTS = ['cuisines', 'pin', 'hours'] as const;
+export type FillableFact = (typeof FILLABLE_FACTS)[number];
+
+export const FACT_SOURCES = ['owner', 'moderator', 'diner', 'osm'] as const;
+export type FactSource = (typeof FACT_SOURCES)[number];
+export type FactSources = Partial<Record<VenueFact, FactSource>>;
+
+export const WHEELCHAIR_ACCESS = ['yes', 'limited', 'no'] as const;
+export type WheelchairAccess = (typeof WHEELCHAIR_ACCESS)[number];
+
+export const MAX_PRICE_BAND = 4;
