@@ -22,7 +22,11 @@ function coarse(degrees: number): number {
   return Math.round(degrees * 1e4) / 1e4;
 }
 
-async function fix(): Promise<Position> {
+/**
+ * With Location off, Android offers to turn it on. Closing that dialog makes the app active, which
+ * looks again, so only a tap may open it.
+ */
+async function fix(tapped: boolean): Promise<Position> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const tooSlow = new Promise<never>((_, reject) => {
     timer = setTimeout(() => reject(new Error('No position in time')), FIX_TIMEOUT_MS);
@@ -31,7 +35,10 @@ async function fix(): Promise<Position> {
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ??
       (await Promise.race([
-        Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+        Location.getCurrentPositionAsync({
+          accuracy: Location.Accuracy.Balanced,
+          mayShowUserSettingsDialog: tapped,
+        }),
         tooSlow,
       ]));
     return { lat: coarse(coords.latitude), lon: coarse(coords.longitude) };
@@ -40,18 +47,20 @@ async function fix(): Promise<Position> {
   }
 }
 
-async function locate(
-  permission: () => Promise<Location.PermissionResponse>,
-): Promise<Whereabouts> {
-  const known = useWhereabouts.getState().position;
+async function locate({ tapped }: { tapped: boolean }): Promise<Whereabouts> {
   try {
-    const { status } = await permission();
+    const { status } = await (tapped
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.getForegroundPermissionsAsync());
     if (status === Location.PermissionStatus.DENIED) return { access: 'denied', position: null };
     if (status !== Location.PermissionStatus.GRANTED) return { access: 'unasked', position: null };
-    const found = await fix();
+    const found = await fix(tapped);
+    const known = useWhereabouts.getState().position;
     const stayed = known && distanceMeters(known, found) < WORTHWHILE_MOVE_METERS;
     return { access: 'granted', position: stayed ? known : found };
   } catch {
+    // Read only now: a prompt makes the app active, so a second look may have finished meanwhile.
+    const known = useWhereabouts.getState().position;
     return { access: known ? 'granted' : 'unavailable', position: known };
   }
 }
@@ -60,7 +69,7 @@ let checking: Promise<void> | null = null;
 
 /** Looks up the permission and the position again. It never prompts. */
 export function refreshPosition(): Promise<void> {
-  checking ??= locate(Location.getForegroundPermissionsAsync).then((whereabouts) => {
+  checking ??= locate({ tapped: false }).then((whereabouts) => {
     checking = null;
     useWhereabouts.setState(whereabouts);
   });
@@ -69,7 +78,7 @@ export function refreshPosition(): Promise<void> {
 
 /** Prompts for the permission where the system still allows that. */
 export async function askForPosition(): Promise<Position | null> {
-  const whereabouts = await locate(Location.requestForegroundPermissionsAsync);
+  const whereabouts = await locate({ tapped: true });
   useWhereabouts.setState(whereabouts);
   return whereabouts.position;
 }

@@ -50,10 +50,26 @@ test('a wrong password and an unknown email get the same answer', async () => {
 });
 
 test('each bad field gets its own message', async () => {
-  const bad = { email: 'x', password: 'short', handle: 'é', displayName: ' ', timeZone: 'Mars' };
+  const bad = { email: 'x', password: 'short', handle: 'é', displayName: ' ' };
   const { status, body } = await signUp(bad);
   expect(status).toBe(422);
   expect(Object.keys(body.error.fields).sort()).toEqual(Object.keys(bad).sort());
+});
+
+test.each([
+  ['+05:30', '+05:30', 'March 31'],
+  ['GMT+05:30', '+05:30', 'March 31'],
+  ['UTC-8', '-08:00', 'March 30'],
+  ['Asia/Tokyo', 'Asia/Tokyo', 'March 31'],
+  ['Etc/Unknown', 'UTC', 'March 30'],
+  ['', 'UTC', 'March 30'],
+  [undefined, 'UTC', 'March 30'],
+])('a device whose zone is %j signs up, and lives in %s', async (timeZone, kept, purgeDay) => {
+  community.setTime('2027-03-01T20:00:00Z');
+  const diner = await community.diner({ timeZone });
+  expect(await diner.call(api.getMe)).toMatchObject({ timeZone: kept, pointsToday: 0 });
+  await diner.call(api.requestDeletion, { body: { confirm: 'DELETE' } });
+  expect((await signIn(diner.email)).body.error.message).toContain(`${purgeDay}, 2027`);
 });
 
 test('neither tokens nor passwords are stored', async () => {

@@ -80,9 +80,11 @@ export const accountRoutes = {
     method: 'POST',
     path: '/auth/social/finish',
     summary:
-      'Trade the code for a token. A first sign-in gets 409 `handle_needed` without a handle, name and time zone',
+      'Trade the code for a token. A first sign-in gets 409 `handle_needed` without a handle, which is also the name unless one is given',
     access: 'public',
-    body: newcomer.partial().extend({ code: secret, verifier: secret, cancelDeletion }),
+    body: newcomer
+      .partial({ handle: true, displayName: true })
+      .extend({ code: secret, verifier: secret, cancelDeletion }),
     response: signedIn,
   }),
   exportMyData: route({

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { usableTimeZone } from '../timeZones';
 import { ROLES } from '../kinds';
 import { TEXT_LIMITS } from '../limits';
 import { handle, line, tasteProfile } from './fields';
@@ -24,19 +25,15 @@ export const newPassword = password.min(
   `Use at least ${TEXT_LIMITS.password.min} characters.`,
 );
 
-function isTimeZone(name: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
-  } catch {
-    return false;
-  }
-}
-
 /** What every new account states, however it signs in. */
 export const newcomer = z.object({
   handle,
   displayName: line(TEXT_LIMITS.displayName),
-  timeZone: z.string().max(64).refine(isTimeZone, 'Name a time zone, such as Europe/Lisbon.'),
+  timeZone: z
+    .string()
+    .overwrite(usableTimeZone)
+    .default('UTC')
+    .describe('A name such as Europe/Lisbon, or an offset. Anything else counts as UTC'),
 });
 
 export const me = person.extend({

@@ -17,12 +17,14 @@ export default function ChooseHandleScreen(): ReactElement {
 
   const submit = (): void => {
     if (finish.pending) return;
-    void finish.run({ code, verifier, ...form.values, timeZone: deviceTimeZone() });
+    const { handle, displayName } = form.values;
+    const name = displayName.trim() ? { displayName } : {};
+    void finish.run({ code, verifier, handle, ...name, timeZone: deviceTimeZone() });
   };
 
   return (
     <WelcomeFrame title={t('account.handle.title')} lead={t('account.handle.lead')}>
-      <NameFields form={form} onDone={submit} />
+      <NameFields form={form} nameHint={t('account.handle.nameHint')} onDone={submit} />
       <FormProblem form={form} />
       <TermsNote />
       <Button label={t('welcome.signUp.submit')} busy={finish.pending} onPress={submit} />

@@ -47,10 +47,11 @@ export function PasswordField({ fresh, ...props }: PasswordProps): ReactElement 
 
 interface NameProps {
   form: Pick<Form<{ displayName: string; handle: string }>, 'field' | 'values'>;
+  nameHint?: string;
   onDone: () => void;
 }
 
-export function NameFields({ form, onDone }: NameProps): ReactElement {
+export function NameFields({ form, nameHint, onDone }: NameProps): ReactElement {
   const check = useHandleCheck(form.values.handle);
   const handle = useRef<TextInput>(null);
   const handleField = form.field('handle');
@@ -58,6 +59,7 @@ export function NameFields({ form, onDone }: NameProps): ReactElement {
     <>
       <Field
         label={t('welcome.displayName')}
+        hint={nameHint}
         autoComplete="name"
         autoCapitalize="words"
         onSubmitEditing={() => handle.current?.focus()}

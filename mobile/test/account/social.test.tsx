@@ -145,3 +145,13 @@ test('a newcomer keeps the name from the provider, and chooses a handle', async 
     displayName: 'Ana Costa',
   });
 });
+
+test('a newcomer whose provider sent no name needs only a handle', async () => {
+  server.on(api.finishSocialSignIn, SIGNED_IN);
+  const params = { code: CODE, verifier: 'v'.repeat(64) };
+  renderScreen(<ChooseHandleScreen />, { params, wrapper: TestApi });
+  fill({ Handle: 'ana' });
+  await press('Create account');
+  await signedIn();
+  expect(server.requests(api.finishSocialSignIn)[0].body).not.toHaveProperty('displayName');
+});

@@ -99,6 +99,11 @@ describe('a standard provider', () => {
     expect((await finish(again)).body.user.id).toBe(ana.id);
   });
 
+  test('asks for nothing but a handle where no name was sent', async () => {
+    const { user } = (await finish(await visit({ sub: 'nameless' }), { handle: 'mira' })).body;
+    expect(user).toMatchObject({ handle: 'mira', displayName: 'mira', timeZone: 'UTC' });
+  });
+
   test('is never joined to an account by its email, and its account has no password', async () => {
     const { email, id } = await community.diner();
     const twin = await signUp(await visit({ sub: 'two', email, email_verified: true }), 'twin');

@@ -135,11 +135,13 @@ const finish = open(api.finishSocialSignIn, ({ services }, { body }) =>
     const known = identity && (await lockPerson(db, identity.userId));
     if (known) return admit(transaction, known, body.cancelDeletion);
 
-    const { handle, displayName, timeZone } = body;
-    if (!handle || !displayName || !timeZone) {
+    const { handle, timeZone } = body;
+    if (!handle) {
       const suggestedName = attempt.suggestedName ?? undefined;
       throw conflict('handle_needed', 'Choose a handle to finish signing up.', { suggestedName });
     }
+    // Apple sends a name only once, and forbids demanding it afterwards.
+    const displayName = body.displayName ?? handle;
     const user = await createAccount(transaction, { handle, displayName, timeZone });
     const linked = await db
       .insert(socialIdentities)

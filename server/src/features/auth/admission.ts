@@ -1,5 +1,7 @@
-import { DELETION_WAIT_DAYS, type SignedIn } from '@food/core';
+import { dayIn, DELETION_WAIT_DAYS, type SignedIn } from '@food/core';
 import { addHours } from 'date-fns/addHours';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { eq } from 'drizzle-orm';
 import { userFigures, users } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
@@ -38,7 +40,7 @@ export async function createAccount(
 
 function deletionPending(requestedAt: Date, timeZone: string): Refusal {
   const due = addHours(requestedAt, DELETION_WAIT_DAYS * 24);
-  const day = due.toLocaleDateString('en', { dateStyle: 'long', timeZone });
+  const day = format(parseISO(dayIn(timeZone, due)), 'MMMM d, y');
   const message = `You asked to delete this account. It will be erased for good on ${day}.`;
   return conflict('deletion_pending', message);
 }
