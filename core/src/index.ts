@@ -1,5 +1,6 @@
 export * from './contract';
 export * from './days';
+export * from './diet';
 export * from './explain';
 export * from './geo';
 export * from './kinds';

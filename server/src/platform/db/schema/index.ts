@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './cities';
 export * from './credentials';
+export * from './diet';
 export * from './discovery';
 export * from './jobs';
 export * from './media';

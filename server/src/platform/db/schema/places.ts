@@ -1,5 +1,7 @@
 import {
   DIETARY_SOURCES,
+  DISH_FLAG_SOURCES,
+  MEATLESS_DIETS,
   VENUE_KINDS,
   WHEELCHAIR_ACCESS,
   type Cuisine,
@@ -73,6 +75,12 @@ export const venues = pgTable(
     mergedInto: uuid().references((): AnyPgColumn => venues.id, SET_NULL),
     dietary: text().array().$type<DietaryFlag[]>().notNull().default([]),
     dietarySource: text({ enum: DIETARY_SOURCES }).notNull().default('diner'),
+    /** The venue serves nothing else, by the word of its owner or OpenStreetMap. */
+    dietaryOnly: text({ enum: MEATLESS_DIETS }),
+    /** The diner who reported the flags. */
+    dietaryBy: uuid().references(() => users.id, SET_NULL),
+    /** Where those flags wait while that diner is suspended. */
+    withheldDietary: text().array().$type<DietaryFlag[]>(),
     photoPaths: text().array().notNull().default([]),
     ownerId: uuid().references(() => users.id, SET_NULL),
     createdBy: uuid().references(() => users.id, SET_NULL),
@@ -92,6 +100,9 @@ export const venues = pgTable(
     index()
       .on(table.mergedInto)
       .where(sql`${table.mergedInto} is not null`),
+    index()
+      .on(table.dietaryBy)
+      .where(sql`${table.dietaryBy} is not null`),
     index('venues_hidden')
       .on(table.id)
       .where(sql`${table.status} = 'hidden'`),
@@ -108,6 +119,8 @@ export const dishes = pgTable(
     name: text().notNull(),
     nameKey: text().notNull(),
     photoPath: text(),
+    dietary: text().array().$type<DietaryFlag[]>().notNull().default([]),
+    dietarySource: text({ enum: DISH_FLAG_SOURCES }).notNull().default('owner'),
     createdBy: uuid().references(() => users.id, SET_NULL),
     status: itemStatus(),
     createdAt: moment().notNull(),
