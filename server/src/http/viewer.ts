@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { statement, type Db } from '../platform/db/database';
 import { sessions, users } from '../platform/db/schema';
+import { beforeLocking } from '../platform/db/locks';
 import { notSignedIn } from './refusal';
 import type { Context } from '../platform/services';
 import { extendSession, hashSecret, SESSION_DAYS } from './sessions';
@@ -91,6 +92,7 @@ export async function authenticate(
 
 /** Locks the viewer's row and reads it again, since another write may have come first. */
 export async function lockViewer(db: Db, { id, tokenHash }: Viewer): Promise<Viewer> {
+  await beforeLocking(db, users, [id]);
   const [row] = await lockedById(db).execute({ id });
   if (!row) throw notSignedIn();
   return viewerOf(row, tokenHash);

@@ -11,9 +11,9 @@ function chainOf(error: unknown): Fault[] {
   return error instanceof Error ? [error, ...chainOf(error.cause)] : [];
 }
 
-/** A lost network connection; PostgreSQL shutting down, starting up or full. */
+/** A lost network connection; PostgreSQL shutting down, starting up, full or too busy. */
 const OUTAGE_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|57P0[123]|0800[0-7]|53300)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|57P0[123]|0800[0-7]|53300|55P03|57014|40P01)$/;
 /** pg gives these no code. */
 const OUTAGE_MESSAGE = /^(Connection terminated|Client has encountered|timeout exceeded when)/;
 

@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import type { Context, Services } from './services';
 import { sqlFault } from './db/database';
+import { lockAll, LocksBusy, type Locks } from './db/locks';
 import { venueChanges } from './db/schema';
 
 export interface Transaction extends Context {
@@ -10,7 +12,10 @@ export interface Transaction extends Context {
 }
 
 const DEADLOCK = '40P01';
-const ATTEMPTS = 4;
+const ATTEMPTS = 12;
+/** Past these a request answers 503, and the app sends it again. */
+const TIMEOUTS = sql`select set_config('lock_timeout', '5s', true),
+  set_config('statement_timeout', '20s', true)`;
 const CHANGES_PER_INSERT = 5000;
 
 async function recordChanges({ db, now, changedVenues }: Transaction): Promise<void> {
@@ -20,29 +25,11 @@ async function recordChanges({ db, now, changedVenues }: Transaction): Promise<v
   }
 }
 
-/**
- * The transaction behind every change. Everyday writes take their locks in one order; the rare
- * ones that touch many people can deadlock, and then `work` runs again from the start.
- */
-export async function transact<Result>(
-  services: Services,
-  work: (transaction: Transaction) => Promise<Result>,
-  attemptsLeft: number = ATTEMPTS,
-): Promise<Result> {
-  const pending: Omit<Transaction, keyof Context> = { changedVenues: new Set(), afterCommit: [] };
-  let result: Result;
-  try {
-    result = await services.db.transaction(async (db) => {
-      const transaction = { services, db, now: services.clock(), ...pending };
-      const outcome = await work(transaction);
-      await recordChanges(transaction);
-      return outcome;
-    });
-  } catch (error) {
-    if (sqlFault(error).code !== DEADLOCK || attemptsLeft === 1) throw error;
-    return transact(services, work, attemptsLeft - 1);
-  }
-  // The change is stored, so nothing from here on may turn its answer into a failure.
+type Work<Result> = (transaction: Transaction) => Promise<Result>;
+type Pending = Omit<Transaction, keyof Context>;
+
+/** The change is stored, so nothing here may turn its answer into a failure. */
+async function finish(services: Services, pending: Pending): Promise<void> {
   const changed = [...pending.changedVenues];
   const listeners = changed.length > 0 ? [...services.venueListeners] : [];
   await Promise.all(
@@ -50,5 +37,39 @@ export async function transact<Result>(
       step().catch(services.logFault),
     ),
   );
-  return result;
+}
+
+/**
+ * The transaction behind every change. `work` runs again from the start when a lock that it asked
+ * for out of order was busy, so it must change nothing outside the database. `patient` lifts the
+ * timeouts, for imports and purges.
+ */
+export async function transact<Result>(
+  services: Services,
+  work: Work<Result>,
+  { patient = false } = {},
+): Promise<Result> {
+  // The embedded database runs one transaction at a time, and cannot interrupt a statement.
+  const bounded = !patient && services.settings.databaseUrl !== null;
+  let first: Locks = new Map();
+  for (let attempt = 1; ; attempt += 1) {
+    const pending: Pending = { changedVenues: new Set(), afterCommit: [] };
+    try {
+      const result = await services.db.transaction(async (db) => {
+        if (bounded) await db.execute(TIMEOUTS);
+        await lockAll(db, first);
+        const transaction = { services, db, now: services.clock(), ...pending };
+        const outcome = await work(transaction);
+        await recordChanges(transaction);
+        return outcome;
+      });
+      await finish(services, pending);
+      return result;
+    } catch (error) {
+      if (attempt === ATTEMPTS) throw error;
+      if (error instanceof LocksBusy) first = error.wanted;
+      // An import or a purge also touches rows that no lock covers.
+      else if (sqlFault(error).code !== DEADLOCK) throw error;
+    }
+  }
 }

@@ -14,6 +14,7 @@ import {
   venues,
 } from '../../platform/db/schema';
 import { notByOwner, personVisible } from '../../platform/db/visibility';
+import type { Lockable } from '../../platform/db/locks';
 
 /** A stored column, with the aggregate that it equals: one for each element of an array column. */
 export interface Figure {
@@ -26,7 +27,7 @@ export interface Tally {
   source: PgTable;
   counted: SQL;
   key: PgColumn;
-  target: PgTable & { id: PgColumn };
+  target: Lockable;
   figures: Figure[];
 }
 
@@ -62,7 +63,7 @@ function ofPerson(source: PgTable, key: PgColumn, column: PgColumn, counted = ev
   return { source, counted, key, target: userFigures, figures: [count(column)] };
 }
 
-/** Every stored figure, defined once. The order of the targets is the order of their locks. */
+/** Every stored figure, defined once. */
 export const tallies: Tally[] = [
   {
     source: ratings,

@@ -1,4 +1,4 @@
-import { and, eq, getTableName, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { CasingCache } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { rowsOf, type Db } from '../../platform/db/database';
@@ -11,6 +11,7 @@ import {
   reviews,
   venues,
 } from '../../platform/db/schema';
+import { beforeLocking, byLockOrder } from '../../platform/db/locks';
 import type { Transaction } from '../../platform/transact';
 import { perServices } from '../../platform/services';
 import { tallies, type Figure, type Tally } from './definitions';
@@ -25,7 +26,6 @@ interface Share {
 }
 
 const casing = new CasingCache('snake_case');
-const targetOrder = tallies.map(({ target }) => getTableName(target));
 
 /** For each target row, what the source rows that meet `condition` add to its figures. */
 export function sharesOf({ source, counted, key, figures }: Tally, condition: SQL): SQL {
@@ -68,38 +68,55 @@ function measure(db: Db, scope: Scope): Promise<Share[]> {
   return rowsOf<Share>(db, sql.join(parts, sql` union all `));
 }
 
-/** What changed, in lock order: by target table, then by row. */
+/** The shares that a change moved, each by how much. */
 function differences(before: Share[], after: Share[]): Share[] {
   const changes = new Map<string, Share>();
   const add = ({ tally, key, values }: Share, sign: number): void => {
-    const table = targetOrder.indexOf(targetOrder[tally] ?? '');
-    const order = `${String(table).padStart(2, '0')} ${key} ${tally}`;
-    const sofar = changes.get(order)?.values ?? [];
+    const sofar = changes.get(`${tally} ${key}`)?.values ?? [];
     const sums = values.map((value, place) => (sofar[place] ?? 0) + sign * value);
-    changes.set(order, { tally, key, values: sums });
+    changes.set(`${tally} ${key}`, { tally, key, values: sums });
   };
   for (const share of before) add(share, -1);
   for (const share of after) add(share, 1);
-  return [...changes]
-    .sort(([one], [other]) => (one < other ? -1 : 1))
-    .map(([, share]) => share)
-    .filter(({ values }) => values.some((value) => value !== 0));
+  return [...changes.values()].filter(({ values }) => values.some((value) => value !== 0));
 }
 
-async function apply({ db, changedVenues }: Transaction, share: Share): Promise<void> {
-  const tally = tallies[share.tally];
-  if (!tally) return;
-  const { target, figures } = tally;
-  const changes = assignments(figures, (cell, place) => sql`${cell} + ${share.values[place]}`);
+/** Moves one tally's figures, on any number of rows, in one statement. */
+async function move(
+  { db, changedVenues }: Transaction,
+  { source, target, figures }: Tally,
+  shares: Share[],
+): Promise<void> {
+  const changes = assignments(
+    figures,
+    (cell, place) => sql`${cell} + moved.values[${sql.raw(String(place + 1))}]`,
+  );
   // Matches follow a dish's tags, and Trending follows every review.
   const venueId = target === dishes ? dishes.venueId : venues.id;
-  const followed = tally.source === reviews && (target === dishes || target === venues);
+  const followed = source === reviews && (target === dishes || target === venues);
   const changed = await rowsOf<{ id: string }>(
     db,
-    sql`update ${target} set ${changes} where ${target.id} = ${share.key}
+    sql`update ${target} set ${changes}
+      from json_to_recordset(${JSON.stringify(shares)}::text::json) moved(key uuid, "values" int[])
+      where ${target.id} = moved.key
+        and ${target.id} = any(${sql.param(shares.map(({ key }) => key))}::uuid[])
       ${followed ? sql`returning ${venueId} as id` : sql``}`,
   );
   for (const { id } of changed) changedVenues.add(id);
+}
+
+const targets = [...new Set(tallies.map(({ target }) => target))].sort(byLockOrder);
+
+async function apply(transaction: Transaction, shares: Share[]): Promise<void> {
+  for (const target of targets) {
+    const its = shares.filter(({ tally }) => tallies[tally]?.target === target);
+    const keys = its.map(({ key }) => key);
+    await beforeLocking(transaction.db, target, keys);
+    for (const [index, tally] of tallies.entries()) {
+      const moved = its.filter((share) => share.tally === index);
+      if (moved.length > 0) await move(transaction, tally, moved);
+    }
+  }
 }
 
 /** Counts this process's commits that may have changed who follows whom. */
@@ -124,7 +141,7 @@ export async function recounting<Result>(
   const before = await measure(transaction.db, scope);
   const result = await change();
   const after = await measure(transaction.db, scope);
-  for (const share of differences(before, after)) await apply(transaction, share);
+  await apply(transaction, differences(before, after));
   if (scope.some(([table]) => table === follows)) noteFollowChange(transaction);
   return result;
 }

@@ -3,6 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import { users } from '../../platform/db/schema';
 import { personVisible } from '../../platform/db/visibility';
+import { beforeLocking } from '../../platform/db/locks';
 import { conflict, found } from '../../http/refusal';
 import type { Refusal } from '../../http/refusal';
 
@@ -53,6 +54,7 @@ export async function accountByHandle(db: Db, handle: string): Promise<UserRow> 
 
 /** Takes the lock that a diner's own writes take, before changing what they wrote or earned. */
 export async function lockPerson(db: Db, id: string): Promise<UserRow | undefined> {
+  await beforeLocking(db, users, [id]);
   const [row] = await db.select().from(users).where(eq(users.id, id)).for('no key update');
   return row;
 }

@@ -1,8 +1,9 @@
 import { creditFor, dayIn, type Earned, type PointKind } from '@food/core';
 import { and, eq, sql, sum } from 'drizzle-orm';
-import { lockPerson } from '../people/people';
+import { newId } from '../../platform/db/columns';
 import { only, statement } from '../../platform/db/database';
 import { pointEvents, users } from '../../platform/db/schema';
+import { lockRows } from '../../platform/db/locks';
 import type { Transaction } from '../../platform/transact';
 import type { Writing } from '../../http/write';
 import type { Context } from '../../platform/services';
@@ -51,23 +52,37 @@ export async function awardPoints(
   return earned;
 }
 
-/** Takes back what an item still holds of its author's points, against the day it earned them. */
-export async function reversePoints(
-  transaction: Transaction,
-  userId: string,
-  refId: string,
+/** Takes back what these items still hold of their authors' points, against the days that earned them. */
+export async function reversePointsOf(
+  { db, now }: Transaction,
+  items: { id: string; authorId: string }[],
 ): Promise<void> {
-  await lockPerson(transaction.db, userId);
-  const credits = await transaction.db
-    .select({
-      kind: pointEvents.kind,
-      day: pointEvents.day,
-      points: sum(pointEvents.points).mapWith(Number),
-    })
+  const people = items.map(({ authorId }) => authorId);
+  await lockRows(db, users, people);
+  const { userId, refId, kind, day, points } = pointEvents;
+  const held = await db
+    .select({ userId, refId, kind, day, points: sum(points).mapWith(Number) })
     .from(pointEvents)
-    .where(and(eq(pointEvents.refId, refId), eq(pointEvents.userId, userId)))
-    .groupBy(pointEvents.kind, pointEvents.day);
-  for (const { kind, day, points } of credits.filter((credit) => credit.points > 0)) {
-    await recordPoints(transaction, { userId, kind, refId, day, points: -points, capped: false });
-  }
+    .where(sql`${refId} = any(${sql.param(items.map(({ id }) => id))}::uuid[])`)
+    .groupBy(userId, refId, kind, day)
+    .having(sql`${sum(points)} > 0`);
+  if (held.length === 0) return;
+  const credits = JSON.stringify(held.map((credit) => ({ ...credit, id: newId() })));
+  await db.execute(sql`with added as (
+      insert into point_events (id, user_id, kind, ref_id, points, capped, day, created_at)
+      select id, "userId", kind, "refId", -points, false, day, ${now.toISOString()}::timestamptz
+      from json_to_recordset(${credits}::text::json)
+        credit(id uuid, "userId" uuid, kind text, "refId" uuid, points int, day date)
+      returning user_id, points)
+    update users set points = users.points + lost.points
+    from (select user_id, sum(points) as points from added group by user_id) lost
+    where users.id = lost.user_id and users.id = any(${sql.param(people)}::uuid[])`);
+}
+
+export function reversePoints(
+  transaction: Transaction,
+  authorId: string,
+  id: string,
+): Promise<void> {
+  return reversePointsOf(transaction, [{ id, authorId }]);
 }

@@ -90,12 +90,16 @@ function purge(
   userId: string,
   isDue: (user: UserRow) => boolean,
 ): Promise<boolean> {
-  return transact(services, async (transaction) => {
-    const user = await lockPerson(transaction.db, userId);
-    if (!user || !isDue(user)) return false;
-    await erase(transaction, userId);
-    return true;
-  });
+  return transact(
+    services,
+    async (transaction) => {
+      const user = await lockPerson(transaction.db, userId);
+      if (!user || !isDue(user)) return false;
+      await erase(transaction, userId);
+      return true;
+    },
+    { patient: true },
+  );
 }
 
 export async function purgeDueAccounts(services: Services): Promise<void> {

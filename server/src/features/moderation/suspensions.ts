@@ -1,6 +1,12 @@
 import { api } from '@food/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { hasHandle, personColumns, personOf, type UserRow } from '../../domain/people/people';
+import {
+  hasHandle,
+  lockPerson,
+  personColumns,
+  personOf,
+  type UserRow,
+} from '../../domain/people/people';
 import { endSessions } from '../../http/sessions';
 import { users } from '../../platform/db/schema';
 import { recountingPerson } from '../../domain/counters/recount';
@@ -9,8 +15,8 @@ import { cutPage, timeCursor } from '../../http/paging';
 import { forbidden, found } from '../../http/refusal';
 
 async function lockAccount({ db }: Writing, handle: string): Promise<UserRow> {
-  const [user] = await db.select().from(users).where(hasHandle(handle)).for('no key update');
-  return found(user, 'diner');
+  const [user] = await db.select({ id: users.id }).from(users).where(hasHandle(handle));
+  return found(user && (await lockPerson(db, user.id)), 'diner');
 }
 
 async function setSuspension(

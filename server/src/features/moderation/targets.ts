@@ -2,10 +2,10 @@ import { hash } from 'node:crypto';
 import type { ReportTarget } from '@food/core';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { lockPerson } from '../../domain/people/people';
 import { rowsOf, type Db } from '../../platform/db/database';
 import { comments, posts, reportCases, reviews, users, venues } from '../../platform/db/schema';
 import { itemVisible, personVisible, venueVisible } from '../../platform/db/visibility';
+import { lockRows, type Lockable } from '../../platform/db/locks';
 
 export interface Target {
   targetType: ReportTarget;
@@ -20,6 +20,8 @@ interface Kind {
   author: SQLWrapper;
   /** Whose own it is. The diner who added a venue has no stake in it. */
   holder: SQLWrapper;
+  /** The row whose lock covers it. */
+  cover: [Lockable, SQLWrapper];
   visible: (viewerId: string) => SQL;
   /** What makes it a changed item, which may be reported anew. */
   content: SQLWrapper[];
@@ -36,6 +38,7 @@ export const KINDS: Record<ReportTarget, Kind> = {
     key: 'postId',
     author: posts.authorId,
     holder: posts.authorId,
+    cover: [posts, posts.id],
     visible: (viewerId) => itemVisible(viewerId, posts),
     content: [posts.caption],
   },
@@ -44,6 +47,7 @@ export const KINDS: Record<ReportTarget, Kind> = {
     key: 'reviewId',
     author: reviews.authorId,
     holder: reviews.authorId,
+    cover: [venues, reviews.venueId],
     visible: (viewerId) => itemVisible(viewerId, reviews),
     content: [reviews.text, reviews.stars, reviews.tasteTags],
   },
@@ -52,6 +56,7 @@ export const KINDS: Record<ReportTarget, Kind> = {
     key: 'commentId',
     author: comments.authorId,
     holder: comments.authorId,
+    cover: [posts, comments.postId],
     visible: (viewerId) => sql`${itemVisible(viewerId, comments)} and exists (select from ${posts}
       where ${posts.id} = ${comments.postId} and ${itemVisible(viewerId, posts)})`,
     content: [comments.text],
@@ -61,6 +66,7 @@ export const KINDS: Record<ReportTarget, Kind> = {
     key: 'venueId',
     author: venueAuthor,
     holder: venues.ownerId,
+    cover: [venues, venues.id],
     visible: () => venueVisible(venues.id),
     content: [
       ...[venues.name, venues.kind, venues.address, venues.cityId, venues.lat, venues.lon],
@@ -72,6 +78,7 @@ export const KINDS: Record<ReportTarget, Kind> = {
     key: 'profileId',
     author: users.id,
     holder: users.id,
+    cover: [users, users.id],
     visible: (viewerId) => personVisible(viewerId, users.id),
     content: [users.handle, users.displayName, users.bio, users.avatarPath],
   },
@@ -106,11 +113,15 @@ export async function lockTarget(
   viewerId: string,
   { targetType, targetId }: Target,
 ): Promise<LockedTarget | undefined> {
-  const { table, author, holder, visible, content } = KINDS[targetType];
+  const { table, author, holder, cover, visible, content } = KINDS[targetType];
   const itsRow = sql`from ${table} where ${table.id} = ${targetId}`;
-  const [held] = await rowsOf<{ id: string | null }>(db, sql`select ${holder} as id ${itsRow}`);
-  if (held?.id) await lockPerson(db, held.id);
-  await db.execute(sql`select ${itsRow} for no key update`);
+  const [held] = await rowsOf<{ id: string | null; coverId: string }>(
+    db,
+    sql`select ${holder} as id, ${cover[1]} as "coverId" ${itsRow}`,
+  );
+  if (!held) return undefined;
+  if (held.id) await lockRows(db, users, [held.id]);
+  await lockRows(db, cover[0], [held.coverId]);
   const [row] = await rowsOf<
     Pick<LockedTarget, 'authorId' | 'holderId' | 'visible'> & { content: string }
   >(

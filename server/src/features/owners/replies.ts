@@ -1,23 +1,24 @@
 import { api } from '@food/core';
 import { and, eq } from 'drizzle-orm';
-import { notifications, reviews } from '../../platform/db/schema';
+import { notifications, reviews, venues } from '../../platform/db/schema';
 import { itemVisible, notByOwner } from '../../platform/db/visibility';
+import { lockRows } from '../../platform/db/locks';
 import { write, type Writing } from '../../http/endpoint';
 import { found } from '../../http/refusal';
 import { notify } from '../../domain/notifications/notify';
 import { ownedVenue } from './owned';
 
-/** Holding the review keeps its author from deleting it meanwhile. */
+/** Holding the venue keeps its author from deleting it meanwhile. */
 async function reviewOfOwnVenue(
   writing: Writing,
   id: string,
 ): Promise<typeof reviews.$inferSelect> {
-  const [row] = await writing.db
-    .select()
-    .from(reviews)
-    .where(and(eq(reviews.id, id), itemVisible(writing.viewer.id, reviews), notByOwner(reviews)))
-    .for('no key update');
-  const review = found(row, 'review');
+  const { db, viewer } = writing;
+  const shown = and(eq(reviews.id, id), itemVisible(viewer.id, reviews), notByOwner(reviews));
+  const current = async (): Promise<typeof reviews.$inferSelect> =>
+    found((await db.select().from(reviews).where(shown))[0], 'review');
+  await lockRows(db, venues, [(await current()).venueId]);
+  const review = await current();
   await ownedVenue(writing, review.venueId);
   return review;
 }

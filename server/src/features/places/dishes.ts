@@ -1,13 +1,14 @@
 import { api, nameKey } from '@food/core';
 import { and, eq } from 'drizzle-orm';
 import { only, type Db } from '../../platform/db/database';
-import { dishes, ratings, reviews } from '../../platform/db/schema';
+import { dishes, posts, ratings, reviews } from '../../platform/db/schema';
+import { lockRows } from '../../platform/db/locks';
 import { dishCards } from '../../domain/cards/cards';
 import { recounting } from '../../domain/counters/recount';
 import { write, type Writing } from '../../http/endpoint';
 import { conflict, found, invalid } from '../../http/refusal';
 import { attachMedia, detachMedia } from '../../domain/media/attach';
-import { reversePoints } from '../../domain/points/ledger';
+import { reversePointsOf } from '../../domain/points/ledger';
 import { announce, assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
 
 async function dishNamed(db: Db, venueId: string, name: string): Promise<string | undefined> {
@@ -18,12 +19,13 @@ async function dishNamed(db: Db, venueId: string, name: string): Promise<string 
   return dish?.id;
 }
 
-/** Holding the dish keeps a vote on it from arriving meanwhile. */
+/** Holding its venue keeps a vote on the dish from arriving meanwhile. */
 async function lockDishToEdit(writing: Writing, id: string): Promise<VenueRow> {
   const dish = writing.db.select({ venueId: dishes.venueId }).from(dishes).where(eq(dishes.id, id));
   const venue = await lockVenue(writing, found((await dish)[0], 'dish').venueId);
   assertMayEdit(writing, venue);
-  found((await dish.for('update'))[0], 'dish');
+  await lockRows(writing.db, dishes, [id]);
+  found((await dish)[0], 'dish');
   return venue;
 }
 
@@ -35,13 +37,12 @@ async function clearVerdicts(writing: Writing, venue: VenueRow, dishId: string):
     const verdicts = await db
       .select({ id: table.id, authorId: table.authorId })
       .from(table)
-      .where(onDish)
-      .orderBy(table.authorId);
+      .where(onDish);
     // Rights follow the venue: a moderator who owns it is its owner here.
     if (venue.ownerId === viewer.id && verdicts.some(({ authorId }) => authorId !== viewer.id)) {
       throw conflict('dish_reviewed', 'Diners have rated or reviewed this dish, so it stays.');
     }
-    for (const { id, authorId } of verdicts) await reversePoints(writing, authorId, id);
+    await reversePointsOf(writing, verdicts);
     await recounting(writing, [[table, onDish]], () => db.delete(table).where(onDish));
   }
 }
@@ -81,6 +82,15 @@ export const dishEndpoints = [
 
   write(api.deleteDish, async (writing, { params: { id } }) => {
     const venue = await lockDishToEdit(writing, id);
+    const tagged = await writing.db
+      .select({ id: posts.id })
+      .from(posts)
+      .where(eq(posts.dishId, id));
+    await lockRows(
+      writing.db,
+      posts,
+      tagged.map((post) => post.id),
+    );
     await clearVerdicts(writing, venue, id);
     await detachMedia(writing, { dishId: id });
     await writing.db.delete(dishes).where(eq(dishes.id, id));

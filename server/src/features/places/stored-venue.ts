@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { only, type Db } from '../../platform/db/database';
 import { cities, venues } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
+import { beforeLocking } from '../../platform/db/locks';
 import { venueCards } from '../../domain/cards/cards';
 import type { Writing } from '../../http/endpoint';
 import { forbidden, found } from '../../http/refusal';
@@ -13,6 +14,7 @@ export type VenueRow = typeof venues.$inferSelect;
 
 /** Changes to one venue and its dishes run one at a time. */
 export async function lockVenue({ db }: Writing, id: string): Promise<VenueRow> {
+  await beforeLocking(db, venues, [id]);
   const [venue] = await db
     .select()
     .from(venues)

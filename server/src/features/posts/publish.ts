@@ -3,11 +3,12 @@ import { and, eq } from 'drizzle-orm';
 import { newId } from '../../platform/db/columns';
 import { comments, dishes, posts, venues } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
+import { lockRows } from '../../platform/db/locks';
 import { recounting } from '../../domain/counters/recount';
 import { write, type Writing } from '../../http/endpoint';
 import { forbidden, invalid } from '../../http/refusal';
 import { attachMedia, detachMedia } from '../../domain/media/attach';
-import { awardPoints, reversePoints } from '../../domain/points/ledger';
+import { awardPoints, reversePointsOf } from '../../domain/points/ledger';
 import { visiblePost } from './rows';
 
 async function checkSubject({ db }: Writing, { venueId, dishId }: NewPost): Promise<void> {
@@ -50,18 +51,16 @@ export const deletePost = write(api.deletePost, async (writing, { params: { id }
   const { db, viewer } = writing;
   const own = and(eq(posts.id, id), eq(posts.authorId, viewer.id));
   // The lock keeps out a comment whose points would otherwise outlive it.
-  const [post] = await db.select({ id: posts.id }).from(posts).where(own).for('update');
-  if (!post) {
+  await lockRows(db, posts, [id]);
+  if (!(await db.$count(posts, own))) {
     await visiblePost(writing, id);
     throw forbidden('Only its author can delete a post.');
   }
   const thread = await db
-    .select()
+    .select({ id: comments.id, authorId: comments.authorId })
     .from(comments)
-    .where(eq(comments.postId, id))
-    .orderBy(comments.authorId);
-  for (const comment of thread) await reversePoints(writing, comment.authorId, comment.id);
-  await reversePoints(writing, viewer.id, id);
+    .where(eq(comments.postId, id));
+  await reversePointsOf(writing, [...thread, { id, authorId: viewer.id }]);
   await detachMedia(writing, { postId: id });
   await recounting(writing, [[posts, own]], () => db.delete(posts).where(own));
   return {};

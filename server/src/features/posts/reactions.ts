@@ -1,10 +1,11 @@
 import { api } from '@food/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { lockPerson, personColumns, personOf } from '../../domain/people/people';
+import { personColumns, personOf } from '../../domain/people/people';
 import { newId } from '../../platform/db/columns';
 import { only, pageLimit, statement } from '../../platform/db/database';
 import { comments, likes, notifications, posts, users } from '../../platform/db/schema';
 import { itemVisible } from '../../platform/db/visibility';
+import { lockRows } from '../../platform/db/locks';
 import { recounting } from '../../domain/counters/recount';
 import { read, write, type Reading, type Writing } from '../../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../../http/paging';
@@ -34,6 +35,7 @@ async function setLike(
   liked: boolean,
 ): Promise<{ liked: boolean; likeCount: number }> {
   const { db, viewer, now } = writing;
+  await lockRows(db, posts, [postId]);
   const { authorId } = await subject(writing, postId);
   const like = { postId, authorId: viewer.id, createdAt: now };
   const own = and(eq(likes.authorId, viewer.id), eq(likes.postId, postId));
@@ -94,6 +96,7 @@ export const postComments = read(api.postComments, async (reading, { params, que
 
 export const addComment = write(api.addComment, async (writing, { params, body }) => {
   const { db, viewer, now } = writing;
+  await lockRows(db, posts, [params.id]);
   const post = await subject(writing, params.id);
   const comment = { id: newId(), postId: params.id, authorId: viewer.id, text: body.text };
   await recounting(writing, [[comments, eq(comments.id, comment.id)]], () =>
@@ -114,15 +117,16 @@ export const deleteComment = write(api.deleteComment, async (writing, { params: 
   const { db, viewer } = writing;
   const target = eq(comments.id, id);
   const [row] = await db
-    .select({ authorId: comments.authorId, hostId: posts.authorId })
+    .select({ authorId: comments.authorId, hostId: posts.authorId, postId: posts.id })
     .from(comments)
     .innerJoin(posts, eq(posts.id, comments.postId))
     .where(target);
-  const { authorId, hostId } = found(row, 'comment');
+  const { authorId, hostId, postId } = found(row, 'comment');
   if (viewer.id !== authorId && viewer.id !== hostId) {
     throw forbidden("Only its author, or the post's, can delete a comment.");
   }
-  await lockPerson(db, authorId);
+  await lockRows(db, users, [authorId]);
+  await lockRows(db, posts, [postId]);
   await recounting(writing, [[comments, target]], () => db.delete(comments).where(target));
   await reversePoints(writing, authorId, id);
   return {};

@@ -1,6 +1,6 @@
 import { and, eq, or, type SQL } from 'drizzle-orm';
-import { lockPerson } from '../../domain/people/people';
-import { endedFollows, follows } from '../../platform/db/schema';
+import { lockRows } from '../../platform/db/locks';
+import { endedFollows, follows, users } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
 import { recounting } from '../../domain/counters/recount';
 import { notify } from '../../domain/notifications/notify';
@@ -61,6 +61,6 @@ export async function endFollowsBetween(
   oneId: string,
   otherId: string,
 ): Promise<void> {
-  for (const id of [oneId, otherId].sort()) await lockPerson(transaction.db, id);
+  await lockRows(transaction.db, users, [oneId, otherId]);
   await endFollows(transaction, or(pair(follows, oneId, otherId), pair(follows, otherId, oneId)));
 }

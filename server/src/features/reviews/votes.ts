@@ -1,7 +1,8 @@
 import { ratingFigures, type Answer, type Api } from '@food/core';
 import { and, ne } from 'drizzle-orm';
 import { newId } from '../../platform/db/columns';
-import { ratings, reviews } from '../../platform/db/schema';
+import { ratings, reviews, venues } from '../../platform/db/schema';
+import { lockRows } from '../../platform/db/locks';
 import { recounting, verdictScope } from '../../domain/counters/recount';
 import { tasteCode } from '../../domain/counters/taste-code';
 import type { Writing } from '../../http/endpoint';
@@ -27,11 +28,12 @@ export async function openTarget(writing: Writing, kind: TargetKind, id: string)
 }
 
 /** Runs a change to one vote and review, and moves the figures with it. */
-export function changingVerdict<Result>(
+export async function changingVerdict<Result>(
   writing: Writing,
   { authorId, venueId, dishId }: VerdictKey,
   change: () => Promise<Result>,
 ): Promise<Result> {
+  await lockRows(writing.db, venues, [venueId]);
   return recounting(writing, verdictScope(authorId, venueId, dishId), change);
 }
 

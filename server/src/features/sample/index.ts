@@ -10,21 +10,25 @@ import type { Services } from '../../platform/services';
 
 /** Removes the diners and venues that are marked as made up, with all that is about those venues. */
 export async function removeSample(services: Services): Promise<void> {
-  await transact(services, async (transaction) => {
-    const { db } = transaction;
-    const members = await db.select({ id: users.id }).from(users).where(eq(users.sample, true));
-    for (const { id } of members) {
-      await lockPerson(db, id);
-      await withdraw(transaction, id);
-      await erase(transaction, id);
-    }
-    const places = await db.select({ id: venues.id }).from(venues).where(eq(venues.sample, true));
-    const ids = places.map(({ id }) => id);
-    const tables = [ratings, reviews, posts, recommendations];
-    const scope: Scope = tables.map((table) => [table, inArray(table.venueId, ids)]);
-    await recounting(transaction, scope, () => db.delete(venues).where(inArray(venues.id, ids)));
-    for (const id of ids) transaction.changedVenues.add(id);
-  });
+  await transact(
+    services,
+    async (transaction) => {
+      const { db } = transaction;
+      const members = await db.select({ id: users.id }).from(users).where(eq(users.sample, true));
+      for (const { id } of members) {
+        await lockPerson(db, id);
+        await withdraw(transaction, id);
+        await erase(transaction, id);
+      }
+      const places = await db.select({ id: venues.id }).from(venues).where(eq(venues.sample, true));
+      const ids = places.map(({ id }) => id);
+      const tables = [ratings, reviews, posts, recommendations];
+      const scope: Scope = tables.map((table) => [table, inArray(table.venueId, ids)]);
+      await recounting(transaction, scope, () => db.delete(venues).where(inArray(venues.id, ids)));
+      for (const id of ids) transaction.changedVenues.add(id);
+    },
+    { patient: true },
+  );
   await sweepMedia(services);
 }
 

@@ -55,23 +55,27 @@ export async function importOsm(services: Services, path: string, print: Print):
   const { entries, skipped } = venueEntries(extract.venues, cityAt);
   const streets = streetRows(extract.streetPoints, cityAt);
 
-  const saved = await transact(services, async (transaction) => {
-    const { db } = transaction;
-    // Two imports take turns, so that neither adds what the other is adding.
-    await db.execute(sql`select pg_advisory_xact_lock(hashtextextended('import-osm', 1))`);
-    await keepCities(db, [...cities.values()].map(cityRowOf));
-    print('Saving streets and house numbers');
-    await saveStreets(db, streets);
-    print('Cutting map tiles');
-    let tiles = 0;
-    for (const tile of cutTiles(extract)) {
-      await storeTile(db, tile);
-      tiles += 1;
-    }
-    // Venues come last, since a running server's writes wait on the rows that this holds.
-    print('Saving venues');
-    return { ...(await saveVenues(transaction, entries)), tiles };
-  });
+  const saved = await transact(
+    services,
+    async (transaction) => {
+      const { db } = transaction;
+      // Two imports take turns, so that neither adds what the other is adding.
+      await db.execute(sql`select pg_advisory_xact_lock(hashtextextended('import-osm', 1))`);
+      await keepCities(db, [...cities.values()].map(cityRowOf));
+      print('Saving streets and house numbers');
+      await saveStreets(db, streets);
+      print('Cutting map tiles');
+      let tiles = 0;
+      for (const tile of cutTiles(extract)) {
+        await storeTile(db, tile);
+        tiles += 1;
+      }
+      // Venues come last, since a running server's writes wait on the rows that this holds.
+      print('Saving venues');
+      return { ...(await saveVenues(transaction, entries)), tiles };
+    },
+    { patient: true },
+  );
   await services.db.execute(sql`analyze venues, streets, house_numbers, search_entries`);
 
   const { added, updated, unchanged, kept, tiles } = saved;
