@@ -7,7 +7,7 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
-    globalSetup: 'server/test/support/migrate-once.ts',
+    globalSetup: ['scripts/build-towns.ts', 'server/test/support/migrate-once.ts'],
     // A worker loads the server and the towns once, for all of its files.
     isolate: false,
     projects: [

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { api } from '@food/core';
 import { addVenue, LISBON, metersNorth } from '../server/test/support/places';
 import { plainJpeg } from '../server/test/support/posts';
-import { expect, expectAccessible, screenshot, test, townsIndexed } from './support';
+import { expect, expectAccessible, screenshot, test } from './support';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -113,7 +113,6 @@ test('in imported Porto, an address is found and streets lie under its pin', asy
   test.skip(!existsSync(porto), 'TEST_DATA_DIR has no Porto extract');
   await server.admin('import-osm', porto);
   const ana = await diner();
-  await townsIndexed(ana);
   await openAs(ana, '/add-place?name=Tasca%20Nova');
   await field(page, 'Location').fill('Mouzinho da Silveira 249');
   const result = button(page, 'Rua de Mouzinho da Silveira 249, Porto');

@@ -1,5 +1,5 @@
 import { api } from '@food/core';
-import { expect, expectAccessible, screenshot, test, townsIndexed } from './support';
+import { expect, expectAccessible, screenshot, test } from './support';
 
 test('a follow rings the bell, opens the follower, and can be switched off', async ({
   page,
@@ -35,7 +35,6 @@ test('Settings chooses a home city, shows the credits, and signs out', async ({
   openAs,
 }) => {
   const ana = await diner();
-  await townsIndexed(ana);
   await openAs(ana, '/settings');
   await page.getByRole('button', { name: /Home city/ }).click();
   await page

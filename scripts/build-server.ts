@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json';
+import buildTowns from './build-towns';
 import { ROOT } from './project';
 import { buildIfStale } from './stale';
 
@@ -25,7 +26,8 @@ function licences(inputs: string[]): string {
  * Bundles the released server, or the one of `dev/` with the sample. The root's `dependencies` hold
  * native code or data files, and stay outside the bundle.
  */
-export function buildServer(name: 'server' | 'dev'): Promise<void> {
+export async function buildServer(name: 'server' | 'dev'): Promise<void> {
+  await buildTowns();
   const folders = new Set([`${name}/src`, 'server/src', 'core/src']);
   const sources = [...folders, 'package.json', 'scripts/build-server.ts'];
   return buildIfStale({ output: `dist/${name}`, sources }, async (outdir) => {

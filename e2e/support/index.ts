@@ -1,4 +1,3 @@
-import { api } from '@food/core';
 import { test as base, expect } from '@playwright/test';
 import { postgresUrl } from '../../server/test/support/database';
 import { httpClient, signUpAt } from '../../server/test/support/http-client';
@@ -8,9 +7,6 @@ import { createTemplate, serveAlone } from './servers';
 export { expect };
 export { expectAccessible, screenshot } from './app';
 export { PASSWORD } from '../../server/test/support/sign-up';
-
-/** A new server indexes the towns' names first, which on a busy machine outlasts the app's timeout. */
-export const townsIndexed = (account) => account.call(api.listCities, { query: { q: 'lisbon' } });
 
 /** Every test gets a real server with data of its own. */
 export const test = base.extend({

@@ -39,3 +39,17 @@ test('anywhere on Earth has a closest city with a time zone, and a city at it is
     SEEDED,
   );
 });
+
+test('the quick look-up of an import agrees with the plain one, across city limits', async () => {
+  const towns = await gazetteer();
+  const locate = towns.locator();
+  const around = (lat, lon) =>
+    fc.record({ lat: between(lat - 0.4, lat + 0.4), lon: between(lon - 0.4, lon + 0.4) });
+  fc.assert(
+    fc.property(
+      fc.oneof(around(41.15, -8.6), around(40.7, -74.2), around(52.5, 13.4), around(64.1, -21)),
+      (position) => locate(position).id === towns.closestTo(position).id,
+    ),
+    { ...SEEDED, numRuns: 1000 },
+  );
+});

@@ -38,7 +38,7 @@ async function citiesWithVenues({ services, db }: Context): Promise<City[]> {
 /** Cities that have venues and start with the text, then the gazetteer's. */
 async function searchCities(inUse: City[], text: string, near: Position | null): Promise<City[]> {
   const prefix = fold(text);
-  const matches = await (await gazetteer()).search(text, { limit: MAX_PAGE_SIZE, near });
+  const matches = (await gazetteer()).search(text, { limit: MAX_PAGE_SIZE, near });
   const counts = new Map(inUse.map(({ id, venueCount }) => [id, venueCount]));
   const found = [
     ...inUse

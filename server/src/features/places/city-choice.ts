@@ -55,7 +55,7 @@ export async function chooseCity(db: Db, stated: StatedPlace): Promise<CityRow> 
   // "Portland, OR" and "Porto, Portugal" name the town first.
   const name = stated.city.split(/(?<=.),/)[0] ?? stated.city;
   const search = { limit: NAMESAKES, country, near: pin, wholeOnly: true };
-  const namesakes = await towns.search(name, search);
+  const namesakes = towns.search(name, search);
   const agreeing = namesakes.filter(({ town }) => inReach(town, pin));
   const region = stated.city
     .slice(name.length + 1)

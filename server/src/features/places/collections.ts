@@ -19,3 +19,9 @@ export function cheapest<Item>(items: Iterable<Item>, cost: (item: Item) => numb
   }
   return best;
 }
+
+/** What `cache` holds under `key`, which is made on first use. */
+export function remembered<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value): Value {
+  if (!cache.has(key)) cache.set(key, make());
+  return cache.get(key) as Value;
+}

@@ -1,5 +1,5 @@
 import { distanceMeters, NEARBY_METERS, type Position } from '@food/core';
-import { cheapest } from '../collections';
+import { cheapest, remembered } from '../collections';
 import type { Dot, Town, TownTable } from './town-table';
 
 // GeoNames has no borders, so a town is taken as a disc that holds its people at this density.
@@ -10,6 +10,13 @@ const WIDEST_REACH_METERS = 45_000;
 const PARENT_RATIO = 3;
 /** A subdivision of a city's own administrative area may lie a little outside its disc. */
 const SUBDIVISION_SLACK = 1.25;
+
+/** Positions in a square of this many degrees share one short list of towns. */
+const SQUARE_DEGREES = 0.01;
+/** No position in such a square is further from its middle. */
+const SQUARE_METERS = 800;
+
+type Towns = Pick<TownTable, 'around' | 'town'>;
 
 function reachMeters(population: number): number {
   const area = Math.max(population, SMALLEST_POPULATION) / PEOPLE_PER_SQUARE_KM;
@@ -22,7 +29,7 @@ function remoteness(dot: Dot | Town, position: Position): number {
 }
 
 /** The towns, largest first, that dwarf `town` and whose disc, times `slack`, holds `position`. */
-function giantsOver(table: TownTable, town: Town, position: Position, slack = 1): Town[] {
+function giantsOver(table: Towns, town: Town, position: Position, slack = 1): Town[] {
   return table
     .around(position, WIDEST_REACH_METERS)
     .filter((dot) => dot.population > town.population * PARENT_RATIO)
@@ -33,7 +40,7 @@ function giantsOver(table: TownTable, town: Town, position: Position, slack = 1)
 }
 
 /** The place that is no section and that has the best claim on `position`. */
-function strongest(table: TownTable, position: Position, country?: string): Town | null {
+function strongest(table: Towns, position: Position, country?: string): Town | null {
   const claims = table
     .around(position, WIDEST_REACH_METERS)
     .map((dot) => ({ dot, cost: remoteness(dot, position) }))
@@ -58,12 +65,46 @@ export function cityOfTown(table: TownTable, town: Town): Town {
   return host ? cityOfTown(table, host) : town;
 }
 
-/** The city in which a position lies, or null far from any town. */
-export function cityOfPosition(table: TownTable, position: Position): Town | null {
+function townOfPosition(table: Towns, position: Position): Town | null {
   const local = strongest(table, position);
   if (!local) return null;
   const giant = giantsOver(table, local, position).find(({ areas }) => areas[0] === local.areas[0]);
-  return cityOfTown(table, giant ?? local);
+  return giant ?? local;
+}
+
+/** The city in which a position lies, or null far from any town. */
+export function cityOfPosition(table: TownTable, position: Position): Town | null {
+  const town = townOfPosition(table, position);
+  return town && cityOfTown(table, town);
+}
+
+/** The towns that can decide the city of some position in the square around `middle`. */
+function shortList(table: TownTable, middle: Position): Towns {
+  const local = strongest(table, middle);
+  const furthest = local ? distanceMeters(local, middle) + SQUARE_METERS : Infinity;
+  if (!local || furthest > NEARBY_METERS) return table;
+  const toBeat = Math.max(1, furthest / reachMeters(local.population));
+  const dots = table
+    .around(middle, WIDEST_REACH_METERS)
+    .filter(
+      (dot) => distanceMeters(dot, middle) - SQUARE_METERS <= toBeat * reachMeters(dot.population),
+    );
+  const towns = new Map<number, Town>();
+  return { around: () => dots, town: (row) => remembered(towns, row, () => table.town(row)) };
+}
+
+/** `cityOfPosition` for many positions, which remembers what neighbours have in common. */
+export function cityLocator(table: TownTable): (position: Position) => Town | null {
+  const squares = new Map<string, Towns>();
+  const cities = new Map<string, Town>();
+  const middleOf = (degrees: number): number =>
+    (Math.floor(degrees / SQUARE_DEGREES) + 0.5) * SQUARE_DEGREES;
+  return (position) => {
+    const middle = { lat: middleOf(position.lat), lon: middleOf(position.lon) };
+    const near = remembered(squares, `${middle.lat} ${middle.lon}`, () => shortList(table, middle));
+    const town = townOfPosition(near, position);
+    return town && remembered(cities, town.id, () => cityOfTown(table, town));
+  };
 }
 
 /** The closest town however far, which tells a remote place's country and time zone. */

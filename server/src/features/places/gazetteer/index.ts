@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { distanceMeters, fold, nameKey, NEARBY_METERS, type Position } from '@food/core';
-import { cityOfPosition, cityOfTown, closestTown } from './city-limits';
+import { withinOneTypo } from '../typos';
+import { cityLocator, cityOfPosition, cityOfTown, closestTown } from './city-limits';
 import { indexCountries } from './countries';
+import { townFile, type Contents } from './files';
 import { NameIndex, type NameHit } from './name-index';
 import { TownTable, type Town } from './town-table';
 
@@ -11,6 +14,8 @@ export interface TownMatch {
   town: Town;
   /** The same place, or the city that it is a neighbourhood of. */
   city: Town;
+  /** The name that was found, which may be a translation or a former one. */
+  name: string;
   whole: boolean;
 }
 
@@ -34,14 +39,23 @@ function completionsOf(prefix: string): number {
 
 /** The world's towns, from GeoNames (CC BY 4.0). */
 export class Gazetteer {
-  private readonly indexes = new Map<string, Promise<NameIndex>>();
   private countryCodes?: Map<string, string>;
 
-  constructor(private readonly table: TownTable) {}
+  private constructor(
+    private readonly table: TownTable,
+    private readonly names: NameIndex,
+    private readonly largest: Contents['largest'],
+  ) {}
+
+  static async load(): Promise<Gazetteer> {
+    const contents = JSON.parse(await readFile(townFile('contents'), 'utf8')) as Contents;
+    const names = await NameIndex.load(contents.nameRanges);
+    return new Gazetteer(await TownTable.load(), names, contents.largest);
+  }
 
   /** The ISO code of a country given by its code or its English name. */
   countryCode(text: string): string | null {
-    this.countryCodes ??= indexCountries(this.table.countries.keys());
+    this.countryCodes ??= indexCountries(Object.keys(this.largest));
     return this.countryCodes.get(nameKey(text)) ?? null;
   }
 
@@ -61,49 +75,48 @@ export class Gazetteer {
 
   /** The most populous town of a country. */
   largestIn(country: string): Town | null {
-    const [row] = this.table.largestFirst(country);
+    const row = this.largest[country];
     return row === undefined ? null : this.table.town(row);
   }
 
+  /** The same as `closestTo`, and much quicker for many positions close together. */
+  locator(): (position: Position) => Town {
+    const cityAt = cityLocator(this.table);
+    return (position) => cityAt(position) ?? this.closestTo(position);
+  }
+
   /** Towns by any of their names or its start: whole names, large towns and near ones first. */
-  async search(
-    text: string,
-    { limit, country, near, wholeOnly }: TownSearch,
-  ): Promise<TownMatch[]> {
+  search(text: string, { limit, country, near, wholeOnly }: TownSearch): TownMatch[] {
     const prefix = fold(text);
     if (!prefix) return [];
-    const hits: { hit: NameHit; weight: number }[] = [];
-    for (const index of await this.indexesOf(country)) {
-      for (const hit of index.find(prefix, wholeOnly ? 0 : completionsOf(prefix))) {
-        hits.push({ hit, weight: this.weigh(hit, near) });
-      }
-    }
+    const hits = this.names.find(prefix, wholeOnly ? 0 : completionsOf(prefix), country);
+    return this.best(hits, limit, near);
+  }
+
+  /** The likeliest of a country's towns whose name is one typo away from the text. */
+  meantBy(text: string, country: string): TownMatch | null {
+    const [match] = this.best(this.names.filter(country, withinOneTypo(fold(text))), 1);
+    return match ?? null;
+  }
+
+  private best(hits: Iterable<NameHit>, limit: number, near?: Position | null): TownMatch[] {
+    const weighed = Array.from(hits, (hit) => ({ hit, weight: this.weigh(hit, near) }));
     const matches = new Map<number, TownMatch>();
-    for (const { hit } of hits.sort((a, b) => b.weight - a.weight)) {
-      const { row, whole } = hit;
+    for (const { hit } of weighed.sort((a, b) => b.weight - a.weight)) {
+      const { row, whole, rank } = hit;
       if (matches.size === limit) break;
       if (matches.has(row)) continue;
       const town = this.table.town(row);
-      matches.set(row, { town, city: cityOfTown(this.table, town), whole });
+      const name = this.table.name(row, rank);
+      matches.set(row, { town, city: cityOfTown(this.table, town), name, whole });
     }
     return [...matches.values()];
   }
 
-  /** Indexes one country's names, or all, on first use. */
-  async indexesOf(only?: string): Promise<NameIndex[]> {
-    const built: NameIndex[] = [];
-    for (const country of only ? [only] : this.table.countries.keys()) {
-      const index = this.indexes.get(country) ?? NameIndex.build(this.table, country);
-      this.indexes.set(country, index);
-      built.push(await index);
-    }
-    return built;
-  }
-
-  private weigh({ row, whole, own }: NameHit, near?: Position | null): number {
+  private weigh({ row, whole, rank }: NameHit, near?: Position | null): number {
     const dot = this.table.dot(row);
     const far = near ? Math.log10(1 + distanceMeters(near, dot) / NEARBY_METERS) : 0;
-    const name = (whole ? WHOLE_NAME_WEIGHT : 0) + (own ? OWN_NAME_WEIGHT : 0);
+    const name = (whole ? WHOLE_NAME_WEIGHT : 0) + (rank === 0 ? OWN_NAME_WEIGHT : 0);
     return Math.log10(dot.population + 1) + name - NEARNESS_WEIGHT * far;
   }
 }
@@ -112,5 +125,5 @@ let shared: Promise<Gazetteer> | undefined;
 
 /** The process's one gazetteer, read on first use. */
 export function gazetteer(): Promise<Gazetteer> {
-  return (shared ??= TownTable.load().then((table) => new Gazetteer(table)));
+  return (shared ??= Gazetteer.load());
 }

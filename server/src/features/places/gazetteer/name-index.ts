@@ -1,80 +1,62 @@
-import { setImmediate as breathe } from 'node:timers/promises';
-import { fold } from '@food/core';
-import { TAB, type TownTable } from './town-table';
+import { readFile } from 'node:fs/promises';
+import { townFile, type Contents } from './files';
 
 export interface NameHit {
   row: number;
   /** The whole name was typed, not only its start. */
   whole: boolean;
-  /** It is the town's own name, not a translation or a former one. */
-  own: boolean;
+  /** Which of the town's names it is: 0 for its own, more for a translation or a former one. */
+  rank: number;
 }
 
-const ROWS_PER_TURN = 200;
-const ONE = '1'.charCodeAt(0);
+const TAB = 9;
 
-/** Text that is bytes from the start: a million strings kept meanwhile would swell the heap for good. */
-class GrowingText {
-  private bytes = Buffer.allocUnsafe(0);
-  private length = 0;
-
-  add(text: string): void {
-    const needed = this.length + Buffer.byteLength(text);
-    if (needed > this.bytes.length) this.bytes = Buffer.concat([this.bytes], needed * 2);
-    this.length += this.bytes.write(text, this.length);
-  }
-
-  toBuffer(): Buffer {
-    // Not from Node's shared pool, where it would keep its dead neighbours alive.
-    const exact = Buffer.allocUnsafeSlow(this.length);
-    this.bytes.copy(exact);
-    return exact;
+function* scan(names: Buffer, start: Buffer, limit: number): Generator<NameHit> {
+  for (let found = 0, at = -1; found < limit; found++) {
+    at = names.indexOf(start, at + 1);
+    if (at < 0) return;
+    const nameEnd = names.indexOf(TAB, at);
+    const rowEnd = names.indexOf(TAB, nameEnd + 1);
+    yield {
+      row: Number(names.toString('latin1', nameEnd + 1, rowEnd)),
+      whole: nameEnd <= at + start.length,
+      rank: Number(names.toString('latin1', rowEnd + 1, names.indexOf(TAB, rowEnd + 1))),
+    };
   }
 }
 
-/**
- * One country's folded names, by first letter, as lines of `name <tab> row <tab> own` in buffers,
- * where a prefix is one native search for a newline and the prefix.
- */
+/** The towns' folded names, a line each, so that a prefix is one native search of bytes. */
 export class NameIndex {
-  private constructor(private readonly shelves: Map<string, Buffer>) {}
+  constructor(
+    private readonly names: Buffer,
+    private readonly ranges: Contents['nameRanges'],
+  ) {}
 
-  static async build(table: TownTable, country: string): Promise<NameIndex> {
-    const lines = new Map<string, GrowingText>();
-    for (const [done, row] of table.largestFirst(country).entries()) {
-      if (done % ROWS_PER_TURN === 0) await breathe();
-      const keys = [...new Set([...new Set(table.names(row))].map(fold))];
-      keys.forEach((key, rank) => {
-        if (!key) return;
-        const shelf = lines.get(key.charAt(0)) ?? new GrowingText();
-        lines.set(key.charAt(0), shelf);
-        shelf.add(`\n${key}\t${row}\t${rank === 0 ? 1 : 0}`);
-      });
+  static async load(ranges: Contents['nameRanges']): Promise<NameIndex> {
+    return new NameIndex(await readFile(townFile('names')), ranges);
+  }
+
+  /** The towns named `name`, which is folded, and each country's largest that start with it. */
+  *find(name: string, completions: number, country?: string): Generator<NameHit> {
+    const [letter = ''] = name;
+    const [whole, start] = [Buffer.from(`\n${name}\t`), Buffer.from(`\n${name}`)];
+    for (const code of country ? [country] : Object.keys(this.ranges)) {
+      const range = this.ranges[code]?.[letter];
+      if (!range) continue;
+      const names = this.names.subarray(...range);
+      yield* scan(names, whole, Infinity);
+      yield* scan(names, start, completions);
     }
-    const shelves = new Map<string, Buffer>();
-    for (const [letter, text] of lines) shelves.set(letter, text.toBuffer());
-    return new NameIndex(shelves);
   }
 
-  /** The towns named `name`, which is folded, and the largest `completions` that start with it. */
-  find(name: string, completions: number): NameHit[] {
-    return [...this.scan(`${name}\t`, Infinity), ...this.scan(name, completions)];
-  }
-
-  private *scan(start: string, limit: number): Generator<NameHit> {
-    const shelf = this.shelves.get(start.charAt(0));
-    if (!shelf) return;
-    const needle = Buffer.from(`\n${start}`);
-    for (let found = 0, at = -1; found < limit; found++) {
-      at = shelf.indexOf(needle, at + 1);
-      if (at < 0) return;
-      const nameEnd = shelf.indexOf(TAB, at);
-      const rowEnd = shelf.indexOf(TAB, nameEnd + 1);
-      yield {
-        row: Number(shelf.toString('latin1', nameEnd + 1, rowEnd)),
-        whole: nameEnd <= at + needle.length,
-        own: shelf[rowEnd + 1] === ONE,
-      };
+  /** A country's towns with a folded name that passes `test`. */
+  *filter(country: string, test: (name: string) => boolean): Generator<NameHit> {
+    for (const range of Object.values(this.ranges[country] ?? {})) {
+      for (const line of this.names.toString('utf8', ...range).split('\n')) {
+        if (!line || !test(line.slice(0, line.indexOf('\t')))) continue;
+        const [, row, rank] = line.split('\t');
+        yield { row: Number(row), whole: true, rank: Number(rank) };
+      }
     }
   }
 }

@@ -38,7 +38,7 @@ async function findTowns(
   near: Position | null,
 ): Promise<Candidate[]> {
   const towns = await gazetteer();
-  const matches = await towns.search(name, { limit: TOWNS_SEARCHED, near });
+  const matches = towns.search(name, { limit: TOWNS_SEARCHED, near });
   const qualified = matches.filter(({ town }) =>
     qualifiers.some(
       (text) => town.region === text.toUpperCase() || town.country === towns.countryCode(text),
