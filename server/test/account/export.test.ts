@@ -21,6 +21,8 @@ const LEFT_OUT = {
   'notifications.actorId': "Another person's notification, of an act that is in the download",
   'reportCases.profileId': 'Reports about a person would give the reporters away',
   'passwordResets.userId': 'A secret',
+  'emailCodes.userId': 'A secret',
+  'releasedHandles.userId': "The account's formerHandles",
   'idempotencyKeys.userId': 'Copies of answers',
   'uploads.ownerId': 'Pieces of files',
   'mediaUses.avatarOf': "The account's avatarPath",

@@ -19,6 +19,7 @@ export const users = pgTable(
   {
     id: primaryId(),
     email: text().unique(),
+    emailConfirmedAt: moment(),
     passwordHash: text(),
     handle: text().notNull(),
     displayName: text().notNull(),
@@ -86,7 +87,28 @@ export const idempotencyKeys = pgTable(
       .references(() => users.id, CASCADE),
     key: text().notNull(),
     requestHash: text().notNull(),
-    answer: text().notNull(),
+    /** It quotes what people wrote, so it goes after a few days. The key stays. */
+    answer: text(),
+    createdAt: moment().notNull().defaultNow(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.key] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.key] }),
+    index('idempotency_keys_answered')
+      .on(table.createdAt)
+      .where(sql`${table.answer} is not null`),
+  ],
+);
+
+/** A handle that was given up, for as long as it leads to its last holder. */
+export const releasedHandles = pgTable(
+  'released_handles',
+  {
+    /** In lower case. */
+    handle: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    releasedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
 );

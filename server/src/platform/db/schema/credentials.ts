@@ -12,6 +12,15 @@ export const passwordResets = pgTable('password_resets', {
   createdAt: moment().notNull(),
 });
 
+/** The code that was mailed to an address which a diner wants confirmed as theirs. */
+export const emailCodes = pgTable('email_codes', {
+  userId: personReference().primaryKey(),
+  email: text().notNull(),
+  codeHash: text().notNull(),
+  wrongTries: counter(),
+  createdAt: moment().notNull(),
+});
+
 /** An account at an OpenID provider. Its email is never asked for. */
 export const socialIdentities = pgTable(
   'social_identities',
