@@ -24,3 +24,11 @@ export const WHEELCHAIR_ACCESS = ['yes', 'limited', 'no'] as const;
 export type WheelchairAccess = (typeof WHEELCHAIR_ACCESS)[number];
 
 export const MAX_PRICE_BAND = 4;
+
+/** The daily ones count the last 24 hours, and do not bind a venue's owner. */
+export const DISH_LIMITS = { perVenue: 500, dailyPerVenue: 20, daily: 100 } as const;
+
+export const DAILY_FILLS = 30;
+export const DAILY_SUGGESTIONS = 30;
+/** How long a venue's creator can correct it, unless someone else uses it first. */
+export const CREATOR_DAYS = 7;

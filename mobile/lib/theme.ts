@@ -10,6 +10,8 @@ export const colors = {
   peach: '#FFDCC6',
   berry: '#983F6A',
   blush: '#FFECF1',
+  sky: '#DCEDF5',
+  butter: '#FFF0CB',
   page: '#F8F9F8',
   card: '#FFFFFF',
   field: '#F0F1F0',

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { VENUE_KINDS } from '../kinds';
 import { DIMENSIONS } from '../taste';
 import { cuisine, dietaryFlag } from './fields';
+import { goingOut } from './venue-facts';
 
 export const match = z.object({
   percent: z
@@ -45,6 +46,7 @@ const cardFacts = {
 
 export const venueCard = venueRef.extend({
   ...cardFacts,
+  ...goingOut,
   kind: z.enum(VENUE_KINDS),
   cuisines: z.array(cuisine),
   city: z.string(),

@@ -16,6 +16,7 @@ import {
 import { offer } from './owners';
 import { route } from './route';
 import { pageOf } from './shapes';
+import { venueFacts } from './venue-facts';
 
 const sixNumbers = z.object(mapDimensions(() => z.number()));
 
@@ -60,8 +61,8 @@ export type MenuDish = z.output<typeof menuDish>;
 export const venueDetail = venueCard.extend({
   ...verdictFacts,
   ...dietaryFacts,
+  ...venueFacts,
   address: z.string(),
-  country: z.string(),
   timeZone: z.string(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),

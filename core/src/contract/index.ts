@@ -33,6 +33,7 @@ export * from './trending';
 export * from './notifications';
 export * from './owners';
 export * from './moderation';
+export * from './venue-facts';
 
 /** Every JSON route of the API, by name. */
 export const api = {

@@ -66,7 +66,6 @@ const savedVenue = venueCard.extend({
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   address: z.string(),
-  country: z.string(),
   dietary,
   photoPaths: z.array(z.string()),
   locationUnverified: z.boolean().describe('It has no pin'),
@@ -132,7 +131,7 @@ export const placesRoutes = {
     summary: 'Add a dish, or get the one that has this name',
     params: byId,
     body: dishName,
-    response: dishCard,
+    response: dishCard.extend({ added: z.boolean().describe('False if it was there already') }),
   }),
   editDish: route({
     method: 'PATCH',

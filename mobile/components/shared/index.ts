@@ -2,6 +2,7 @@ export { ActionSheet, MoreMenu, type SheetAction } from './ActionSheet';
 export { Avatar } from './Avatar';
 export { Button, IconButton, LinkButton } from './Button';
 export { Card, Divider, SectionTitle } from './Card';
+export { CuisineArt } from './CuisineArt';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { Field, FieldNote, SearchField, type FieldProps } from './Field';
 export { ProgressBar, StatTile } from './Figures';

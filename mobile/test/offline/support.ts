@@ -19,6 +19,12 @@ export function venue(id, percent = 80) {
     cuisines: ['thai'],
     city: 'Lisbon',
     cityId: '1',
+    country: 'PT',
+    open: 'unknown',
+    openChange: null,
+    cuisinesGuessed: false,
+    priceBand: null,
+    closedDown: false,
     bestDish: null,
     sample: false,
   };

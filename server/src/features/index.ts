@@ -1,5 +1,6 @@
 import type { Feature } from '../http/feature';
 import { accountFeature } from './account';
+import { artFeature } from './art';
 import { authFeature } from './auth';
 import { backupFeature } from './backup';
 import { discoveryFeature } from './discovery';
@@ -20,6 +21,7 @@ import { trendingFeature } from './trending';
 
 export const features: Feature[] = [
   accountFeature,
+  artFeature,
   authFeature,
   backupFeature,
   discoveryFeature,

@@ -11,6 +11,7 @@ import { sqlStatement } from '../../platform/db/database';
 import { dishes } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
 import type { Reading } from '../../http/endpoint';
+import { openFacts, type Hours } from '../hours';
 import { dishCover, venueCover } from './covers';
 import { dishRefOf, standingsOf } from './matches';
 
@@ -26,6 +27,8 @@ export const dishRefColumns = {
 type NamedTags = Tags & { id: string; name: string };
 type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount'> & { starCounts: number[] };
 type VenueRow = Figures &
+  Hours &
+  Pick<VenueCard, 'cuisinesGuessed' | 'priceBand' | 'closedDown'> &
   Pick<VenueCard, 'id' | 'name' | 'kind' | 'cuisines' | 'city' | 'cityId' | 'sample'> & {
     best: NamedTags | null;
   };
@@ -37,17 +40,22 @@ const viewerId = sql.placeholder('viewerId');
 const ids = sql`(select ${sql.placeholder('ids')}::uuid[])`;
 const bestIds = sql`(select ${sql.placeholder('bestIds')}::uuid[])`;
 
+/** For a select from `venues`. */
+export const goingOutColumns = sql`venues.hours, venues.cuisines_guessed as "cuisinesGuessed",
+  venues.price_band as "priceBand", venues.closed_down as "closedDown"`;
+
 const venueRows =
   sqlStatement<VenueRow>(sql`select venues.id, venues.name, venues.kind, venues.sample,
     to_json(venues.cuisines) as cuisines, to_json(venues.star_counts) as "starCounts",
     venues.review_count as "reviewCount", venues.city_id as "cityId",
-    (select name from cities where id = venues.city_id) as city,
+    cities.name as city, cities.country, cities.time_zone as "timeZone", ${goingOutColumns},
     coalesce(${venueCover(viewerId)}, case when dishes.photo_path is not null
       then ${dishCover(viewerId)} end) as "photoPath",
     case when dishes.id is not null then json_build_object(
       'id', dishes.id, 'name', dishes.name, 'tagCount', dishes.tag_count, 'tagSums', dishes.tag_sums) end as best
   from unnest(${ids}, ${bestIds}) with ordinality as wanted (id, best_id, place)
   join venues on venues.id = wanted.id
+  join cities on cities.id = venues.city_id
   left join dishes on dishes.id = wanted.best_id
   where ${venueVisible(sql`venues.id`)}
   order by wanted.place`);
@@ -82,7 +90,7 @@ export async function venueCards(
   return rows.map((row) => {
     const { match, fit, distanceMeters } = standings.get(row.id) ?? standingOf(row.id);
     const bestDish = row.best && dishRefOf(viewer, row.best, { fit });
-    return Object.assign(row, ratingFigures(row.starCounts), {
+    return Object.assign(row, ratingFigures(row.starCounts), openFacts(row, reading.now), {
       match,
       fit,
       distanceMeters,

@@ -16,6 +16,9 @@ import { itemVisible, personVisible, venueVisible } from '../../platform/db/visi
 import { read } from '../../http/endpoint';
 import { found } from '../../http/refusal';
 import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers';
+import { goingOutColumns } from '../../domain/cards/cards';
+import { comingWeek, openFacts } from '../../domain/hours';
+import { creatorMayCorrect } from '../../domain/venues/rights';
 import { venuePhotos } from '../../domain/cards/covers';
 import { viralDishes } from '../trending/viral';
 import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
@@ -31,6 +34,8 @@ type VenueRow = Pick<VenueDetail,
   | 'geoSourceId' | 'cuisines' | 'photoPaths' | 'ownerId' | 'createdBy' | 'starCounts'
   | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource'
   | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending'
+  | 'hours' | 'phone' | 'website' | 'wheelchair' | 'outdoorSeating' | 'nearAddress' | 'pinRough'
+  | 'cuisinesGuessed' | 'priceBand' | 'closedDown' | 'factSources' | 'myPriceBand' | 'mayEdit'
 > & { postPhotos: string[]; menu: MenuRow[]; nearOffers: OfferJson[] | null };
 
 const venueRow =
@@ -46,6 +51,11 @@ const venueRow =
       where author_id = ${viewerId} and venue_id = venues.id) as "myRecommendation",
     exists (select from claims where venue_id = venues.id and user_id = ${viewerId}
       and claims.status = 'pending') as "claimPending",
+    ${goingOutColumns}, venues.phone, venues.website, venues.wheelchair,
+    venues.outdoor_seating as "outdoorSeating", venues.near_address as "nearAddress",
+    venues.pin_rough as "pinRough", venues.fact_sources as "factSources",
+    (select band from venue_prices where venue_id = venues.id and author_id = ${viewerId}) as "myPriceBand",
+    ${creatorMayCorrect(viewerId, sql.placeholder('now'))} as "mayEdit",
     ${nearOffers} as "nearOffers",
     array(select photo_paths[1] from posts
       where posts.venue_id = venues.id and ${itemVisible(viewerId, posts)}
@@ -81,6 +91,9 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
   return {
     ...venue,
     ...ratingFigures(venue.starCounts),
+    ...openFacts(venue, now),
+    week: comingWeek(venue, now),
+    mayEdit: venue.mayEdit || venue.ownedByMe || viewer.role === 'moderator',
     match,
     fit,
     why,

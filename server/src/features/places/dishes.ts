@@ -1,23 +1,16 @@
 import { api, nameKey } from '@food/core';
-import { and, eq } from 'drizzle-orm';
-import { only, type Db } from '../../platform/db/database';
+import { eq } from 'drizzle-orm';
+import { only } from '../../platform/db/database';
 import { dishes, posts, ratings, reviews } from '../../platform/db/schema';
 import { lockRows } from '../../platform/db/locks';
 import { dishCards } from '../../domain/cards/cards';
 import { recounting } from '../../domain/counters/recount';
+import { addDishNamed, dishNamed } from '../../domain/dishes/add-dish';
 import { write, type Writing } from '../../http/endpoint';
 import { conflict, found, invalid } from '../../http/refusal';
 import { attachMedia, detachMedia } from '../../domain/media/attach';
 import { reversePointsOf } from '../../domain/points/ledger';
 import { announce, assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
-
-async function dishNamed(db: Db, venueId: string, name: string): Promise<string | undefined> {
-  const [dish] = await db
-    .select({ id: dishes.id })
-    .from(dishes)
-    .where(and(eq(dishes.venueId, venueId), eq(dishes.nameKey, nameKey(name))));
-  return dish?.id;
-}
 
 /** Holding its venue keeps a vote on the dish from arriving meanwhile. */
 async function lockDishToEdit(writing: Writing, id: string): Promise<VenueRow> {
@@ -49,22 +42,15 @@ async function clearVerdicts(writing: Writing, venue: VenueRow, dishId: string):
 
 export const dishEndpoints = [
   write(api.addDish, async (writing, { params, body: { name } }) => {
-    const { db, now } = writing;
-    const { id: venueId } = await lockVenue(writing, params.id);
-    let id = await dishNamed(db, venueId, name);
-    if (!id) {
-      const dish = { venueId, name, nameKey: nameKey(name), createdAt: now };
-      ({ id } = only(await db.insert(dishes).values(dish).returning({ id: dishes.id })));
-      await announce(writing, venueId);
-    }
-    return only(await dishCards(writing, [id]));
+    const { id, added } = await addDishNamed(writing, params.id, name);
+    return { ...only(await dishCards(writing, [id])), added };
   }),
 
   write(api.editDish, async (writing, { params: { id }, body: { name, photoPath } }) => {
     const { db } = writing;
     const venue = await lockDishToEdit(writing, id);
     if (name !== undefined) {
-      if (((await dishNamed(db, venue.id, name)) ?? id) !== id) {
+      if (((await dishNamed(db, venue.id, name))?.id ?? id) !== id) {
         throw invalid({ name: 'Another dish here has this name.' });
       }
       await db

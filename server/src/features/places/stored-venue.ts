@@ -40,7 +40,6 @@ export async function announce(writing: Writing, venueId: string): Promise<void>
 }
 
 export async function savedVenue(writing: Writing, venue: VenueRow): Promise<SavedVenue> {
-  const { country } = await cityOfVenue(writing.db, venue);
   const card = only(await venueCards(writing, [venue.id]));
-  return { ...venue, ...card, country, locationUnverified: venue.lat === null };
+  return { ...venue, ...card, locationUnverified: venue.lat === null };
 }
