@@ -7,6 +7,8 @@ import { venueChanges } from './db/schema';
 export interface Transaction extends Context {
   /** Venues whose ranking may differ now. Every process reloads them after the commit. */
   changedVenues: Set<string>;
+  /** Work that must come last, such as hiding what the answer describes. */
+  beforeCommit: (() => Promise<void>)[];
   /** Work that must wait for the commit, such as removing files. */
   afterCommit: (() => Promise<void>)[];
 }
@@ -53,13 +55,14 @@ export async function transact<Result>(
   const bounded = !patient && services.settings.databaseUrl !== null;
   let first: Locks = new Map();
   for (let attempt = 1; ; attempt += 1) {
-    const pending: Pending = { changedVenues: new Set(), afterCommit: [] };
+    const pending: Pending = { changedVenues: new Set(), beforeCommit: [], afterCommit: [] };
     try {
       const result = await services.db.transaction(async (db) => {
         if (bounded) await db.execute(TIMEOUTS);
         await lockAll(db, first);
         const transaction = { services, db, now: services.clock(), ...pending };
         const outcome = await work(transaction);
+        for (const step of pending.beforeCommit) await step();
         await recordChanges(transaction);
         return outcome;
       });

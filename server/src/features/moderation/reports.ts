@@ -29,7 +29,7 @@ async function openCase(
 ): Promise<typeof reportCases.$inferSelect> {
   const [open] = await db.select().from(reportCases).where(casesOf(target, 'open'));
   const { targetType, targetId } = target;
-  const fresh = { targetType, [KINDS[targetType].key]: targetId, createdAt: now };
+  const fresh = { targetType, targetId, [KINDS[targetType].key]: targetId, createdAt: now };
   return open ?? only(await db.insert(reportCases).values(fresh).returning());
 }
 

@@ -1,6 +1,15 @@
 import { REPORT_STATUSES, REPORT_TARGETS } from '@food/core';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { CASCADE, moment, primaryId } from '../columns';
 import { users } from './accounts';
 import { venues } from './places';
@@ -21,31 +30,53 @@ export const blocks = pgTable(
   ],
 );
 
+/** An item as someone reported it. Places, dishes and profiles have a name. */
+export interface Wording {
+  name: string | null;
+  text: string;
+  stars: number | null;
+}
+
 /**
- * The reports of one item that one decision settles. A case goes when its item does, and outlives
- * its reporters, so that a hidden item still waits in the queue after they are purged.
+ * The reports of one item that one decision settles. A case outlives its item, so that deleting
+ * settles nothing, and its reporters, so that a hidden item still waits after they are purged.
  */
 export const reportCases = pgTable(
   'report_cases',
   {
     id: primaryId(),
     targetType: text({ enum: REPORT_TARGETS }).notNull(),
+    targetId: uuid().notNull(),
+    /** Whose words these are. A place's are nobody's, and stay after a purge. */
+    authorId: uuid().references(() => users.id, CASCADE),
+    /** The dish that it is, or is about, which may be gone. */
+    dishId: uuid(),
+    /** Oldest first. */
+    wordings: jsonb().$type<Wording[]>().notNull().default([]),
     postId: uuid().references(() => posts.id, CASCADE),
     reviewId: uuid().references(() => reviews.id, CASCADE),
     commentId: uuid().references(() => comments.id, CASCADE),
+    /** The place that it is, or is about. */
     venueId: uuid().references(() => venues.id, CASCADE),
     profileId: uuid().references(() => users.id, CASCADE),
     status: text({ enum: REPORT_STATUSES }).notNull().default('open'),
-    /** It reached three reporters. */
+    /** Three reports count, or it is held. Either hides the item. */
     urgent: boolean().notNull().default(false),
+    /** The filter found a slur in it. */
+    held: boolean().notNull().default(false),
     /** A hash of the item as a moderator let it stand. */
     dismissedContent: text(),
+    /** Since then, its author has saved it. Others can change a place or a dish too. */
+    authorEdited: boolean().notNull().default(false),
+    decidedAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [
     index('report_cases_queue')
       .on(sql`(not ${table.urgent})`, table.createdAt, table.id)
       .where(sql`${table.status} = 'open'`),
+    index().on(table.targetId),
+    index().on(table.authorId, table.venueId),
     ...[table.postId, table.reviewId, table.commentId, table.venueId, table.profileId].map(
       (target) =>
         index()
@@ -64,6 +95,10 @@ export const reports = pgTable(
       .references(() => reportCases.id, CASCADE),
     reporterId: personReference(),
     reason: text().notNull(),
+    /** Toward hiding. Settled when the report is made. */
+    counts: boolean().notNull().default(true),
+    /** With all of its reporter's, while the case stays open for the others. */
+    dismissedAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [unique().on(table.caseId, table.reporterId), index().on(table.reporterId)],

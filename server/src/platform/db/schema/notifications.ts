@@ -1,4 +1,4 @@
-import { NOTIFICATION_TYPES } from '@food/core';
+import { NOTIFICATION_TYPES, REPORT_TARGETS } from '@food/core';
 import { isNotNull, isNull } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, moment, primaryId } from '../columns';
@@ -24,6 +24,9 @@ export const notifications = pgTable(
     offerId: uuid().references(() => offers.id, CASCADE),
     /** An offer's title, or the decision on a claim or a reported item. */
     detail: text(),
+    /** What a moderator judged, and its words, where the columns above do not lead to them. */
+    subject: text({ enum: REPORT_TARGETS }),
+    quote: text(),
     readAt: moment(),
     createdAt: moment().notNull(),
   },

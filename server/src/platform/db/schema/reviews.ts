@@ -54,6 +54,7 @@ export const reviews = pgTable(
     ratedFirst: boolean().notNull().default(false),
     ownerReply: text(),
     repliedAt: moment(),
+    replyStatus: itemStatus(),
     status: itemStatus(),
     editedAt: moment(),
   },
