@@ -5,8 +5,11 @@ const BRAND = '#296C24';
 
 const { API_URL, APP_ID = 'app.fooddiscovery', BUGSNAG_API_KEY, BUILD_NUMBER = '1' } = process.env;
 
+// The web build talks to the server that serves it.
+const phoneRelease = process.env.NODE_ENV === 'production' && process.env.WEB_ONLY !== '1';
+
 // The app checks this too, but by then it is on someone's phone.
-if (process.env.NODE_ENV === 'production' && API_URL && !/^https:\/\//i.test(API_URL.trim())) {
+if (phoneRelease && !/^https:\/\/[^/\s]/i.test(API_URL?.trim() ?? '')) {
   throw new Error('A release build needs an API_URL that starts with https://.');
 }
 
@@ -26,7 +29,9 @@ const permissionPlugins: ExpoConfig['plugins'] = [
       locationWhenInUsePermission: 'Rank the places near you, and pin a place that you add.',
       locationAlwaysPermission: false,
       locationAlwaysAndWhenInUsePermission: false,
-      motionUsagePermission: false,
+      // Never shown. The module links Core Motion, and the App Store refuses that without a reason.
+      motionUsagePermission:
+        'Our location library includes motion detection. Food Discovery does not read your motion activity.',
     },
   ],
   ['expo-secure-store', { faceIDPermission: false }],
@@ -60,6 +65,9 @@ const config: ExpoConfig = {
   },
   plugins: [
     ...permissionPlugins,
+    // iOS 27 stops an app at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    'expo-dev-client',
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
     'expo-font',

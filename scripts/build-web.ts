@@ -68,6 +68,7 @@ export function buildWeb(): Promise<void> {
         ...process.env,
         ...EXPO_SETTINGS,
         API_URL: undefined,
+        WEB_ONLY: '1',
         CORE_BUNDLE: await bundleCore(),
       },
       stdio: ['ignore', process.stderr, process.stderr],

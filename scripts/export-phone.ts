@@ -12,6 +12,7 @@ const options = [
 
 const exported = await runNode([EXPO_CLI, 'export', ...options, ...bytecode], {
   cwd: join(ROOT, 'mobile'),
-  env: { ...process.env, ...EXPO_SETTINGS },
+  // A release must name a server, though the address is not part of these bundles.
+  env: { API_URL: 'https://food.example.com', ...process.env, ...EXPO_SETTINGS },
 });
 process.exitCode = exported ? 0 : 1;

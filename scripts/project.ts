@@ -7,8 +7,11 @@ import { packageFile } from '../server/src/paths';
 export const ROOT = packageFile('');
 export const EXPO_CLI = createRequire(join(ROOT, 'mobile/')).resolve('expo/bin/cli');
 
-/** Expo's commands need no account and report to nobody. */
-export const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** Expo's commands need no account and report to nobody. Expo Go on an iPhone needs `EXPO_OFFLINE=0`. */
+export const EXPO_SETTINGS = {
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+  EXPO_NO_TELEMETRY: '1',
+};
 
 /** Runs Node to its end, and resolves to whether it succeeded. */
 export async function runNode(parameters: string[], options: SpawnOptions = {}): Promise<boolean> {

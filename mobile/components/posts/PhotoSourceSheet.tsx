@@ -1,22 +1,40 @@
-import { useState, type ReactElement } from 'react';
+import type { ImagePickerAsset } from 'expo-image-picker';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, Linking, View } from 'react-native';
 import { Button, ListRow, Notice, Sheet } from '@/components/shared';
 import { t } from '@/lib/i18n';
-import { choosePhotos, type LocalPhoto, type PhotoSource } from '@/lib/photos/choose';
+import {
+  choosePhotos,
+  interruptedChoice,
+  preparePhotos,
+  type LocalPhoto,
+  type PhotoChoice,
+  type PhotoWish,
+} from '@/lib/photos/choose';
 import { colors } from '@/lib/theme';
 import { showToast } from '@/stores/toast';
 
-interface Props {
+interface Props extends PhotoWish {
   visible: boolean;
   onClose: () => void;
   /** Called with at least one photo. */
   onChoose: (photos: LocalPhoto[]) => void;
-  limit?: number;
-  /** Crops to a square, as for an avatar. */
-  square?: boolean;
 }
 
-const ICONS = { library: 'image', camera: 'camera' } as const;
+const ICONS = { library: 'image', camera: 'camera', interrupted: 'rotate-ccw' } as const;
+type Source = keyof typeof ICONS;
+
+function problemOf(
+  { problem, leftOut = [] }: PhotoChoice,
+  source: Source,
+  limit: number,
+): string | null {
+  if (problem === 'denied')
+    return t(`posts.photos.denied.${source === 'camera' ? source : 'library'}`);
+  if (leftOut.length === 0)
+    return problem && t(`posts.photos.problem.${problem}`, { count: limit });
+  return t('posts.photos.problem.named', { count: leftOut.length, names: leftOut.join(', ') });
+}
 
 /** It stays open under the system's picker, so that a refusal is explained where it happened. */
 export function PhotoSourceSheet({
@@ -26,21 +44,29 @@ export function PhotoSourceSheet({
   limit = 1,
   square,
 }: Props): ReactElement {
-  const [busy, setBusy] = useState<PhotoSource | null>(null);
+  const [busy, setBusy] = useState<Source | null>(null);
   const [failure, setFailure] = useState<{ message: string; denied: boolean } | null>(null);
+  const [interrupted, setInterrupted] = useState<ImagePickerAsset[]>([]);
+  useEffect(() => {
+    if (visible)
+      void interruptedChoice().then((found) => found.length > 0 && setInterrupted(found));
+  }, [visible]);
+  const sources: Source[] = ['library', 'camera'];
+  if (interrupted.length > 0) sources.unshift('interrupted');
 
-  const choose = async (source: PhotoSource): Promise<void> => {
+  const choose = async (source: Source): Promise<void> => {
     if (busy) return;
     setFailure(null);
     setBusy(source);
-    const { photos, problem } = await choosePhotos(source, { limit, square });
+    const choice = await (source === 'interrupted'
+      ? preparePhotos(interrupted, { limit, square })
+      : choosePhotos(source, { limit, square }));
     setBusy(null);
-    const denied = problem === 'denied';
-    const message = denied
-      ? t(`posts.photos.denied.${source}`)
-      : problem && t(`posts.photos.problem.${problem}`, { count: limit });
+    if (source === 'interrupted') setInterrupted([]);
+    const { photos, problem } = choice;
+    const message = problemOf(choice, source, limit);
     if (photos.length === 0) {
-      if (message) setFailure({ message, denied });
+      if (message) setFailure({ message, denied: problem === 'denied' });
       return;
     }
     onChoose(photos);
@@ -56,7 +82,7 @@ export function PhotoSourceSheet({
       title={t('posts.photos.add', { count: limit })}
     >
       <View>
-        {(['library', 'camera'] as const).map((source) => (
+        {sources.map((source) => (
           <ListRow
             key={source}
             icon={ICONS[source]}

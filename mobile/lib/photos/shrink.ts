@@ -3,8 +3,14 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const JPEG_QUALITY = 0.85;
 
-/** A JPEG no larger than the server keeps, without the original's metadata. Gives its address. */
-export async function shrink(uri: string, square: boolean): Promise<string> {
+/** JPEG would turn their see-through parts black, so they travel as PNG. */
+const MAY_BE_TRANSPARENT = /png|webp|gif|avif/i;
+
+/** A copy no larger than the server keeps, without the original's metadata. Gives its address. */
+export async function shrink(
+  { uri, mimeType = '' }: { uri: string; mimeType?: string },
+  square: boolean,
+): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // Measured once decoded: some Android pickers report a photo's size before it is turned upright.
   const original = await context.renderAsync();
@@ -25,7 +31,11 @@ export async function shrink(uri: string, square: boolean): Promise<string> {
   }
 
   const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const saved = await image.saveAsync(
+    MAY_BE_TRANSPARENT.test(mimeType)
+      ? { format: SaveFormat.PNG }
+      : { format: SaveFormat.JPEG, compress: JPEG_QUALITY },
+  );
   image.release();
   context.release();
   return saved.uri;

@@ -7,7 +7,7 @@ import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
 jest.mock('expo-image-picker', () => ({
-  requestMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
   requestCameraPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -15,12 +15,15 @@ jest.mock('expo-image-picker', () => ({
 
 // A photo's address is its size, such as `4000x3000`.
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate(uri) {
+      if (uri.startsWith('data:')) throw new Error('Could not load the image');
       let [width, height] = uri.split('x').map(Number);
       const reshape = (size) => ({ width, height } = size);
-      const saveAsync = async () => ({ uri: `${width}x${height}` });
+      const saveAsync = async ({ format }) => ({
+        uri: `${width}x${height}${format === 'png' ? '.png' : ''}`,
+      });
       const renderAsync = async () => ({ width, height, saveAsync, release() {} });
       return { crop: reshape, resize: reshape, renderAsync, release() {} };
     },
@@ -28,7 +31,6 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const permit = (granted) => {
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted });
 };
 const photosOf = (...uris) => uris.map((uri) => ({ uri }));
@@ -55,11 +57,59 @@ test('photos are shrunk to 2,048 pixels, never enlarged, and cropped for an avat
   });
 });
 
-test.each([
-  ['Choose from library', /see your photos/],
-  ['Take a photo', /use the camera/],
-])('when "%s" is denied, a message links to the settings', async (source, message) => {
+test('a picture that may be transparent is not made a JPEG, which would turn it black', async () => {
+  const assets = ['png', 'webp', 'heic'].map((type) => ({
+    uri: '4096x4096',
+    mimeType: `image/${type}`,
+  }));
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+  expect((await choosePhotos('library', { limit: 6 })).photos).toEqual(
+    photosOf('2048x2048.png', '2048x2048.png', '2048x2048'),
+  );
+});
+
+test('a damaged file is named, and the others are kept', async () => {
+  const assets = [{ uri: 'data:,list', fileName: 'IMG_2.jpg' }, { uri: '10x10' }];
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+  const onChange = open([]);
+  await press('Add photos');
+  await press('Choose from library');
+  await screen.findByText(/^IMG_2.jpg was left out/);
+  expect(onChange).toHaveBeenCalledWith(photosOf('10x10'));
+});
+
+test('a photo that was taken while Android ended the app is offered again', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: photosOf('10x10') });
+  const onChange = open([]);
+  await press('Add photos');
+  await press(/before the app closed/);
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith(photosOf('10x10')));
+});
+
+test('the library opens whatever was refused', async () => {
   permit(false);
+  pick('10x10');
+  expect((await choosePhotos('library')).photos).toEqual(photosOf('10x10'));
+});
+
+const REJECTED = Object.assign(new Error('User rejected permissions'), {
+  code: 'ERR_USER_REJECTED_PERMISSIONS',
+});
+
+test.each([
+  ['Take a photo', /use the camera/, () => permit(false)],
+  [
+    'Take a photo',
+    /use the camera/,
+    () => ImagePicker.launchCameraAsync.mockRejectedValueOnce(REJECTED),
+  ],
+  [
+    'Choose from library',
+    /see your photos/,
+    () => ImagePicker.launchImageLibraryAsync.mockRejectedValueOnce(REJECTED),
+  ],
+])('when "%s" is denied, a message links to the settings (%#)', async (source, message, deny) => {
+  deny();
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   openSettings.mockClear();
   const onChange = open([]);
