@@ -8,17 +8,19 @@ import {
   type TextLimit,
 } from '../limits';
 import { CUISINES, DIETARY_FLAGS, mapDimensions, TASTE_MAX } from '../taste';
-import { textLength } from '../text';
+import { nameKey } from '../fold';
+import { textLength, tidyLine, tidyProse } from '../text';
 
 // NUL and half a surrogate pair: PostgreSQL can store neither.
 const UNSTORABLE = /\0|\p{Cs}/u;
-const BLANK = /^[\s\p{Cf}]*$/u;
+/** What an entry of PostgreSQL's indexes can hold of a name. */
+const MOST_KEY_BYTES = 2000;
 
 function textProblem(value: string, { min, max }: TextLimit): string | null {
   const tooLong = `Use at most ${max.toLocaleString('en')} characters.`;
   if (value.length > max * UNITS_PER_GRAPHEME) return tooLong;
   if (UNSTORABLE.test(value)) return 'Remove the hidden character that came with pasted text.';
-  const length = BLANK.test(value) ? 0 : textLength(value);
+  const length = textLength(value);
   if (length > max) return tooLong;
   if (length >= min) return null;
   return min === 1 ? 'Fill this in.' : `Write at least ${min} characters.`;
@@ -37,12 +39,19 @@ function limited(tidy: (value: string) => string, limit: TextLimit): z.ZodString
 
 /** Text that keeps its line breaks. */
 export function prose(limit: TextLimit): z.ZodString {
-  return limited((value) => value.replaceAll('\r\n', '\n').trim(), limit);
+  return limited(tidyProse, limit);
+}
+
+function utf8Length(text: string): number {
+  return encodeURIComponent(text).replace(/%../g, '-').length;
 }
 
 /** One line of text, such as a name. */
 export function line(limit: TextLimit): z.ZodString {
-  return limited((value) => value.replace(/\s+/gu, ' ').trim(), limit);
+  return limited(tidyLine, limit).refine(
+    (value) => textProblem(value, limit) !== null || utf8Length(nameKey(value)) <= MOST_KEY_BYTES,
+    'Use fewer accents and symbols.',
+  );
 }
 
 /** A number in a query string, which the app sends as a number. */
