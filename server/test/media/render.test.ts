@@ -1,7 +1,8 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { crc32 } from 'node:zlib';
 import { PHOTO_SIZES } from '@food/core';
 import sharp from 'sharp';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -17,7 +18,46 @@ async function pixelAt(file, left, top) {
 }
 const near = (colour) => colour.map((value) => expect.closeTo(value, -1));
 
+const fixture = (name) => readFile(new URL(`fixtures/${name}`, import.meta.url));
+
 describe('rendering', () => {
+  test.each(['p3-nclx-10bit.heic', 'p3-nclx-10bit.avif', 'pq-10bit.heic', 'pano-no-eoi.jpg'])(
+    '%s is red and white',
+    async (name) => {
+      const { files, width } = await renderPhoto(await fixture(name));
+      const red = await pixelAt(files.full, 4, 4);
+      // Read as sRGB they are 202, 59, 43 and 126, 84, 62. PQ is decoded to 8 bits, which are coarse.
+      const errors = [220, 40, 30].map((value, channel) => Math.abs(value - red[channel]));
+      expect(Math.max(...errors)).toBeLessThan(8);
+      expect(await pixelAt(files.full, width - 4, 4)).toEqual(near([255, 255, 255]));
+    },
+  );
+
+  test.each([
+    ['grey', (image) => image.toColourspace('b-w').png()],
+    ['palette', (image) => image.png({ palette: true })],
+    ['16-bit', (image) => image.toColourspace('rgb16').png()],
+    ['profiled', (image) => image.withIccProfile('p3').png()],
+    ['WebP', (image) => image.webp()],
+    ['GIF', (image) => image.gif()],
+    ['AVIF', (image) => image.avif()],
+  ])('transparent black in a %s image becomes white', async (_, encode) => {
+    const clear = canvas(16, 16, { r: 0, g: 0, b: 0, alpha: 0 }, 4);
+    const { files } = await renderPhoto(await encode(clear).toBuffer());
+    expect(await pixelAt(files.full, 8, 8)).toEqual(near([255, 255, 255]));
+  });
+
+  test.each([
+    ['interlaced', 10_950, 10_950, true],
+    ['very wide', 500_000, 200, false],
+  ])('a PNG that is %s is refused by the memory it would take', async (_, width, height, progressive) => {
+    const png = await canvas(8, 8, 'red').png({ progressive }).toBuffer();
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    await expect(renderPhoto(png)).rejects.toThrow('too many pixels for its format');
+  });
+
   test('1200×1800 with orientation 6 and a position comes out upright, 3:2 and bare', async () => {
     const leftEdge = await canvas(300, 1800, 'blue').png().toBuffer();
     const stored = await canvas(1200, 1800, 'white')
@@ -82,6 +122,8 @@ describe('rendering', () => {
       'not a photo',
     );
     await expect(renderPhoto(whole.subarray(0, whole.length / 2))).rejects.toThrow('cut off');
+    const layered = await sharp(whole).jpeg({ progressive: true }).toBuffer();
+    await expect(renderPhoto(layered.subarray(0, layered.length / 2))).rejects.toThrow('cut off');
     await expect(renderPhoto(whole.subarray(0, 20))).rejects.toThrow('cut off');
     await expect(renderPhoto(huge)).rejects.toThrow('larger than 120 megapixels');
   });

@@ -1,8 +1,9 @@
 import { fileKind, FULL_PHOTO_EDGE, MAX_MEGAPIXELS, type PhotoSize } from '@food/core';
 import { encode } from 'blurhash';
-import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { applyColourLabel } from './colour-label';
 import { heicAsPng } from './heic';
+import { decodingBytes, MOST_DECODING_BYTES } from './memory';
 
 /** A file that cannot become a photo. Its message is fit to show. */
 export class UnusableFile extends Error {}
@@ -35,7 +36,7 @@ function damaged(cause: unknown): never {
   });
 }
 
-async function uprightPixels(bytes: Buffer): Promise<Pixels> {
+async function headerOf(bytes: Buffer): Promise<Metadata> {
   if (fileKind(bytes) !== 'image') {
     throw new UnusableFile('That file is not a photo. Use JPEG, HEIC, PNG, WebP, AVIF or GIF.');
   }
@@ -43,16 +44,44 @@ async function uprightPixels(bytes: Buffer): Promise<Pixels> {
   if (header.width * header.height > MAX_MEGAPIXELS * 1e6) {
     throw new UnusableFile(`That photo is larger than ${MAX_MEGAPIXELS} megapixels.`);
   }
-  const readable =
-    header.compression === 'hevc' ? await heicAsPng(bytes, header).catch(damaged) : bytes;
-  // Some phones write harmless irregularities, which sharp's default would refuse.
-  return sharp(readable, { autoOrient: true, failOn: 'error' })
+  if (decodingBytes(header) > MOST_DECODING_BYTES) {
+    throw new UnusableFile(
+      'That photo has too many pixels for its format. Make it smaller, or save it as a plain JPEG.',
+    );
+  }
+  return header;
+}
+
+/** About what handling a file takes. A photo that is refused by its header is refused here. */
+export async function memoryFor(bytes: Buffer): Promise<number> {
+  return bytes.length + (fileKind(bytes) === 'image' ? decodingBytes(await headerOf(bytes)) : 0);
+}
+
+function decode(bytes: Buffer, failOn: 'error' | 'warning'): Promise<Pixels> {
+  return sharp(bytes, { autoOrient: true, failOn })
     .resize(FULL_PHOTO_EDGE, FULL_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .raw({ depth: 'uchar' })
-    .toBuffer({ resolveWithObject: true })
+    .toBuffer({ resolveWithObject: true });
+}
+
+const JPEG_END = Buffer.from([0xff, 0xd9]);
+
+async function uprightPixels(bytes: Buffer): Promise<Pixels> {
+  const header = await headerOf(bytes);
+  const readable =
+    header.compression === 'hevc' ? await heicAsPng(bytes, header).catch(damaged) : bytes;
+  // Some phones write harmless irregularities, which sharp's default would refuse.
+  const pixels = await decode(readable, 'error')
+    .catch((error: unknown) => {
+      if (header.format !== 'jpeg') throw error;
+      // Some leave out the end marker. With one added, a file that lacks more draws a warning.
+      return decode(Buffer.concat([bytes, JPEG_END]), 'warning');
+    })
     .catch(damaged);
+  if (header.format === 'heif' && !header.icc) applyColourLabel(bytes, pixels.data);
+  return pixels;
 }
 
 function imageOf({ data, info: { width, height } }: Pixels): Sharp {
@@ -86,18 +115,13 @@ async function blurhashOf(pixels: Pixels): Promise<string> {
 // libvips would keep each upload's pixels for a repeat that never comes.
 sharp.cache(false);
 
-// Bounds memory, and leaves half of Node's four I/O threads to other requests.
-const twoAtATime = pLimit(2);
-
-export function renderPhoto(bytes: Buffer): Promise<RenderedPhoto> {
-  return twoAtATime(async () => {
-    const pixels = await uprightPixels(bytes);
-    const files = {
-      thumb: await encodeSize(pixels, 'thumb'),
-      card: await encodeSize(pixels, 'card'),
-      full: await encodeSize(pixels, 'full'),
-    };
-    const { width, height } = pixels.info;
-    return { files, width, height, blurhash: await blurhashOf(pixels) };
-  });
+export async function renderPhoto(bytes: Buffer): Promise<RenderedPhoto> {
+  const pixels = await uprightPixels(bytes);
+  const files = {
+    thumb: await encodeSize(pixels, 'thumb'),
+    card: await encodeSize(pixels, 'card'),
+    full: await encodeSize(pixels, 'full'),
+  };
+  const { width, height } = pixels.info;
+  return { files, width, height, blurhash: await blurhashOf(pixels) };
 }

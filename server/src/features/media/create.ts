@@ -1,15 +1,17 @@
-import { buffer } from 'node:stream/consumers';
 import { api, fileKind, MAX_UPLOAD_MEGABYTES, maxUploadBytes, type MediaPurpose } from '@food/core';
 import { and, eq, sql } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import { uploads } from '../../platform/db/schema';
 import { preparedWrite, type Reading } from '../../http/endpoint';
 import { found, invalid, Refusal } from '../../http/refusal';
 import { keysOfUpload, partKey, saveMedia } from '../../domain/media/files';
-import { renderPhoto, UnusableFile, type RenderedPhoto } from '../../domain/media/render';
+import { memoryFor, renderPhoto, UnusableFile, type RenderedPhoto } from '../../domain/media/render';
+import { heavyLane, inTurnOf, lightLane } from './turns';
 import { uploadsOf } from './upload-store';
 
 type UploadRow = typeof uploads.$inferSelect;
+
+/** The most memory that a file and its decoding may take in the light lane. */
+const LIGHT_BYTES = 20 * 1024 * 1024;
 
 async function ownUpload({ db, viewer, now }: Reading, id: string): Promise<UploadRow> {
   const [row] = await db
@@ -19,14 +21,15 @@ async function ownUpload({ db, viewer, now }: Reading, id: string): Promise<Uplo
   return found(row, 'upload');
 }
 
-async function bytesOf({ services }: Reading, { id, parts }: UploadRow): Promise<Buffer | null> {
-  const chunks: Buffer[] = [];
+async function bytesOf({ services }: Reading, { id, parts, size }: UploadRow): Promise<Buffer | null> {
+  const bytes = Buffer.alloc(size);
+  let filled = 0;
   for (const part of parts) {
     const stream = await services.media.read(partKey(id, part));
     if (!stream) return null;
-    chunks.push(await buffer(stream));
+    for await (const chunk of stream as AsyncIterable<Buffer>) filled += chunk.copy(bytes, filled);
   }
-  return Buffer.concat(chunks);
+  return bytes;
 }
 
 async function contentOf(
@@ -38,13 +41,23 @@ async function contentOf(
     if (kind === 'pdf') return { pdf: bytes };
     if (kind === null) throw invalid({ file: 'A proof must be a PDF or a photo.' });
   }
-  return renderPhoto(bytes).catch((error: unknown) => {
-    throw error instanceof UnusableFile ? invalid({ file: error.message }) : error;
-  });
+  return renderPhoto(bytes);
 }
 
-// Those that wait for their turn have read nothing yet, so a crowd takes no more memory than a few.
-const fewAtATime = pLimit(4);
+/** Those that wait for a lane hold no bytes, so a crowd takes no more memory than a few. */
+async function saveUpload(reading: Reading, upload: UploadRow, purpose: MediaPurpose): Promise<string> {
+  const save = async (bytes: Buffer | null): Promise<string> =>
+    bytes
+      ? saveMedia(reading, reading.viewer.id, await contentOf(bytes, purpose), purpose)
+      : // A request that got there first has removed the parts.
+        found((await ownUpload(reading, upload.id)).mediaPath, 'upload');
+  const saveIfLight = async (): Promise<string | null> => {
+    const bytes = await bytesOf(reading, upload);
+    return bytes && (await memoryFor(bytes)) > LIGHT_BYTES ? null : save(bytes);
+  };
+  const path = upload.size > LIGHT_BYTES ? null : await lightLane(saveIfLight);
+  return path ?? heavyLane(async () => save(await bytesOf(reading, upload)));
+}
 
 async function convert(reading: Reading, id: string, purpose: MediaPurpose): Promise<string> {
   const upload = await ownUpload(reading, id);
@@ -54,12 +67,11 @@ async function convert(reading: Reading, id: string, purpose: MediaPurpose): Pro
     throw new Refusal(413, { code: 'too_large', message });
   }
   if (upload.received < upload.size) throw invalid({ uploadId: 'That upload is not finished.' });
-  return fewAtATime(async () => {
-    const bytes = await bytesOf(reading, upload);
-    // A request that got there first has removed the parts.
-    if (!bytes) return found((await ownUpload(reading, id)).mediaPath, 'upload');
-    return saveMedia(reading, reading.viewer.id, await contentOf(bytes, purpose), purpose);
-  });
+  return inTurnOf(reading.viewer.id, () => saveUpload(reading, upload, purpose)).catch(
+    (error: unknown) => {
+      throw error instanceof UnusableFile ? invalid({ file: error.message }) : error;
+    },
+  );
 }
 
 /** An upload becomes one file, however often it is asked. What a lost race made simply expires. */

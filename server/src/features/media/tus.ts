@@ -27,14 +27,15 @@ async function* bodyOf(message: IncomingMessage): AsyncGenerator<Uint8Array> {
   }
 }
 
-function webRequest({ method, headers, params, raw }: FastifyRequest): Request {
+function webRequest(
+{ method, headers, params }: FastifyRequest, body: AsyncIterable<Uint8Array>): Request {
   const { id = '' } = params as { id?: string };
   if (!/^\w*$/.test(id)) throw notFound('upload');
   const wanted = Object.entries(headers).filter(([name]) => /^(tus|upload|content)-/.test(name));
   return new Request(`http://localhost${PATH}/${id}`, {
     method,
     headers: wanted.map(([name, value]): [string, string] => [name, String(value)]),
-    ...(['POST', 'PATCH'].includes(method) && { body: bodyOf(raw), duplex: 'half' }),
+    ...(['POST', 'PATCH'].includes(method) && { body, duplex: 'half' }),
   });
 }
 
@@ -52,7 +53,7 @@ function refusalOf(status: number, text: string): Refusal {
 export async function mountUploads(app: FastifyInstance, services: Services): Promise<void> {
   const locker = new MemoryLocker();
 
-  async function answer(request: FastifyRequest): Promise<Response> {
+  async function answer(request: FastifyRequest, body: AsyncIterable<Uint8Array>): Promise<Response> {
     const context = contextOf(services);
     const viewer =
       request.method === 'OPTIONS'
@@ -72,7 +73,7 @@ export async function mountUploads(app: FastifyInstance, services: Services): Pr
         if (error === ERRORS.ERR_LOCK_TIMEOUT) return ERRORS.INVALID_OFFSET;
       },
     });
-    const response = await tus.handleWeb(webRequest(request));
+    const response = await tus.handleWeb(webRequest(request, body));
     if (!response.ok) throw refusalOf(response.status, await response.text());
     return response;
   }
@@ -89,7 +90,11 @@ export async function mountUploads(app: FastifyInstance, services: Services): Pr
         config: { swagger: { exposeHeadRoute: method === 'HEAD' } },
         handler: async (request, reply) => {
           void reply.header('tus-resumable', '1.0.0');
-          const { status, headers } = await answer(request);
+          const body = bodyOf(request.raw);
+          const { status, headers } = await answer(request, body).finally(() => {
+            // What is left unread would block the connection's next request.
+            void body.return(undefined).then(() => request.raw.resume());
+          });
           return reply.code(status).headers(Object.fromEntries(headers)).send();
         },
       });

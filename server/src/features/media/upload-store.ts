@@ -72,7 +72,9 @@ export class UploadStore extends DataStore {
       waiting = [];
       waitingBytes = 0;
     };
-    for await (const chunk of stream as AsyncIterable<Buffer>) {
+    // Destroying the stream would make tus report an aborted request in place of our failure.
+    const chunks = stream.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>;
+    for await (const chunk of chunks) {
       waiting.push(chunk);
       waitingBytes += chunk.length;
       if (waitingBytes >= PART_BYTES) await flush();

@@ -51,7 +51,12 @@ export function diskStore(root: string): MediaStore {
     async put(key, bytes) {
       const file = fileOf(key);
       await makeFolder(path.dirname(file));
-      await writeFile(partialOf(key), bytes, { flush: true, mode: 0o600 });
+      try {
+        await writeFile(partialOf(key), bytes, { flush: true, mode: 0o600 });
+      } catch (error) {
+        await rm(partialOf(key), { force: true });
+        throw error;
+      }
       await rename(partialOf(key), file);
       await syncFolder(path.dirname(file));
     },

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import {
   DeleteObjectsCommand,
@@ -10,6 +11,21 @@ import {
 import type { MediaStore, S3Settings } from './store';
 
 const MOST_KEYS_PER_DELETE = 1000;
+
+/** Some stores refuse a deletion without `Content-MD5`, which the SDK no longer sends by itself. */
+function deletionOf(Bucket: string, keys: readonly string[]): DeleteObjectsCommand {
+  const Objects = keys.map((Key) => ({ Key }));
+  const command = new DeleteObjectsCommand({ Bucket, Delete: { Objects, Quiet: true } });
+  command.middlewareStack.add(
+    (next) => (args) => {
+      const { headers, body } = args.request as { headers: Record<string, string>; body: string };
+      headers['content-md5'] = hash('md5', body, 'base64');
+      return next(args);
+    },
+    { step: 'build' },
+  );
+  return command;
+}
 
 export function s3Store(settings: S3Settings): MediaStore {
   const { endpoint, region, bucket: Bucket, accessKeyId, secretAccessKey } = settings;
@@ -39,10 +55,8 @@ export function s3Store(settings: S3Settings): MediaStore {
     },
     async remove(keys) {
       for (let start = 0; start < keys.length; start += MOST_KEYS_PER_DELETE) {
-        const Objects = keys.slice(start, start + MOST_KEYS_PER_DELETE).map((Key) => ({ Key }));
-        const { Errors } = await client.send(
-          new DeleteObjectsCommand({ Bucket, Delete: { Objects, Quiet: true } }),
-        );
+        const batch = keys.slice(start, start + MOST_KEYS_PER_DELETE);
+        const { Errors } = await client.send(deletionOf(Bucket, batch));
         const failure = Errors?.find(({ Code }) => Code !== 'NoSuchKey');
         if (failure) throw new Error(`The media store kept a file: ${failure.Message}`);
       }
