@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
@@ -6,7 +7,7 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastif
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { log, reasonOf } from './platform/faults';
 import { features } from './features';
-import { answerErrors, refuse } from './http/errors';
+import { answerErrors, refuse, UNAVAILABLE } from './http/errors';
 import { mountEndpoints } from './http/mount';
 import { protect } from './http/protection';
 import { limitRates } from './http/rate-limits';
@@ -18,6 +19,7 @@ import type { Settings } from './platform/settings';
 const BODY_LIMIT_BYTES = 256 * 1024;
 /** Long enough for a piece of an upload on a poor connection. */
 const REQUEST_TIMEOUT_MS = 300_000;
+const HEALTH_TIMEOUT_MS = 3_000;
 /** A smaller answer fits one packet as it is. */
 const COMPRESS_FROM_BYTES = 1400;
 
@@ -69,7 +71,11 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
     transform: jsonSchemaTransform,
   });
   app.get('/health', { schema: { summary: 'Answers 200 when ready' } }, async () => {
-    await services.db.execute(sql`select 1`);
+    const answered = await Promise.race([
+      services.db.execute(sql`select 1`),
+      sleep(HEALTH_TIMEOUT_MS, null, { ref: false }),
+    ]);
+    if (!answered) throw UNAVAILABLE;
     return { status: 'ready' };
   });
   app.get('/v1/openapi.json', { schema: { summary: 'This description' } }, () => app.swagger());

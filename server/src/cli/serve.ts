@@ -4,11 +4,16 @@ import { buildApp } from '../app';
 import { features } from '../features';
 import { scheduleJobs } from './jobs/schedule';
 import { embeddedUpkeep } from './jobs/upkeep';
+import { log } from '../platform/faults';
 import { openServices } from '../platform/services';
 import { checkFitToServe, type Settings } from '../platform/settings';
 
 /** How long requests under way get to finish. */
 const GRACE_MS = 10_000;
+/** What still waits by then, as on a database that is cut off, is left. Its transaction rolls back. */
+const STOP_MS = GRACE_MS + 3_000;
+/** Longer than any statement of a request may take. */
+const DATABASE_SILENCE_MS = 30_000;
 
 async function listen(app: FastifyInstance, { host, port, tls }: Settings): Promise<string> {
   await app.listen({ host, port }).catch((error: unknown) => {
@@ -34,6 +39,7 @@ export async function serve(settings: Settings, build = buildApp): Promise<void>
   checkFitToServe(settings);
   const services = await openServices(settings);
   const app = await build(services);
+  services.limitSilence?.(DATABASE_SILENCE_MS);
   const address = await listen(app, settings);
   const stopJobs = scheduleJobs(services, [
     ...features.flatMap((feature) => feature.jobs ?? []),
@@ -41,8 +47,13 @@ export async function serve(settings: Settings, build = buildApp): Promise<void>
   ]);
 
   let closing: Promise<void> | undefined;
-  const close = (): Promise<void> =>
-    (closing ??= Promise.all([drain(app), stopJobs()]).then(services.close));
+  const close = (): Promise<void> => {
+    setTimeout(() => {
+      log('stopped_unfinished');
+      process.exit();
+    }, STOP_MS).unref();
+    return (closing ??= Promise.all([drain(app), stopJobs()]).then(services.close));
+  };
   // Not `once`: under npm, Ctrl-C arrives twice.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void close());
 

@@ -21,7 +21,7 @@ function refusalFor(error: FastifyError): Refusal | null {
   return null;
 }
 
-const UNAVAILABLE = new Refusal(503, {
+export const UNAVAILABLE = new Refusal(503, {
   code: 'unavailable',
   message: 'The service is away for a moment. Try again.',
 });
@@ -29,6 +29,16 @@ const SERVER_FAULT = new Refusal(500, {
   code: 'server_fault',
   message: 'Something went wrong on our side. Try again.',
 });
+
+const NO_ROOM = new Refusal(507, {
+  code: 'storage_full',
+  message: 'The server has no room for files right now. Try again later.',
+});
+
+function answerToFault(error: FastifyError): Refusal {
+  if (['ENOSPC', 'EDQUOT'].includes(error.code)) return NO_ROOM;
+  return isOutage(error) ? UNAVAILABLE : SERVER_FAULT;
+}
 
 export function refuse(reply: FastifyReply, { status, problem }: Refusal): void {
   // A route that sends files may have set these for its file already.
@@ -41,7 +51,7 @@ export function answerErrors(app: FastifyInstance, services: Services): void {
   app.setErrorHandler<FastifyError>((error, _request, reply) => {
     const refusal = refusalFor(error);
     if (!refusal) services.logFault(error);
-    refuse(reply, refusal ?? (isOutage(error) ? UNAVAILABLE : SERVER_FAULT));
+    refuse(reply, refusal ?? answerToFault(error));
   });
   app.setNotFoundHandler(() => {
     throw notFound('address');

@@ -1,5 +1,5 @@
 import { connect } from './db/connect';
-import type { Db } from './db/database';
+import type { Connection, Db } from './db/database';
 import { faultLogger } from './faults';
 import { openMediaStore } from './storage/open';
 import type { MediaStore } from './storage/store';
@@ -8,15 +8,13 @@ import type { Settings } from './settings';
 export type Clock = () => Date;
 
 /** What one process holds open. */
-export interface Services {
+export interface Services extends Connection {
   settings: Settings;
-  db: Db;
   media: MediaStore;
   clock: Clock;
   /** Told of this process's changes to venues, after the commit and before the answer. */
   venueListeners: Set<(venueIds: string[]) => Promise<void>>;
   logFault: (error: unknown) => void;
-  close: () => Promise<void>;
 }
 
 /** One piece of work. Inside a transaction, `db` is that transaction and the only handle to use. */
@@ -46,14 +44,12 @@ export async function openServices(
   settings: Settings,
   clock: Clock = () => new Date(),
 ): Promise<Services> {
-  const { db, close } = await connect(settings);
   return {
+    ...(await connect(settings)),
     settings,
-    db,
     media: openMediaStore(settings),
     clock,
     venueListeners: new Set(),
     logFault: faultLogger(settings.mode),
-    close,
   };
 }

@@ -50,13 +50,16 @@ describe('rendering', () => {
   test.each([
     ['interlaced', 10_950, 10_950, true],
     ['very wide', 500_000, 200, false],
-  ])('a PNG that is %s is refused by the memory it would take', async (_, width, height, progressive) => {
-    const png = await canvas(8, 8, 'red').png({ progressive }).toBuffer();
-    png.writeUInt32BE(width, 16);
-    png.writeUInt32BE(height, 20);
-    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-    await expect(renderPhoto(png)).rejects.toThrow('too many pixels for its format');
-  });
+  ])(
+    'a PNG that is %s is refused by the memory it would take',
+    async (_, width, height, progressive) => {
+      const png = await canvas(8, 8, 'red').png({ progressive }).toBuffer();
+      png.writeUInt32BE(width, 16);
+      png.writeUInt32BE(height, 20);
+      png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+      await expect(renderPhoto(png)).rejects.toThrow('too many pixels for its format');
+    },
+  );
 
   test('1200×1800 with orientation 6 and a position comes out upright, 3:2 and bare', async () => {
     const leftEdge = await canvas(300, 1800, 'blue').png().toBuffer();

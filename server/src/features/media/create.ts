@@ -4,7 +4,12 @@ import { uploads } from '../../platform/db/schema';
 import { preparedWrite, type Reading } from '../../http/endpoint';
 import { found, invalid, Refusal } from '../../http/refusal';
 import { keysOfUpload, partKey, saveMedia } from '../../domain/media/files';
-import { memoryFor, renderPhoto, UnusableFile, type RenderedPhoto } from '../../domain/media/render';
+import {
+  memoryFor,
+  renderPhoto,
+  UnusableFile,
+  type RenderedPhoto,
+} from '../../domain/media/render';
 import { heavyLane, inTurnOf, lightLane } from './turns';
 import { uploadsOf } from './upload-store';
 
@@ -21,7 +26,10 @@ async function ownUpload({ db, viewer, now }: Reading, id: string): Promise<Uplo
   return found(row, 'upload');
 }
 
-async function bytesOf({ services }: Reading, { id, parts, size }: UploadRow): Promise<Buffer | null> {
+async function bytesOf(
+  { services }: Reading,
+  { id, parts, size }: UploadRow,
+): Promise<Buffer | null> {
   const bytes = Buffer.alloc(size);
   let filled = 0;
   for (const part of parts) {
@@ -45,7 +53,11 @@ async function contentOf(
 }
 
 /** Those that wait for a lane hold no bytes, so a crowd takes no more memory than a few. */
-async function saveUpload(reading: Reading, upload: UploadRow, purpose: MediaPurpose): Promise<string> {
+async function saveUpload(
+  reading: Reading,
+  upload: UploadRow,
+  purpose: MediaPurpose,
+): Promise<string> {
   const save = async (bytes: Buffer | null): Promise<string> =>
     bytes
       ? saveMedia(reading, reading.viewer.id, await contentOf(bytes, purpose), purpose)

@@ -28,7 +28,9 @@ async function* bodyOf(message: IncomingMessage): AsyncGenerator<Uint8Array> {
 }
 
 function webRequest(
-{ method, headers, params }: FastifyRequest, body: AsyncIterable<Uint8Array>): Request {
+  { method, headers, params }: FastifyRequest,
+  body: AsyncIterable<Uint8Array>,
+): Request {
   const { id = '' } = params as { id?: string };
   if (!/^\w*$/.test(id)) throw notFound('upload');
   const wanted = Object.entries(headers).filter(([name]) => /^(tus|upload|content)-/.test(name));
@@ -53,7 +55,10 @@ function refusalOf(status: number, text: string): Refusal {
 export async function mountUploads(app: FastifyInstance, services: Services): Promise<void> {
   const locker = new MemoryLocker();
 
-  async function answer(request: FastifyRequest, body: AsyncIterable<Uint8Array>): Promise<Response> {
+  async function answer(
+    request: FastifyRequest,
+    body: AsyncIterable<Uint8Array>,
+  ): Promise<Response> {
     const context = contextOf(services);
     const viewer =
       request.method === 'OPTIONS'

@@ -8,6 +8,8 @@ export const CASING = { casing: 'snake_case' } as const;
 
 export interface Connection {
   db: Db;
+  /** From now on, a query fails once the database has been silent for this long. */
+  limitSilence?: (milliseconds: number) => void;
   close: () => Promise<void>;
 }
 

@@ -4,9 +4,14 @@ import pg from 'pg';
 import { reasonOf } from '../faults';
 import { CASING, type Connection, type Db } from './database';
 import { MIGRATIONS } from './migrations';
+import { watchSilence } from './silence';
 
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
+const SESSION_SETTINGS = {
+  text: "set time zone 'UTC'; set jit = off",
+  query_timeout: CONNECT_TIMEOUT_MS,
+};
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -14,7 +19,9 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 function openPool(connectionString: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
-    options: '-c TimeZone=UTC -c jit=off',
+    // Not as startup options, which PgBouncer refuses.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it.
+    onConnect: (client) => client.query({ ...SESSION_SETTINGS }),
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
@@ -36,7 +43,7 @@ async function migrateOnce(pool: pg.Pool): Promise<void> {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle(client), MIGRATIONS);
   } finally {
-    // Ending the connection releases the lock.
+    // Ending the connection releases the lock. So does a pooler, which resets the session.
     client.release(true);
   }
 }
@@ -57,8 +64,9 @@ function transactionsOn(pool: pg.Pool): Db['transaction'] {
 
 export async function connectPostgres(connectionString: string): Promise<Connection> {
   const pool = openPool(connectionString);
+  const limitSilence = watchSilence(pool);
   await migrateOnce(pool);
   const db: Db = drizzle(pool, CASING);
   db.transaction = transactionsOn(pool);
-  return { db, close: () => pool.end() };
+  return { db, limitSilence, close: () => pool.end() };
 }
