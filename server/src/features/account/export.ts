@@ -34,6 +34,8 @@ export const PARTS: Record<string, PgColumn> = {
   factsFilledIn: schema.venueFills.authorId,
   pricesGiven: schema.venuePrices.authorId,
   changesSuggested: schema.venueSuggestions.authorId,
+  dietsReportedOfVenues: venues.dietaryBy,
+  dietsReportedOfDishes: schema.dietReports.authorId,
   pointEvents: schema.pointEvents.userId,
   notifications: schema.notifications.userId,
   files: schema.media.ownerId,
@@ -50,6 +52,8 @@ const UNTOLD = new Set<PgColumn>([
   dishes.nameKey,
   venues.imported,
   venues.createdBy,
+  venues.dietaryBy,
+  venues.withheldDietary,
   venues.ownerId,
 ]);
 
