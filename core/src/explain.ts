@@ -1,8 +1,9 @@
-import type { TasteGap } from './contract/cards';
+import type { Fit, Match, TasteGap } from './contract/cards';
 import type { DishWhy, Likeness, VenueWhy } from './contract/discovery';
 import {
   closeness,
   CUISINE_BONUS,
+  DISH_WEIGHT_TENTHS,
   MAX_DISTANCE,
   MIN_TAGS,
   roundHalfUp,
@@ -107,10 +108,41 @@ export function unconfirmedNeeds(
   return DIETARY_FLAGS.filter((flag) => taste?.dietary.includes(flag) && !flags.includes(flag));
 }
 
+interface VenueTraits {
+  cuisines: readonly Cuisine[];
+  dietary: readonly DietaryFlag[];
+}
+
+/** A venue's percentage and what belongs beside it, as every card and page shows them. */
+export function matchOfVenue(
+  taste: TasteProfile | null,
+  venue: VenueTraits,
+  menu: readonly Tags[],
+): { match: Match; fit: Fit } {
+  const tasted = menu.filter(({ tagCount }) => tagCount >= MIN_TAGS);
+  const estimate = tasted.length === 0;
+  const unconfirmed = unconfirmedNeeds(taste, venue.dietary);
+  if (!taste) {
+    return { match: { percent: null, estimate }, fit: { capped: false, gap: null, unconfirmed } };
+  }
+  const values = toValues(taste);
+  const sum = tasted.reduce(
+    (total, dish) => total + closeness(values, dish.tagSums, dish.tagCount),
+    0,
+  );
+  const liked = venue.cuisines.some((cuisine) => taste.cuisines.includes(cuisine));
+  const percent = venuePercent(sum, tasted.length, liked, unconfirmed.length > 0);
+  const capped = venuePercent(sum, tasted.length, liked, false) > percent;
+  return {
+    match: { percent, estimate },
+    fit: { capped, gap: widestGap(values, tasted), unconfirmed },
+  };
+}
+
 /** A venue's match, step by step. */
 export function explainVenue(
   taste: TasteProfile,
-  venue: { cuisines: readonly Cuisine[]; dietary: readonly DietaryFlag[] },
+  venue: VenueTraits,
   menu: readonly (Tags & { name: string })[],
 ): VenueWhy {
   const values = toValues(taste);
@@ -131,7 +163,7 @@ export function explainVenue(
     uncapped,
     dishPercents: dishPercents.sort((one, other) => other - one),
     // Cut rather than rounded, so that a part shown as .5 is always one that rounds up.
-    dishPart: count === 0 ? 0 : Math.floor((7 * sum) / count) / 10,
+    dishPart: count === 0 ? 0 : Math.floor((DISH_WEIGHT_TENTHS * sum) / count) / 10,
     cuisinePart: count === 0 ? uncapped : bonus,
     likedCuisines,
     tagCount: tasted.reduce((total, { tagCount }) => total + tagCount, 0),

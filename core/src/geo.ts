@@ -17,3 +17,15 @@ export function distanceMeters(from: Position, to: Position): number {
   const halfChord = Math.sqrt(Math.min(1, north * north + shrink * east * east));
   return Math.round(2 * EARTH_RADIUS_METERS * Math.asin(halfChord));
 }
+
+/** Whether a place is known to be at most this far away. Latitude alone rules most out. */
+export function isWithin(from: Position, to: Position | null, meters: number): boolean {
+  if (!to) return false;
+  const northward = Math.abs(to.lat - from.lat) * RADIANS_PER_DEGREE * EARTH_RADIUS_METERS;
+  return northward < meters + 1 && distanceMeters(from, to) <= meters;
+}
+
+export function positionOf(place: { lat: number | null; lon: number | null }): Position | null {
+  const { lat, lon } = place;
+  return lat === null || lon === null ? null : { lat, lon };
+}

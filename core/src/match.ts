@@ -2,6 +2,8 @@ import { DIMENSIONS, TASTE_MAX, toValues, type Taste } from './taste';
 
 /** A dish shows a match from this many tagged reviews up. */
 export const MIN_TAGS = 3;
+/** The weight of a venue's dishes, 0.7, in tenths so that the sums stay whole. */
+export const DISH_WEIGHT_TENTHS = 7;
 export const CUISINE_BONUS = 30;
 export const ESTIMATE_LIKED = 100;
 export const ESTIMATE_OTHER = 40;
@@ -19,13 +21,13 @@ export function roundHalfUp(numerator: number, denominator: number): number {
 }
 
 /** The percentage for a distance that was summed over `count` tags. */
-export function percentAtDistance(distance: number, count: number): number {
+function percentAtDistance(distance: number, count: number): number {
   return roundHalfUp(100 * (MAX_DISTANCE * count - distance), MAX_DISTANCE * count);
 }
 
 /**
  * How close six values are to the mean of `count` tags. The sums start at `offset`, so that the
- * ranking index can score its typed arrays in place.
+ * ranking can score a whole menu's array in place.
  */
 export function closeness(
   values: ArrayLike<number>,
@@ -67,6 +69,7 @@ export function venuePercent(
   const percent =
     dishCount === 0
       ? estimate
-      : roundHalfUp(7 * dishPercentSum, 10 * dishCount) + (likedCuisine ? CUISINE_BONUS : 0);
+      : roundHalfUp(DISH_WEIGHT_TENTHS * dishPercentSum, 10 * dishCount) +
+        (likedCuisine ? CUISINE_BONUS : 0);
   return lacksDietaryFlag ? Math.min(percent, DIETARY_CAP) : percent;
 }

@@ -98,7 +98,7 @@ async function check({ viewer, tasters, origin, venues, taste }) {
       percent: item.match.percent,
       meters: item.distanceMeters,
     }));
-  const scope = { origin };
+  const scope = { reach: { around: origin }, origin };
   expect(await ranks(api.forYou)).toEqual(venueRanking(taste, venues, { scope }));
   expect(await ranks(api.forYou, { tastedOnly: true })).toEqual(
     venueRanking(taste, venues, { scope, tastedOnly: true }),

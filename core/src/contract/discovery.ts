@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DIETARY_SOURCES, VENUE_KINDS } from '../kinds';
+import { DIETARY_SOURCES } from '../kinds';
 import { DIMENSIONS, mapDimensions, TASTE_MAX } from '../taste';
 import { dishCard, tasteGap, venueCard, venueRef } from './cards';
 import {
@@ -13,6 +13,7 @@ import {
   queryNumber,
   scopeQuery,
 } from './fields';
+import { placeFilters } from './filters';
 import { offer } from './owners';
 import { route } from './route';
 import { pageOf } from './shapes';
@@ -97,11 +98,7 @@ export const dishDetail = dishCard.extend({
 });
 export type DishDetail = z.output<typeof dishDetail>;
 
-const feedQuery = scopeQuery.extend({
-  ...pageQuery.shape,
-  kind: z.enum(VENUE_KINDS).optional(),
-  dietary: dietaryQuery.optional(),
-});
+const feedQuery = scopeQuery.extend({ ...pageQuery.shape, ...placeFilters.shape });
 
 export const discoveryRoutes = {
   forYou: route({

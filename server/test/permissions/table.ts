@@ -112,6 +112,7 @@ const places = {
   previewTaste: [SIGNED_IN, asking(THREES)],
   search: [SIGNED_IN, asking({ q: 'venue' })],
   searchPeople: [SIGNED_IN, asking({ q: 'the' })],
+  nearbyCuisines: [SIGNED_IN, asking({})],
   trendingPlaces: [SIGNED_IN],
   trendingDishes: [SIGNED_IN],
   trendingPeople: [SIGNED_IN],

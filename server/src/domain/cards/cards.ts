@@ -13,7 +13,7 @@ import { venueVisible } from '../../platform/db/visibility';
 import type { Reading } from '../../http/endpoint';
 import { openFacts, type Hours } from '../hours';
 import { dishCover, venueCover } from './covers';
-import { dishRefOf, standingsOf } from './matches';
+import { dishRefOf, venueMatches } from './matches';
 
 export { dishRefOf };
 
@@ -80,15 +80,15 @@ export async function venueCards(
   if (venueIds.length === 0) return [];
   const { db, viewer } = reading;
   const distinct = [...new Set(venueIds)];
-  const standingOf = await standingsOf(reading, distinct, origin);
-  const standings = new Map(distinct.map((id) => [id, standingOf(id)]));
+  const matchOf = await venueMatches(reading, distinct, origin);
+  const matches = new Map(distinct.map((id) => [id, matchOf(id)]));
   const rows = await venueRows(db, {
     ids: distinct,
-    bestIds: [...standings.values()].map(({ bestDishId }) => bestDishId),
+    bestIds: [...matches.values()].map(({ bestDishId }) => bestDishId),
     viewerId: viewer.id,
   });
   return rows.map((row) => {
-    const { match, fit, distanceMeters } = standings.get(row.id) ?? standingOf(row.id);
+    const { match, fit, distanceMeters } = matches.get(row.id) ?? matchOf(row.id);
     const bestDish = row.best && dishRefOf(viewer, row.best, { fit });
     return Object.assign(row, ratingFigures(row.starCounts), openFacts(row, reading.now), {
       match,
@@ -104,9 +104,9 @@ export async function venueRefs(
   reading: Reading,
   venueIds: string[],
 ): Promise<(venue: { id: string; name: string }) => VenueRef> {
-  const standingOf = await standingsOf(reading, venueIds);
+  const matchOf = await venueMatches(reading, venueIds);
   return ({ id, name }) => {
-    const { match, fit } = standingOf(id);
+    const { match, fit } = matchOf(id);
     return { id, name, match, fit };
   };
 }
@@ -121,9 +121,9 @@ export async function dishCards(
   const { db, viewer } = reading;
   const rows = await dishRows(db, { ids: [...new Set(dishIds)], viewerId: viewer.id });
   const venueIds = rows.map(({ venueId }) => venueId);
-  const standingOf = await standingsOf(reading, venueIds, origin);
+  const matchOf = await venueMatches(reading, venueIds, origin);
   return rows.map((row) => {
-    const { match, fit, distanceMeters } = standingOf(row.venueId);
+    const { match, fit, distanceMeters } = matchOf(row.venueId);
     return {
       ...dishRefOf(viewer, row, { fit }),
       ...ratingFigures(row.starCounts),

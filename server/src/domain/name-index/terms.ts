@@ -33,6 +33,34 @@ export function termsOfName(name: string): string[] {
   return termsOf(`${name} ${nameKey(name)}`);
 }
 
+/** The whole name as one word of a `searchText`. No term starts with this sign and goes on. */
+export function wholeName(name: string): string {
+  return `=${nameKey(name).replaceAll(' ', '_')}`;
+}
+
+/** A name as search reads it: its terms and then the whole of it, with spaces around each. */
+export function searchText(name: string): string {
+  const whole = wholeName(name);
+  const terms = name.search(UNSPACED_RUN) < 0 ? termsOf(name) : termsOfName(name);
+  return ['', ...terms, whole, ''].join(' ');
+}
+
+/** The terms in any number of `searchText`s. */
+export function wordsIn(text: string): string[] {
+  return text.match(/(?<= )(?!=\S)\S+/g) ?? [];
+}
+
+/** One letter changed, dropped or added, or two neighbours swapped. */
+export function isOneTypoFrom(typed: string, word: string): boolean {
+  if (typed.length < MIN_TYPO_LENGTH || Math.abs(typed.length - word.length) > 1) return false;
+  let at = 0;
+  while (at < typed.length && typed[at] === word[at]) at += 1;
+  const endsAlike = (inTyped: number, inWord: number): boolean =>
+    typed.length - inTyped === word.length - inWord && typed.endsWith(word.slice(at + inWord));
+  const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at];
+  return endsAlike(1, 1) || endsAlike(1, 0) || endsAlike(0, 1) || (swapped && endsAlike(2, 2));
+}
+
 /** Stands for any one letter. Folding removes it from text, so no term holds it. */
 const ANY_LETTER = '?';
 

@@ -1,7 +1,7 @@
-import { MIN_TAGS } from '@food/core';
 import { sql, type SQL } from 'drizzle-orm';
 import { sqlStatement, type Db } from '../../platform/db/database';
-import type { RankedVenue, VenueIndex } from './venue-index';
+import { dishDietFacts } from '../diet/facts';
+import type { VenueIndex, VenueRecord } from './venue-index';
 
 const BATCH = 1000;
 
@@ -10,17 +10,21 @@ function position(table: string): SQL {
     then json_build_object('lat', ${table}.lat, 'lon', ${table}.lon) end`);
 }
 
-const rankedVenues = sql`select v.id, v.name, v.city_id as "cityId", v.kind, v.cuisines, v.dietary,
-    v.status = 'hidden' as hidden, ${position('v')} as pin, ${position('c')} as "cityCentre",
-    (select coalesce(json_agg(json_build_object('id', d.id, 'name', d.name,
-        'tagCount', d.tag_count, 'tagSums', d.tag_sums) order by d.id), '[]')
-      from dishes d
-      where d.venue_id = v.id and d.tag_count >= ${sql.raw(String(MIN_TAGS))}) as dishes
-  from venues v join cities c on c.id = v.city_id`;
+const anyDietFacts = sql`dishes.dietary <> '{}' or venues.dietary_only is not null
+  or exists (select from diet_reports where dish_id = dishes.id)`;
 
-const byIds = sqlStatement<RankedVenue>(
-  sql`${rankedVenues} where v.id = any(${sql.placeholder('ids')}::uuid[])`,
-);
+const byIds = sqlStatement<VenueRecord>(sql`select venues.id, venues.kind, venues.cuisines,
+    venues.name || venues.other_names as names, venues.dietary, venues.foods, venues.hours,
+    venues.price_band as "priceBand", venues.closed_down as "closedDown",
+    venues.star_counts as "starCounts", venues.status = 'hidden' as hidden, ${position('venues')} as pin,
+    json_build_object('id', cities.id, 'name', cities.name, 'country', cities.country,
+      'timeZone', cities.time_zone, 'centre', ${position('cities')}) as city,
+    (select coalesce(json_agg(json_build_object('id', dishes.id, 'name', dishes.name,
+        'tagCount', dishes.tag_count, 'tagSums', dishes.tag_sums, 'starCounts', dishes.star_counts,
+        'dietFacts', case when ${anyDietFacts} then ${dishDietFacts} end) order by dishes.id), '[]')
+      from dishes where dishes.venue_id = venues.id and dishes.status = 'visible') as dishes
+  from venues join cities on cities.id = venues.city_id
+  where venues.id = any(${sql.placeholder('ids')}::uuid[])`);
 
 /** City by city, so that the venues of one scan lie together in memory. */
 const allIds = sqlStatement<{ id: string }>(sql`select id from venues order by city_id, id`);

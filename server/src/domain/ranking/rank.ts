@@ -1,139 +1,125 @@
-import {
-  CUISINE_BONUS,
-  DIETARY_CAP,
-  type Cuisine,
-  type DietaryFlag,
-  type VenueKind,
-} from '@food/core';
-import { codeOfValues } from '../counters/taste-code';
-import { reaches, type Area, type Reach, type Scope } from './areas';
-import { ceilingOf } from './bounds';
-import { cellsAround, type Cell } from './cells';
+import { distanceMeters, id, type Page, type Position } from '@food/core';
+import { z } from 'zod';
+import { cutPage, readCursor } from '../../http/paging';
+import type { Filter } from './filters';
+import type { IndexedDish } from './menu';
+import { inScope, mayReach, type Scope } from './scope';
+import type { DishScorer, VenueScorer } from './scorers';
 import { Shortlist, type Rank } from './shortlist';
-import { pointOf, type Point } from './sphere';
-import { CAFE, HIDDEN, TASTED, traitsOf, type Palate, type Traits } from './traits';
-import type { VenueIndex } from './venue-index';
+import type { IndexedVenue, VenueIndex } from './venue-index';
 
-export interface Ranking {
-  scope: Scope;
-  kind?: VenueKind;
-  cuisine?: Cuisine;
-  dietary?: readonly DietaryFlag[];
-  tastedOnly?: boolean;
-  /** Only names with all these bits of `marksOfName`. */
-  marks?: number;
+/** Further than any two places are apart, so that what has no pin loses every tie. */
+export const NO_DISTANCE = 100_000_000;
+
+/** The next `size` ranks after a cursor. */
+export interface Window {
   after: Rank | null;
   size: number;
 }
 
-/** One area's part of a scan. A venue takes part where `(flags & mask) === wanted`. */
-interface Sweep {
-  area: Area;
-  reach: Reach;
-  from: Point;
-  mask: number;
-  wanted: number;
-  /** Where given, it must also serve this cuisine. */
-  served: Traits | undefined;
-  marks: number;
+interface Selection {
+  scope: Scope;
+  filter: Filter;
 }
 
-function sweepsOf(index: VenueIndex, ranking: Ranking): Sweep[] {
-  const { scope, kind, cuisine, dietary = [], tastedOnly, marks = 0 } = ranking;
-  const from = pointOf(scope.origin);
-  const required = (tastedOnly ? TASTED : 0) | traitsOf({ cuisines: [], dietary }).dietary;
-  const mask = HIDDEN | required | (kind ? CAFE : 0);
-  const wanted = required | (kind === 'cafe' ? CAFE : 0);
-  const served = cuisine && traitsOf({ cuisines: [cuisine], dietary: [] });
-  const sweeps: Sweep[] = [];
-  for (const area of index.areas.values()) {
-    const reach = area.reach(scope, from);
-    if (reach) sweeps.push({ area, reach, from, mask, wanted, served, marks });
-  }
-  return sweeps;
+export interface Ranking<Scorer> extends Selection, Window {
+  /** Only these venues, such as a list's. Each id once. */
+  among?: Iterable<string> | null;
+  scorer: Scorer;
 }
 
-const DISH_WEIGHT = 0.7;
-const BEST_WITHOUT_CUISINE = 100 - CUISINE_BONUS;
+function metersTo({ pin }: IndexedVenue, origin: Position | null): number {
+  return origin && pin ? distanceMeters(origin, pin) : NO_DISTANCE;
+}
 
-/** True where the venue's cuisines, flags or bounds show that it stays below `floor`. */
-export function outclassed(
+function eachVenue(
   index: VenueIndex,
-  slot: number,
-  palate: Palate,
-  floor: number,
+  { scope, among, filter }: Ranking<unknown>,
+  visit: (venue: IndexedVenue) => void,
+): void {
+  const consider = (venue: IndexedVenue | undefined): void => {
+    if (venue && !venue.hidden && filter.venue?.(venue) !== false) visit(venue);
+  };
+  if (among) {
+    for (const venueId of among) consider(index.get(venueId));
+    return;
+  }
+  for (const city of index.cities.values()) {
+    if (mayReach(scope, city)) city.venues.forEach(consider);
+  }
+}
+
+function confirms({ scope, filter }: Selection, venue: IndexedVenue): boolean {
+  return inScope(scope, venue) && filter.confirmVenue?.(venue) !== false;
+}
+
+/** Whether a ranking would hold this venue, or this dish of it: for lists in an order of their own. */
+export function keeps(
+  index: VenueIndex,
+  selection: Selection,
+  venueId: string,
+  dishId: string | null = null,
 ): boolean {
-  const liked = index.servesLiked(slot, palate);
-  if (!liked && floor > BEST_WITHOUT_CUISINE) return true;
-  if (floor > DIETARY_CAP && index.lacking(slot, palate) !== 0) return true;
-  if (index.dishCount(slot) === 0) return false;
-  const dishPart = DISH_WEIGHT * ceilingOf(index.meanDistances, slot, palate.values);
-  return dishPart + (liked ? CUISINE_BONUS : 0) + 0.5 < floor;
+  const { filter } = selection;
+  const venue = index.get(venueId);
+  if (!venue || venue.hidden || filter.venue?.(venue) === false) return false;
+  if (!confirms(selection, venue)) return false;
+  const keepsDish = (dish: IndexedDish, at: number): boolean =>
+    dish.id === dishId &&
+    filter.dish?.(venue.menu, at) !== false &&
+    filter.confirmDish?.(dish, venue, at) !== false;
+  return dishId === null || venue.menu.dishes().some(keepsDish);
 }
 
-function sweepVenues(
-  index: VenueIndex,
-  palate: Palate | null,
-  { area, reach, from, mask, wanted, served, marks }: Sweep,
-  list: Shortlist<Rank>,
-): void {
-  for (const slot of area.slots) {
-    if (marks !== 0 && (index.marks(slot) & marks) !== marks) continue;
-    const ruledOut = palate
-      ? outclassed(index, slot, palate, list.floor)
-      : index.surelyBeyond(slot, from, list.furthest);
-    if (ruledOut) continue;
-    if ((index.flags(slot) & mask) !== wanted) continue;
-    if (served && !index.servesLiked(slot, served)) continue;
-    const percent = palate ? index.percent(slot, palate) : 0;
-    if (percent < list.floor || percent > list.ceiling) continue;
-    const meters = index.meters(slot, from);
-    if (!reaches(reach, meters) || !list.mayTake(percent, meters)) continue;
-    list.offer({ percent, meters, id: index.idAt(slot) });
-  }
-}
-
-/** The exact best venues after a cursor. Without a taste, distance alone decides. */
-export function rankVenues(index: VenueIndex, palate: Palate | null, ranking: Ranking): Rank[] {
-  const list = new Shortlist<Rank>(ranking.size, ranking.after);
-  for (const sweep of sweepsOf(index, ranking)) sweepVenues(index, palate, sweep, list);
-  return list.entries;
-}
-
-function sweepDishes(
-  index: VenueIndex,
-  values: readonly number[],
-  code: number,
-  cell: Cell,
-  { reach, from, mask, wanted, served, marks }: Sweep,
-  list: Shortlist<Rank>,
-): void {
-  const { dishes } = index;
-  for (let at = 0; at < cell.size; at += 1) {
-    if ((cell.marks(at) & marks) !== marks || cell.ceiling(at, code) < list.floor) continue;
-    const slot = cell.slot(at);
-    const row = index.firstDish(slot) + cell.place(at);
-    const percent = dishes.percent(row, values);
-    if (percent < list.floor || percent > list.ceiling) continue;
-    if ((index.flags(slot) & mask) !== wanted) continue;
-    if (served && !index.servesLiked(slot, served)) continue;
-    const meters = index.meters(slot, from);
-    if (!reaches(reach, meters) || !list.mayTake(percent, meters)) continue;
-    list.offer({ percent, meters, id: dishes.id(row) });
-  }
-}
-
-/** The exact best dishes with enough tags after a cursor. */
-export function rankDishes(index: VenueIndex, values: readonly number[], ranking: Ranking): Rank[] {
-  const list = new Shortlist<Rank>(ranking.size, ranking.after);
-  const sweeps = sweepsOf(index, ranking);
-  const code = codeOfValues(values);
-  for (const [key, ceiling] of cellsAround(values)) {
-    if (ceiling < list.floor) break;
-    for (const sweep of sweeps) {
-      const cell = sweep.area.cells.get(key);
-      if (cell) sweepDishes(index, values, code, cell, sweep, list);
+/** The exact best visible venues after a cursor. */
+export function rankVenues(index: VenueIndex, ranking: Ranking<VenueScorer>): Rank[] {
+  const { scope, scorer } = ranking;
+  const list = new Shortlist(ranking.size, ranking.after);
+  eachVenue(index, ranking, (venue) => {
+    const score = scorer(venue, list.floor);
+    if (!list.mayScore(score)) return;
+    const meters = metersTo(venue, scope.origin);
+    if (list.mayTake(score, meters) && confirms(ranking, venue)) {
+      list.offer({ score, meters, id: venue.id });
     }
-  }
+  });
   return list.entries;
+}
+
+/** The exact best dishes of the visible venues after a cursor. */
+export function rankDishes(index: VenueIndex, ranking: Ranking<DishScorer>): Rank[] {
+  const { scope, scorer, filter } = ranking;
+  const list = new Shortlist(ranking.size, ranking.after);
+  eachVenue(index, ranking, (venue) => {
+    const { menu } = venue;
+    let meters: number | undefined;
+    let dishes: IndexedDish[] | undefined;
+    for (let at = 0; at < menu.size; at += 1) {
+      const score = scorer(menu, at);
+      if (!list.mayScore(score) || filter.dish?.(menu, at) === false) continue;
+      meters ??= metersTo(venue, scope.origin);
+      if (!list.mayTake(score, meters)) continue;
+      if (!dishes && !confirms(ranking, venue)) return;
+      dishes ??= menu.dishes();
+      const dish = dishes[at];
+      if (dish && filter.confirmDish?.(dish, venue, at) !== false) {
+        list.offer({ score, meters, id: dish.id });
+      }
+    }
+  });
+  return list.entries;
+}
+
+const rankKey = z
+  .tuple([z.number(), z.int(), id])
+  .transform(([score, meters, rowId]): Rank => ({ score, meters, id: rowId }));
+
+/** The ids of one page of a ranking. */
+export function pageOfIds(
+  { cursor, limit }: { cursor?: string; limit: number },
+  rank: (window: Window) => Rank[],
+): Page<string> {
+  const ranks = rank({ after: readCursor<Rank | null>(cursor, rankKey, null), size: limit + 1 });
+  const page = cutPage(ranks, limit, (last) => [last.score, last.meters, last.id]);
+  return { items: page.items.map((item) => item.id), nextCursor: page.nextCursor };
 }

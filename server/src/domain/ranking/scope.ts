@@ -1,13 +1,20 @@
-import type { Position, ScopeQuery } from '@food/core';
+import { isWithin, NEARBY_METERS, type Position, type ScopeQuery } from '@food/core';
 import type { Reading } from '../../http/endpoint';
 import { invalid } from '../../http/refusal';
 import type { Context } from '../../platform/services';
-import { reaches, type Area, type Reach, type Scope } from './areas';
 import { rankingIndex } from './live';
-import { pointOf } from './sphere';
-import { HIDDEN } from './traits';
+import type { IndexedCity, IndexedVenue } from './venue-index';
 
-export type { Scope };
+/** The places in reach, and where their distances are measured from. */
+export interface Scope {
+  /** One city, the 25 km around a position, or with null every place. */
+  reach: { cityId: string } | { around: Position } | null;
+  origin: Position | null;
+}
+
+export function everywhere(origin: Position | null = null): Scope {
+  return { reach: null, origin };
+}
 
 export function originOf({ lat, lon }: Pick<ScopeQuery, 'lat' | 'lon'>): Position | null {
   if (lat !== undefined && lon !== undefined) return { lat, lon };
@@ -15,40 +22,33 @@ export function originOf({ lat, lon }: Pick<ScopeQuery, 'lat' | 'lon'>): Positio
   throw invalid({ [lat === undefined ? 'lat' : 'lon']: 'Give both a latitude and a longitude.' });
 }
 
-/** Around the position, else in the city, else in the viewer's home city; null with none of them. */
+/**
+ * The city, else around the position, else the viewer's home city; null with none of them.
+ * Distances are from the position, and without one from the city's centre.
+ */
 export function scopeOf({ services, viewer }: Reading, query: ScopeQuery): Scope | null {
   const origin = originOf(query);
-  if (origin) return { cityId: null, origin };
+  if (origin && !query.cityId) return { reach: { around: origin }, origin };
   const cityId = query.cityId ?? viewer.homeCityId;
   if (cityId === null) return null;
-  return { cityId, origin: rankingIndex(services).areas.get(cityId)?.centre ?? null };
+  const centre = rankingIndex(services).cities.get(cityId)?.centre ?? null;
+  return { reach: { cityId }, origin: origin ?? centre };
 }
 
-function areasIn({ services }: Context, scope: Scope): Map<Area, Reach> {
-  const from = pointOf(scope.origin);
-  const areas = new Map<Area, Reach>();
-  for (const area of rankingIndex(services).areas.values()) {
-    const reach = area.reach(scope, from);
-    if (reach) areas.set(area, reach);
-  }
-  return areas;
+/** A venue without a pin is wherever its city's centre is. */
+export function inScope({ reach }: Scope, { pin, city }: IndexedVenue): boolean {
+  if (!reach) return true;
+  if ('cityId' in reach) return city.id === reach.cityId;
+  return isWithin(reach.around, pin ?? city.centre, NEARBY_METERS);
+}
+
+export function mayReach({ reach }: Scope, { id, extent }: IndexedCity): boolean {
+  if (!reach) return true;
+  if ('cityId' in reach) return id === reach.cityId;
+  return extent !== null && isWithin(reach.around, extent.middle, extent.meters + NEARBY_METERS);
 }
 
 /** The cities that may have venues in scope, for narrowing a query before `inScope` decides. */
-export function cityIdsIn(context: Context, scope: Scope): string[] {
-  return [...areasIn(context, scope).keys()].map(({ cityId }) => cityId);
-}
-
-/** A test for whether a venue is visible and in scope. It runs no SQL. */
-export function inScope(context: Context, scope: Scope): (venueId: string) => boolean {
-  const index = rankingIndex(context.services);
-  const from = pointOf(scope.origin);
-  const areas = areasIn(context, scope);
-  return (venueId) => {
-    const slot = index.slotOf(venueId);
-    if (slot === undefined || (index.flags(slot) & HIDDEN) !== 0) return false;
-    const area = index.areaAt(slot);
-    const reach = area && areas.get(area);
-    return reach !== undefined && reaches(reach, index.meters(slot, from));
-  };
+export function citiesIn({ services }: Context, scope: Scope): IndexedCity[] {
+  return [...rankingIndex(services).cities.values()].filter((city) => mayReach(scope, city));
 }

@@ -5,9 +5,9 @@ import { venueVisible } from '../../platform/db/visibility';
 import { read } from '../../http/endpoint';
 import { found } from '../../http/refusal';
 import { viralDishes } from '../trending/viral';
-import { standingsOf } from '../../domain/cards/matches';
+import { venueMatches } from '../../domain/cards/matches';
 import { menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
-import { originOf } from '../../domain/ranking/scope';
+import { originOf } from '../../domain/ranking';
 
 type DishRow = MenuRow &
   Pick<
@@ -27,8 +27,8 @@ export const getDish = read(api.getDish, async (reading, { params, query }) => {
   const [row] = await dishRow(db, { id: params.id, viewerId: viewer.id });
   const dish = found(row, 'dish');
   const { venueId, tagSums, tagCount } = dish;
-  const standingOf = await standingsOf(reading, [venueId], origin);
-  const { match, fit, distanceMeters } = standingOf(venueId);
+  const matchOf = await venueMatches(reading, [venueId], origin);
+  const { match, fit, distanceMeters } = matchOf(venueId);
   return {
     ...dish,
     ...menuDishOf(viewer, dish, { fit }, viralDishes(reading, venueId).has(dish.id)),

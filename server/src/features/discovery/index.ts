@@ -1,7 +1,7 @@
 import type { Feature } from '../../http/feature';
 import { getDish } from './dish';
 import { dishesForYou, forYou, previewTaste } from './feeds';
-import { openRanking, pruneVenueChanges } from '../../domain/ranking/live';
+import { openRanking, pruneVenueChanges } from '../../domain/ranking';
 import { getVenue } from './venue';
 
 export const discoveryFeature: Feature = {

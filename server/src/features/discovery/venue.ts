@@ -2,11 +2,9 @@ import {
   api,
   distanceMeters,
   explainVenue,
-  MIN_TAGS,
+  matchOfVenue,
+  positionOf,
   ratingFigures,
-  toValues,
-  unconfirmedNeeds,
-  widestGap,
   type VenueDetail,
 } from '@food/core';
 import { sql } from 'drizzle-orm';
@@ -22,8 +20,7 @@ import { creatorMayCorrect } from '../../domain/venues/rights';
 import { venuePhotos } from '../../domain/cards/covers';
 import { viralDishes } from '../trending/viral';
 import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
-import { positionOf } from '../../domain/ranking/sphere';
-import { originOf } from '../../domain/ranking/scope';
+import { originOf } from '../../domain/ranking';
 
 const GALLERY_POSTS = 6;
 const viewerId = sql.placeholder('viewerId');
@@ -72,14 +69,8 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
   const origin = originOf(query);
   const [row] = await venueRow(db, { id: params.id, viewerId: viewer.id, now: now.toISOString() });
   const venue = found(row, 'place');
-  const tasted = venue.menu.filter(({ tagCount }) => tagCount >= MIN_TAGS);
   const why = taste && explainVenue(taste, venue, venue.menu);
-  const match = { percent: why?.percent ?? null, estimate: tasted.length === 0 };
-  const fit = {
-    capped: why !== null && why.uncapped > why.percent,
-    gap: taste && widestGap(toValues(taste), tasted),
-    unconfirmed: unconfirmedNeeds(taste, venue.dietary),
-  };
+  const { match, fit } = matchOfVenue(taste, venue, venue.menu);
   const viral = viralDishes(reading, venue.id);
   const dishes = venue.menu
     .map((dish) => menuDishOf(viewer, dish, { fit }, viral.has(dish.id)))

@@ -1,7 +1,7 @@
 import { api, dayAfter, dayIn, STATISTICS_DAYS } from '@food/core';
 import { lt } from 'drizzle-orm';
 import { venueViews } from '../../platform/db/schema';
-import { standingsOf } from '../../domain/cards/matches';
+import { venueMatches } from '../../domain/cards/matches';
 import { write } from '../../http/endpoint';
 import type { Services } from '../../platform/services';
 import { zonedVenue } from './owned';
@@ -11,7 +11,7 @@ export const recordView = write(api.recordView, async (writing, { params: { id }
   const { db, viewer, now } = writing;
   const { ownerId, timeZone } = await zonedVenue(db, id);
   if (ownerId === viewer.id) return {};
-  const matchAtView = (await standingsOf(writing, [id]))(id).match.percent;
+  const matchAtView = (await venueMatches(writing, [id]))(id).match.percent;
   await db
     .insert(venueViews)
     .values({ venueId: id, userId: viewer.id, day: dayIn(timeZone, now), matchAtView })

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { loadMe } from '../auth/me';
 import { statement } from '../../platform/db/database';
 import { cities, users } from '../../platform/db/schema';
-import { rankingIndex } from '../../domain/ranking/live';
+import { rankingIndex } from '../../domain/ranking';
 import { preparedWrite, read } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
 import { invalid } from '../../http/refusal';
@@ -28,8 +28,10 @@ const citiesById = statement((db) =>
 /** The ranking index knows the counts, which SQL could get only by reading every venue. */
 async function citiesWithVenues({ services, db }: Context): Promise<City[]> {
   const counts = new Map<string, number>();
-  for (const { cityId, slots, hidden } of rankingIndex(services).areas.values()) {
-    if (slots.length > hidden.size) counts.set(cityId, slots.length - hidden.size);
+  for (const { id, venues } of rankingIndex(services).cities.values()) {
+    let count = 0;
+    for (const { hidden, closedDown } of venues.values()) if (!hidden && !closedDown) count += 1;
+    if (count > 0) counts.set(id, count);
   }
   const rows = await citiesById(db).execute({ ids: [...counts.keys()] });
   return rows.map((row) => cityOf(row, counts.get(row.id) ?? 0));

@@ -6,7 +6,7 @@ import { cities, dishes, ratings, recommendations, venues } from '../../platform
 import { venueVisible } from '../../platform/db/visibility';
 import { dishRefColumns, dishRefOf, venueCards } from '../../domain/cards/cards';
 import { venueMatcher } from '../../domain/cards/matches';
-import { originOf } from '../../domain/ranking/scope';
+import { originOf } from '../../domain/ranking';
 import { voteCounted } from '../../domain/counters/definitions';
 import type { Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';

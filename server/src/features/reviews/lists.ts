@@ -1,6 +1,6 @@
 import { id, type Page, type Review, type ReviewOrder, type ReviewsQuery } from '@food/core';
 import { z } from 'zod';
-import { standingsOf } from '../../domain/cards/matches';
+import { venueMatches } from '../../domain/cards/matches';
 import { codesNear, tasteCode } from '../../domain/counters/taste-code';
 import type { Reading } from '../../http/endpoint';
 import { cursorTime, cutPage, LAST_ID, LAST_TIME, readCursor } from '../../http/paging';
@@ -71,7 +71,7 @@ export async function listReviews(
   const rows = await rowsOfPage(reading, kind, targetId, query);
   // Rows prove that the target is there, so only an empty page has to ask.
   const venueId = rows[0]?.venueId ?? (await findTarget(db, kind, targetId)).venue.id;
-  const { fit } = (await standingsOf(reading, [venueId]))(venueId);
+  const { fit } = (await venueMatches(reading, [venueId]))(venueId);
   const { items, nextCursor } = cutPage(rows, query.limit, (row) => [
     row.rank,
     row.createdAt,

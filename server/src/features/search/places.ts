@@ -1,36 +1,118 @@
-import { api, id, type Answer } from '@food/core';
+import { api, id, type Answer, type SearchQuery } from '@food/core';
 import { z } from 'zod';
 import { dishCards, venueCards } from '../../domain/cards/cards';
-import { originOf } from '../../domain/ranking/scope';
-import { read } from '../../http/endpoint';
+import {
+  allOf,
+  chosenFilters,
+  compareRanks,
+  everywhere,
+  inMood,
+  inScope,
+  matchAtLeast,
+  rankDishes,
+  rankingIndex,
+  rankVenues,
+  scopeOf,
+  scorersFor,
+  suggestable,
+  type Filter,
+  type Rank,
+  type Scope,
+  type Window,
+} from '../../domain/ranking';
+import { read, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
-import { bestResults, type Result } from './best';
-import { PLACE_KINDS } from '../../domain/name-index/lexemes';
-import { Standings } from './standings';
+import { nameFit } from './name-fit';
+
+/** Results come in sections: those in reach and then the others, each by how well the name fits. */
+type Section = (window: Window) => Rank[];
 
 const resultKey = z
-  .tuple([z.int(), z.int(), z.int(), id])
-  .transform(([group, percent, meters, rowId]): Result => ({ group, percent, meters, id: rowId }));
+  .tuple([z.int().min(0), z.number(), z.int(), id])
+  .transform(([section, score, meters, rowId]) => ({ section, score, meters, id: rowId }));
+type Result = z.output<typeof resultKey>;
+
+/** Browsing stays in reach, and so does a search in a given city unless it asks for more. */
+function regionsOf(scope: Scope, query: SearchQuery): { scope: Scope; filter?: Filter }[] {
+  const goesBeyond = query.q && scope.reach && (query.everywhere || !query.cityId);
+  const outOfReach: Filter = { confirmVenue: (venue) => !inScope(scope, venue) };
+  return [
+    { scope },
+    ...(goesBeyond ? [{ scope: everywhere(scope.origin), filter: outOfReach }] : []),
+  ];
+}
+
+async function sectionsOf(reading: Reading, query: SearchQuery, scope: Scope): Promise<Section[]> {
+  const { q, type, sort, minMatch, mood } = query;
+  const { taste } = reading.viewer;
+  const index = rankingIndex(reading.services);
+  const scorers = scorersFor(sort ?? 'match', taste);
+  const suggested = suggestable(reading.viewer);
+  const conditions = [
+    await chosenFilters(reading, query, scope.origin),
+    // What is asked for by name is found, even where it would never be suggested.
+    q ? null : { venues: suggested, dishes: suggested },
+    minMatch ? matchAtLeast(taste, minMatch) : null,
+    mood && inMood(mood, suggested),
+  ];
+  const fit = q ? nameFit(index, q) : null;
+  const groups = fit && !sort ? fit.groups : [fit?.any];
+  return regionsOf(scope, query).flatMap((region) =>
+    groups.map((group): Section => (window) => {
+      const ranking = { ...window, scope: region.scope, among: fit?.candidates };
+      const filterOf = (kind: 'venues' | 'dishes'): Filter =>
+        allOf(region.filter, ...[...conditions, group].map((each) => each?.[kind]));
+      const venues = (): Rank[] =>
+        rankVenues(index, { ...ranking, scorer: scorers.venue, filter: filterOf('venues') });
+      const dishes = (): Rank[] =>
+        rankDishes(index, { ...ranking, scorer: scorers.dish, filter: filterOf('dishes') });
+      return [...(type === 'dish' ? [] : venues()), ...(type === 'venue' ? [] : dishes())]
+        .sort(compareRanks)
+        .slice(0, window.size);
+    }),
+  );
+}
+
+function nextResults(sections: Section[], after: Result | null, size: number): Result[] {
+  const results: Result[] = [];
+  for (const [section, rank] of sections.entries()) {
+    if (section < (after?.section ?? 0) || results.length === size) continue;
+    const ranks = rank({
+      after: section === after?.section ? after : null,
+      size: size - results.length,
+    });
+    results.push(...ranks.map((each) => ({ ...each, section })));
+  }
+  return results;
+}
 
 export const searchPlaces = read(api.search, async (reading, { query }) => {
-  const { q, type, cityId = null, cuisine, minMatch, limit } = query;
-  const wanted = { q, kinds: type ? [type] : PLACE_KINDS, cityId, cuisine };
-  const origin = originOf(query);
-  const results = await bestResults(
-    reading.db,
-    wanted,
-    new Standings(reading.services, reading.viewer.taste, wanted, origin, minMatch),
-    { after: readCursor<Result | null>(query.cursor, resultKey, null), size: limit + 1 },
-  );
-  const page = cutPage(results, limit, (last) => [last.group, last.percent, last.meters, last.id]);
+  const { type, limit } = query;
+  const scope = scopeOf(reading, query) ?? everywhere();
+  const after = readCursor<Result | null>(query.cursor, resultKey, null);
+  const results = nextResults(await sectionsOf(reading, query, scope), after, limit + 1);
+  const page = cutPage(results, limit, (last) => [last.section, last.score, last.meters, last.id]);
 
   const ids = page.items.map((result) => result.id);
-  const dishes = type === 'venue' ? [] : await dishCards(reading, ids, origin);
-  const venueIds = ids.filter((each) => !dishes.some((dish) => dish.id === each));
-  const venues = await venueCards(reading, venueIds, origin);
+  const index = rankingIndex(reading.services);
+  const venueIds = type === 'dish' ? [] : ids.filter((each) => index.get(each));
+  const dishIds = ids.filter((each) => !venueIds.includes(each));
+  const [venues, dishes] = await Promise.all([
+    venueCards(reading, venueIds, scope.origin),
+    dishCards(reading, dishIds, scope.origin),
+  ]);
+  const isFar = (venueId: string): boolean => {
+    const venue = index.get(venueId);
+    return !scope.reach || !venue || !inScope(scope, venue);
+  };
   const cards: Answer<typeof api.search>['items'] = [
-    ...venues.map((card) => ({ ...card, type: 'venue' as const })),
-    ...dishes.map((card) => ({ ...card, type: 'dish' as const })),
+    ...venues.map((card) => ({ ...card, type: 'venue' as const, far: isFar(card.id) })),
+    ...dishes.map((card) => ({
+      ...card,
+      type: 'dish' as const,
+      far: isFar(card.venue.id),
+      city: index.get(card.venue.id)?.city.name ?? '',
+    })),
   ];
   return {
     ...page,

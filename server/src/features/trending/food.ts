@@ -1,20 +1,19 @@
-import {
-  api,
-  closeness,
-  GOOD_MATCH,
-  id,
-  MIN_TAGS,
-  toValues,
-  type Page,
-  type TrendingQuery,
-} from '@food/core';
+import { api, GOOD_MATCH, id, type Page, type TrendingQuery } from '@food/core';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { statement } from '../../platform/db/database';
 import { follows } from '../../platform/db/schema';
 import { dishCards, venueCards } from '../../domain/cards/cards';
-import { matchReaches } from '../../domain/cards/matches';
-import { cityIdsIn, inScope, scopeOf, type Scope } from '../../domain/ranking/scope';
+import {
+  allOf,
+  citiesIn,
+  keeps,
+  matchAtLeast,
+  rankingIndex,
+  scopeOf,
+  suggestable,
+  type Scope,
+} from '../../domain/ranking';
 import { read, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
 import { chartOf, type Charted, type Position } from './chart';
@@ -41,15 +40,17 @@ async function peersOf({ db, viewer }: Reading): Promise<Set<string>> {
   return new Set(row?.ids);
 }
 
-function tasteTest(reading: Reading): (contender: Contender) => boolean {
-  const { taste } = reading.viewer;
-  const values = taste && toValues(taste);
-  const suitsVenue = matchReaches(reading, GOOD_MATCH);
-  return ({ venueId, tags }) => {
-    if (!tags) return suitsVenue(venueId);
-    if (!values || tags.tagCount < MIN_TAGS) return false;
-    return closeness(values, tags.tagSums, tags.tagCount) >= GOOD_MATCH;
-  };
+/** A test for whether a place or a dish may be in this viewer's chart. */
+function admission(
+  { services, viewer }: Reading,
+  scope: Scope,
+  chart: Chart,
+  matchMyTaste: boolean,
+): (contender: Contender) => boolean {
+  const suits = matchAtLeast(viewer.taste, GOOD_MATCH)[chart === 'places' ? 'venues' : 'dishes'];
+  const filter = allOf(suggestable(viewer), matchMyTaste && suits);
+  return ({ id, venueId }) =>
+    keeps(rankingIndex(services), { scope, filter }, venueId, chart === 'dishes' ? id : null);
 }
 
 async function pageOfChart(
@@ -61,19 +62,17 @@ async function pageOfChart(
   if (!scope) return { items: [], nextCursor: null };
   const { now, after } = readCursor(cursor, pageKey, { now: reading.now.getTime(), after: null });
   const peers = following ? await peersOf(reading) : null;
-  const inReach = inScope(reading, scope);
-  const suits = tasteTest(reading);
   const week = weekOf(reading.services);
   const charted = chartOf(
     peers
       ? [week.reviewedBy(peers, chart)]
-      : cityIdsIn(reading, scope).flatMap((cityId) => week.inCity(cityId, chart)),
+      : citiesIn(reading, scope).flatMap((city) => week.inCity(city.id, chart)),
     {
       now,
       after,
       peers,
       size: limit + 1,
-      admits: (contender) => (!matchMyTaste || suits(contender)) && inReach(contender.venueId),
+      admits: admission(reading, scope, chart, matchMyTaste),
     },
   );
   return cutPage(charted, limit, (last) => [now, last.score, last.id]);

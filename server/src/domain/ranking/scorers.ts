@@ -1,0 +1,42 @@
+import { toValues, venuePercent, type PlaceOrder, type TasteProfile } from '@food/core';
+import { NO_MATCH, type Menu } from './menu';
+import type { IndexedVenue } from './venue-index';
+
+/** Higher comes first. Once it is sure to stay below `floor`, it may return any number that is. */
+export type VenueScorer = (venue: IndexedVenue, floor: number) => number;
+export type DishScorer = (menu: Menu, at: number) => number;
+
+export interface Scorers {
+  venue: VenueScorer;
+  dish: DishScorer;
+}
+
+/** Equal scores go by distance. */
+export const BY_DISTANCE: Scorers = { venue: () => 0, dish: () => 0 };
+
+const BY_RATING: Scorers = { venue: ({ rating }) => rating, dish: (menu, at) => menu.rating(at) };
+
+/** The score is the percentage. Without a taste, distance alone decides. */
+export function byMatch(taste: TasteProfile | null): Scorers {
+  if (!taste) return { venue: BY_DISTANCE.venue, dish: () => NO_MATCH };
+  const values = toValues(taste);
+  const likes = new Set(taste.cuisines);
+  return {
+    venue: ({ cuisines, dietary, menu }, floor) => {
+      const liked = cuisines.some((cuisine) => likes.has(cuisine));
+      const capped = taste.dietary.some((need) => !dietary.includes(need));
+      // One perfect dish is the best that any tasted menu can do, and an estimate is no better.
+      const ceiling = venuePercent(100, 1, liked, capped);
+      if (ceiling < floor) return ceiling;
+      let sum = 0;
+      for (let at = 0; at < menu.tastedCount; at += 1) sum += menu.percent(at, values);
+      return venuePercent(sum, menu.tastedCount, liked, capped);
+    },
+    dish: (menu, at) => menu.percent(at, values),
+  };
+}
+
+export function scorersFor(order: PlaceOrder, taste: TasteProfile | null): Scorers {
+  if (order === 'match') return byMatch(taste);
+  return order === 'rating' ? BY_RATING : BY_DISTANCE;
+}
