@@ -1,6 +1,7 @@
 import type { MediaPurpose } from '@food/core';
 import { useRef, useState } from 'react';
-import { ApiError, uploadFile, type LocalFile } from '@/lib/api';
+import { ApiError, type LocalFile } from '@/lib/api';
+import { uploadAll, type UploadState } from '@/lib/api/uploadAll';
 
 /** One that the server holds already has its `path`. */
 export type FormFile = LocalFile & { path?: string };
@@ -18,22 +19,20 @@ interface Uploads {
 
 /** A form's files. Each travels once, however often the form is refused. */
 export function useUploads(purpose: MediaPurpose): Uploads {
-  const sent = useRef(new Map<string, string>());
+  const sent = useRef(new Map<string, UploadState>());
   const [progress, setProgress] = useState<number[]>();
   const [error, setError] = useState<string>();
 
-  const sendEach = async (files: FormFile[]): Promise<string[]> => {
-    const paths: string[] = [];
-    for (const file of files) {
-      const report = (fraction: number): void => setProgress([...paths.map(() => 1), fraction]);
-      report(0);
-      const known = file.path ?? sent.current.get(file.uri);
-      const path = known ?? (await uploadFile(file, purpose, report));
-      sent.current.set(file.uri, path);
-      paths.push(path);
-    }
-    return paths;
-  };
+  const sendEach = (files: FormFile[]): Promise<string[]> =>
+    uploadAll(
+      files.map(({ uri, path }) => ({ uri, mediaPath: path, ...sent.current.get(uri) })),
+      purpose,
+      {
+        onState: ({ uri }, state) => void sent.current.set(uri, state),
+        onProgress: (_, fraction, index) =>
+          setProgress([...files.slice(0, index).map(() => 1), fraction]),
+      },
+    );
 
   const send: Uploads['send'] = async (files) => {
     setError(undefined);

@@ -307,3 +307,27 @@ describe("a diner's own lists", () => {
     ]);
   });
 });
+
+describe("a venue's list", () => {
+  let venue, own, ofPlace, ofDish;
+  beforeAll(async () => {
+    venue = await addVenue(viewer);
+    const dish = await addDish(viewer, venue, 'Bacalhau com natas');
+    ofDish = await review(await community.diner({ taste: FIVES }), dish);
+    ofPlace = await review(await community.diner({ taste: null }), venue);
+    own = await review(viewer, venue);
+  });
+
+  test("is searched by its dishes' names too", async () => {
+    expect(ids(await listed(venue, { q: 'BACALHAU walk' }))).toEqual([ofDish.id]);
+  });
+
+  test("can leave out its dishes' reviews", async () => {
+    expect(ids(await listed(venue, { placeOnly: true }))).toEqual([own.id, ofPlace.id]);
+  });
+
+  test("has one's own reviews last by taste", async () => {
+    const byTaste = await listed(venue, { sort: 'similar' }, { limit: 1 });
+    expect(ids(byTaste)).toEqual(ids([ofDish, ofPlace, own]));
+  });
+});

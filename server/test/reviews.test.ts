@@ -3,7 +3,9 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { ratings, venues } from '../src/platform/db/schema';
 import { sharedCommunity } from './support/community';
+import { addModerator, decideReport, report } from './support/moderation';
 import { addDish, addVenue } from './support/places';
+import { addPost } from './support/posts';
 import {
   deleteReview,
   rate,
@@ -192,5 +194,71 @@ describe('bad input', () => {
     const { diner, venue } = await table();
     const text = FAMILY.repeat(1000);
     expect((await review(diner, venue, { text })).text).toBe(text);
+  });
+});
+
+describe('replacing a review', () => {
+  const NEWER = 'Other words, from another phone.';
+  const put = (diner, dish, body) =>
+    diner.send(api.reviewDish, {
+      params: { id: dish.id },
+      body: { stars: 2, text: NEWER, ...body },
+    });
+
+  test('needs the review that the client showed, whatever its stars are now', async () => {
+    const { diner, dish } = await table();
+    const { text, tasteTags } = await review(diner, dish, { tags: THREES });
+    await rate(diner, dish, 5);
+    for (const replaces of [null, { text }, { text: NEWER, tasteTags }]) {
+      expect(await put(diner, dish, { replaces })).toMatchObject({
+        status: 409,
+        body: { error: { code: 'review_changed' } },
+      });
+    }
+    expect((await summaryOf(diner, dish)).myReview).toMatchObject({ stars: 5, text, tasteTags });
+    expect((await put(diner, dish, { replaces: { text, tasteTags } })).body.text).toBe(NEWER);
+  });
+
+  test('is not refused where nothing would be lost', async () => {
+    const { diner, dish } = await table();
+    expect((await put(diner, dish, { replaces: { text: 'Deleted since' } })).status).toBe(200);
+    expect((await put(diner, dish, { replaces: null })).status).toBe(200);
+  });
+
+  test('is refused once a moderator has removed it, which its author is shown', async () => {
+    const { diner, dish } = await table();
+    const reported = await report(await community.diner(), 'review', await review(diner, dish));
+    await decideReport(await addModerator(community), reported, 'approve');
+    expect((await summaryOf(diner, dish)).myReview).toMatchObject({ hidden: true, removed: true });
+    expect((await put(diner, dish, {})).status).toBe(403);
+  });
+});
+
+describe('a dish by its name', () => {
+  const menuOf = async (diner, { id }) =>
+    (await diner.call(api.getVenue, { params: { id } })).dishes.map(({ name }) => name).sort();
+
+  test('is added with its review or post, once, and not by a write that fails', async () => {
+    const diner = await community.diner();
+    const venue = await addVenue(diner);
+    const send = (body) =>
+      diner.send(api.reviewVenue, {
+        params: { id: venue.id },
+        body: { stars: 4, text: REVIEW_TEXT, tasteTags: fromValues(THREES), ...body },
+      });
+    const { dish } = (await send({ dishName: 'Pad Thai' })).body;
+    expect(dish).toMatchObject({ name: 'Pad Thai', tagCount: 1 });
+    expect((await send({ dishName: 'PAD-THAI!', stars: 1, replaces: null })).status).toBe(409);
+    expect((await addPost(community, diner, venue.id, { dishName: 'pad thai' })).dish.id).toBe(
+      dish.id,
+    );
+    await addPost(community, diner, venue.id, { dishName: 'Larb' });
+    const failing = addPost(community, diner, venue.id, { dishName: 'Baca', photoPaths: ['none'] });
+    await expect(failing).rejects.toThrow();
+    expect(await menuOf(diner, venue)).toEqual(['Larb', 'Pad Thai']);
+    expect(await summaryOf(diner, venue)).toMatchObject({
+      myReview: null,
+      dishes: { avgRating: 4, ratingCount: 1 },
+    });
   });
 });

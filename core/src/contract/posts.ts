@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_PHOTOS, TEXT_LIMITS } from '../limits';
 import { dishRef, venueCard, venueRef } from './cards';
-import { byHandle, byId, id, mediaPath, pageQuery, prose, scopeQuery } from './fields';
+import { byHandle, byId, id, line, mediaPath, pageQuery, prose, scopeQuery } from './fields';
 import { photo } from './media';
 import { route } from './route';
 import { done, earned, pageOf, person } from './shapes';
@@ -38,6 +38,9 @@ const NEEDS_PHOTO = 'Add at least one photo.';
 export const newPost = z.object({
   venueId: z.guid('Choose the place.').toLowerCase(),
   dishId: id.nullish(),
+  dishName: line(TEXT_LIMITS.name)
+    .nullish()
+    .describe("Without `dishId`: the venue's dish of this name, which is added if it is new"),
   caption: caption.default(''),
   photoPaths: z
     .array(mediaPath, NEEDS_PHOTO)

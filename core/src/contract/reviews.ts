@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../limits';
+import { DIMENSIONS } from '../taste';
 import { dishRef, venueRef } from './cards';
 import {
   byHandle,
@@ -31,6 +32,7 @@ export const review = z.object({
   ownerReply: z.string().nullable(),
   edited: z.boolean(),
   hidden: z.boolean().describe('After reports; only its author still sees it'),
+  removed: z.boolean().describe('Hidden for good by a moderator; it can only be deleted'),
   createdAt: z.string(),
 });
 export type Review = z.output<typeof review>;
@@ -61,6 +63,7 @@ export const reviewSummary = average.extend({
   starCounts: z.array(z.number()).describe('The votes for one to five stars'),
   reviewCount: z.number(),
   alike: average.describe('Of the people who taste like the viewer; no average under three votes'),
+  dishes: average.describe("Of the votes on all of a venue's dishes"),
   reviewedDishes: z.array(dishRef.extend({ reviewCount: z.number() })).describe('Of a venue'),
   myRating: z.number().nullable(),
   myReview: review.nullable(),
@@ -70,21 +73,52 @@ export type ReviewSummary = z.output<typeof reviewSummary>;
 
 const reviewText = prose(TEXT_LIMITS.review);
 
-const venueReviewBody = z.object({
+const reviewContent = z.object({ text: z.string(), tasteTags: tasteValues.nullish() });
+export type ReviewContent = z.output<typeof reviewContent>;
+
+/** Stars are no part of it, since rating again changes them and loses nothing. */
+export function sameContent(one: ReviewContent | null, other: ReviewContent | null): boolean {
+  return (
+    one?.text === other?.text &&
+    DIMENSIONS.every((taste) => one?.tasteTags?.[taste] === other?.tasteTags?.[taste])
+  );
+}
+
+const dishReviewBody = z.object({
   stars,
   text: reviewText,
-  tasteTags: z.null('Taste tags describe a dish. Choose one, or clear the tags.').optional(),
+  tasteTags: tasteValues.nullish(),
+  replaces: reviewContent
+    .nullish()
+    .describe(
+      'Your earlier review as you last saw it, or null for none. Any other is kept, with 409 ' +
+        '`review_changed`. Left out, any earlier review is replaced.',
+    ),
 });
-const dishReviewBody = z.object({ stars, text: reviewText, tasteTags: tasteValues.nullish() });
-export type ReviewBody = z.output<typeof dishReviewBody>;
+const venueReviewBody = dishReviewBody
+  .extend({
+    dishName: line(TEXT_LIMITS.name)
+      .optional()
+      .describe("Reviews the venue's dish of this name instead, and adds it if it is new"),
+  })
+  .refine(({ tasteTags, dishName }) => !tasteTags || dishName !== undefined, {
+    path: ['tasteTags'],
+    message: 'Taste tags describe a dish. Choose one, or clear the tags.',
+  });
+export type ReviewBody = z.output<typeof venueReviewBody>;
 
 const dishReviewsQuery = pageQuery.extend({
   sort: z.enum(REVIEW_ORDERS, 'Sort by similar, newest, highest or lowest.').default('newest'),
   stars: queryNumber(stars).optional(),
   following: queryFlag.default(false).describe('Only by people whom the viewer follows'),
-  q: line(TEXT_LIMITS.query).default('').describe('Words that must all be in the text'),
+  q: line(TEXT_LIMITS.query)
+    .default('')
+    .describe("Words that must each be in the text or the dish's name"),
 });
-const venueReviewsQuery = dishReviewsQuery.extend({ dishId: id.optional() });
+const venueReviewsQuery = dishReviewsQuery.extend({
+  dishId: id.optional(),
+  placeOnly: queryFlag.optional().describe('Leaves out the reviews of its dishes'),
+});
 export type ReviewsQuery = z.output<typeof venueReviewsQuery>;
 
 const rating = {

@@ -34,18 +34,21 @@ export default function ComposeScreen(): ReactElement {
   const { photos, publishing, refusal } = draft;
   const errors = refusal?.fields ?? {};
   const photoError = errors.photoPaths ?? errors.file;
-  const besideAField = photoError ?? errors.venueId ?? errors.dishId ?? errors.caption;
+  const dishError = errors.dishId ?? errors.dishName;
+  const besideAField = photoError ?? errors.venueId ?? dishError ?? errors.caption;
   const sending = queued.find((item) => item.photos[0]?.uri === photos[0]?.uri);
 
   const publish = async (): Promise<void> => {
     Keyboard.dismiss();
     scroller.current?.scrollTo({ y: 0 });
-    const body = { venueId: venue?.id ?? '', dishId: dish?.id, caption };
-    const { status } = await draft.publish(
-      api.createPost,
-      { body },
-      { kind: 'post', title: venue?.name ?? '' },
-    );
+    const body = {
+      venueId: venue?.id ?? '',
+      dishId: dish?.id,
+      dishName: dish?.id ? undefined : dish?.name,
+      caption,
+      photoPaths: draft.photoNames,
+    };
+    const { status } = await draft.publish(api.createPost, { body }, { title: venue?.name ?? '' });
     if (status !== 'refused' && nav.isFocused()) openTab('Home', { segment: 'following' });
   };
 
@@ -124,7 +127,7 @@ export default function ComposeScreen(): ReactElement {
               label: t('posts.compose.clearDish'),
               onPress: () => draft.update({ dish: null }),
             }}
-            error={errors.dishId}
+            error={dishError}
             disabled={publishing}
           />
         )}
@@ -152,6 +155,7 @@ export default function ComposeScreen(): ReactElement {
           visible={open === 'dish'}
           onClose={close}
           onPick={(picked) => draft.update({ dish: named(picked) })}
+          onNew={(name) => draft.update({ dish: { name } })}
         />
       )}
       <ConfirmDialog

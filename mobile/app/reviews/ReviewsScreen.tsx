@@ -1,13 +1,13 @@
 import { REVIEW_ORDERS, stars as wholeStars, type ReviewSummary } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { OwnReview } from '@/components/reviews/OwnReview';
-import { RatingsCard, RatingsSkeleton } from '@/components/reviews/RatingsCard';
+import { hasRatings, RatingsCard, RatingsSkeleton } from '@/components/reviews/RatingsCard';
 import { ReviewEntry, ReviewSkeletons } from '@/components/reviews/ReviewEntry';
 import { ReviewFilters, type ReviewChoice } from '@/components/reviews/ReviewFilters';
 import { NoReviews } from '@/components/reviews/ReviewsSection';
 import { paramsOf, routesOf, useSummary } from '@/components/reviews/target';
 import { useReviewSearch } from '@/components/reviews/useReviewSearch';
-import { Button, EmptyState, Loaded, PagedList, Screen } from '@/components/shared';
+import { Button, EmptyState, Loaded, PagedList, Screen, Text } from '@/components/shared';
 import { usePages } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
@@ -15,9 +15,15 @@ import { useNav, useParams } from '@/lib/navigation';
 export default function ReviewsScreen(): ReactElement {
   const nav = useNav();
   const { stars, sort, ...target } = useParams('Reviews');
+  // A bar counts the ratings of the target itself, so on a venue it leaves out the dishes' reviews.
+  const ofBar = (count: number | undefined): Partial<ReviewChoice> => ({
+    stars: count,
+    dishId: undefined,
+    placeOnly: (count !== undefined && !target.dishId) || undefined,
+  });
   const [choice, setChoice] = useState<ReviewChoice>({
     sort: REVIEW_ORDERS.find((order) => order === sort) ?? 'similar',
-    stars: wholeStars.safeParse(Number(stars)).data,
+    ...ofBar(wholeStars.safeParse(Number(stars)).data),
   });
   const search = useReviewSearch();
   const { q, searching } = search;
@@ -29,7 +35,13 @@ export default function ReviewsScreen(): ReactElement {
   );
 
   const change = (changed: Partial<ReviewChoice>): void => setChoice({ ...choice, ...changed });
-  const filtered = Boolean(choice.stars ?? choice.dishId) || Boolean(choice.following) || q !== '';
+  // A filter whose pill has gone could not be switched off.
+  const offered = summary.data?.reviewedDishes.some(({ id }) => id === choice.dishId);
+  if (choice.dishId && offered === false) change({ dishId: undefined });
+  const bar = target.dishId || choice.placeOnly ? choice.stars : undefined;
+  const filtered = [choice.stars, choice.dishId, choice.placeOnly, choice.following, q].some(
+    Boolean,
+  );
   const clear = (): void => {
     setChoice({ sort: choice.sort });
     search.close();
@@ -56,15 +68,19 @@ export default function ReviewsScreen(): ReactElement {
       skeleton={<ReviewSkeletons />}
       header={
         <>
-          {!searching && data.ratingCount + data.reviewCount > 0 && (
-            <RatingsCard
-              summary={data}
-              chosen={choice.stars}
-              onChoose={(chosen) => change({ stars: chosen })}
-            />
+          {!searching && hasRatings(data) && (
+            <RatingsCard summary={data} chosen={bar} onChoose={(chosen) => change(ofBar(chosen))} />
           )}
           {data.reviewCount > 0 && (
             <ReviewFilters dishes={data.reviewedDishes} choice={choice} onChange={change} />
+          )}
+          {bar !== undefined && (
+            <Text variant="caption">
+              {t('reviews.barNote', {
+                count: data.starCounts[bar - 1] ?? 0,
+                stars: t('reviews.stars', { count: bar }),
+              })}
+            </Text>
           )}
           {!filtered && <OwnReview summary={data} />}
         </>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { VenuePicker } from '@/components/posts/VenuePicker';
 import { ReviewForm } from '@/components/reviews/ReviewForm';
 import { ReviewOutcome } from '@/components/reviews/ReviewOutcome';
-import type { TargetIds } from '@/components/reviews/target';
+import { draftKeyOf, type ReviewTarget } from '@/components/reviews/target';
 import { afterOverlays, EmptyState, Screen } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
@@ -30,15 +30,17 @@ function PlaceChoice({ onChoose }: { onChoose: (venueId: string) => void }): Rea
 
 export default function WriteReviewScreen(): ReactElement {
   const nav = useNav();
-  const { venueId, dishId } = useParams('WriteReview');
+  const { venueId, dishId, dishName, reviewId } = useParams('WriteReview');
   const [published, setPublished] = useState<PublishedReview | null>(null);
+  const [carriedFrom, setCarriedFrom] = useState<string>();
 
-  const open = (target: TargetIds): void => {
-    nav.setParams({ dishId: undefined, ...target });
+  const open = (target: ReviewTarget, draftKey?: string): void => {
+    nav.setParams({ dishId: undefined, dishName: undefined, reviewId: undefined, ...target });
+    setCarriedFrom(draftKey);
     setPublished(null);
   };
   // A picker's sheet leaves first, since the next step replaces the screen that holds it.
-  const openPicked = (target: TargetIds): void => afterOverlays(() => open(target));
+  const openPicked = (target: ReviewTarget): void => afterOverlays(() => open(target));
 
   const conclude = (review: PublishedReview): void => {
     const matchMoved = (review.dish?.match.percent ?? null) !== review.matchBefore;
@@ -51,13 +53,20 @@ export default function WriteReviewScreen(): ReactElement {
     return (
       <ReviewOutcome
         review={published}
-        onNextDish={(id) => openPicked({ venueId: published.venueId, dishId: id })}
+        onNextDish={(dish) => openPicked({ venueId: published.venueId, ...dish })}
       />
     );
   }
-  const target = dishId ? { venueId, dishId } : venueId && { venueId };
+  const target = dishId ? { venueId, dishId } : venueId && { venueId, dishName };
   if (!target) return <PlaceChoice onChoose={(id) => openPicked({ venueId: id })} />;
   return (
-    <ReviewForm key={dishId ?? venueId} target={target} onRetarget={open} onPublished={conclude} />
+    <ReviewForm
+      key={draftKeyOf(target)}
+      target={target}
+      reviewId={reviewId}
+      carriedFrom={carriedFrom}
+      onRetarget={open}
+      onPublished={conclude}
+    />
   );
 }

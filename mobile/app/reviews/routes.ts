@@ -2,7 +2,8 @@ import type { Routes } from '@/lib/navigation';
 
 export interface ReviewsParams {
   Reviews: { venueId: string; dishId?: string; stars?: string; sort?: string };
-  WriteReview: { venueId?: string; dishId?: string } | undefined;
+  WriteReview:
+    { venueId?: string; dishId?: string; dishName?: string; reviewId?: string } | undefined;
   DinerReviews: { handle: string };
   Points: undefined;
 }

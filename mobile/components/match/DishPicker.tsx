@@ -1,8 +1,18 @@
 import { api, fold, nameKey, type DishRef } from '@food/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button, Field, FormProblem, Loaded, Sheet, Text, useForm } from '@/components/shared';
-import { useRead, useWrite } from '@/lib/api';
+import {
+  Button,
+  Field,
+  FormProblem,
+  Loaded,
+  Notice,
+  Sheet,
+  Text,
+  useForm,
+} from '@/components/shared';
+import { useRead, useWrite, type ApiError } from '@/lib/api';
+import { checkBody } from '@/lib/api/writes';
 import { t } from '@/lib/i18n';
 import { usePosition } from '@/lib/position';
 import { DISH_ICON } from './DishRow';
@@ -13,21 +23,38 @@ interface Props {
   visible: boolean;
   onClose: () => void;
   onPick: (dish: DishRef) => void;
+  /** Takes the name of a dish that is not listed. Without it, the dish is added at once. */
+  onNew?: (name: string) => void;
   title?: string;
 }
 
-function Choices({ venueId, onPick }: Pick<Props, 'venueId' | 'onPick'>): ReactElement {
+function Choices({ venueId, onPick, onNew }: Omit<Props, 'visible' | 'onClose'>): ReactElement {
   const venue = useRead(api.getVenue, { params: { id: venueId }, query: { ...usePosition() } });
   const add = useWrite(api.addDish, { errors: 'form' });
-  const form = useForm({ name: '' }, add.error);
+  const [invalid, setInvalid] = useState<ApiError | null>(null);
+  const form = useForm({ name: '' }, invalid ?? add.error);
   const name = form.values.name.trim();
-  const key = nameKey(name);
   const words = fold(name).split(' ');
-  const isListed = venue.data?.dishes.some((dish) => nameKey(dish.name) === key);
-  const submit = async (): Promise<void> => {
-    if (add.pending) return;
+  const menu = venue.data?.dishes ?? [];
+  const listed = menu.find((dish) => nameKey(dish.name) === nameKey(name));
+  const offered = menu.filter(
+    (dish) => dish === listed || words.every((word) => fold(dish.name).includes(word)),
+  );
+
+  const addNew = async (): Promise<void> => {
+    const problem = checkBody(api.addDish, { name });
+    setInvalid(problem);
+    if (problem || add.pending) return;
+    if (onNew) return onNew(name);
     const added = await add.run({ params: { id: venueId }, body: { name } });
     if (added.ok) onPick(added.answer);
+  };
+  // What was typed may be the start of a listed name, so Done adds nothing while one could be meant.
+  const done = (): void => {
+    if (name === '') return;
+    const meant = listed ?? (offered.length === 1 ? offered[0] : undefined);
+    if (meant) onPick(meant);
+    else if (venue.data && offered.length === 0) void addNew();
   };
   return (
     <>
@@ -35,27 +62,21 @@ function Choices({ venueId, onPick }: Pick<Props, 'venueId' | 'onPick'>): ReactE
         label={t('match.dishPicker.field')}
         placeholder={t('match.dishPicker.placeholder')}
         enterKeyHint="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={done}
         {...form.field('name')}
       />
       <FormProblem form={form} />
-      {name !== '' && !isListed && (
-        <Button
-          variant="mint"
-          icon="plus"
-          label={t('match.dishPicker.add', { name })}
-          busy={add.pending}
-          onPress={() => void submit()}
-        />
-      )}
       <ScrollView keyboardShouldPersistTaps="handled">
-        <Loaded read={venue}>
-          {({ dishes }) => (
-            <View className="gap-2">
-              {dishes.length === 0 && <Text tone="ink-muted">{t('match.dishPicker.none')}</Text>}
-              {dishes
-                .filter((dish) => words.every((word) => fold(dish.name).includes(word)))
-                .map((dish) => (
+        {onNew && venue.error?.temporary ? (
+          <Notice tone="grey" icon="wifi-off">
+            {t('reviews.dishPicker.unlisted')}
+          </Notice>
+        ) : (
+          <Loaded read={venue}>
+            {() => (
+              <View className="gap-2">
+                {menu.length === 0 && <Text tone="ink-muted">{t('match.dishPicker.none')}</Text>}
+                {offered.map((dish) => (
                   <MatchRow
                     key={dish.id}
                     item={dish}
@@ -64,16 +85,33 @@ function Choices({ venueId, onPick }: Pick<Props, 'venueId' | 'onPick'>): ReactE
                     onPress={() => onPick(dish)}
                   />
                 ))}
-            </View>
-          )}
-        </Loaded>
+              </View>
+            )}
+          </Loaded>
+        )}
       </ScrollView>
+      {name !== '' && !listed && (
+        <Button
+          variant="mint"
+          icon="plus"
+          label={t('match.dishPicker.add', { name })}
+          busy={add.pending}
+          onPress={() => void addNew()}
+        />
+      )}
     </>
   );
 }
 
 /** Chooses one of a venue's dishes, or adds one. Typing shows what is listed, which prevents twins. */
-export function DishPicker({ venueId, visible, onClose, onPick, title }: Props): ReactElement {
+export function DishPicker({
+  venueId,
+  visible,
+  onClose,
+  onPick,
+  onNew,
+  title,
+}: Props): ReactElement {
   return (
     <Sheet
       visible={visible}
@@ -87,6 +125,13 @@ export function DishPicker({ venueId, visible, onClose, onPick, title }: Props):
           onClose();
           onPick(dish);
         }}
+        onNew={
+          onNew &&
+          ((name): void => {
+            onClose();
+            onNew(name);
+          })
+        }
       />
     </Sheet>
   );

@@ -1,67 +1,42 @@
 import { useState, type ReactElement } from 'react';
-import { Card, ConfirmDialog, IconButton, ListRow, SectionTitle } from '@/components/shared';
-import { reportCrash } from '@/lib/crash';
+import { View } from 'react-native';
+import { Card, IconButton, LinkButton, ListRow, SectionTitle } from '@/components/shared';
 import { t } from '@/lib/i18n';
-import { reopen, sendQueue } from '@/lib/outbox/sender';
-import { removeItem, useUnsent, type QueuedItem } from '@/lib/outbox/store';
-import { useMe } from '@/stores/session';
+import { usePending } from '@/lib/outbox';
+import { DiscardQuestion, nameOf } from './DiscardQuestion';
 
-function nameOf({ kind, title }: Pick<QueuedItem, 'kind' | 'title'>): string {
-  return t(`offline.unsent.${kind}`, { title });
-}
-
-/** What waits in the queue, and the drafts that the server sent back. */
+/** What waits in the queue, what has failed, and the drafts that the server sent back. */
 export function UnsentItems(): ReactElement | null {
-  const me = useMe();
-  const queue = useUnsent((unsent) => unsent.queue);
-  const drafts = useUnsent((unsent) => unsent.drafts);
+  const items = usePending();
   const [discardId, setDiscardId] = useState<string | null>(null);
-  const discarding = queue.find(({ id }) => id === discardId);
-  const cameBack = Object.entries(drafts).flatMap(([key, { returned, refusal }]) =>
-    returned ? [{ key, ...returned, message: refusal?.message }] : [],
-  );
-  if (queue.length + cameBack.length === 0) return null;
+  if (items.length === 0) return null;
 
   return (
     <Card>
       <SectionTitle title={t('offline.unsent.title')} />
-      {cameBack.map(({ key, origin, message, ...item }) => (
-        <ListRow
-          key={key}
-          icon="alert-circle"
-          danger
-          title={nameOf(item)}
-          hint={message}
-          onPress={origin && ((): void => reopen(origin))}
-        />
-      ))}
-      {queue.map((item) => (
-        <ListRow
-          key={item.id}
-          icon={item.refusal ? 'alert-circle' : 'clock'}
-          danger={Boolean(item.refusal)}
-          title={nameOf(item)}
-          hint={item.refusal?.message ?? t('offline.unsent.waiting')}
-          trailing={
-            <IconButton
-              plain
-              icon="trash-2"
-              label={t('offline.unsent.discardLabel', { name: nameOf(item) })}
-              onPress={() => setDiscardId(item.id)}
+      {items.map((item) => (
+        <View key={item.id} className="flex-row items-center gap-1">
+          <View className="flex-1">
+            <ListRow
+              icon={item.state === 'waiting' ? 'clock' : 'alert-circle'}
+              danger={item.state !== 'waiting'}
+              title={nameOf(item)}
+              hint={item.state === 'waiting' ? t('offline.unsent.waiting') : item.problem}
+              onPress={item.edit}
             />
-          }
-        />
+          </View>
+          {item.retry && <LinkButton label={t('common.retry')} onPress={item.retry} />}
+          <IconButton
+            plain
+            icon="trash-2"
+            label={t('offline.unsent.discardLabel', { name: nameOf(item) })}
+            onPress={() => setDiscardId(item.id)}
+          />
+        </View>
       ))}
-      <ConfirmDialog
-        danger
-        visible={discarding !== undefined}
+      <DiscardQuestion
+        item={items.find(({ id }) => id === discardId)}
         onClose={() => setDiscardId(null)}
-        title={t('offline.unsent.discardTitle')}
-        message={discarding && t('offline.unsent.discardMessage', { name: nameOf(discarding) })}
-        confirmLabel={t('common.discard.confirm')}
-        onConfirm={() => {
-          if (discarding) removeItem(me.id, discarding.id).then(sendQueue, reportCrash);
-        }}
       />
     </Card>
   );

@@ -11,7 +11,8 @@ interface Named {
 
 interface Topic {
   venue: Named | null;
-  dish: Named | null;
+  /** Without an id, a dish that comes to exist with the post. */
+  dish: { id?: string; name: string } | null;
 }
 
 type PostValues = Topic & { caption: string };

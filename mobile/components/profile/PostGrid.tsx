@@ -2,12 +2,13 @@ import { api, type Post } from '@food/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState, Icon, PagedList, Photo, Skeleton, Text, Touch } from '@/components/shared';
+import { EmptyState, Icon, PagedList, Photo, Skeleton, Touch } from '@/components/shared';
 import { usePages } from '@/lib/api';
 import { formatDate } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { usePending, type PendingItem } from '@/lib/outbox';
+import { PendingTile } from './PendingTile';
 import type { DinerListProps } from './TabbedLists';
 
 const COLUMNS = [0, 1, 2];
@@ -35,22 +36,6 @@ function PostTile({ post }: { post: Post }): ReactElement {
         )}
       </Photo>
     </Touch>
-  );
-}
-
-function PendingTile({ item }: { item: PendingItem }): ReactElement {
-  return (
-    <View accessible role="img" aria-label={t('profile.grid.pendingLabel', { venue: item.title })}>
-      <Photo uri={item.photos[0]?.uri} className="aspect-square">
-        <View className="absolute inset-0 items-center justify-center bg-ink/40">
-          <View className="rounded-full bg-field px-2.5 py-1">
-            <Text variant="tag" tone="ink-muted" maxFontSizeMultiplier={1.5}>
-              {t('profile.grid.pending')}
-            </Text>
-          </View>
-        </View>
-      </Photo>
-    </View>
   );
 }
 
@@ -116,7 +101,9 @@ export function PostGrid({
   const nav = useNav();
   const { attach, top, contentStyle, opened } = frame;
   const posts = usePages(api.userPosts, { params: { handle }, query: { limit: POSTS_PER_PAGE } });
-  const queued = usePending('post');
+  // A post whose answer was lost is in both lists, and its first photo tells which it is.
+  const published = new Set<string | undefined>(posts.items.flatMap((post) => post.photoPaths));
+  const queued = usePending('post').filter(({ photos }) => !published.has(photos[0]?.mediaPath));
   const tiles = [...(own ? [...queued].reverse() : []), ...posts.items];
   const rows = opened && (posts.data || tiles.length > 0) ? rowsOf(tiles) : undefined;
 

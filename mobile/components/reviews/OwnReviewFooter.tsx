@@ -1,11 +1,16 @@
-import { api, pathOf, type Review } from '@food/core';
+import { api, type Review } from '@food/core';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { UnsentProblem } from '@/components/offline/UnsentProblem';
 import { ConfirmDialog, Text } from '@/components/shared';
+import type { SheetAction } from '@/components/shared/ActionSheet';
+import { SplitFooter } from '@/components/shared/SplitFooter';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
-import { publish, usePending } from '@/lib/outbox';
+import { discardDraft, publish } from '@/lib/outbox';
+import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
-import { SplitFooter } from '@/components/shared/SplitFooter';
+import { draftKeyOf, useUnsentDeletion } from './target';
 
 interface Props {
   review: Review;
@@ -15,35 +20,41 @@ interface Props {
 export function OwnReviewFooter({ review, venueName }: Props): ReactElement {
   const nav = useNav();
   const [asking, setAsking] = useState(false);
-  const params = { id: review.id };
-  const deleting = usePending('review').some(
-    ({ path }) => path === pathOf(api.deleteReview, params),
-  );
+  const accountId = useMe().id;
+  const deletion = useUnsentDeletion(review);
+  const target = { venueId: review.venueId, dishId: review.dish?.id };
 
   const remove = async (): Promise<void> => {
     setAsking(false);
     const title = review.dish?.name ?? venueName;
-    const outcome = await publish(
-      api.deleteReview,
-      { params },
-      { kind: 'review', title, earns: false },
-    );
+    const outcome = await publish(api.deleteReview, { params: { id: review.id } }, { title });
+    if (outcome.status === 'refused') return showToast(outcome.error.message);
+    discardDraft(accountId, draftKeyOf(target));
     if (outcome.status === 'sent') showToast(t('reviews.remove.done'));
-    if (outcome.status === 'refused') showToast(outcome.error.message);
   };
-  const edit = (): void =>
-    nav.navigate('WriteReview', { venueId: review.venueId, dishId: review.dish?.id });
+  const edit: SheetAction = {
+    icon: 'edit-3',
+    label: t('common.edit'),
+    onPress: () => nav.navigate('WriteReview', { ...target, reviewId: review.id }),
+  };
 
+  if (deletion && deletion.state !== 'waiting') {
+    return (
+      <View className="border-t border-line p-3.5">
+        <UnsentProblem item={deletion} />
+      </View>
+    );
+  }
   return (
     <>
-      {deleting ? (
+      {deletion ? (
         <Text variant="caption" className="border-t border-line p-3.5 text-center">
           {t('reviews.remove.waiting')}
         </Text>
       ) : (
         <SplitFooter
           actions={[
-            { icon: 'edit-3', label: t('common.edit'), onPress: edit },
+            ...(review.removed ? [] : [edit]),
             {
               icon: 'trash-2',
               label: t('common.delete'),

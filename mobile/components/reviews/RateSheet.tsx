@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { UnsentProblem } from '@/components/offline/UnsentProblem';
 import { Button, Notice, Sheet, Tag, useAnnouncement } from '@/components/shared';
 import { useOnline } from '@/lib/api';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
-import { StarPicker, verdictOf } from './StarPicker';
+import { StarPicker, starsLabel } from './StarPicker';
 import { useSummary, type Target } from './target';
 import { useRating, type RatingResult } from './useRating';
 
@@ -26,13 +27,12 @@ export function RateSheet({ target, visible, onClose }: Props): ReactElement {
   const nav = useNav();
   const online = useOnline();
   const summary = useSummary(target).data;
-  const { stars, unsent, result, set, forgetResult } = useRating(target, summary);
-  const reviewed = Boolean(summary?.myReview);
+  const { stars, unsent, failed, reviewed, result, set, forgetResult } = useRating(target, summary);
   const refusal = result?.status === 'refused' ? result.message : undefined;
   const progress = unsent
     ? t(online ? 'reviews.rate.saving' : 'reviews.rate.waiting')
     : progressOf(result);
-  const status = joinFacts(stars !== null && verdictOf(stars), progress);
+  const status = joinFacts(stars !== null && starsLabel(stars), progress);
   useAnnouncement(refusal ?? (unsent ? null : progress));
 
   const write = (): void => {
@@ -53,8 +53,12 @@ export function RateSheet({ target, visible, onClose }: Props): ReactElement {
     >
       <View className="items-center gap-2 pb-1">
         <StarPicker value={stars} onChange={(chosen) => void set(chosen)} />
-        <Tag tone={stars === null ? 'grey' : 'mint'} label={status || t('reviews.rate.prompt')} />
+        <Tag
+          tone={stars === null ? 'grey' : 'mint'}
+          label={status || t(summary ? 'reviews.rate.prompt' : 'reviews.rate.unknown')}
+        />
       </View>
+      {failed && <UnsentProblem item={failed} />}
       {refusal !== undefined && (
         <Notice tone="danger" icon="alert-circle">
           {refusal}

@@ -63,56 +63,79 @@ function Histogram({ summary: { starCounts }, chosen, onChoose }: Props): ReactE
   );
 }
 
-function AlikeAverage({ alike }: Pick<ReviewSummary, 'alike'>): ReactElement {
-  if (alike.avgRating === null) {
-    return <Text variant="caption">{t('reviews.alike.tooFew', { count: MIN_ALIKE_VOTES })}</Text>;
-  }
-  const source = t('reviews.alike.source', { count: alike.ratingCount });
-  const value = formatAverage(alike.avgRating);
+interface AverageProps {
+  label: string;
+  average: number;
+  highlighted?: boolean;
+}
+
+function AverageRow({ label, average, highlighted }: AverageProps): ReactElement {
+  const value = formatAverage(average);
+  const tone = highlighted ? 'brand-deep' : undefined;
   return (
     <View
       accessible
       role="group"
-      aria-label={`${source}: ${t('common.stars', { value })}`}
-      className="flex-row items-center gap-3 rounded-control bg-mint p-3"
+      aria-label={`${label}: ${t('common.stars', { value })}`}
+      className={clsx(
+        'flex-row items-center gap-3 rounded-control p-3',
+        highlighted ? 'bg-mint' : 'bg-field',
+      )}
     >
-      <Text tone="brand-deep" className="flex-1">
-        {source}
+      <Text tone={tone} className="flex-1">
+        {label}
       </Text>
-      <Text variant="figure" tone="brand-deep">
+      <Text variant="figure" tone={tone} numberOfLines={1} className="shrink-0">
         {t('reviews.alike.figure', { value })}
       </Text>
     </View>
   );
 }
 
-/** The average, the histogram whose bars filter, and the average of people who taste alike. */
+function AlikeAverage({ alike }: Pick<ReviewSummary, 'alike'>): ReactElement {
+  if (alike.avgRating === null) {
+    return <Text variant="caption">{t('reviews.alike.tooFew', { count: MIN_ALIKE_VOTES })}</Text>;
+  }
+  const label = t('reviews.alike.source', { count: alike.ratingCount });
+  return <AverageRow highlighted label={label} average={alike.avgRating} />;
+}
+
+function DishesAverage({ dishes }: Pick<ReviewSummary, 'dishes'>): ReactElement | null {
+  if (dishes.avgRating === null) return null;
+  const label = t('reviews.dishStars', { count: dishes.ratingCount });
+  return <AverageRow label={label} average={dishes.avgRating} />;
+}
+
+export function hasRatings({ ratingCount, dishes }: ReviewSummary): boolean {
+  return ratingCount + dishes.ratingCount > 0;
+}
+
+/** The target's own average and histogram, then those of its dishes and of people who taste alike. */
 export function RatingsCard(props: Props): ReactElement {
-  const { avgRating, ratingCount, alike, dish, reviewCount } = props.summary;
+  const { avgRating, ratingCount, alike, dishes } = props.summary;
   if (avgRating === null) {
     return (
-      <Card className="items-center gap-1.5">
-        <Stars value={0} size={20} />
-        <Text variant="strong">{t('reviews.noRatings')}</Text>
-        {!dish && reviewCount > 0 && (
-          <Text variant="caption" className="text-center">
-            {t('reviews.onlyDishes')}
-          </Text>
-        )}
+      <Card className="gap-3">
+        <DishesAverage dishes={dishes} />
+        <Text variant="caption">{t('reviews.onlyDishes')}</Text>
       </Card>
     );
   }
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-2">
-        <View className="items-center gap-1">
-          <Text variant="display">{formatAverage(avgRating)}</Text>
+        <View className="shrink-0 items-center gap-1">
+          {dishes.ratingCount > 0 && <Text variant="tag">{t('reviews.ofPlace')}</Text>}
+          <Text variant="display" numberOfLines={1}>
+            {formatAverage(avgRating)}
+          </Text>
           <Stars value={avgRating} />
           <Text variant="caption">{t('reviews.ratingCount', { count: ratingCount })}</Text>
         </View>
         <Histogram {...props} />
       </View>
       <AlikeAverage alike={alike} />
+      <DishesAverage dishes={dishes} />
     </Card>
   );
 }

@@ -20,7 +20,7 @@ import { Byline } from './Byline';
 import { OwnReviewFooter } from './OwnReviewFooter';
 import { ReviewText } from './ReviewText';
 
-function TasteTags({ tags }: { tags: Taste }): ReactElement {
+export function TasteTags({ tags }: { tags: Taste }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {DIMENSIONS.map((dimension) => (
@@ -83,7 +83,7 @@ export function ReviewEntry({
         {heading ?? <Byline review={review} own={own} />}
         {review.hidden && (
           <Notice tone="peach" icon="eye-off">
-            {t('reviews.hidden')}
+            {t(review.removed ? 'reviews.removed' : 'reviews.hidden')}
           </Notice>
         )}
         <View className="flex-row items-center gap-2.5">

@@ -13,7 +13,7 @@ import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { usePendingPoints } from '@/lib/outbox';
 import { useMe } from '@/stores/session';
-import { StarPicker, verdictOf } from './StarPicker';
+import { StarPicker, starsLabel } from './StarPicker';
 import { TasteSteps } from './TasteSteps';
 import type { ReviewDraft } from './useReviewDraft';
 
@@ -31,19 +31,19 @@ function PointsHint({ draft }: { draft: ReviewDraft }): ReactElement {
   // Publishing puts this very review among the waiting ones, which must not change the hint.
   const [held, setHeld] = useState(spent);
   if (!draft.publishing && held !== spent) setHeld(spent);
-  if (draft.editing) {
+  if (draft.editing || !draft.checked) {
     return (
       <Notice tone="grey" icon="edit-3">
-        {t('reviews.write.replaces')}
+        {t(draft.editing ? 'reviews.write.replaces' : 'reviews.write.unchecked')}
       </Notice>
     );
   }
   const { points, capped } = creditFor('review', held);
-  const figures = { count: points, cap: DAILY_POINT_CAP };
-  const earns = t(capped ? 'reviews.write.earnsCapped' : 'reviews.write.earns', figures);
+  const amounts = { count: points, cap: DAILY_POINT_CAP };
+  const earns = t(capped ? 'reviews.write.earnsCapped' : 'reviews.write.earns', amounts);
   return (
     <Notice tone={capped ? 'peach' : 'mint'} icon="award">
-      {points === 0 ? t('reviews.write.earnsNone', figures) : earns}
+      {points === 0 ? t('reviews.write.earnsNone', amounts) : earns}
     </Notice>
   );
 }
@@ -95,7 +95,7 @@ export function ReviewFields({
         ) : (
           <Tag
             tone={stars > 0 ? 'mint' : 'grey'}
-            label={stars > 0 ? verdictOf(stars) : t('reviews.rate.prompt')}
+            label={stars > 0 ? starsLabel(stars) : t('reviews.rate.prompt')}
           />
         )}
       </Card>

@@ -9,8 +9,11 @@ export interface ReviewChoice {
   sort: ReviewOrder;
   stars?: number;
   dishId?: string;
+  placeOnly?: boolean;
   following?: boolean;
 }
+
+const THE_PLACE = 'place';
 
 interface MenuProps<Value> {
   title: string;
@@ -78,16 +81,25 @@ export function ReviewFilters({ dishes, choice, onChange }: Props): ReactElement
           selected={Boolean(choice.following)}
           onPress={() => onChange({ following: !choice.following })}
         />
-        {dishes.length > 0 && (
+        {(dishes.length > 0 || choice.placeOnly) && (
           <PillMenu
             title={t('reviews.filter.dish')}
             any={t('reviews.filter.anyDish')}
-            options={dishes.map(({ id, name, reviewCount }) => ({
-              value: id,
-              label: t('reviews.filter.dishOption', { name, count: reviewCount }),
-            }))}
-            value={choice.dishId}
-            onChange={(dishId) => onChange({ dishId })}
+            options={[
+              { value: THE_PLACE, label: t('reviews.filter.placeOnly') },
+              ...dishes.map(({ id, name, reviewCount }) => ({
+                value: id,
+                label: t('reviews.filter.dishOption', { name, count: reviewCount }),
+              })),
+            ]}
+            value={choice.placeOnly ? THE_PLACE : choice.dishId}
+            onChange={(value) =>
+              onChange(
+                value === THE_PLACE
+                  ? { dishId: undefined, placeOnly: true }
+                  : { dishId: value, placeOnly: undefined },
+              )
+            }
           />
         )}
         <PillMenu

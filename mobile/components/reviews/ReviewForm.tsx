@@ -1,26 +1,34 @@
-import { venueRef, type PublishedReview } from '@food/core';
-import { useRef, type ReactElement } from 'react';
+import type { PublishedReview } from '@food/core';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import {
   afterOverlays,
   Button,
   EmptyState,
+  ErrorState,
   FormProblem,
   Loading,
+  Notice,
   Screen,
   Skeleton,
 } from '@/components/shared';
-import { useOnline, usePreview } from '@/lib/api';
+import { useOnline } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
+import { ReplaceQuestion } from './ReplaceQuestion';
 import { ReviewFields } from './ReviewFields';
 import { ReviewSubject } from './ReviewSubject';
-import { paramsOf, useSummary, type TargetIds } from './target';
-import { draftKeyOf, useReviewDraft } from './useReviewDraft';
+import { draftKeyOf, type ReviewTarget } from './target';
+import { useReviewDraft } from './useReviewDraft';
+import { useReviewSubject } from './useReviewSubject';
 
 interface Props {
-  target: TargetIds;
-  onRetarget: (target: TargetIds) => void;
+  target: ReviewTarget;
+  /** The review whose Edit was pressed. */
+  reviewId?: string;
+  /** The key of the draft that the diner was writing before choosing this target. */
+  carriedFrom?: string;
+  onRetarget: (target: ReviewTarget, draftKey?: string) => void;
   onPublished: (review: PublishedReview) => void;
 }
 
@@ -34,20 +42,23 @@ function FormSkeleton(): ReactElement {
   );
 }
 
-export function ReviewForm({ target, onRetarget, onPublished }: Props): ReactElement {
+export function ReviewForm(props: Props): ReactElement {
+  const { target, reviewId, carriedFrom, onRetarget, onPublished } = props;
   const nav = useNav();
   const online = useOnline();
   const scroller = useRef<ScrollView>(null);
-  const { data: summary, loading, error } = useSummary(target);
-  const venueId = target.venueId ?? summary?.venue.id;
-  // Without a connection, the names come from the screens that led here.
-  const seenVenue = usePreview(venueRef, { id: venueId });
-  const seenTarget = usePreview(venueRef, paramsOf(target));
-  const venueName = (summary?.venue ?? seenVenue)?.name ?? t('reviews.write.thisPlace');
-  const dishName = (summary?.dish ?? seenTarget)?.name ?? t('reviews.write.chooseDish');
-  const name = target.dishId ? dishName : venueName;
-  const draft = useReviewDraft({ ...target, name }, summary);
-  const { refusal } = draft;
+  const subject = useReviewSubject(target, reviewId);
+  const { summary, venue, dishName, stored } = subject;
+  const draft = useReviewDraft(draftKeyOf(target), subject);
+  const { refusal, unseen, takeFrom } = draft;
+
+  // An earlier review would fill the form, so an untouched form waits to hear of one.
+  const waiting = summary.loading && online && !draft.exists && !draft.editing;
+  // What was typed follows the diner, but never onto a review that they have written already.
+  const carrying = waiting || draft.editing || draft.exists ? undefined : carriedFrom;
+  useLayoutEffect(() => {
+    if (carrying) takeFrom(carrying);
+  }, [carrying, takeFrom]);
 
   const send = async (): Promise<void> => {
     const outcome = await draft.send();
@@ -59,32 +70,39 @@ export function ReviewForm({ target, onRetarget, onPublished }: Props): ReactEle
     else scroller.current?.scrollTo({ y: 0 });
   };
 
-  const retarget = (next: TargetIds): void => {
-    if (draft.publishing) return;
-    afterOverlays(() => {
-      // What was typed follows the diner, unless it is an edit of another review.
-      if (!draft.editing) draft.moveTo(draftKeyOf(next));
-      onRetarget(next);
-    });
+  const retarget = (next: ReviewTarget): void => {
+    if (draft.publishing || draftKeyOf(next) === draftKeyOf(target)) return;
+    const isNew = draft.exists && !draft.value.replaces;
+    afterOverlays(() => onRetarget(next, isNew ? draftKeyOf(target) : carriedFrom));
   };
 
-  const heading =
-    (summary ?? seenTarget) ? t('reviews.write.title', { name }) : t('reviews.writeOne');
-  const title = draft.editing ? t('reviews.write.editTitle') : heading;
-  if (summary?.ownVenue) {
+  const heading = subject.named
+    ? t('reviews.write.title', { name: subject.name })
+    : t('reviews.writeOne');
+  const title = draft.editing || reviewId ? t('reviews.write.editTitle') : heading;
+  const closed = summary.data?.ownVenue
+    ? 'ownVenue'
+    : stored?.removed && draft.editing && 'removed';
+  if (closed) {
     return (
       <Screen title={title}>
         <EmptyState
-          icon="briefcase"
-          title={t('reviews.write.ownVenue')}
-          hint={t('reviews.write.ownVenueHint')}
+          icon={closed === 'removed' ? 'eye-off' : 'briefcase'}
+          title={t(`reviews.write.${closed}`)}
+          hint={t(`reviews.write.${closed}Hint`)}
         />
       </Screen>
     );
   }
-  // An earlier review would fill the form, so an untouched form waits to hear of one.
-  const waiting = loading && online && !draft.exists;
-  const gone = error?.status === 404 ? error.message : undefined;
+  if (reviewId && stored === undefined && !draft.exists && !draft.editing && !waiting) {
+    return (
+      <Screen title={title}>
+        <ErrorState message={summary.error?.message} onRetry={summary.refresh} />
+      </Screen>
+    );
+  }
+  const gone = summary.error?.status === 404 ? summary.error.message : undefined;
+  const general = refusal && Object.keys(refusal.fields).length === 0 && refusal.message !== gone;
   return (
     <Screen
       title={title}
@@ -93,7 +111,7 @@ export function ReviewForm({ target, onRetarget, onPublished }: Props): ReactEle
         <Button
           label={t(draft.editing ? 'reviews.write.save' : 'reviews.write.publish')}
           busy={draft.publishing}
-          disabled={waiting}
+          disabled={waiting || unseen !== null}
           onPress={() => void send()}
         />
       }
@@ -102,19 +120,26 @@ export function ReviewForm({ target, onRetarget, onPublished }: Props): ReactEle
         <FormSkeleton />
       ) : (
         <>
-          {venueId !== undefined && (
+          {venue ? (
             <ReviewSubject
-              venue={{ id: venueId, name: venueName }}
-              dishName={target.dishId ? dishName : null}
-              error={refusal?.fields.dishId ?? gone}
-              onChange={(dishId) => retarget({ venueId, dishId })}
+              venue={venue}
+              dishName={dishName}
+              error={refusal?.fields.dishId ?? refusal?.fields.dishName ?? gone}
+              onChange={(dish) => retarget({ venueId: venue.id, ...dish })}
             />
+          ) : (
+            <FormProblem form={{ problem: gone }} />
           )}
-          {refusal && Object.keys(refusal.fields).length === 0 && refusal.message !== gone && (
-            <FormProblem form={{ problem: refusal.message }} />
+          {unseen && (
+            <ReplaceQuestion earlier={unseen} onReplace={draft.replace} onKeep={draft.discard} />
           )}
-          {venueId === undefined && <FormProblem form={{ problem: gone }} />}
-          <ReviewFields draft={draft} ofDish={Boolean(target.dishId)} />
+          {general && !unseen && <FormProblem form={{ problem: refusal.message }} />}
+          {stored?.hidden && draft.editing && (
+            <Notice tone="peach" icon="eye-off">
+              {t('reviews.hidden')}
+            </Notice>
+          )}
+          <ReviewFields draft={draft} ofDish={dishName !== null} />
         </>
       )}
     </Screen>

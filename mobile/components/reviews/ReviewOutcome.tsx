@@ -70,7 +70,7 @@ function MatchNews({
 
 interface Props {
   review: PublishedReview;
-  onNextDish: (dishId: string) => void;
+  onNextDish: (dish: { dishId?: string; dishName?: string }) => void;
 }
 
 /** After publishing: what the review earned and changed, and the way on to the next dish. */
@@ -112,7 +112,8 @@ export function ReviewOutcome({ review, onNextDish }: Props): ReactElement {
         venueId={review.venueId}
         visible={picking}
         onClose={() => setPicking(false)}
-        onPick={({ id }) => onNextDish(id)}
+        onPick={({ id }) => onNextDish({ dishId: id })}
+        onNew={(dishName) => onNextDish({ dishName })}
       />
     </Screen>
   );

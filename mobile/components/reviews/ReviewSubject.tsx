@@ -8,10 +8,10 @@ interface Props {
   /** `null` while the review is of the venue itself. */
   dishName: string | null;
   error?: string;
-  onChange: (dishId: string | undefined) => void;
+  onChange: (dish: { dishId?: string; dishName?: string }) => void;
 }
 
-/** What the review is of: the place, or a dish that is chosen or added on the spot. */
+/** What the review is of: the place, or a dish that is listed or new. */
 export function ReviewSubject({ venue, dishName, error, onChange }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   return (
@@ -21,7 +21,7 @@ export function ReviewSubject({ venue, dishName, error, onChange }: Props): Reac
         <Pill
           label={t('reviews.write.wholePlace')}
           selected={dishName === null}
-          onPress={() => onChange(undefined)}
+          onPress={() => onChange({})}
         />
         <Pill
           icon="chevron-down"
@@ -36,7 +36,8 @@ export function ReviewSubject({ venue, dishName, error, onChange }: Props): Reac
         venueId={venue.id}
         visible={picking}
         onClose={() => setPicking(false)}
-        onPick={({ id }) => onChange(id)}
+        onPick={({ id }) => onChange({ dishId: id })}
+        onNew={(name) => onChange({ dishName: name })}
       />
     </Card>
   );

@@ -6,7 +6,7 @@ import { useRead, type Read } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { OwnReview } from './OwnReview';
-import { RatingsCard, RatingsSkeleton } from './RatingsCard';
+import { hasRatings, RatingsCard, RatingsSkeleton } from './RatingsCard';
 import { ReviewEntry, ReviewSkeletons } from './ReviewEntry';
 import { paramsOf, routesOf, useSummary, type TargetIds } from './target';
 
@@ -30,12 +30,12 @@ interface ContentProps {
 
 function Content({ summary, first }: ContentProps): ReactElement {
   const nav = useNav();
-  const { venue, dish, myReview, reviewCount, ratingCount, ownVenue } = summary;
+  const { venue, dish, myReview, reviewCount, ownVenue } = summary;
   const openAll = (stars?: number): void =>
     nav.push('Reviews', { venueId: venue.id, dishId: dish?.id, stars: stars?.toString() });
   return (
     <>
-      {ratingCount + reviewCount > 0 && <RatingsCard summary={summary} onChoose={openAll} />}
+      {hasRatings(summary) && <RatingsCard summary={summary} onChoose={openAll} />}
       <OwnReview summary={summary} />
       <Loaded read={first} skeleton={<ReviewSkeletons count={Math.min(reviewCount, SHOWN)} />}>
         {({ items }) =>

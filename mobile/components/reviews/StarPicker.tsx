@@ -6,8 +6,8 @@ import { t } from '@/lib/i18n';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
-export function verdictOf(stars: number): string {
-  return t(`reviews.verdict.${STAR_VALUES[stars - 1] ?? 1}`);
+export function starsLabel(stars: number): string {
+  return t(`reviews.starsLabel.${STAR_VALUES[stars - 1] ?? 1}`);
 }
 
 interface Props {
@@ -27,7 +27,7 @@ export function StarPicker({ value, onChange }: Props): ReactElement {
           key={stars}
           role="radio"
           aria-checked={stars === value}
-          label={`${t('reviews.stars', { count: stars })}, ${verdictOf(stars)}`}
+          label={`${t('reviews.stars', { count: stars })}, ${starsLabel(stars)}`}
           onPress={() => choose(stars)}
           className="h-12 w-12 items-center justify-center"
         >

@@ -16,7 +16,7 @@ interface Props {
 export function VerdictActions({ target, crowded }: Props): ReactElement | null {
   const nav = useNav();
   const summary = useSummary(target).data;
-  const stars = useOwnStars(target, summary);
+  const stars = useOwnStars(target, summary?.myRating);
   const cramped = useCramped();
   const [rating, setRating] = useState(false);
   if (summary?.ownVenue) return null;

@@ -1,7 +1,7 @@
 import type { Earned, ReviewSummary } from '@food/core';
 import { useState } from 'react';
-import { publish } from '@/lib/outbox';
-import { paramsOf, routesOf, useOwnStars, useUnsentVerdict, type Target } from './target';
+import { publish, type PendingItem } from '@/lib/outbox';
+import { paramsOf, routesOf, useOwnStars, useUnsentWrites, type Target } from './target';
 
 export type RatingResult =
   | { status: 'saved'; earned: Earned | null }
@@ -12,6 +12,10 @@ interface Rating {
   stars: number | null;
   /** The server has yet to confirm it. */
   unsent: boolean;
+  /** A rating that the server kept failing on. */
+  failed: PendingItem | undefined;
+  /** A review holds the stars, so they cannot be removed. */
+  reviewed: boolean;
   result: RatingResult | null;
   /** `null` removes the rating. */
   set: (stars: number | null) => Promise<void>;
@@ -20,8 +24,10 @@ interface Rating {
 
 /** The diner's rating of a target. A tap shows at once, and a refusal takes it back. */
 export function useRating(target: Target, summary: ReviewSummary | undefined): Rating {
-  const known = useOwnStars(target, summary);
-  const unsent = useUnsentVerdict(target, 'rate') !== undefined;
+  const known = useOwnStars(target, summary?.myRating);
+  const { rating, review, vote } = useUnsentWrites(target);
+  const unsent = vote !== undefined;
+  const reviewed = Boolean(summary?.myReview) || review?.state === 'waiting';
   const [result, setResult] = useState<RatingResult | null>(null);
   // Bridges the moment between the server's answer and the summary that repeats it.
   const [tapped, setTapped] = useState<{ stars: number | null } | null>(null);
@@ -33,8 +39,7 @@ export function useRating(target: Target, summary: ReviewSummary | undefined): R
     setResult(null);
     const { rate, unrate } = routesOf(target);
     const params = paramsOf(target);
-    const earns = stars !== null && !summary?.myRating;
-    const options = { kind: 'rating', title: target.name, earns } as const;
+    const options = { title: target.name, earns: summary?.myRating || reviewed ? [] : undefined };
     const outcome = await (stars === null
       ? publish(unrate, { params }, options)
       : publish(rate, { params, body: { stars } }, options));
@@ -50,6 +55,8 @@ export function useRating(target: Target, summary: ReviewSummary | undefined): R
   return {
     stars: tapped ? tapped.stars : known,
     unsent,
+    failed: rating?.state === 'failed' ? rating : undefined,
+    reviewed,
     result,
     set,
     forgetResult: () => setResult(null),

@@ -32,16 +32,18 @@ export function cachedReads(route?: Pick<Route, 'path'>): Query[] {
 
 export type RefreshTime = 'now' | 'later';
 
-/** The reads that left since `watchDepartures`. One may overtake a write that is under way. */
-const departed = new Set<unknown>();
+/** The reads fetched since `trackFetches`. The server may have answered one before a write landed. */
+const fetchedDuringWrite = new Set<unknown>();
 
 queryClient.getQueryCache().subscribe((event) => {
-  if (event.type === 'updated' && event.action.type === 'fetch') departed.add(event.query);
-  if (event.type === 'removed') departed.delete(event.query);
+  if (event.type === 'updated' && event.action.type === 'fetch')
+    fetchedDuringWrite.add(event.query);
+  if (event.type === 'removed') fetchedDuringWrite.delete(event.query);
 });
 
-export function watchDepartures(): void {
-  departed.clear();
+/** Call it when an optimistic write starts, so that `refreshReads` can repeat what raced with it. */
+export function trackFetches(): void {
+  fetchedDuringWrite.clear();
 }
 
 /**
@@ -49,21 +51,34 @@ export function watchDepartures(): void {
  * it alone refetches now, and the others do when they come to the front.
  */
 export async function refreshReads(when: RefreshTime = 'now'): Promise<void> {
-  // A read that left before the write was stored may bring the state before it.
-  const doubtful = queryClient
+  // A read that started before the write was stored may bring the state before it.
+  const raced = queryClient
     .getQueryCache()
-    .findAll({ predicate: (read) => read.state.fetchStatus === 'fetching' || departed.has(read) });
+    .findAll({
+      predicate: (read) => read.state.fetchStatus === 'fetching' || fetchedDuringWrite.has(read),
+    });
   await queryClient.cancelQueries();
   await queryClient.invalidateQueries({ refetchType: 'none' });
   await queryClient.refetchQueries({
     type: 'active',
-    predicate: (read) => when === 'now' || doubtful.includes(read),
+    predicate: (read) => when === 'now' || raced.includes(read),
   });
 }
 
 /** For a change that someone else made. */
 export function refreshRoute(route: Route): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [viewerOf(), route.path] });
+}
+
+/** Refetches what the screen in front shows and was fetched before `time`. */
+export function refreshReadsOlderThan(time: number): Promise<void> {
+  return queryClient.refetchQueries(
+    {
+      type: 'active',
+      predicate: ({ state }) => Math.max(state.dataUpdatedAt, state.errorUpdatedAt) < time,
+    },
+    { cancelRefetch: false },
+  );
 }
 
 /** Refetches what the screen in front shows and is no longer fresh. */

@@ -23,8 +23,9 @@ export class ApiError extends Error {
     this.suggestedName = suggestedName;
   }
 
-  /** The same request may succeed later. */
+  /** The same request may succeed soon. A limit that lasts a day is a refusal. */
   get temporary(): boolean {
+    if (this.code === 'dish_limit') return false;
     return [0, 408, 423, 429].includes(this.status) || this.status >= 500;
   }
 }

@@ -2,6 +2,7 @@ import type { Answer, Page, Route, Sent } from '@food/core';
 import { replaceEqualDeep, type Query } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { cachedReads, keyOf, queryClient } from './cache';
+import { mapObjects } from './objects';
 import { hasValues } from './preview';
 import { distinctItems, type ItemOf, type ListRoute, type LoadedPages } from './reads';
 
@@ -33,13 +34,6 @@ function edit(read: Query, changed: unknown): void {
   if (!originals.has(read)) originals.set(read, read.state.data);
   void queryClient.cancelQueries({ queryKey: read.queryKey, exact: true });
   read.setState({ data });
-}
-
-function mapObjects(value: unknown, change: (found: object) => unknown): unknown {
-  if (typeof value !== 'object' || value === null) return value;
-  if (Array.isArray(value)) return value.map((part) => mapObjects(part, change));
-  const parts = Object.entries(value).map(([key, part]) => [key, mapObjects(part, change)]);
-  return change(Object.fromEntries(parts) as object);
 }
 
 function editAnswers<R extends Route>(

@@ -3,17 +3,12 @@ import { useMemo } from 'react';
 import type { z } from 'zod';
 import { useSession } from '@/stores/session';
 import { cachedReads, keyOf, viewerOf } from './cache';
+import { objectsIn } from './objects';
 
 const RECENT_VENUES = 20;
 
 export function hasValues(candidate: object, values: object): boolean {
   return Object.entries(values).every(([key, value]) => Reflect.get(candidate, key) === value);
-}
-
-function* objectsIn(value: unknown): Generator<object> {
-  if (typeof value !== 'object' || value === null) return;
-  if (!Array.isArray(value)) yield value;
-  for (const part of Object.values(value)) yield* objectsIn(part);
 }
 
 function* seenBy(viewer: string): Generator<object> {

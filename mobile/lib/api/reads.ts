@@ -12,9 +12,17 @@ import type { z } from 'zod';
 import { isOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
-import { cachedReads, keyOf, queryClient, viewerOf, type ReadKey } from './cache';
+import {
+  cachedReads,
+  keyOf,
+  queryClient,
+  refreshReadsOlderThan,
+  viewerOf,
+  type ReadKey,
+} from './cache';
 import { call, request, type Input } from './client';
 import type { ApiError } from './error';
+import { updateCopies } from './updateCopies';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -114,7 +122,10 @@ function useReadState<Data>(
   const [refreshing, setRefreshing] = useState(false);
   const refresh = async (): Promise<void> => {
     setRefreshing(true);
+    const asked = Date.now();
     const failure = (await refetch()).error;
+    // A screen is made of several reads, which must not disagree after a refresh.
+    if (!failure) await refreshReadsOlderThan(asked);
     setRefreshing(false);
     // The old answer stays on screen. Offline, the banner says why.
     if (failure?.temporary && data !== undefined && isOnline()) showToast(failure.message);
@@ -130,6 +141,13 @@ function useReadState<Data>(
   };
 }
 
+async function fetchAnswer(route: Route, input: Input, signal: AbortSignal): Promise<unknown> {
+  const viewer = viewerOf();
+  const answer = await request(route, input, { signal });
+  if (viewer === viewerOf()) updateCopies(route, answer);
+  return answer;
+}
+
 export function useRead<R extends Route>(
   route: R,
   input: Sent<R>,
@@ -137,7 +155,7 @@ export function useRead<R extends Route>(
 ): Read<Answer<R>> {
   const { data, error, refetch } = useQuery<unknown, ApiError>({
     ...useSharedOptions<unknown>(route, input, 'one', options),
-    queryFn: ({ signal }) => call(route, input, { signal }),
+    queryFn: ({ signal }) => fetchAnswer(route, input, signal),
   });
   return useReadState(data as Answer<R> | undefined, error, refetch);
 }
@@ -184,7 +202,7 @@ export function usePages<R extends ListRoute>(
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     queryFn: ({ pageParam: cursor, signal }) =>
-      request(route, { params, query: { ...query, cursor } }, { signal }) as Promise<Page<unknown>>,
+      fetchAnswer(route, { params, query: { ...query, cursor } }, signal) as Promise<Page<unknown>>,
   });
   const { data, error, hasNextPage, isFetchNextPageError, isFetchingNextPage } = list;
   const items = useMemo(() => data && (distinctItems(data.pages) as ItemOf<R>[]), [data]);

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { updateMe, useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import type { Endpoint } from './attempt';
-import { refreshReads, watchDepartures, type RefreshTime } from './cache';
+import { refreshReads, trackFetches, type RefreshTime } from './cache';
 import { request, type CallOptions, type Input } from './client';
 import { ApiError, signedOut } from './error';
 import { closeGuesses, guess, type CacheEditor } from './optimistic';
@@ -79,7 +79,7 @@ async function guessing(
   send: () => Promise<unknown>,
 ): Promise<unknown> {
   const takeBack = guess(effect);
-  if (openGuesses === 0) watchDepartures();
+  if (openGuesses === 0) trackFetches();
   openGuesses++;
   const sending = lastGuessed.then(send);
   lastGuessed = sending.catch(() => undefined);

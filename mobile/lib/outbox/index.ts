@@ -1,4 +1,5 @@
 export { usePending, usePendingPoints, type PendingItem } from './pending';
 export { publish } from './publish';
 export type { Outcome } from './sender';
-export { useDraft, type Draft } from './useDraft';
+export { resourceOf } from './schema';
+export { discardDraft, useDraft, type Draft } from './useDraft';

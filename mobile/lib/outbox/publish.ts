@@ -1,4 +1,4 @@
-import type { Answer, Route, Sent } from '@food/core';
+import type { Answer, PointKind, Sent } from '@food/core';
 import { randomUUID } from 'expo-crypto';
 import { t } from '@/lib/i18n';
 import type { Input } from '@/lib/api/client';
@@ -6,36 +6,21 @@ import { ApiError, signedOut } from '@/lib/api/error';
 import { checkBody } from '@/lib/api/writes';
 import { reportCrash } from '@/lib/crash';
 import { showToast } from '@/stores/toast';
+import { actionOf, ACTIONS, type QueuedRoute } from './actions';
+import type { About, QueuedItem, SavedDraft } from './schema';
 import { listeners, sendQueue, type Outcome } from './sender';
-import {
-  changeItem,
-  changeUnsent,
-  removeItem,
-  useUnsent,
-  withoutDraft,
-  type Origin,
-  type QueuedItem,
-  type QueuedKind,
-  type SavedDraft,
-} from './store';
+import { changeItem, changeUnsent, removeItem, useUnsent, withoutDraft } from './store';
 
 /** How long a form waits for the server before it lets the diner go on. */
 const PATIENCE_MS = 8_000;
 
 export interface PublishOptions {
-  kind: QueuedKind;
   /** Names the item to the diner: its venue or dish. */
   title: string;
-  /** False for an edit or a removal. */
-  earns?: boolean;
+  /** Where that is not what its action usually earns, as for an edit. */
+  earns?: PointKind[];
+  about?: About;
 }
-
-type WithoutPhotos<Parts> = {
-  [P in keyof Parts]: P extends 'body' ? Omit<Parts[P], 'photoPaths'> : Parts[P];
-};
-
-/** The outbox fills in `photoPaths`. */
-export type Publishable<R extends Route> = WithoutPhotos<Sent<R>>;
 
 function outcomeOf(id: string): Promise<Outcome> {
   return new Promise((resolve) => {
@@ -51,27 +36,26 @@ function outcomeOf(id: string): Promise<Outcome> {
 
 /** Queues a write, with the draft that it came from, and waits a while for its answer. */
 export async function enqueue(
-  route: Route,
+  route: QueuedRoute,
   input: Input,
-  { kind, title, earns = true }: PublishOptions,
-  draft?: SavedDraft & { key: string; origin?: Origin },
+  { title, earns, about }: PublishOptions,
+  draft?: SavedDraft & { key: string },
 ): Promise<Outcome> {
   const { accountId } = useUnsent.getState();
   if (!accountId) return { status: 'refused', error: signedOut() };
-  const photos = draft?.photos ?? [];
-  const invalid = checkBody(route, { ...(input.body as object), photoPaths: photos });
+  const invalid = checkBody(route, input.body);
   if (invalid) return { status: 'refused', error: invalid };
 
+  const action = actionOf(route);
   const item: QueuedItem = {
     id: randomUUID(),
-    kind,
+    action,
     title,
-    earns,
-    endpoint: { method: route.method, path: route.path },
+    about,
+    earns: earns ?? [...ACTIONS[action].earns],
     input,
-    photos: photos.map((name) => ({ name })),
+    photos: (draft?.photos ?? []).map((name) => ({ name })),
     draft: draft && { key: draft.key, value: draft.value },
-    origin: draft?.origin,
   };
   try {
     await changeUnsent(accountId, (unsent) => ({
@@ -90,12 +74,12 @@ export async function enqueue(
   const heard = outcomeOf(item.id);
   sendQueue();
   const outcome = await heard;
-  if (outcome.status === 'queued') showToast(t(`offline.queued.${kind}`));
+  if (outcome.status === 'queued') showToast(t(`offline.queued.${ACTIONS[action].kind}`));
   return outcome;
 }
 
 /** Publishes what needs no draft, such as a rating: now if it can, else when the server is back. */
-export function publish<R extends Route>(
+export function publish<R extends QueuedRoute>(
   route: R,
   input: Sent<R>,
   options: PublishOptions,

@@ -1,10 +1,12 @@
 import { ApiError, signedOut } from '@/lib/api/error';
-import { uploadFile } from '@/lib/api/upload';
+import { uploadAll } from '@/lib/api/uploadAll';
 import { deliver } from '@/lib/api/writes';
-import { reportCrash } from '@/lib/crash';
 import { keptPhotoUri } from '@/lib/storage/photos';
+import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
-import { changeItem, useUnsent, type QueuedItem, type QueuedPhoto } from './store';
+import { ACTIONS } from './actions';
+import type { QueuedItem } from './schema';
+import { changeItem, useUnsent } from './store';
 
 /** Stops an item that was discarded meanwhile, or whose account has left. */
 function checkStillWanted(accountId: string, id: string): void {
@@ -12,43 +14,41 @@ function checkStillWanted(accountId: string, id: string): void {
   if (!queued || useSession.getState().me?.id !== accountId) throw signedOut();
 }
 
-async function uploadPhoto(accountId: string, id: string, photo: QueuedPhoto): Promise<string> {
-  const { name, uploadId } = photo;
-  const save = (known: Partial<QueuedPhoto>): Promise<void> =>
-    changeItem(accountId, id, ({ photos }) => ({
-      photos: photos.map((other) => (other.name === name ? { ...other, ...known } : other)),
-    }));
-  const showProgress = (fraction: number): void =>
-    useUnsent.setState(({ progress }) => ({ progress: { ...progress, [name]: fraction } }));
-
-  checkStillWanted(accountId, id);
-  const mediaPath = await uploadFile(
-    { uri: keptPhotoUri(accountId, name) },
-    'photo',
-    showProgress,
-    {
-      uploadId,
-      onCreated: (created) => void save({ uploadId: created }).catch(reportCrash),
-      retry: false,
+function uploadPhotos(accountId: string, { id, photos }: QueuedItem): Promise<string[]> {
+  const files = photos.map((photo) => ({ ...photo, uri: keptPhotoUri(accountId, photo.name) }));
+  return uploadAll(files, 'photo', {
+    retry: false,
+    onState: async ({ name }, state) => {
+      await changeItem(accountId, id, (item) => ({
+        photos: item.photos.map((photo) => (photo.name === name ? { ...photo, ...state } : photo)),
+      }));
+      if (state.mediaPath) checkStillWanted(accountId, id);
     },
+    onProgress: ({ name }, fraction) =>
+      useUnsent.setState(({ progress }) => ({ progress: { ...progress, [name]: fraction } })),
+  });
+}
+
+function bodyWithPaths({ input: { body }, photos }: QueuedItem, paths: string[]): unknown {
+  if (photos.length === 0) return body;
+  const pathOf = new Map(photos.map(({ name }, index) => [name, paths[index]]));
+  return JSON.parse(JSON.stringify(body), (field, value: unknown) =>
+    field === 'photoPaths' ? (value as string[]).map((name) => pathOf.get(name) ?? name) : value,
   );
-  await save({ mediaPath });
-  return mediaPath;
 }
 
 /** One try at an item: the photos that the server lacks, then the write itself. */
 export async function sendItem(accountId: string, item: QueuedItem): Promise<unknown> {
-  const { id, endpoint, input, photos } = item;
-  const photoPaths: string[] = [];
-  for (const photo of photos) {
-    photoPaths.push(photo.mediaPath ?? (await uploadPhoto(accountId, id, photo)));
-  }
+  const { id, action, input, photos } = item;
+  const body = bodyWithPaths(item, await uploadPhotos(accountId, item));
   // The key and the body are on disk before they leave, so that a repeat after a crash is the same.
-  await changeItem(accountId, id, () => ({}));
+  await changeItem(accountId, id, ({ mayBeSent }) => ({
+    mayBeSent: mayBeSent === true || useConnection.getState().network,
+  }));
   checkStillWanted(accountId, id);
-  const body = photos.length > 0 ? { ...(input.body as object), photoPaths } : input.body;
+  const options = { idempotencyKey: id, retry: false };
   try {
-    return await deliver(endpoint, { ...input, body }, { idempotencyKey: id, retry: false });
+    return await deliver(ACTIONS[action].route, { ...input, body }, options);
   } catch (error) {
     const expired = error instanceof ApiError && 'photoPaths' in error.fields;
     if (!expired || !photos.some((photo) => photo.mediaPath)) throw error;

@@ -1,58 +1,100 @@
-import { CommonActions } from '@react-navigation/native';
-import { t } from '@/lib/i18n';
-import { navigationRef } from '@/lib/navigation';
 import { backoffMs } from '@/lib/api/attempt';
+import { refreshReads } from '@/lib/api/cache';
 import { ApiError, noAnswer } from '@/lib/api/error';
 import { reportCrash } from '@/lib/crash';
+import { isOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { ACTIONS } from './actions';
+import { isWaiting, resourceOfItem, type QueuedItem } from './schema';
 import { sendItem } from './sendItem';
-import { changeItem, removeItem, useUnsent, type Origin, type QueuedItem } from './store';
+import { changeItem, changeUnsent, removeItem, useUnsent } from './store';
 
 export type Outcome<Answer = unknown> =
   | { status: 'sent'; answer: Answer }
   | { status: 'queued' }
-  | { status: 'refused'; error: ApiError };
+  | { status: 'refused'; error: ApiError; photo?: string };
+
+/** After this many errors from a server that is otherwise there, an item stops holding up the rest. */
+const MAX_SERVER_ERRORS = 4;
 
 /** The screens that wait to hear about an item, by its id. */
 export const listeners = new Map<string, (outcome: Outcome) => void>();
 
+type ProblemHandler = (item: QueuedItem, error: ApiError) => void;
+let problemHandler: ProblemHandler | undefined;
+
+/** Hears of an item that was refused or has failed while no screen waited for it. */
+export function onProblem(handler: ProblemHandler): () => void {
+  problemHandler = handler;
+  return () => (problemHandler = undefined);
+}
+
 let sending = false;
 let failures = 0;
+const serverErrors = new Map<string, number>();
 let nextTry: ReturnType<typeof setTimeout> | undefined;
 /** The end of the server's Retry-After, which not even a reconnection cuts short. */
 let notBefore = 0;
 
-export function reopen({ name, params }: Origin): void {
-  navigationRef.dispatch(CommonActions.navigate(name, params));
-}
-
-function announceRefusal({ kind, title, origin }: QueuedItem, message: string): void {
-  const action = origin && { label: t('common.edit'), onPress: (): void => reopen(origin) };
-  showToast(t(`offline.refused.${kind}`, { title, message }), action);
+async function finish(accountId: string, item: QueuedItem, answer: unknown): Promise<void> {
+  // Retrying an earlier, failed write of the same thing would undo this one.
+  await changeUnsent(accountId, ({ queue }) => {
+    const place = queue.findIndex(({ id }) => id === item.id);
+    const outdated = (other: QueuedItem, index: number): boolean =>
+      index < place &&
+      other.failure !== undefined &&
+      resourceOfItem(other) === resourceOfItem(item);
+    return { queue: queue.filter((other, index) => index !== place && !outdated(other, index)) };
+  });
+  listeners.get(item.id)?.({ status: 'sent', answer });
 }
 
 async function refuse(accountId: string, item: QueuedItem, error: ApiError): Promise<void> {
   const { message, fields } = error;
+  // Photos go in order, so the first without a path is the one that was refused.
+  const latest = useUnsent.getState().queue.find(({ id }) => id === item.id);
+  const photo = latest?.photos.find(({ mediaPath }) => !mediaPath)?.name;
   const listener = listeners.get(item.id);
   listeners.delete(item.id);
   if (listener && !item.draft) await removeItem(accountId, item.id);
-  else await changeItem(accountId, item.id, () => ({ refusal: { message, fields } }));
-  if (listener) listener({ status: 'refused', error });
-  else announceRefusal(item, message);
+  else await changeItem(accountId, item.id, () => ({ refusal: { message, fields, photo } }));
+  if (listener) listener({ status: 'refused', error, photo });
+  else problemHandler?.(item, error);
+}
+
+/** Marks the item as failed once the server has erred on it often enough. Says whether it did. */
+async function giveUp(accountId: string, item: QueuedItem, error: ApiError): Promise<boolean> {
+  const count = (serverErrors.get(item.id) ?? 0) + 1;
+  serverErrors.set(item.id, count);
+  if (count < MAX_SERVER_ERRORS) return false;
+  serverErrors.delete(item.id);
+  await changeItem(accountId, item.id, () => ({ failure: error.message }));
+  problemHandler?.(item, error);
+  return true;
+}
+
+/** The server keeps keys of successes only: it has this item from days ago, or from another tab. */
+function arrivedEarlier({ code, fields }: ApiError): boolean {
+  return code === 'already_done' || 'idempotencyKey' in fields;
 }
 
 async function settle(accountId: string, item: QueuedItem): Promise<void> {
+  // A gateway's errors during an outage say nothing about the item.
+  const serverWasThere = isOnline();
   try {
-    const answer = await sendItem(accountId, item);
-    await removeItem(accountId, item.id);
-    listeners.get(item.id)?.({ status: 'sent', answer });
+    await finish(accountId, item, await sendItem(accountId, item));
   } catch (error) {
-    if (!(error instanceof ApiError) || error.temporary) throw error;
+    if (!(error instanceof ApiError)) throw error;
+    const itsFault = error.status >= 500 && serverWasThere;
+    if (itsFault && (await giveUp(accountId, item, error))) return;
+    if (error.temporary) throw error;
     // After a 401 the item stays on disk for its account.
     if (error.status === 401) return;
-    // The server keeps keys of successes only: another tab sent this item, with uploads of its own.
-    if ('idempotencyKey' in error.fields) await removeItem(accountId, item.id);
+    // The server knows something that the screen does not.
+    if ([404, 409].includes(error.status)) void refreshReads();
+    const alreadyDeleted = error.status === 404 && ACTIONS[item.action].route.method === 'DELETE';
+    if (alreadyDeleted) await finish(accountId, item, {});
+    else if (arrivedEarlier(error)) await removeItem(accountId, item.id);
     else await refuse(accountId, item, error);
   }
 }
@@ -73,7 +115,7 @@ async function drain(): Promise<void> {
   try {
     for (;;) {
       const { accountId, queue } = useUnsent.getState();
-      const item = queue.find(({ refusal }) => !refusal);
+      const item = queue.find(isWaiting);
       if (!item || !accountId || accountId !== useSession.getState().me?.id) break;
       await settle(accountId, item);
       failures = 0;
@@ -97,8 +139,17 @@ export function sendQueue(): void {
   void drain();
 }
 
+export function retryItem(accountId: string, id: string): void {
+  changeItem(accountId, id, () => ({ failure: undefined })).then(sendQueue, reportCrash);
+}
+
+export function discardItem(accountId: string, id: string): void {
+  removeItem(accountId, id).then(sendQueue, reportCrash);
+}
+
 export function stopSending(): void {
   clearTimeout(nextTry);
   failures = 0;
   notBefore = 0;
+  serverErrors.clear();
 }

@@ -1,60 +1,9 @@
-import type { PointKind } from '@food/core';
 import { create } from 'zustand';
-import type { Endpoint } from '@/lib/api/attempt';
-import type { Input } from '@/lib/api/client';
 import { reportCrash } from '@/lib/crash';
 import { readJson, saveJson } from '@/lib/storage/json';
 import { dropPhotos, openPhotos } from '@/lib/storage/photos';
-
-export type QueuedKind = Extract<PointKind, 'post' | 'review' | 'rating'>;
-
-export interface Refusal {
-  message: string;
-  fields: Record<string, string>;
-}
-
-/** Where a draft was written, so that the diner can be led back to it. */
-export interface Origin {
-  name: string;
-  params?: object;
-}
-
-export interface SavedDraft {
-  value: object;
-  /** Names in durable storage. */
-  photos: string[];
-  refusal?: Refusal;
-  /** Set on a draft that came back from the queue. */
-  returned?: Pick<QueuedItem, 'kind' | 'title' | 'origin'>;
-}
-
-export interface QueuedPhoto {
-  name: string;
-  uploadId?: string;
-  mediaPath?: string;
-}
-
-export interface QueuedItem {
-  /** Also its idempotency key. */
-  id: string;
-  kind: QueuedKind;
-  title: string;
-  earns: boolean;
-  endpoint: Endpoint;
-  input: Input;
-  photos: QueuedPhoto[];
-  /** The draft that it was, and becomes again if it is refused. */
-  draft?: { key: string; value: object };
-  origin?: Origin;
-  /** A refused item stays, unsent, while it has no empty draft to return to. */
-  refusal?: Refusal;
-}
-
-/** Saved as one value, so that an item is never both a draft and queued, or neither. */
-interface Unsent {
-  drafts: Record<string, SavedDraft>;
-  queue: QueuedItem[];
-}
+import { migrate } from './migrate';
+import { VERSION, type QueuedItem, type Unsent } from './schema';
 
 interface UnsentState extends Unsent {
   accountId: string | null;
@@ -67,6 +16,19 @@ const NOTHING: UnsentState = { accountId: null, drafts: {}, queue: [], progress:
 export const useUnsent = create<UnsentState>(() => NOTHING);
 
 const storageKey = (accountId: string): string => `unsent.${accountId}`;
+const setAsideKey = (accountId: string): string => `unsent.${accountId}.unreadable`;
+
+/** What cannot be read, as after going back to an older app, is kept aside and never written over. */
+async function readUnsent(accountId: string): Promise<Unsent> {
+  const stored = await readJson<object>(storageKey(accountId));
+  try {
+    if (stored) return migrate(stored);
+  } catch (error) {
+    reportCrash(error);
+    await saveJson(setAsideKey(accountId), stored);
+  }
+  return { drafts: {}, queue: [] };
+}
 
 function photoNames({ drafts, queue }: Unsent): string[] {
   return [
@@ -83,12 +45,10 @@ function dropUnused(accountId: string, names: string[], unsent: Unsent): void {
 
 export async function openUnsent(accountId: string): Promise<void> {
   if (useUnsent.getState().accountId === accountId) return;
-  const [saved, names] = await Promise.all([
-    readJson<Unsent>(storageKey(accountId)),
-    openPhotos(accountId),
-  ]);
+  const [saved, names] = await Promise.all([readUnsent(accountId), openPhotos(accountId)]);
+  const setAside = await readJson(setAsideKey(accountId));
   useUnsent.setState({ ...NOTHING, ...saved, accountId });
-  dropUnused(accountId, names, useUnsent.getState());
+  if (!setAside) dropUnused(accountId, names, saved);
 }
 
 /** Takes over what another browser tab saved, so that the next save here does not undo it. */
@@ -96,10 +56,8 @@ export async function rereadUnsent(changedKey: string): Promise<void> {
   const { accountId } = useUnsent.getState();
   if (!accountId || changedKey !== storageKey(accountId)) return;
   await openPhotos(accountId);
-  const saved = await readJson<Unsent>(changedKey);
-  if (useUnsent.getState().accountId === accountId) {
-    useUnsent.setState({ drafts: {}, queue: [], ...saved });
-  }
+  const saved = await readUnsent(accountId);
+  if (useUnsent.getState().accountId === accountId) useUnsent.setState(saved);
 }
 
 export function closeUnsent(): void {
@@ -108,18 +66,19 @@ export function closeUnsent(): void {
 
 export async function eraseUnsent(accountId: string): Promise<void> {
   await saveJson(storageKey(accountId), null);
+  await saveJson(setAsideKey(accountId), null);
   await dropPhotos(accountId, await openPhotos(accountId));
 }
 
 function returnRefused(unsent: Unsent): Unsent {
   const drafts = { ...unsent.drafts };
-  const queue = unsent.queue.filter(({ draft, photos, refusal, kind, title, origin }) => {
+  const queue = unsent.queue.filter(({ draft, photos, refusal, action, title, about }) => {
     if (!refusal || !draft || drafts[draft.key]) return true;
     drafts[draft.key] = {
       value: draft.value,
       photos: photos.map(({ name }) => name),
       refusal,
-      returned: { kind, title, origin },
+      returned: { action, title, about },
     };
     return false;
   });
@@ -135,7 +94,7 @@ export async function changeUnsent(
   if (before.accountId !== accountId) return;
   const after = returnRefused({ ...before, ...change(before) });
   useUnsent.setState(after);
-  await saveJson(storageKey(accountId), after);
+  await saveJson(storageKey(accountId), { version: VERSION, ...after });
   dropUnused(accountId, photoNames(before), after);
 }
 

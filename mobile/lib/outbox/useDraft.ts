@@ -1,20 +1,25 @@
-import type { Answer, Route } from '@food/core';
-import { t } from '@/lib/i18n';
-import { NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useRef, useState } from 'react';
+import type { Answer, Sent } from '@food/core';
+import { useRef, useState } from 'react';
 import type { Input } from '@/lib/api/client';
 import type { LocalFile } from '@/lib/api/upload';
 import { reportCrash } from '@/lib/crash';
+import { t } from '@/lib/i18n';
 import { keepPhoto, keptPhotoUri } from '@/lib/storage/photos';
 import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
-import { enqueue, type Publishable, type PublishOptions } from './publish';
+import type { QueuedRoute } from './actions';
+import { enqueue, type PublishOptions } from './publish';
+import type { Refusal, SavedDraft } from './schema';
 import type { Outcome } from './sender';
-import { changeUnsent, useUnsent, withoutDraft, type Refusal, type SavedDraft } from './store';
+import { changeUnsent, useUnsent, withoutDraft } from './store';
 
 export interface Draft<Value> {
   value: Value;
   photos: LocalFile[];
+  /** One for each of `photos`, to put in any `photoPaths` of the body. */
+  photoNames: string[];
+  /** The index of the photo that the server would not take. */
+  refusedPhoto: number | undefined;
   /** Something has been entered, now or earlier. */
   exists: boolean;
   /** Why the last try to publish it failed. */
@@ -23,11 +28,11 @@ export interface Draft<Value> {
   update: (change: Partial<Value>) => void;
   setPhotos: (photos: LocalFile[]) => Promise<void>;
   discard: () => void;
-  /** Files it under another key, unless that key has a draft already. */
-  moveTo: (otherKey: string) => void;
-  publish: <R extends Route>(
+  /** Takes over the draft of another key, unless there is one here already. */
+  takeFrom: (otherKey: string) => void;
+  publish: <R extends QueuedRoute>(
     route: R,
-    input: Publishable<R>,
+    input: Sent<R>,
     options: PublishOptions,
   ) => Promise<Outcome<Answer<R>>>;
 }
@@ -37,18 +42,21 @@ function warnNotSaved(error: unknown): void {
   showToast(t('offline.errors.notSaved'));
 }
 
+export function discardDraft(accountId: string, key: string): void {
+  changeUnsent(accountId, (unsent) => ({ drafts: withoutDraft(unsent, key) })).catch(warnNotSaved);
+}
+
 /** Editing a field answers what was said about it. */
 function afterEditing(fields: string[], refusal: Refusal | undefined): Refusal | undefined {
   const left = Object.entries(refusal?.fields ?? {}).filter(
-    ([field]) => !fields.some((edited) => field === edited || field === `${edited}Id`),
+    ([field]) => !fields.some((edited) => [edited, `${edited}Id`, `${edited}Name`].includes(field)),
   );
-  return left[0] && { message: left[0][1], fields: Object.fromEntries(left) };
+  return left[0] && { ...refusal, message: left[0][1], fields: Object.fromEntries(left) };
 }
 
 /** A form's content, saved for this account with every change. */
 export function useDraft<Value extends object>(key: string, blank: Value): Draft<Value> {
   const accountId = useMe().id;
-  const screen = useContext(NavigationRouteContext);
   const saved = useUnsent((unsent) => unsent.drafts[key]);
   // Publishing moves the draft to the queue, and the form goes on showing it while it waits.
   const [leaving, setLeaving] = useState<SavedDraft | null>(null);
@@ -56,7 +64,7 @@ export function useDraft<Value extends object>(key: string, blank: Value): Draft
   const shown = leaving ?? saved;
 
   const current = (): SavedDraft =>
-    useUnsent.getState().drafts[key] ?? { value: blank, photos: [] };
+    useUnsent.getState().drafts[key] ?? { value: { ...blank } as SavedDraft['value'], photos: [] };
   const save = (change: Partial<SavedDraft>): Promise<void> =>
     changeUnsent(accountId, ({ drafts }) => ({
       drafts: { ...drafts, [key]: { ...current(), ...change } },
@@ -68,28 +76,36 @@ export function useDraft<Value extends object>(key: string, blank: Value): Draft
       current().photos.find((name) => keptPhotoUri(accountId, name) === uri) ??
       keepPhoto(accountId, uri);
     await Promise.all(photos.map(nameOf)).then(
-      (names) => save({ photos: names, refusal: afterEditing(['photoPaths'], current().refusal) }),
+      (names) =>
+        save({ photos: names, refusal: afterEditing(['photoPaths', 'file'], current().refusal) }),
       warnNotSaved,
     );
   };
 
-  const send = async (route: Route, input: Input, options: PublishOptions): Promise<Outcome> => {
+  const send = async (
+    route: QueuedRoute,
+    input: Input,
+    options: PublishOptions,
+  ): Promise<Outcome> => {
     const draft = { ...current(), refusal: undefined };
     setLeaving(draft);
-    const origin = screen && { name: screen.name, params: screen.params };
-    const outcome = await enqueue(route, input, options, { ...draft, key, origin });
+    const outcome = await enqueue(route, input, options, { ...draft, key });
     if (outcome.status === 'refused') {
       const { message, fields } = outcome.error;
-      await save({ refusal: { message, fields } });
+      await save({ refusal: { message, fields, photo: outcome.photo } });
     }
     underWay.current = null;
     setLeaving(null);
     return outcome;
   };
 
+  const photoNames = shown?.photos ?? [];
+  const refusedPhoto = photoNames.findIndex((name) => name === shown?.refusal?.photo);
   return {
     value: { ...blank, ...shown?.value },
-    photos: (shown?.photos ?? []).map((name) => ({ uri: keptPhotoUri(accountId, name) })),
+    photos: photoNames.map((name) => ({ uri: keptPhotoUri(accountId, name) })),
+    photoNames,
+    refusedPhoto: refusedPhoto < 0 ? undefined : refusedPhoto,
     exists: shown !== undefined,
     refusal: shown?.refusal ?? null,
     publishing: leaving !== null,
@@ -102,17 +118,13 @@ export function useDraft<Value extends object>(key: string, blank: Value): Draft
       });
     },
     setPhotos,
-    discard: () => {
-      changeUnsent(accountId, (unsent) => ({ drafts: withoutDraft(unsent, key) })).catch(
-        warnNotSaved,
-      );
-    },
-    moveTo: (otherKey) => {
+    discard: () => discardDraft(accountId, key),
+    takeFrom: (otherKey) => {
       changeUnsent(accountId, (unsent) => {
-        const moving = unsent.drafts[key];
-        if (!moving || unsent.drafts[otherKey]) return {};
+        const moving = unsent.drafts[otherKey];
+        if (!moving || unsent.drafts[key]) return {};
         const moved = { value: moving.value, photos: moving.photos };
-        return { drafts: { ...withoutDraft(unsent, key), [otherKey]: moved } };
+        return { drafts: { ...withoutDraft(unsent, otherKey), [key]: moved } };
       }).catch(warnNotSaved);
     },
     publish: (route, input, options) => {

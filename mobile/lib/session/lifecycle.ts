@@ -2,12 +2,14 @@ import { focusManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import { reportCrash } from '@/lib/crash';
-import { sendQueue, stopSending } from '@/lib/outbox/sender';
+import { announceProblem } from '@/lib/outbox/announce';
+import { onProblem, sendQueue, stopSending } from '@/lib/outbox/sender';
 import { rereadUnsent } from '@/lib/outbox/store';
 import { onSavedElsewhere } from '@/lib/storage/otherTabs';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { followSession, restoreSession } from './account';
+import { announceTier } from './announceTier';
 import { refreshStaleReads } from '@/lib/api/cache';
 import { keepCacheSaved } from '@/lib/api/savedCache';
 
@@ -29,9 +31,11 @@ export function startDataLayer(): () => void {
     () => network.remove(),
     () => appState.remove(),
     stopSending,
+    onProblem(announceProblem),
     onSavedElsewhere((key) => void rereadUnsent(key).catch(reportCrash)),
     keepCacheSaved(reportCrash),
     useSession.subscribe(followSession),
+    useSession.subscribe(announceTier),
     useSession.subscribe((now, before) => {
       if (now.me && (!before.me || now.token !== before.token)) sendQueue();
     }),

@@ -3,6 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { AppState } from 'react-native';
+import { ApiError } from '@/lib/api';
+import * as upload from '@/lib/api/upload';
 import {
   askToSignOut,
   forgetAccount,
@@ -11,10 +13,11 @@ import {
   useSignOutQuestion,
 } from '@/lib/session/account';
 import { publish, useDraft, usePending, usePendingPoints } from '@/lib/outbox';
-import { closeUnsent } from '@/lib/outbox/store';
-import { useSession } from '@/stores/session';
+import { closeUnsent, useUnsent } from '@/lib/outbox/store';
+import { updateMe, useSession } from '@/stores/session';
 import { fakeServer, NO_ANSWER, refusal, setConnected, signInAs } from '@/test/api';
 import { pickedPhoto, toast, VENUE_ID } from './support';
+import storedByVersion1 from './unsent-v1.json';
 
 const params = { id: VENUE_ID };
 const TEXT = 'The broth was worth the queue outside.';
@@ -29,9 +32,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 const rate = (stars, id = VENUE_ID) =>
-  act(() =>
-    publish(api.rateVenue, { params: { id }, body: { stars } }, { kind: 'rating', title: 'Tasca' }),
-  );
+  act(() => publish(api.rateVenue, { params: { id }, body: { stars } }, { title: 'Tasca' }));
 const sentStars = () => server.requests(api.rateVenue).map(({ body }) => body.stars);
 const openDraft = () => renderHook(() => useDraft('review', { text: '' })).result;
 const pending = () => renderHook(() => usePending()).result;
@@ -39,9 +40,7 @@ const pending = () => renderHook(() => usePending()).result;
 function review(draft, text = TEXT) {
   act(() => draft.current.update({ text }));
   const input = { params, body: { stars: 4, text } };
-  return act(() =>
-    draft.current.publish(api.reviewVenue, input, { kind: 'review', title: 'Tasca' }),
-  );
+  return act(() => draft.current.publish(api.reviewVenue, input, { title: 'Tasca' }));
 }
 
 async function killAndReopen() {
@@ -62,7 +61,7 @@ test('a double tap publishes once', async () => {
     draft.current.publish(
       api.reviewVenue,
       { params, body: { stars: 4, text: TEXT } },
-      { kind: 'review', title: 'Tasca' },
+      { title: 'Tasca' },
     );
   await act(() => Promise.all([tap(), tap()]));
   expect(server.requests(api.reviewVenue)).toHaveLength(1);
@@ -102,6 +101,133 @@ test('a failing item is tried again with its key: after a backoff, and on coming
   expect(pending().current).toEqual([]);
   const keys = server.requests(api.rateVenue).map(({ headers }) => headers['Idempotency-Key']);
   expect(new Set(keys).size).toBe(1);
+});
+
+describe('an item that keeps answering 500', () => {
+  let items;
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    server.on(api.rateVenue, ({ body }) => (body.stars === 1 ? refusal(500) : {}));
+    items = pending();
+    await rate(1);
+  });
+  const wait = () => act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  test('is marked as failed, lets later items pass, and is retried with its key', async () => {
+    await rate(2, 'another-venue');
+    await wait();
+    expect(sentStars()).toEqual([1, 1, 1, 1, 2]);
+    await killAndReopen();
+    expect(items.current).toMatchObject([{ state: 'failed', problem: 'Refused.' }]);
+    server.on(api.rateVenue, {});
+    act(() => items.current[0].retry());
+    await wait();
+    const [first, ...rest] = server.requests(api.rateVenue);
+    expect(rest.at(-1).headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
+    expect(items.current).toEqual([]);
+  });
+
+  test('goes when a later write of the same thing arrives, which its retry would undo', async () => {
+    await wait();
+    await rate(5);
+    expect(items.current).toEqual([]);
+  });
+});
+
+test('an outage behind a gateway fails no item', async () => {
+  jest.useFakeTimers();
+  server.refuse(api.rateVenue, 503);
+  await rate(5);
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+  expect(pending().current).toMatchObject([{ state: 'waiting' }]);
+});
+
+test("the day's limit of new dishes is a refusal, and holds nothing up", async () => {
+  server.refuse(api.reviewVenue, 429, { code: 'dish_limit' });
+  expect(await review(openDraft())).toMatchObject({ status: 'refused' });
+});
+
+test('a deletion says what it is, and has succeeded if the review is gone already', async () => {
+  const remove = () => act(() => publish(api.deleteReview, { params }, { title: 'Tasca' }));
+  server.refuse(api.deleteReview, 404);
+  expect(await remove()).toMatchObject({ status: 'sent' });
+  setConnected(false);
+  await remove();
+  expect(toast()).toMatch(/^Your review will be deleted/);
+});
+
+test('a higher tier is announced, and a lower one is not', () => {
+  const reach = (tier) => act(() => updateMe({ ...useSession.getState().me, tier }));
+  reach('gold');
+  reach('silver');
+  expect(toast()).toBe("You've reached Gold.");
+});
+
+describe('what another version stored', () => {
+  const folder = () => new Directory(Paths.document, 'unsent', 'id-of-ana');
+  const photos = () =>
+    folder()
+      .list()
+      .map(({ name }) => name);
+  async function reopenWith(stored) {
+    setConnected(false);
+    folder().create({ intermediates: true, idempotent: true });
+    for (const name of ['draft.jpg', 'queued.jpg']) new File(folder(), name).create();
+    await AsyncStorage.setItem('unsent.id-of-ana', JSON.stringify(stored));
+    await killAndReopen();
+  }
+  afterEach(() => folder().delete());
+
+  test('version 1 opens whole, and is sent in order under the same keys', async () => {
+    await reopenWith(storedByVersion1);
+    expect(photos()).toEqual(['draft.jpg', 'queued.jpg']);
+    const { post, 'review:dish-2': halfWritten } = storedByVersion1.drafts;
+    expect(useUnsent.getState().drafts).toEqual({
+      post: { ...post, returned: { action: 'createPost', title: 'Tasca' } },
+      'review:dish-2': {
+        ...halfWritten,
+        value: { ...halfWritten.value, replaces: null },
+        returned: {
+          action: 'reviewDish',
+          title: 'Caldo',
+          about: halfWritten.returned.origin.params,
+        },
+      },
+    });
+    expect(renderHook(usePendingPoints).result.current).toBe(30);
+
+    const sent = [];
+    const routes = 'createPost reviewDish reviewVenue rateVenue unrateDish deleteReview'.split(' ');
+    for (const name of routes) {
+      server.on(api[name], ({ headers, params: { id }, body }) => {
+        sent.push([headers['Idempotency-Key'], name, id, body]);
+        return {};
+      });
+    }
+    setConnected(true);
+    await waitFor(() => expect(useUnsent.getState().queue).toMatchObject([{ id: 'key-7' }]));
+    const bodies = storedByVersion1.queue.map(({ input }) => input.body);
+    expect(sent).toEqual([
+      ['key-1', 'createPost', undefined, { ...bodies[0], photoPaths: ['ab/cd'] }],
+      ['key-2', 'reviewDish', 'dish-1', { ...bodies[1], replaces: null }],
+      ['key-3', 'reviewVenue', 'venue-1', bodies[2]],
+      ['key-4', 'rateVenue', 'venue-2', { stars: 5 }],
+      ['key-5', 'unrateDish', 'dish-3', undefined],
+      ['key-6', 'deleteReview', 'review-1', undefined],
+    ]);
+    const saved = await AsyncStorage.getItem('unsent.id-of-ana');
+    expect(JSON.parse(saved).version).toBe(2);
+    expect(saved).not.toMatch(/:id|WriteReview|Compose/);
+  });
+
+  test('a later version is set aside with its photos, and not written over', async () => {
+    const later = { version: 99, meals: ['Not for this version to read'] };
+    await reopenWith(later);
+    await rate(4);
+    await killAndReopen();
+    expect(JSON.parse(await AsyncStorage.getItem('unsent.id-of-ana.unreadable'))).toEqual(later);
+    expect(photos()).toHaveLength(2);
+  });
 });
 
 test('Retry-After holds the queue, even across a reconnection', async () => {
@@ -152,7 +278,7 @@ test('a draft moves to another key, but never over a draft that is there', () =>
   const other = renderHook(() => useDraft('other', { text: '' })).result;
   for (const text of ['First', 'Second']) {
     act(() => draft.current.update({ text }));
-    act(() => draft.current.moveTo('other'));
+    act(() => other.current.takeFrom('review'));
   }
   expect([other.current.value.text, draft.current.value.text]).toEqual(['First', 'Second']);
 });
@@ -165,8 +291,11 @@ test('what breaks the rules is refused offline too, and never queued', async () 
   expect(pending().current).toEqual([]);
 });
 
-test('an item whose key the server knows has been sent, and does not return as a draft', async () => {
-  server.refuse(api.reviewVenue, 422, { fields: { idempotencyKey: 'Used.' } });
+test.each([
+  [422, { fields: { idempotencyKey: 'Used.' } }],
+  [409, { code: 'already_done' }],
+])('an item whose key the server knows (%i) does not return as a draft', async (status, error) => {
+  server.refuse(api.reviewVenue, status, error);
   const draft = openDraft();
   await review(draft);
   expect([draft.current.exists, pending().current]).toEqual([false, []]);
@@ -232,6 +361,25 @@ describe('a draft with photos', () => {
     expect(draft.current.photos[0].uri).toContain('/moved/');
     expect(contents(draft)).toEqual(['one', 'two']);
     document.mockRestore();
+  });
+
+  test('stays in sight as a refused post, with the photo that was refused', async () => {
+    const items = pending();
+    const [first] = draft.current.photoNames;
+    const body = { venueId: VENUE_ID, photoPaths: draft.current.photoNames };
+    const uploads = jest.spyOn(upload, 'uploadFile').mockImplementation(async ({ uri }) => {
+      if (uri.endsWith(first)) return 'ab/cd';
+      throw new ApiError(422, {
+        code: 'invalid',
+        message: 'Damaged.',
+        fields: { file: 'Damaged.' },
+      });
+    });
+    await act(() => draft.current.publish(api.createPost, { body }, { title: 'Tasca' }));
+    uploads.mockRestore();
+    await killAndReopen();
+    expect(items.current).toMatchObject([{ kind: 'post', state: 'refused', problem: 'Damaged.' }]);
+    expect(draft.current.refusedPhoto).toBe(1);
   });
 
   test('deletes the copy of a photo that is taken out', async () => {

@@ -140,8 +140,8 @@ describe("one's own profile", () => {
   test('shows a queued post, and its points as pending', async () => {
     await openDiner({ handle: 'ana' });
     setConnected(false);
-    const queued = { id: 'queued', kind: 'post', title: 'Alba', earns: true };
-    const sending = { endpoint: api.createPost, input: {}, photos: [{ name: 'lunch.jpg' }] };
+    const queued = { id: 'queued', action: 'createPost', title: 'Alba', earns: ['post'] };
+    const sending = { input: {}, photos: [{ name: 'lunch.jpg' }] };
     act(() => useUnsent.setState({ queue: [{ ...queued, ...sending }] }));
     expect(await screen.findByLabelText('Post at Alba, pending')).toBeTruthy();
     expect(screen.getByText(/\+10 pending/)).toBeTruthy();

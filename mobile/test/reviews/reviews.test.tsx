@@ -1,11 +1,15 @@
 import { api } from '@food/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import PointsScreen from '@/app/reviews/PointsScreen';
+import ReviewsScreen from '@/app/reviews/ReviewsScreen';
 import WriteReviewScreen from '@/app/reviews/WriteReviewScreen';
 import { RateSheet } from '@/components/reviews/RateSheet';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
+import { useRead } from '@/lib/api';
+import { queryClient, viewerOf } from '@/lib/api/cache';
 import { publish } from '@/lib/outbox';
-import { fakeServer, NO_ANSWER, refusal, signInAs, TestApi } from '@/test/api';
+import { useUnsent } from '@/lib/outbox/store';
+import { fakeServer, NO_ANSWER, refusal, setConnected, signInAs, TestApi } from '@/test/api';
 import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
@@ -35,6 +39,7 @@ const summary = (changes) => ({
   starCounts: [0, 0, 1, 1, 2],
   reviewCount: 1,
   alike: { avgRating: 4.8, ratingCount: 3 },
+  dishes: { avgRating: null, ratingCount: 0 },
   reviewedDishes: [],
   myRating: null,
   myReview: null,
@@ -54,6 +59,7 @@ const review = (changes) => ({
   ownerReply: null,
   edited: false,
   hidden: false,
+  removed: false,
   createdAt: new Date().toISOString(),
   ...changes,
 });
@@ -156,6 +162,7 @@ describe('Write Review', () => {
       stars: 4,
       text: TEXT,
       tasteTags: null,
+      replaces: null,
     });
   });
 
@@ -179,7 +186,7 @@ describe('Write Review', () => {
     expect(await screen.findByText(message)).toBeVisible();
     fireEvent.press(screen.getByRole('radio', { name: 'The place' }));
     expect(await screen.findByText('Review Red Lantern')).toBeVisible();
-    expect(screen.getByLabelText('Your review')).toHaveDisplayValue(TEXT);
+    expect(await screen.findByLabelText('Your review')).toHaveDisplayValue(TEXT);
     expect(screen.queryByText(message)).toBeNull();
   });
 
@@ -191,6 +198,233 @@ describe('Write Review', () => {
   });
 });
 
+describe('an earlier review', () => {
+  const TAGS = { spicy: 5, sweet: 0, savory: 4, sour: 1, richness: 3, adventurous: 2 };
+  const TYPED = 'Something new that I typed just now.';
+  const ON_DISH = { venueId: VENUE.id, dishId: DISH.id };
+  const mine = (changes) =>
+    review({ author: me, dish: DISH, stars: 1, tasteTags: TAGS, ...changes });
+  const reviewed = (changes) => summary({ dish: DISH, myRating: 1, myReview: mine(), ...changes });
+  const field = () => screen.findByLabelText('Your review');
+  const type = async (text) => {
+    const input = await field();
+    await act(async () => fireEvent.changeText(input, text));
+  };
+  const lastSent = () => server.requests(api.reviewDish).at(-1)?.body;
+  const openPicker = async () =>
+    fireEvent.press(await screen.findByRole('radio', { name: 'A dish' }));
+
+  beforeEach(() => {
+    server.on(api.reviewDish, { ...mine(), earned: null, matchBefore: 60 });
+    server.on(api.venueReviewSummary, summary());
+    server.on(api.dishReviewSummary, reviewed());
+    server.on(api.getVenue, { ...VENUE, dishes: [{ ...DISH, photoPath: null }] });
+  });
+
+  test('fills the form from the list that led to it while the summary fails', async () => {
+    queryClient.setQueryData([viewerOf(), api.dinerReviews.path, {}, 'one'], { items: [mine()] });
+    server.on(api.dishReviewSummary, NO_ANSWER);
+    draw(<WriteReviewScreen />, { ...ON_DISH, reviewId: 'review-1' });
+    expect(await field()).toHaveDisplayValue(TEXT);
+    expect(screen.queryByText(/^Earns/)).toBeNull();
+    await type(TYPED);
+    await press('Save changes');
+    const replaces = { text: TEXT, tasteTags: TAGS };
+    await waitFor(() =>
+      expect(lastSent()).toEqual({ stars: 1, text: TYPED, tasteTags: TAGS, replaces }),
+    );
+  });
+
+  test('is never edited through a blank form', async () => {
+    setConnected(false);
+    draw(<WriteReviewScreen />, { ...ON_DISH, reviewId: 'review-1' });
+    expect(await screen.findByText('Retry')).toBeVisible();
+    expect(screen.queryByLabelText('Your review')).toBeNull();
+  });
+
+  test('that was unknown offline is shown before the draft replaces it, and keeps its tags', async () => {
+    setConnected(false);
+    const first = draw(<WriteReviewScreen />, ON_DISH);
+    await type(TYPED);
+    expect(screen.getByText(/can't check whether/)).toBeVisible();
+    fireEvent.press(star(3));
+    await press('Publish review');
+    await waitFor(() => expect(first.visited()).toEqual({ name: 'Before' }));
+    server.refuse(api.reviewDish, 409, { code: 'review_changed' });
+    setConnected(true);
+    await waitFor(() => expect(useUnsent.getState().queue).toEqual([]));
+    expect(lastSent().replaces).toBeNull();
+
+    draw(<WriteReviewScreen />, ON_DISH);
+    expect(await screen.findByText(TEXT)).toBeVisible();
+    expect(await field()).toHaveDisplayValue(TYPED);
+    expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+    await press('Replace it with my draft');
+    await press('Save changes');
+    const replaces = { text: TEXT, tasteTags: TAGS };
+    await waitFor(() =>
+      expect(lastSent()).toEqual({ stars: 3, text: TYPED, tasteTags: TAGS, replaces }),
+    );
+  });
+
+  test('opens when its dish is chosen, and what was typed stays with the place', async () => {
+    draw(<WriteReviewScreen />, { venueId: VENUE.id });
+    await type(TYPED);
+    await openPicker();
+    fireEvent.press(await screen.findByText(DISH.name));
+    await screen.findByText('Save changes');
+    expect(await field()).toHaveDisplayValue(TEXT);
+    fireEvent.press(screen.getByRole('radio', { name: 'The place' }));
+    await screen.findByText('Review Red Lantern');
+    expect(await field()).toHaveDisplayValue(TYPED);
+  });
+
+  test('takes the stars of a later rating over those of an abandoned edit', async () => {
+    draw(<WriteReviewScreen />, ON_DISH);
+    await type(TYPED);
+    screen.unmount();
+    server.on(api.rateDish, {});
+    server.on(api.dishReviewSummary, reviewed({ myRating: 5, myReview: mine({ stars: 5 }) }));
+    await publish(api.rateDish, { params: { id: DISH.id }, body: { stars: 5 } }, { title: '' });
+    draw(<WriteReviewScreen />, ON_DISH);
+    await waitFor(() => expect(star(5)).toBeChecked());
+    expect(await field()).toHaveDisplayValue(TYPED);
+    fireEvent.press(star(2));
+    expect(star(2)).toBeChecked();
+  });
+
+  test('takes an abandoned edit with it when it is deleted', async () => {
+    draw(<WriteReviewScreen />, ON_DISH);
+    await type(TYPED);
+    screen.unmount();
+    server.on(api.deleteReview, {});
+    server.on(api.dishReviews, { items: [], nextCursor: null });
+    draw(<ReviewsSection target={ON_DISH} />);
+    fireEvent.press(await screen.findByText('Delete'));
+    fireEvent.press(await screen.findByText('Delete review'));
+    await waitFor(() => expect(useUnsent.getState().drafts).toEqual({}));
+  });
+
+  test('that a moderator removed says so, and has no form', async () => {
+    server.on(api.dishReviewSummary, reviewed({ myReview: mine({ hidden: true, removed: true }) }));
+    draw(<WriteReviewScreen />, ON_DISH);
+    expect(await screen.findByText('A moderator removed your review')).toBeVisible();
+  });
+
+  test('that is queued counts as the rating, and a rating after it earns nothing', async () => {
+    setConnected(false);
+    const input = { params: { id: VENUE.id }, body: { stars: 4, text: TEXT } };
+    await publish(api.reviewVenue, input, { title: VENUE.name });
+    draw(<RateSheet visible onClose={() => {}} target={{ venueId: VENUE.id, name: VENUE.name }} />);
+    await waitFor(() => expect(star(4)).toBeChecked());
+    await act(async () => fireEvent.press(star(5)));
+    expect(useUnsent.getState().queue.map(({ earns }) => earns)).toEqual([['review'], []]);
+  });
+
+  describe('the dish picker', () => {
+    async function search(name) {
+      draw(<WriteReviewScreen />, { venueId: VENUE.id });
+      await type(TYPED);
+      await openPicker();
+      const input = await screen.findByLabelText('Dish name');
+      fireEvent.changeText(input, name);
+      return input;
+    }
+
+    test("takes the dish on offer for the keyboard's Done", async () => {
+      server.on(api.dishReviewSummary, summary({ dish: DISH }));
+      const input = await search('map');
+      await screen.findByText(DISH.name);
+      fireEvent(input, 'submitEditing');
+      await screen.findByText('Review Mapo tofu');
+      expect(await field()).toHaveDisplayValue(TYPED);
+      expect(server.requests(api.addDish)).toEqual([]);
+    });
+
+    test('takes a new dish offline, which is sent with its review', async () => {
+      setConnected(false);
+      await search('Dan dan');
+      await screen.findByText(/Type the name/);
+      await press('Add “Dan dan”');
+      await screen.findByText('Review Dan dan');
+      fireEvent.press(star(4));
+      await press('Publish review');
+      server.on(api.reviewVenue, {});
+      setConnected(true);
+      await waitFor(() =>
+        expect(server.requests(api.reviewVenue)).toMatchObject([
+          { body: { dishName: 'Dan dan', text: TYPED, stars: 4, replaces: null } },
+        ]),
+      );
+      expect(server.requests(api.addDish)).toEqual([]);
+    });
+  });
+});
+
+describe("a place's stars and its dishes'", () => {
+  const dishes = { avgRating: 4.5, ratingCount: 8 };
+  const lastQuery = () => server.requests(api.venueReviews).at(-1).query;
+  beforeEach(() => server.on(api.venueReviews, { items: [review()], nextCursor: null }));
+
+  test('a place with only dish reviews shows the stars of its dishes', async () => {
+    server.on(api.venueReviewSummary, summary({ avgRating: null, ratingCount: 0, dishes }));
+    draw(<ReviewsSection target={{ venueId: VENUE.id }} />);
+    await screen.findByLabelText('Its dishes, from 8 ratings: 4.5 out of 5 stars');
+    expect(screen.queryByText('No ratings yet')).toBeNull();
+  });
+
+  test('a bar opens only the reviews among its own ratings', async () => {
+    server.on(api.venueReviewSummary, summary({ dishes }));
+    draw(<ReviewsScreen />, { venueId: VENUE.id, stars: '5' });
+    expect(await screen.findByText(/^2 ratings gave 5 stars/)).toBeVisible();
+    expect(lastQuery()).toMatchObject({ stars: 5, placeOnly: true });
+  });
+
+  test("a dish's filter goes with its last review", async () => {
+    server.on(api.venueReviewSummary, summary({ reviewedDishes: [{ ...DISH, reviewCount: 1 }] }));
+    draw(<ReviewsScreen />, { venueId: VENUE.id });
+    fireEvent.press(await screen.findByText('Any dish'));
+    fireEvent.press(await screen.findByText('Mapo tofu (1)'));
+    await waitFor(() => expect(lastQuery().dishId).toBe(DISH.id));
+    server.on(api.venueReviewSummary, summary());
+    await act(() => queryClient.invalidateQueries());
+    await waitFor(() => expect(lastQuery().dishId).toBeUndefined());
+  });
+});
+
+describe('fresh answers', () => {
+  const params = { id: VENUE.id };
+  const read = (route, input) =>
+    renderHook(() => useRead(route, input), { wrapper: TestApi }).result;
+
+  test('refreshing one read refreshes the rest of its screen', async () => {
+    server.on(api.getVenue, VENUE);
+    server.on(api.venueReviewSummary, summary());
+    const [venue, ratings] = [api.getVenue, api.venueReviewSummary].map((route) =>
+      read(route, { params }),
+    );
+    await waitFor(() => expect(ratings.current.data).toBeDefined());
+    server.on(api.venueReviewSummary, summary({ avgRating: 2 }));
+    await act(() => venue.current.refresh());
+    await waitFor(() => expect(ratings.current.data.avgRating).toBe(2));
+  });
+
+  test("update every cached copy, but not its distance or another taste's match", async () => {
+    const estimate = { ...VENUE, match: { percent: 100, estimate: true }, distanceMeters: 70 };
+    server.on(api.forYou, { items: [estimate] });
+    server.on(api.previewTaste, { dish: { ...DISH, venue: ref(VENUE.id, VENUE.name, 5) } });
+    server.on(api.getVenue, { ...ref(VENUE.id, VENUE.name, 67), distanceMeters: 980 });
+    const list = read(api.forYou, {});
+    const preview = read(api.previewTaste, {});
+    await waitFor(() => expect(preview.current.data).toBeDefined());
+    expect(list.current.data.items).toEqual([estimate]);
+    read(api.getVenue, { params });
+    const tasted = { ...estimate, match: { percent: 67, estimate: false } };
+    await waitFor(() => expect(list.current.data.items).toEqual([tasted]));
+    expect(preview.current.data.dish.venue.match.percent).toBe(5);
+  });
+});
+
 test('Points & Perks shows what is pending, and which perks are unlocked', async () => {
   await signInAs({ points: 210, tier: 'silver' });
   server.on(api.pointEvents, { items: [], nextCursor: null });
@@ -198,7 +432,7 @@ test('Points & Perks shows what is pending, and which perks are unlocked', async
   await publish(
     api.rateVenue,
     { params: { id: VENUE.id }, body: { stars: 4 } },
-    { kind: 'rating', title: VENUE.name },
+    { title: VENUE.name },
   );
   draw(<PointsScreen />);
   expect(await screen.findByText('+5 pending')).toBeVisible();

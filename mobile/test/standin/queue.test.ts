@@ -58,8 +58,8 @@ afterEach(async () => {
 async function queuePost(caption, pictures = [picture()]) {
   const keep = (bytes) => phone.app.keepPhoto(session.user.id, pickedPhoto(bytes).uri);
   const draft = { key: 'post', value: { caption }, photos: await Promise.all(pictures.map(keep)) };
-  const input = { body: { venueId: venues[0].id, caption } };
-  return phone.app.enqueue(api.createPost, input, { kind: 'post', title: 'Café' }, draft);
+  const input = { body: { venueId: venues[0].id, caption, photoPaths: draft.photos } };
+  return phone.app.enqueue(api.createPost, input, { title: 'Café' }, draft);
 }
 
 /** Reconnects, and keeps reopening the app and bringing it to the front until nothing waits. */
@@ -186,13 +186,13 @@ test(`${ACTIONS} queued actions pass through faults and restarts, and each takes
       const dish = await ask(api.addDish, { params: { id: venues[0].id }, body: { name: text } });
       reviewed.set(dish.id, text);
       const input = { params: { id: dish.id }, body: { stars: 4, text } };
-      await phone.app.publish(api.reviewDish, input, { kind: 'review', title: text });
+      await phone.app.publish(api.reviewDish, input, { title: text });
       return 'PUT /dishes/:id/review';
     },
     async rating(text) {
       const input = { params: { id: pick(venues).id }, body: { stars: 1 + random(5) } };
       stars.set(input.params.id, input.body.stars);
-      await phone.app.publish(api.rateVenue, input, { kind: 'rating', title: text });
+      await phone.app.publish(api.rateVenue, input, { title: text });
       return 'PUT /venues/:id/rating';
     },
   };

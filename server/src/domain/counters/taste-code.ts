@@ -1,5 +1,5 @@
-import { DIMENSIONS, MAX_DISTANCE, TASTE_MAX, toValues, type Taste } from '@food/core';
-import { and, eq, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { MAX_DISTANCE, TASTE_MAX, toValues, type Taste } from '@food/core';
+import { eq, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import { ratings, reviews, users } from '../../platform/db/schema';
 
@@ -42,34 +42,39 @@ export function codeDistance(one: SQLWrapper, other: SQLWrapper): SQL {
   return sql`bit_count((${one} # ${other}::int)::bit(${sql.raw(String(MAX_DISTANCE))}))`;
 }
 
-const codeOfUser = sql.raw(
-  DIMENSIONS.map(
-    (_, index) => `(((1 << users.taste[${index + 1}]) - 1) << ${TASTE_MAX * index})`,
-  ).join(' + '),
-);
+const TABLES = [ratings, reviews];
 
-const verdictTables = [ratings, reviews];
+/** A table `authors (id, code)`, of one diner or of everyone. */
+async function authorCodes(db: Db, userId?: string): Promise<SQL> {
+  const wanted = userId ? eq(users.id, userId) : sql`true`;
+  const tastes = await db.selectDistinct({ taste: users.taste }).from(users).where(wanted);
+  const codes = tastes.map(({ taste }) => ({ taste, code: taste && codeOfValues(taste) }));
+  return sql`(select ${users.id}, known.code from ${users}
+    left join json_to_recordset(${JSON.stringify(codes)}::text::json) known(taste smallint[], code int)
+      on known.taste = ${users.taste}
+    where ${wanted}) authors`;
+}
 
-function isStale(table: (typeof verdictTables)[number]): SQL {
-  return sql`${table.authorId} = ${users.id} and ${table.tasteCode} is distinct from ${codeOfUser}`;
+function isStale(table: (typeof TABLES)[number]): SQL {
+  return sql`${table.authorId} = authors.id and ${table.tasteCode} is distinct from authors.code`;
 }
 
 /** Copies a diner's saved taste, or everyone's, to their ratings and reviews. */
 export async function copyTaste(db: Db, userId?: string): Promise<void> {
-  for (const table of verdictTables) {
-    await db
-      .update(table)
-      .set({ tasteCode: codeOfUser })
-      .from(users)
-      .where(and(isStale(table), userId ? eq(users.id, userId) : undefined));
+  const authors = await authorCodes(db, userId);
+  for (const table of TABLES) {
+    await db.execute(
+      sql`update ${table} set taste_code = authors.code from ${authors} where ${isStale(table)}`,
+    );
   }
 }
 
 /** A line for each rating or review whose copy is not its author's taste. */
 export async function staleTasteCodes(db: Db): Promise<string[]> {
+  const authors = await authorCodes(db);
   const lines: string[][] = [];
-  for (const table of verdictTables) {
-    const rows = await db.select({ id: table.id }).from(table).innerJoin(users, isStale(table));
+  for (const table of TABLES) {
+    const rows = await db.select({ id: table.id }).from(table).innerJoin(authors, isStale(table));
     lines.push(rows.map(({ id }) => `${getTableName(table)} ${id}: not its author's taste`));
   }
   return lines.flat();

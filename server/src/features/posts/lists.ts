@@ -19,22 +19,23 @@ export const userPosts = read(api.userPosts, async (reading, { params, query }) 
   return page;
 });
 
-/** Skimming this many posts costs about as much as looking up one person's latest. */
-const SKIMMED_PER_FOLLOW = 8;
+/** Reading this many recent posts costs about as much as looking up one person's newest post. */
+const RECENT_POSTS_PER_FOLLOW = 8;
 
 const followed = sql`select ${follows.followeeId} as id from ${follows}
   where ${follows.followerId} = ${viewerId}`;
 
 /**
- * Someone who follows many finds a page among everyone's latest posts, so those are skimmed first,
- * for no longer than the other way would take. That way finds the people who posted last and reads
- * only their posts. (`is true` keeps the skim in index order, so that it stops at a full page.)
+ * Two ways to the same page. `recent` filters everyone's newest posts, which is quick for someone
+ * who follows many; it reads a bounded number, and is used only if it fills the page. Otherwise
+ * `latest` finds the followed people who posted last, and only their posts are read.
+ * `is true` stops the planner from making the `in` a join, which would lose the index order.
  */
 const postsOfFollowed = pagedPosts(sql`
-    with skimmed as materialized (
+    with recent as materialized (
       select ${posts.id} from (
         select id, author_id, venue_id, status from ${posts} where ${afterCursor} ${newestFirst}
-        limit (select ${userFigures.followingCount} * ${sql.raw(String(SKIMMED_PER_FOLLOW))}
+        limit (select ${userFigures.followingCount} * ${sql.raw(String(RECENT_POSTS_PER_FOLLOW))}
           from ${userFigures} where ${userFigures.id} = ${viewerId})
       ) posts
       where (${posts.authorId} in (${followed})) is true and ${postVisible} limit ${pageLimit}
@@ -45,7 +46,7 @@ const postsOfFollowed = pagedPosts(sql`
         ${newestFirst} limit 1
       ) posts ${newestFirst} limit ${pageLimit}
     )
-    select id from skimmed where (select count(*) from skimmed) = ${pageLimit}
+    select id from recent where (select count(*) from recent) = ${pageLimit}
     union all (
       select ${posts.id} from latest cross join lateral (
         select id, created_at from ${posts}
@@ -54,7 +55,7 @@ const postsOfFollowed = pagedPosts(sql`
             then min(created_at) else '-infinity' end from latest)
         ${newestFirst} limit ${pageLimit}
       ) posts
-      where (select count(*) from skimmed) < ${pageLimit}
+      where (select count(*) from recent) < ${pageLimit}
       ${newestFirst} limit ${pageLimit}
     )`);
 

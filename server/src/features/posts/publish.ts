@@ -5,6 +5,7 @@ import { comments, dishes, posts, venues } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
 import { lockRows } from '../../platform/db/locks';
 import { recounting } from '../../domain/counters/recount';
+import { addDishNamed } from '../../domain/dishes/add-dish';
 import { write, type Writing } from '../../http/endpoint';
 import { forbidden, invalid } from '../../http/refusal';
 import { attachMedia, detachMedia } from '../../domain/media/attach';
@@ -26,9 +27,11 @@ async function checkSubject({ db }: Writing, { venueId, dishId }: NewPost): Prom
 export const createPost = write(api.createPost, async (writing, { body }) => {
   const { db, viewer, now } = writing;
   await checkSubject(writing, body);
+  const { venueId, dishName } = body;
+  const dishId = body.dishId ?? (dishName && (await addDishNamed(writing, venueId, dishName)).id);
   const id = newId();
   await recounting(writing, [[posts, eq(posts.id, id)]], () =>
-    db.insert(posts).values({ ...body, id, authorId: viewer.id, createdAt: now }),
+    db.insert(posts).values({ ...body, dishId, id, authorId: viewer.id, createdAt: now }),
   );
   const photos = await attachMedia(writing, { postId: id }, body.photoPaths, 'photoPaths');
   const photoLooks = photos.map(({ width, height, blurhash }) => ({ width, height, blurhash }));

@@ -7,24 +7,22 @@ import { dishRefColumns, dishRefOf, venueRefs } from '../../domain/cards/cards';
 import { read, type Reading } from '../../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../../http/paging';
 import { reviewColumns, reviewOf } from './shape';
-import { wordPatterns } from './words';
+import { shownToViewer } from './visibility';
+import { holdsWords, wordPatterns } from './words';
 
 const given = sql.placeholder;
 
 const venueColumns = { id: venues.id, name: venues.name };
 
-// A name's key has no spaces, so the marks at the start of words do not apply to it.
-const inNames = sql`concat(${venues.nameKey}, ' ', ${dishes.nameKey}) like replace(pattern, '^', '')`;
+const names = sql`concat(${venues.nameKey}, ' ', ${dishes.nameKey})`;
 
-/** The author's next rows that hold the words, at the visible venues that they do not own. */
+/** The author's next rows that hold the words. */
 function nextOfAuthor(table: typeof ratings | typeof reviews): SQL | undefined {
-  const holdsWord = 'words' in table ? sql`${table.words} like pattern or ${inNames}` : inNames;
   return and(
     eq(table.authorId, given('authorId')),
     sql`(${table.createdAt}, ${table.id}) < (${given('cursorTime')}, ${given('cursorId')})`,
-    sql`${venues.status} = 'visible'`,
-    sql`${venues.ownerId} is distinct from ${table.authorId}`,
-    sql`not exists (select from unnest(${given('patterns')}::text[]) pattern where not (${holdsWord}))`,
+    shownToViewer(table, { withOwnHidden: true }),
+    holdsWords(names, 'words' in table ? table.words : undefined),
   );
 }
 
@@ -56,7 +54,7 @@ const reviewsOfAuthor = statement((db) =>
     .innerJoin(users, eq(users.id, reviews.authorId))
     .innerJoin(venues, eq(venues.id, reviews.venueId))
     .leftJoin(dishes, eq(dishes.id, reviews.dishId))
-    .where(and(nextOfAuthor(reviews), sql`(${reviews.status} = 'visible' or ${given('own')})`))
+    .where(nextOfAuthor(reviews))
     .orderBy(desc(reviews.createdAt), desc(reviews.id))
     .limit(pageLimit),
 );
@@ -69,7 +67,7 @@ export const dinerReviews = read(api.dinerReviews, async (reading, { params, que
     ...timeCursor(query.cursor),
     authorId: author.id,
     patterns: wordPatterns(query.q),
-    own: author.id === viewer.id,
+    viewerId: viewer.id,
   });
   return placedPage(reading, rows, query.limit, (row, venue) => ({
     ...reviewOf(viewer, row, venue),
@@ -100,6 +98,7 @@ export const ownRatings = read(api.ownRatings, async (reading, { query }) => {
     rows: query.limit + 1,
     ...timeCursor(query.cursor),
     authorId: viewer.id,
+    viewerId: viewer.id,
     patterns: wordPatterns(query.q),
   });
   return placedPage(reading, rows, query.limit, (row, venue) => ({

@@ -29,9 +29,14 @@ async function rowsOfPage(
   query: ReviewsQuery,
 ): Promise<RankedRow[]> {
   const { db, viewer } = reading;
-  const { stars, following, limit } = query;
+  const { stars, following, placeOnly, limit } = query;
   const patterns = wordPatterns(query.q);
-  const asked = [stars && 'stars', following && 'following', patterns.length > 0 && 'words'];
+  const asked = [
+    stars && 'stars',
+    following && 'following',
+    placeOnly && 'placeOnly',
+    patterns.length > 0 && 'words',
+  ];
   const filters = asked.filter((filter): filter is Filter => Boolean(filter));
   const order = orderOf(reading, query);
   const start = readCursor(query.cursor, pageKey, [ABOVE_EVERY_RANK, LAST_TIME, LAST_ID]);

@@ -1,23 +1,26 @@
 import { MAX_DISTANCE, type ReviewOrder } from '@food/core';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { pageLimit, statement, type Db } from '../../platform/db/database';
 import { dishes, follows, reviews, users } from '../../platform/db/schema';
-import { personVisible } from '../../platform/db/visibility';
 import { codeDistance } from '../../domain/counters/taste-code';
 import { reviewColumns, type ReviewRow } from './shape';
 import type { TargetKind } from './target';
+import { shownToViewer } from './visibility';
+import { holdsWords } from './words';
 
 const given = sql.placeholder;
 
 /** Further than any taste, for an author who has none. */
 const NO_TASTE = MAX_DISTANCE + 1;
-export const LOWEST_RANK = -NO_TASTE;
+/** The viewer's own reviews, which tell them nothing new, come last by taste. */
+export const LOWEST_RANK = -NO_TASTE - 1;
 export const ABOVE_EVERY_RANK = 6;
 
 /** Every list runs down `(rank, createdAt, id)`. */
 const RANKS: Record<ReviewOrder, SQL | null> = {
-  similar: sql`-coalesce(${codeDistance(reviews.tasteCode, given('tasteCode'))}::int,
-    ${sql.raw(String(NO_TASTE))})`,
+  similar: sql`case when ${reviews.authorId} = ${given('viewerId')} then ${sql.raw(String(LOWEST_RANK))}
+    else -coalesce(${codeDistance(reviews.tasteCode, given('tasteCode'))}::int,
+      ${sql.raw(String(NO_TASTE))}) end`,
   highest: sql`${reviews.stars}`,
   lowest: sql`(-${reviews.stars})`,
   newest: null,
@@ -27,7 +30,8 @@ const FILTERS = {
   stars: eq(reviews.stars, given('stars')),
   following: sql`${reviews.authorId} in (select ${follows.followeeId} from ${follows}
     where ${follows.followerId} = ${given('viewerId')})`,
-  words: sql`${reviews.words} like all(${given('patterns')})`,
+  placeOnly: isNull(reviews.dishId),
+  words: holdsWords(sql`(select name_key from dishes where id = ${reviews.dishId})`, reviews.words),
 };
 export type Filter = keyof typeof FILTERS;
 
@@ -36,7 +40,7 @@ export interface Listing {
   kind: TargetKind;
   order: ReviewOrder;
   filters: Filter[];
-  /** Only the reviews whose taste is among the placeholder `codes`. */
+  /** Only other people's reviews whose taste is among the placeholder `codes`. */
   near: boolean;
 }
 
@@ -50,16 +54,13 @@ function sourceOf({ kind, near }: Listing): SQL {
   // `offset 0` keeps one index lookup for each code. The planner, which expects a venue of average
   // size, would otherwise compare every review with every code.
   return sql`unnest((select ${given('codes')}::int[])) code,
-    lateral (${ofTarget} and taste_code = code offset 0) reviews`;
+    lateral (${ofTarget} and taste_code = code and author_id <> ${given('viewerId')} offset 0) reviews`;
 }
 
 function shownOn(kind: TargetKind): SQL {
   const venueId =
     kind === 'dish' ? sql`(select venue_id from dishes where id = ${given('id')})` : given('id');
-  return sql`${reviews.status} = 'visible'
-    and (select status = 'visible' from venues where id = ${venueId})
-    and ${reviews.authorId} is distinct from (select owner_id from venues where id = ${venueId})
-    and ${personVisible(given('viewerId'), reviews.authorId)}`;
+  return shownToViewer(reviews, { venueId });
 }
 
 /** The page's ids are chosen first, so that authors and dishes are joined for those rows alone. */

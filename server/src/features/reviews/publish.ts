@@ -1,24 +1,50 @@
 import { isDeepStrictEqual } from 'node:util';
-import { dishPercent, toValues, type PublishedReview, type ReviewBody } from '@food/core';
+import {
+  dishPercent,
+  fromValues,
+  sameContent,
+  toValues,
+  type PublishedReview,
+  type ReviewBody,
+} from '@food/core';
 import { eq } from 'drizzle-orm';
 import { ratings, reviews } from '../../platform/db/schema';
 import type { Writing } from '../../http/endpoint';
-import { forbidden, found } from '../../http/refusal';
+import { addDishNamed } from '../../domain/dishes/add-dish';
+import { conflict, forbidden, found } from '../../http/refusal';
 import { awardPoints, reversePoints } from '../../domain/points/ledger';
 import { ownReview } from './own';
-import { reviewOf, venueRefOf } from './shape';
+import { reviewOf, venueRefOf, type ReviewRow } from './shape';
 import { hasKey, verdictKey, type TargetKind } from './target';
 import { changingVerdict, newVerdict, openTarget, setVote } from './votes';
 import { searchWords } from './words';
+
+/** Refuses to write over a review that was removed, or that is not the one the client showed. */
+function checkReplaceable(earlier: ReviewRow, { replaces }: ReviewBody): void {
+  if (earlier.removed) throw forbidden('A moderator removed this review, so it cannot be edited.');
+  const stored = {
+    text: earlier.text,
+    tasteTags: earlier.tasteTags && fromValues(earlier.tasteTags),
+  };
+  if (replaces === undefined || sameContent(replaces, stored)) return;
+  const message = replaces
+    ? 'Your review has changed since you opened it.'
+    : 'You have already reviewed this.';
+  throw conflict('review_changed', message);
+}
 
 /** Writes the viewer's one review of the target, or edits it. */
 export async function publishReview(
   writing: Writing,
   kind: TargetKind,
   id: string,
-  { stars, text, tasteTags: tags }: ReviewBody,
+  { dishName, ...body }: ReviewBody,
 ): Promise<PublishedReview> {
+  if (dishName !== undefined) {
+    return publishReview(writing, 'dish', (await addDishNamed(writing, id, dishName)).id, body);
+  }
   const { db, viewer, now } = writing;
+  const { stars, text, tasteTags: tags } = body;
   const target = await openTarget(writing, kind, id);
   const key = verdictKey(viewer.id, target);
   const earlier = await ownReview(db, key);
@@ -29,6 +55,7 @@ export async function publishReview(
     earlier.text === text &&
     isDeepStrictEqual(earlier.tasteTags, tasteTags);
 
+  if (earlier && (!unchanged || earlier.removed)) checkReplaceable(earlier, body);
   if (!unchanged) {
     await changingVerdict(writing, key, async () => {
       const ratedFirst = (await setVote(writing, key, stars)) === null;

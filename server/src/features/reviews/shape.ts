@@ -25,11 +25,14 @@ const ownColumns = {
 /** For a select from reviews that joins their authors and, on the left, their dishes. */
 export const reviewColumns = {
   ...ownColumns,
+  removed: sql<boolean>`case when reviews.status = 'hidden' then exists (select from report_cases
+    where report_cases.review_id = reviews.id and report_cases.status = 'upheld') else false end`,
   author: { ...personColumns, taste: users.taste },
   dish: dishRefColumns,
 };
 
 export interface ReviewRow extends Pick<typeof reviews.$inferSelect, keyof typeof ownColumns> {
+  removed: boolean;
   author: Pick<UserRow, keyof typeof reviewColumns.author>;
   dish: DishFacts | null;
 }
@@ -52,6 +55,7 @@ export function reviewOf(
     tasteTags: row.tasteTags && fromValues(row.tasteTags),
     edited: row.editedAt !== null,
     hidden: row.status === 'hidden',
+    removed: row.removed,
     createdAt: row.createdAt.toISOString(),
   };
 }

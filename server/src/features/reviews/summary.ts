@@ -8,14 +8,13 @@ import {
 import { and, desc, eq, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { only, sqlStatement, statement } from '../../platform/db/database';
 import { dishes, ratings } from '../../platform/db/schema';
-import { personVisible } from '../../platform/db/visibility';
 import { dishRefColumns, dishRefOf } from '../../domain/cards/cards';
-import { voteShown } from '../../domain/counters/definitions';
 import { codeDistance, tasteCode } from '../../domain/counters/taste-code';
 import type { Reading } from '../../http/endpoint';
 import { ownReview, ownVote } from './own';
 import { reviewOf, venueRefOf } from './shape';
 import { findTarget, verdictKey, type Target, type TargetKind } from './target';
+import { shownToViewer } from './visibility';
 
 const given = sql.placeholder;
 
@@ -27,10 +26,8 @@ function alikeVotes(onTarget: SQL): SQL {
     eq(ratings.venueId, given('venueId')),
     onTarget,
     sql`${codeDistance(ratings.tasteCode, given('tasteCode'))} <= ${ALIKE_DISTANCE}`,
-    ne(ratings.authorId, given('authorId')),
-    sql`${ratings.authorId} is distinct from ${given('ownerId')}`,
-    personVisible(given('authorId'), ratings.authorId),
-    voteShown,
+    ne(ratings.authorId, given('viewerId')),
+    shownToViewer(ratings, { venueId: given('venueId') }),
   );
   return sql`select count(*)::int as count, avg(${ratings.stars})::float8 as mean
     from ${ratings} where ${counted}`;
@@ -51,7 +48,7 @@ async function alikeAverage(
 ): Promise<ReviewSummary['alike']> {
   const rows = await (target.dish ? alikeOnDish : alikeOnVenue)(db, {
     ...verdictKey(viewer.id, target),
-    ownerId: target.venue.ownerId,
+    viewerId: viewer.id,
     tasteCode: viewer.taste && tasteCode(viewer.taste),
   });
   const { count, mean } = only(rows);
@@ -67,6 +64,25 @@ const mostReviewedDishes = statement((db) =>
     .limit(MAX_FILTER_DISHES),
 );
 
+const dishVotes = statement((db) =>
+  db
+    .select({ starCounts: dishes.starCounts })
+    .from(dishes)
+    .where(and(eq(dishes.venueId, given('id')), eq(dishes.status, 'visible'))),
+);
+
+async function dishesAverage(
+  { db }: Reading,
+  { venue, dish }: Target,
+): Promise<ReviewSummary['dishes']> {
+  const menu = dish ? [] : await dishVotes(db).execute({ id: venue.id });
+  const totals = menu.reduce<number[]>(
+    (sums, { starCounts }) => starCounts.map((count, index) => count + (sums[index] ?? 0)),
+    [],
+  );
+  return ratingFigures(totals);
+}
+
 export async function summarize(
   reading: Reading,
   kind: TargetKind,
@@ -76,9 +92,10 @@ export async function summarize(
   const target = await findTarget(db, kind, id);
   const key = verdictKey(viewer.id, target);
   const ownVenue = target.venue.ownerId === viewer.id;
-  const [venue, alike, vote, menu] = await Promise.all([
+  const [venue, alike, ofDishes, vote, menu] = await Promise.all([
     venueRefOf(reading, target),
     alikeAverage(reading, target),
+    dishesAverage(reading, target),
     // What an owner said before their claim was approved no longer counts.
     ownVenue ? undefined : ownVote(db, key),
     kind === 'venue' ? mostReviewedDishes(db).execute({ id }) : [],
@@ -91,6 +108,7 @@ export async function summarize(
     starCounts: target.starCounts,
     reviewCount: target.reviewCount,
     alike,
+    dishes: ofDishes,
     reviewedDishes: menu.map((dish) => ({ ...dish, ...dishRefOf(viewer, dish, venue) })),
     myRating: vote?.stars ?? null,
     myReview: review ? reviewOf(viewer, review, venue) : null,

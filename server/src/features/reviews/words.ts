@@ -1,4 +1,5 @@
 import { fold } from '@food/core';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const SPACED_WORD = /[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\d]+/gu;
 
@@ -16,4 +17,12 @@ export function wordPatterns(query: string): string[] {
     .split(' ')
     .filter(Boolean)
     .map((word) => `%${word}%`);
+}
+
+/** Each of the placeholder `patterns` is in the name keys or in the text's `searchWords`. */
+export function holdsWords(nameKeys: SQLWrapper, words?: SQLWrapper): SQL {
+  // A name's key has no spaces, so the marks at the start of words do not apply to it.
+  const inNames = sql`${nameKeys} like replace(pattern, '^', '')`;
+  return sql`not exists (select from unnest(${sql.placeholder('patterns')}::text[]) pattern
+    where (${words ? sql`${words} like pattern or ` : sql``}${inNames}) is not true)`;
 }

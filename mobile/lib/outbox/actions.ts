@@ -1,0 +1,35 @@
+import { api, type PointKind, type Route } from '@food/core';
+
+interface Action {
+  route: Route;
+  /** Chooses its words in the catalogue, under `offline`. */
+  kind: string;
+  /** What it earns, unless the caller says otherwise. */
+  earns: PointKind[];
+}
+
+/** Every write that can wait in the queue. The names are stored on phones, so they never change. */
+export const ACTIONS = {
+  createPost: { route: api.createPost, kind: 'post', earns: ['post'] },
+  reviewVenue: { route: api.reviewVenue, kind: 'review', earns: ['review'] },
+  reviewDish: { route: api.reviewDish, kind: 'review', earns: ['review'] },
+  deleteReview: { route: api.deleteReview, kind: 'reviewDeletion', earns: [] },
+  rateVenue: { route: api.rateVenue, kind: 'rating', earns: ['rating'] },
+  rateDish: { route: api.rateDish, kind: 'rating', earns: ['rating'] },
+  unrateVenue: { route: api.unrateVenue, kind: 'ratingRemoval', earns: [] },
+  unrateDish: { route: api.unrateDish, kind: 'ratingRemoval', earns: [] },
+} as const satisfies Record<string, Action>;
+
+export type ActionName = keyof typeof ACTIONS;
+export type QueuedRoute = (typeof ACTIONS)[ActionName]['route'];
+export type QueuedKind = (typeof ACTIONS)[ActionName]['kind'];
+
+export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
+
+export function actionOf({ method, path }: { method: string; path: string }): ActionName {
+  const name = ACTION_NAMES.find(
+    (known) => ACTIONS[known].route.method === method && ACTIONS[known].route.path === path,
+  );
+  if (!name) throw new Error(`${method} ${path} cannot be queued.`);
+  return name;
+}
