@@ -32,3 +32,20 @@ export const DAILY_FILLS = 30;
 export const DAILY_SUGGESTIONS = 30;
 /** How long a venue's creator can correct it, unless someone else uses it first. */
 export const CREATOR_DAYS = 7;
+
+/** A website as people type it ("example.com") as an `http(s)` address, or null if it is none. */
+export function webAddress(typed: string): string | null {
+  const text = typed.trim();
+  const address = /^[a-z][a-z\d+-]*:(?!\d)/i.test(text) ? text : `https://${text}`;
+  const parts = /^(https?):\/\/([^\s/\\?#@.]+(?:\.[^\s/\\?#@.]+)+(?:[/?#]\S*)?)$/i.exec(address);
+  return parts && `${parts[1]?.toLowerCase()}://${parts[2]}`;
+}
+
+/** What to dial for a number as it is written, or null if it is none. */
+export function dialable(phone: string): string | null {
+  const digits = phone
+    .normalize('NFKC')
+    .replace(/^\s*(\(?\+\d+\)?)\s*\(0\)/, '$1')
+    .replace(/[\s\p{Pd}\p{Cf}()./]/gu, '');
+  return /^\+?\d{3,17}$/.test(digits) ? digits : null;
+}

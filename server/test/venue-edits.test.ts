@@ -49,8 +49,9 @@ describe('editing a venue', () => {
     expect(again.body.error.venueId).toBe(venue.id);
   });
 
-  test("is for its owner and moderators, not its creator or another venue's owner", async () => {
+  test("is for its owner and moderators, not its creator once others use it, or another venue's owner", async () => {
     const [owned, unclaimed] = [await ownedVenue(), await addVenue(diner)];
+    await rate(moderator, unclaimed, 4);
     const status = async (who, venue) =>
       (await send(who, api.editVenue, venue, { kind: 'cafe' })).status;
     expect([
@@ -107,7 +108,8 @@ describe('editing a dish', () => {
       (await send(owner, api.editDish, dish, { name: 'BUN CHA' })).body.error.fields,
     ).toHaveProperty('name');
     expect((await send(diner, api.editDish, dish, { name: 'Mine' })).status).toBe(403);
-    expect((await send(diner, api.deleteDish, dish)).status).toBe(403);
+    const stranger = await community.diner();
+    expect((await send(stranger, api.deleteDish, dish)).status).toBe(403);
   });
 
   test('deleting an untried dish removes its photo too', async () => {

@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { VENUE_KINDS } from '../kinds';
-import { MAX_PHOTOS, TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../limits';
 import { me } from './auth';
 import { dishCard, venueCard } from './cards';
 import {
@@ -18,6 +17,11 @@ import {
 } from './fields';
 import { route } from './route';
 import { done, pageOf } from './shapes';
+import { hoursText, pin, PIN_RULE, venueChanges, venueDetails, wholePin } from './venue-changes';
+import { venueUpkeepRoutes } from './venue-upkeep';
+
+export type { SuggestedChanges, VenueChanges } from './venue-changes';
+export type { Suggestion } from './venue-upkeep';
 
 /** Two venues of one name this close, inclusive, are taken for the same. */
 export const DUPLICATE_METERS = 150;
@@ -34,26 +38,6 @@ export const city = z.object({
 });
 export type City = z.output<typeof city>;
 
-const pin = { lat: latitude.nullish(), lon: longitude.nullish() };
-
-function wholePin({ lat, lon }: { lat?: number | null; lon?: number | null }): boolean {
-  return typeof lat === typeof lon;
-}
-const PIN_RULE = { path: ['lat'], message: 'Give both a latitude and a longitude, or neither.' };
-
-const venueDetails = z.object({
-  name: line(TEXT_LIMITS.name),
-  kind: z.enum(VENUE_KINDS, 'Choose restaurant or café.'),
-  ...pin,
-  address: line(TEXT_LIMITS.address),
-  city: line(TEXT_LIMITS.city),
-  cityId: cityId.optional().describe('Tells apart the towns that share the name in `city`'),
-  country: line(TEXT_LIMITS.city).describe('ISO 3166 two letters, or the name in English'),
-  cuisines,
-  dietary,
-  photoPaths: z.array(mediaPath).max(MAX_PHOTOS, `Choose at most ${MAX_PHOTOS} photos.`),
-});
-
 const newVenue = venueDetails
   .partial({ address: true, cuisines: true, dietary: true, photoPaths: true })
   .extend({
@@ -68,6 +52,7 @@ const savedVenue = venueCard.extend({
   address: z.string(),
   dietary,
   photoPaths: z.array(z.string()),
+  pinRough: z.boolean(),
   locationUnverified: z.boolean().describe('It has no pin'),
 });
 export type SavedVenue = z.output<typeof savedVenue>;
@@ -96,6 +81,7 @@ const searchQuery = pageQuery.extend({
 const exactPosition = z.object({ lat: queryNumber(latitude), lon: queryNumber(longitude) });
 
 export const placesRoutes = {
+  ...venueUpkeepRoutes,
   createVenue: route({
     method: 'POST',
     path: '/venues',
@@ -106,22 +92,27 @@ export const placesRoutes = {
   editVenue: route({
     method: 'PATCH',
     path: '/venues/:id',
-    summary: "Change a venue's details or photos, as its owner or a moderator",
+    summary: "Change a venue's details or photos, as its owner, a moderator or its recent creator",
     params: byId,
-    body: venueDetails.partial().refine(wholePin, PIN_RULE),
+    body: venueChanges.refine(wholePin, PIN_RULE),
     response: savedVenue,
   }),
   fillVenueGaps: route({
     method: 'POST',
     path: '/venues/:id/gaps',
-    summary: 'Supply the cuisines or the pin that an unclaimed venue lacks',
+    summary:
+      'Supply the cuisines, pin or hours that an unclaimed venue lacks, or that were guessed',
     params: byId,
     body: z
-      .object({ ...pin, cuisines: cuisines.min(1, 'Choose at least one cuisine.').optional() })
+      .object({
+        ...pin,
+        hours: hoursText.optional(),
+        cuisines: cuisines.min(1, 'Choose at least one cuisine.').optional(),
+      })
       .refine(wholePin, PIN_RULE)
       .refine(
-        ({ lat, cuisines }) => typeof lat === 'number' || cuisines,
-        'Give cuisines or a pin.',
+        ({ lat, cuisines, hours }) => typeof lat === 'number' || cuisines || hours,
+        'Give cuisines, a pin or hours.',
       ),
     response: savedVenue,
   }),
@@ -144,7 +135,8 @@ export const placesRoutes = {
   deleteDish: route({
     method: 'DELETE',
     path: '/dishes/:id',
-    summary: 'Remove a dish; once it is rated or reviewed, only a moderator can',
+    summary:
+      'Remove a dish: its creator until others use it, the owner until it has a vote, or a moderator',
     params: byId,
     response: done,
   }),

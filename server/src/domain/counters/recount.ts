@@ -14,6 +14,7 @@ import {
 import { beforeLocking, byLockOrder } from '../../platform/db/locks';
 import type { Transaction } from '../../platform/transact';
 import { perServices } from '../../platform/services';
+import { settlePricesOf } from '../venues/prices';
 import { tallies, type Figure, type Tally } from './definitions';
 
 /** The rows that a change may touch: a table, and a condition on it. */
@@ -156,7 +157,7 @@ export function verdictScope(authorId: string, venueId: string, dishId?: string 
 }
 
 /** For a change that withdraws a person or brings them back. */
-export function recountingPerson<Result>(
+export async function recountingPerson<Result>(
   transaction: Transaction,
   userId: string,
   change: () => Promise<Result>,
@@ -164,5 +165,7 @@ export function recountingPerson<Result>(
   const tables = [ratings, reviews, likes, comments];
   const scope: Scope = tables.map((table) => [table, eq(table.authorId, userId)]);
   noteFollowChange(transaction);
-  return recounting(transaction, scope, change);
+  const result = await recounting(transaction, scope, change);
+  await settlePricesOf(transaction, userId);
+  return result;
 }

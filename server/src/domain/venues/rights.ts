@@ -18,3 +18,11 @@ export function creatorMayCorrect(personId: Given, now: Given): SQL<boolean> {
       or exists (select from dishes used where used.venue_id = venues.id and used.created_by <> ${personId}))
     else false end`;
 }
+
+/** For a select from `dishes`: this person added it, and nobody else has rated, posted or pictured it. */
+export function creatorMayRemove(personId: Given): SQL<boolean> {
+  const used = (table: string): SQL => sql`exists (select from ${sql.identifier(table)} used
+    where used.dish_id = dishes.id and used.author_id <> ${personId})`;
+  return sql`case when dishes.created_by = ${personId} and dishes.photo_path is null
+    then not (${used('ratings')} or ${used('posts')}) else false end`;
+}

@@ -10,6 +10,7 @@ import {
 import { endSessions } from '../../http/sessions';
 import { users } from '../../platform/db/schema';
 import { recountingPerson } from '../../domain/counters/recount';
+import { withdrawFills } from '../../domain/venues/fills';
 import { read, write, type Writing } from '../../http/endpoint';
 import { cutPage, timeCursor } from '../../http/paging';
 import { forbidden, found } from '../../http/refusal';
@@ -33,6 +34,7 @@ export const suspend = write(api.suspend, async (writing, { params }) => {
   const { id, role, suspendedAt } = await lockAccount(writing, params.handle);
   if (role === 'moderator') throw forbidden('A moderator cannot be suspended.');
   await setSuspension(writing, id, suspendedAt ?? writing.now);
+  await withdrawFills(writing, id);
   await endSessions(writing.db, id);
   return { suspended: true };
 });

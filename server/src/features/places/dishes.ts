@@ -1,43 +1,70 @@
 import { api, nameKey } from '@food/core';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { only } from '../../platform/db/database';
 import { dishes, posts, ratings, reviews } from '../../platform/db/schema';
 import { lockRows } from '../../platform/db/locks';
+import { itemVisible } from '../../platform/db/visibility';
+import { creatorMayRemove } from '../../domain/venues/rights';
 import { dishCards } from '../../domain/cards/cards';
 import { recounting } from '../../domain/counters/recount';
 import { addDishNamed, dishNamed } from '../../domain/dishes/add-dish';
 import { write, type Writing } from '../../http/endpoint';
-import { conflict, found, invalid } from '../../http/refusal';
+import { conflict, forbidden, found, invalid } from '../../http/refusal';
 import { attachMedia, detachMedia } from '../../domain/media/attach';
 import { reversePointsOf } from '../../domain/points/ledger';
 import { announce, assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
 
 /** Holding its venue keeps a vote on the dish from arriving meanwhile. */
-async function lockDishToEdit(writing: Writing, id: string): Promise<VenueRow> {
+async function lockDish(writing: Writing, id: string): Promise<VenueRow> {
   const dish = writing.db.select({ venueId: dishes.venueId }).from(dishes).where(eq(dishes.id, id));
   const venue = await lockVenue(writing, found((await dish)[0], 'dish').venueId);
-  assertMayEdit(writing, venue);
   await lockRows(writing.db, dishes, [id]);
   found((await dish)[0], 'dish');
   return venue;
 }
 
-/** Removes a dish's votes and reviews, with the points that they earned. */
-async function clearVerdicts(writing: Writing, venue: VenueRow, dishId: string): Promise<void> {
+/** The stored figures hold only the votes that are visible. */
+const unvoted = sql<boolean>`0 = all(${dishes.starCounts})`;
+
+async function assertMayRemove(writing: Writing, venue: VenueRow, id: string): Promise<void> {
   const { db, viewer } = writing;
+  const dish = only(
+    await db
+      .select({ unvoted, createdBy: dishes.createdBy, unused: creatorMayRemove(viewer.id) })
+      .from(dishes)
+      .where(eq(dishes.id, id)),
+  );
+  // Rights follow the venue: a moderator who owns it is its owner here.
+  if (venue.ownerId === viewer.id) {
+    if (dish.unvoted) return;
+    throw conflict('dish_reviewed', 'Diners have rated or reviewed this dish, so it stays.');
+  }
+  if (dish.unused || viewer.role === 'moderator') return;
+  if (dish.createdBy === viewer.id) throw forbidden('Others have used this dish, so it stays.');
+  assertMayEdit(writing, venue);
+}
+
+/** Removes dishes with their votes and reviews, and the points that those earned. */
+async function removeDishes(writing: Writing, venueId: string, ids: string[]): Promise<void> {
+  const { db } = writing;
+  await lockRows(db, dishes, ids);
+  const tagged = await db.select({ id: posts.id }).from(posts).where(inArray(posts.dishId, ids));
+  await lockRows(
+    db,
+    posts,
+    tagged.map((post) => post.id),
+  );
   for (const table of [reviews, ratings]) {
-    const onDish = eq(table.dishId, dishId);
+    const onThem = inArray(table.dishId, ids);
     const verdicts = await db
       .select({ id: table.id, authorId: table.authorId })
       .from(table)
-      .where(onDish);
-    // Rights follow the venue: a moderator who owns it is its owner here.
-    if (venue.ownerId === viewer.id && verdicts.some(({ authorId }) => authorId !== viewer.id)) {
-      throw conflict('dish_reviewed', 'Diners have rated or reviewed this dish, so it stays.');
-    }
+      .where(onThem);
     await reversePointsOf(writing, verdicts);
-    await recounting(writing, [[table, onDish]], () => db.delete(table).where(onDish));
+    await recounting(writing, [[table, onThem]], () => db.delete(table).where(onThem));
   }
+  await db.delete(dishes).where(inArray(dishes.id, ids));
+  writing.changedVenues.add(venueId);
 }
 
 export const dishEndpoints = [
@@ -48,7 +75,8 @@ export const dishEndpoints = [
 
   write(api.editDish, async (writing, { params: { id }, body: { name, photoPath } }) => {
     const { db } = writing;
-    const venue = await lockDishToEdit(writing, id);
+    const venue = await lockDish(writing, id);
+    assertMayEdit(writing, venue);
     if (name !== undefined) {
       if (((await dishNamed(db, venue.id, name))?.id ?? id) !== id) {
         throw invalid({ name: 'Another dish here has this name.' });
@@ -67,20 +95,34 @@ export const dishEndpoints = [
   }),
 
   write(api.deleteDish, async (writing, { params: { id } }) => {
-    const venue = await lockDishToEdit(writing, id);
-    const tagged = await writing.db
-      .select({ id: posts.id })
-      .from(posts)
-      .where(eq(posts.dishId, id));
-    await lockRows(
-      writing.db,
-      posts,
-      tagged.map((post) => post.id),
-    );
-    await clearVerdicts(writing, venue, id);
+    const venue = await lockDish(writing, id);
+    await assertMayRemove(writing, venue, id);
     await detachMedia(writing, { dishId: id });
-    await writing.db.delete(dishes).where(eq(dishes.id, id));
-    writing.changedVenues.add(venue.id);
+    await removeDishes(writing, venue.id, [id]);
     return {};
+  }),
+
+  write(api.clearAddedDishes, async (writing, { params }) => {
+    const venue = await lockVenue(writing, params.id);
+    assertMayEdit(writing, venue);
+    const unused = await writing.db
+      .select({ id: dishes.id })
+      .from(dishes)
+      .where(
+        and(
+          eq(dishes.venueId, venue.id),
+          isNotNull(dishes.createdBy),
+          sql`${dishes.createdBy} is distinct from ${venue.ownerId}`,
+          unvoted,
+          isNull(dishes.photoPath),
+          sql`not exists (select from ${posts} where posts.dish_id = dishes.id and ${itemVisible(null, posts)})`,
+        ),
+      );
+    await removeDishes(
+      writing,
+      venue.id,
+      unused.map(({ id }) => id),
+    );
+    return { removed: unused.length };
   }),
 ];

@@ -1,31 +1,21 @@
 import {
   api,
-  nameKey,
   venueDietary,
   type DietaryFlag,
   type DietarySource,
-  type SavedVenue,
+  type FactSource,
+  type VenueChanges,
 } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { only } from '../../platform/db/database';
-import { cities, venues } from '../../platform/db/schema';
-import { preparedWrite, write, type Writing } from '../../http/endpoint';
-import { conflict, forbidden, invalid } from '../../http/refusal';
+import { venues } from '../../platform/db/schema';
+import { preparedWrite, type Writing } from '../../http/endpoint';
+import { forbidden } from '../../http/refusal';
 import { attachMedia } from '../../domain/media/attach';
-import { chooseCity, inReach, keepCities } from './city-choice';
+import { creatorMayCorrect } from '../../domain/venues/rights';
+import { changeVenue, cityAfter } from './change-venue';
 import { gazetteer } from './gazetteer';
-import { pinOf } from './pin';
-import {
-  announce,
-  assertMayEdit,
-  cityOfVenue,
-  lockVenue,
-  savedVenue,
-  type VenueRow,
-} from './stored-venue';
-
-/** How far from its city's centre a diner may pin a venue. */
-const PIN_RANGE_METERS = 50_000;
+import { assertMayEdit, lockVenue, savedVenue, shownPhotos, type VenueRow } from './stored-venue';
 
 /** A moderator's word is not the owner's, so a flag that they add stays unconfirmed. */
 function dietarySourceAfter(
@@ -37,63 +27,55 @@ function dietarySourceAfter(
   return flags.every((flag) => venue.dietary.includes(flag)) ? venue.dietarySource : 'diner';
 }
 
-async function save(writing: Writing, id: string, changes: Partial<VenueRow>): Promise<SavedVenue> {
-  const venue = only(
-    await writing.db.update(venues).set(changes).where(eq(venues.id, id)).returning(),
+/** In what capacity the viewer makes these changes. */
+async function editorOf(
+  writing: Writing,
+  venue: VenueRow,
+  asked: VenueChanges,
+): Promise<FactSource> {
+  const { db, viewer, now } = writing;
+  if (venue.ownerId === viewer.id) return 'owner';
+  if (viewer.role === 'moderator') return 'moderator';
+  const { corrects } = only(
+    await db
+      .select({ corrects: creatorMayCorrect(viewer.id, now.toISOString()) })
+      .from(venues)
+      .where(eq(venues.id, venue.id)),
   );
-  await announce(writing, id);
-  return savedVenue(writing, venue);
+  if (!corrects) assertMayEdit(writing, venue);
+  const { phone, website, priceBand, closedDown } = asked;
+  if ([phone, website, closedDown].some((fact) => fact !== undefined)) {
+    throw forbidden(
+      'A moderator checks a phone number, a website or a closure. Suggest it instead.',
+    );
+  }
+  if (priceBand !== undefined) throw forbidden("Only its owner sets a place's price band.");
+  return 'diner';
+}
+
+/** The photos of someone who is suspended are not shown to the editor, and so are not theirs to drop. */
+async function replacePhotos(writing: Writing, venue: VenueRow, asked: string[]): Promise<void> {
+  const shown = await shownPhotos(writing.db, venue.id);
+  const unseen = venue.photoPaths.filter((path) => !shown.includes(path));
+  const photoPaths = [...new Set([...unseen, ...asked])];
+  await attachMedia(writing, { venueId: venue.id }, photoPaths, 'photoPaths');
+  await writing.db.update(venues).set({ photoPaths }).where(eq(venues.id, venue.id));
 }
 
 export const editVenue = preparedWrite(
   api.editVenue,
   gazetteer,
   async (writing, { params, body }) => {
-    const { db, now } = writing;
+    const { db } = writing;
     const venue = await lockVenue(writing, params.id);
-    assertMayEdit(writing, venue);
-    const { name, kind, lat, lon, address, cuisines, photoPaths } = body;
-    const changes: Partial<VenueRow> = { name, kind, lat, lon, address, cuisines, editedAt: now };
-    if (name) changes.nameKey = nameKey(name);
+    const editor = await editorOf(writing, venue, body);
     if (body.dietary) {
-      changes.dietary = venueDietary(body.dietary);
-      changes.dietarySource = dietarySourceAfter(writing, venue, changes.dietary);
+      const dietary = venueDietary(body.dietary);
+      const dietarySource = dietarySourceAfter(writing, venue, dietary);
+      await db.update(venues).set({ dietary, dietarySource }).where(eq(venues.id, venue.id));
     }
-    if (photoPaths) {
-      changes.photoPaths = [...new Set(photoPaths)];
-      await attachMedia(writing, { venueId: venue.id }, changes.photoPaths, 'photoPaths');
-    }
-    if (body.city ?? body.cityId ?? body.country ?? pinOf(body)) {
-      const current = await cityOfVenue(db, venue);
-      const { city = current.name, country = current.country } = body;
-      const stays = city === current.name && country === current.country;
-      const chosen = await chooseCity(db, {
-        ...pinOf(lat === undefined ? venue : body),
-        city,
-        country,
-        cityId: body.cityId ?? (stays ? current.id : undefined),
-      });
-      await keepCities(db, [chosen]);
-      changes.cityId = chosen.id;
-    }
-    return save(writing, venue.id, changes);
+    if (body.photoPaths) await replacePhotos(writing, venue, body.photoPaths);
+    await changeVenue(writing, venue, await cityAfter(db, venue, body), body, editor);
+    return savedVenue(writing, venue.id);
   },
 );
-
-export const fillVenueGaps = write(api.fillVenueGaps, async (writing, { params, body }) => {
-  const venue = await lockVenue(writing, params.id);
-  if (venue.ownerId) throw forbidden('This place has an owner, who keeps its details.');
-  const pin = pinOf(body);
-  if (body.cuisines && venue.cuisines.length > 0) {
-    throw conflict('already_filled', 'Someone has already given this place its cuisines.');
-  }
-  if (pin) {
-    if (pinOf(venue)) throw conflict('already_filled', 'Someone has already pinned this place.');
-    const city = await cityOfVenue(writing.db, venue);
-    if (!inReach(city, pin, PIN_RANGE_METERS)) {
-      throw invalid({ lat: `That spot is far from ${city.name}, where this place is listed.` });
-    }
-    if (!pinOf(city)) await writing.db.update(cities).set(pin).where(eq(cities.id, city.id));
-  }
-  return save(writing, venue.id, { ...pin, cuisines: body.cuisines });
-});

@@ -1,10 +1,11 @@
 import type { SavedVenue } from '@food/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { only, type Db } from '../../platform/db/database';
 import { cities, venues } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
 import { beforeLocking } from '../../platform/db/locks';
 import { venueCards } from '../../domain/cards/cards';
+import { venuePhotos } from '../../domain/cards/covers';
 import type { Writing } from '../../http/endpoint';
 import { forbidden, found } from '../../http/refusal';
 import { indexNames } from '../../domain/name-index/entries';
@@ -39,7 +40,13 @@ export async function announce(writing: Writing, venueId: string): Promise<void>
   writing.changedVenues.add(venueId);
 }
 
-export async function savedVenue(writing: Writing, venue: VenueRow): Promise<SavedVenue> {
-  const card = only(await venueCards(writing, [venue.id]));
+export async function shownPhotos(db: Db, id: string): Promise<string[]> {
+  return only(await db.select({ paths: venuePhotos }).from(venues).where(eq(venues.id, id))).paths;
+}
+
+export async function savedVenue(writing: Writing, id: string): Promise<SavedVenue> {
+  const columns = { ...getTableColumns(venues), photoPaths: venuePhotos };
+  const venue = only(await writing.db.select(columns).from(venues).where(eq(venues.id, id)));
+  const card = only(await venueCards(writing, [id]));
   return { ...venue, ...card, locationUnverified: venue.lat === null };
 }

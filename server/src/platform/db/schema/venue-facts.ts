@@ -1,4 +1,4 @@
-import { FILLABLE_FACTS, REPORT_STATUSES } from '@food/core';
+import { FILLABLE_FACTS, REPORT_STATUSES, type SuggestedChanges } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../columns';
@@ -38,7 +38,7 @@ export const venueSuggestions = pgTable(
     id: primaryId(),
     venueId: venueReference(),
     authorId: personReference(),
-    changes: jsonb().$type<Record<string, unknown>>().notNull(),
+    changes: jsonb().$type<SuggestedChanges>().notNull(),
     note: text().notNull().default(''),
     status: text({ enum: REPORT_STATUSES }).notNull().default('open'),
     createdAt: moment().notNull(),
