@@ -6,7 +6,6 @@ import {
   DISH_WEIGHT_TENTHS,
   MAX_DISTANCE,
   MIN_TAGS,
-  roundHalfUp,
   venuePercent,
 } from './match';
 import {
@@ -87,16 +86,29 @@ export function splitDimensions(dish: Tags & { tagSquares: ArrayLike<number> }):
   });
 }
 
+/**
+ * The six costs in tenths of a point. Their sum is the whole cost rounded up, so that what they
+ * leave of 100 rounds as the exact match does. The largest remainders take the spare tenths.
+ */
+function costTenths(values: readonly number[], { tagSums, tagCount }: Tags): number[] {
+  const unit = MAX_DISTANCE * tagCount;
+  const exact = values.map((value, at) => 1000 * Math.abs(value * tagCount - (tagSums[at] ?? 0)));
+  const spare = Math.ceil(exact.reduce((total, cost) => total + (cost % unit), 0) / unit);
+  const raised = exact
+    .map((cost, at) => ({ at, remainder: cost % unit }))
+    .sort((one, other) => other.remainder - one.remainder)
+    .slice(0, spare)
+    .map(({ at }) => at);
+  return exact.map((cost, at) => Math.floor(cost / unit) + (raised.includes(at) ? 1 : 0));
+}
+
 export function explainDish(taste: TasteProfile, dish: Tags): DishWhy | null {
-  const { tagSums, tagCount } = dish;
-  if (tagCount < MIN_TAGS) return null;
+  if (dish.tagCount < MIN_TAGS) return null;
   const values = toValues(taste);
+  const tenths = costTenths(values, dish);
   return {
     yours: mapDimensions((dimension) => taste[dimension]),
-    costs: mapDimensions((dimension, at) => {
-      const distance = Math.abs(taste[dimension] * tagCount - (tagSums[at] ?? 0));
-      return roundHalfUp(1000 * distance, MAX_DISTANCE * tagCount) / 10;
-    }),
+    costs: mapDimensions((_, at) => (tenths[at] ?? 0) / 10),
     likenesses: likenesses(values, [dish]),
   };
 }

@@ -62,14 +62,19 @@ test('what fits names the strongest flavours first, and nothing that is far or m
   ]);
 });
 
-test("a dish's costs add up to what its match lacks", () => {
+test("what a dish's printed costs leave of 100 rounds to its match", () => {
   fc.assert(
     fc.property(values, dish, (own, tags) => {
       const { costs } = explainDish(tasteOf(own), tags);
       const percent = dishPercent(fromValues(own), tags.tagSums, tags.tagCount);
-      expect(Math.abs(100 - total(Object.values(costs)) - percent)).toBeLessThan(0.81);
+      const tenthsLeft = 1000 - total(Object.values(costs).map((cost) => Math.round(10 * cost)));
+      expect(Math.floor((tenthsLeft + 5) / 10)).toBe(percent);
+      Object.values(costs).forEach((cost, at) => {
+        const exact = (100 * Math.abs(own[at] - tags.tagSums[at] / tags.tagCount)) / 30;
+        expect(Math.abs(cost - exact)).toBeLessThan(0.1);
+      });
     }),
-    { seed: 3 },
+    { seed: 3, numRuns: 2000 },
   );
 });
 
