@@ -127,9 +127,10 @@ export const placesRoutes = {
   editDish: route({
     method: 'PATCH',
     path: '/dishes/:id',
-    summary: "Rename a dish or set its photo, as the venue's owner or a moderator",
+    summary:
+      "Set a dish's name, photo or flags, as the owner or a moderator. A new name clears its flags",
     params: byId,
-    body: dishName.extend({ photoPath: mediaPath.nullable() }).partial(),
+    body: dishName.extend({ photoPath: mediaPath.nullable(), dietary }).partial(),
     response: dishCard,
   }),
   deleteDish: route({

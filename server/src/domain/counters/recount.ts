@@ -92,9 +92,9 @@ async function move(
     figures,
     (cell, place) => sql`${cell} + moved.values[${sql.raw(String(place + 1))}]`,
   );
-  // Matches follow a dish's tags, and Trending follows every review.
+  // Matches follow a dish's tags, its diet follows its votes, and Trending follows every review.
   const venueId = target === dishes ? dishes.venueId : venues.id;
-  const followed = source === reviews && (target === dishes || target === venues);
+  const followed = target === dishes || (source === reviews && target === venues);
   const changed = await rowsOf<{ id: string }>(
     db,
     sql`update ${target} set ${changes}

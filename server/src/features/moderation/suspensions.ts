@@ -14,6 +14,7 @@ import { withdrawFills } from '../../domain/venues/fills';
 import { read, write, type Writing } from '../../http/endpoint';
 import { cutPage, timeCursor } from '../../http/paging';
 import { forbidden, found } from '../../http/refusal';
+import { withholdFlagsOf } from '../../domain/diet/venue-flags';
 
 async function lockAccount({ db }: Writing, handle: string): Promise<UserRow> {
   const [user] = await db.select({ id: users.id }).from(users).where(hasHandle(handle));
@@ -25,6 +26,7 @@ async function setSuspension(
   id: string,
   suspendedAt: Date | null,
 ): Promise<void> {
+  await withholdFlagsOf(writing, id, suspendedAt !== null);
   await recountingPerson(writing, id, () =>
     writing.db.update(users).set({ suspendedAt }).where(eq(users.id, id)),
   );

@@ -1,4 +1,4 @@
-import { api, nameKey, venueDietary } from '@food/core';
+import { api, nameKey } from '@food/core';
 import { only } from '../../platform/db/database';
 import { venues } from '../../platform/db/schema';
 import { preparedWrite } from '../../http/endpoint';
@@ -7,6 +7,7 @@ import { chooseCity, keepCities } from './city-choice';
 import { pinOf } from './pin';
 import { announce, savedVenue } from './stored-venue';
 import { refuseTwin } from './twins';
+import { reportedFlags } from '../../domain/diet/venue-flags';
 
 export const addVenue = preparedWrite(
   api.createVenue,
@@ -22,7 +23,7 @@ export const addVenue = preparedWrite(
       address: body.address,
       cityId: city.id,
       cuisines: body.cuisines,
-      dietary: venueDietary(body.dietary ?? []),
+      ...reportedFlags(body.dietary ?? [], viewer.id),
       photoPaths: [...new Set(body.photoPaths)],
       createdBy: viewer.id,
       createdAt: now,

@@ -13,6 +13,7 @@ import { conflict, forbidden, found, invalid } from '../../http/refusal';
 import { attachMedia, detachMedia } from '../../domain/media/attach';
 import { reversePointsOf } from '../../domain/points/ledger';
 import { announce, assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
+import { editDishFlags } from '../../domain/diet/dish-flags';
 
 /** Holding its venue keeps a vote on the dish from arriving meanwhile. */
 async function lockDish(writing: Writing, id: string): Promise<VenueRow> {
@@ -73,10 +74,12 @@ export const dishEndpoints = [
     return { ...only(await dishCards(writing, [id])), added };
   }),
 
-  write(api.editDish, async (writing, { params: { id }, body: { name, photoPath } }) => {
+  write(api.editDish, async (writing, { params: { id }, body }) => {
     const { db } = writing;
+    const { name, photoPath } = body;
     const venue = await lockDish(writing, id);
     assertMayEdit(writing, venue);
+    await editDishFlags(writing, venue, id, body);
     if (name !== undefined) {
       if (((await dishNamed(db, venue.id, name))?.id ?? id) !== id) {
         throw invalid({ name: 'Another dish here has this name.' });

@@ -1,11 +1,4 @@
-import {
-  api,
-  venueDietary,
-  type DietaryFlag,
-  type DietarySource,
-  type FactSource,
-  type VenueChanges,
-} from '@food/core';
+import { api, type FactSource, type VenueChanges } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { only } from '../../platform/db/database';
 import { venues } from '../../platform/db/schema';
@@ -16,16 +9,7 @@ import { creatorMayCorrect } from '../../domain/venues/rights';
 import { changeVenue, cityAfter } from './change-venue';
 import { gazetteer } from './gazetteer';
 import { assertMayEdit, lockVenue, savedVenue, shownPhotos, type VenueRow } from './stored-venue';
-
-/** A moderator's word is not the owner's, so a flag that they add stays unconfirmed. */
-function dietarySourceAfter(
-  { viewer }: Writing,
-  venue: VenueRow,
-  flags: DietaryFlag[],
-): DietarySource {
-  if (venue.ownerId === viewer.id) return 'owner';
-  return flags.every((flag) => venue.dietary.includes(flag)) ? venue.dietarySource : 'diner';
-}
+import { editVenueFlags } from '../../domain/diet/venue-flags';
 
 /** In what capacity the viewer makes these changes. */
 async function editorOf(
@@ -69,11 +53,7 @@ export const editVenue = preparedWrite(
     const { db } = writing;
     const venue = await lockVenue(writing, params.id);
     const editor = await editorOf(writing, venue, body);
-    if (body.dietary) {
-      const dietary = venueDietary(body.dietary);
-      const dietarySource = dietarySourceAfter(writing, venue, dietary);
-      await db.update(venues).set({ dietary, dietarySource }).where(eq(venues.id, venue.id));
-    }
+    await editVenueFlags(writing, venue, body);
     if (body.photoPaths) await replacePhotos(writing, venue, body.photoPaths);
     await changeVenue(writing, venue, await cityAfter(db, venue, body), body, editor);
     return savedVenue(writing, venue.id);
