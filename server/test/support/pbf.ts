@@ -1,11 +1,10 @@
 import { deflateSync } from 'node:zlib';
 import Pbf from 'pbf';
-import type { OsmElement, Tags } from '../../src/features/places/osm/pbf';
+import { MEMBER_TYPES, type OsmElement, type Tags } from '../../src/features/places/osm/pbf';
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
 
 const ELEMENTS_PER_BLOCK = 8000;
-const MEMBER_TYPES = ['node', 'way', 'relation'];
 
 type Of<Type> = Extract<OsmElement, { type: Type }>;
 
@@ -15,10 +14,15 @@ function message(write: (pbf: Pbf) => void): Uint8Array {
   return pbf.finish();
 }
 
-function framed(type: string, data: Uint8Array): Buffer {
+/** A way to pack a block: its field in a blob, and the packed bytes. */
+type Packing = (data: Uint8Array) => [field: number, packed: Uint8Array];
+
+const zlib: Packing = (data) => [3, deflateSync(data)];
+
+function framed(type: string, data: Uint8Array, pack: Packing): Buffer {
   const blob = message((pbf) => {
     pbf.writeVarintField(2, data.length);
-    pbf.writeBytesField(3, deflateSync(data));
+    pbf.writeBytesField(...pack(data));
   });
   const header = message((pbf) => {
     pbf.writeStringField(1, type);
@@ -53,10 +57,14 @@ function block(elements: OsmElement[]): Uint8Array {
         nodes.flatMap(({ tags = {} }) => [...Object.entries(tags).flat().map(intern), 0]),
       );
     });
-  const way = ({ id, tags, refs }: Of<'way'>): Uint8Array =>
+  const way = ({ id, tags, refs, points = [] }: Of<'way'>): Uint8Array =>
     message((pbf) => {
       tagged(pbf, id, tags);
       pbf.writePackedSVarint(8, deltas(refs));
+      const units = (axis: 0 | 1): number[] =>
+        deltas(points.map((point) => (point ? Math.round(point[axis] * 1e7) : 2 ** 31 - 1)));
+      pbf.writePackedSVarint(9, units(1));
+      pbf.writePackedSVarint(10, units(0));
     });
   const relation = ({ id, tags, members }: Of<'relation'>): Uint8Array =>
     message((pbf) => {
@@ -92,13 +100,14 @@ function block(elements: OsmElement[]): Uint8Array {
 export function encodePbf(
   elements: OsmElement[],
   features = ['OsmSchema-V0.6', 'DenseNodes'],
+  pack = zlib,
 ): Buffer {
   const header = message((pbf) => {
     for (const feature of features) pbf.writeStringField(4, feature);
   });
-  const blocks = [framed('OSMHeader', header)];
+  const blocks = [framed('OSMHeader', header, pack)];
   for (let start = 0; start < elements.length; start += ELEMENTS_PER_BLOCK) {
-    blocks.push(framed('OSMData', block(elements.slice(start, start + ELEMENTS_PER_BLOCK))));
+    blocks.push(framed('OSMData', block(elements.slice(start, start + ELEMENTS_PER_BLOCK)), pack));
   }
   return Buffer.concat(blocks);
 }

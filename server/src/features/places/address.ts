@@ -8,3 +8,6 @@ const NUMBER_FIRST = new Set([
 export function streetAddress(street: string, number: string, country: string): string {
   return (NUMBER_FIRST.has(country) ? `${number} ${street}` : `${street} ${number}`).trim();
 }
+
+/** How far away an address may be for a venue to be called near it. */
+export const NEAR_ADDRESS_METERS = 200;

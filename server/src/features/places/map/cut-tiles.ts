@@ -1,21 +1,23 @@
-import { STREET_ZOOM, streetTileAt, type StreetLayer } from '@food/core';
+import { STREET_ZOOM, streetTileAt } from '@food/core';
 import { geoJSONToTile } from '@maplibre/geojson-vt';
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import type { Feature, Geometry } from 'geojson';
-import { append } from '../collections';
-import type { Drawable, Extract } from '../osm/extract';
-import { boundsOf, type Point, type Shapes } from '../osm/shapes';
-import { AREA_LAYERS } from './layers';
+import type { Geometry } from 'geojson';
+import { remembered } from '../collections';
+import { boundsOf, isRing, isWhole, linesOf, ringsOf, type Path, type Point } from '../osm/shapes';
+import { AREA_LAYERS, type MapLayer } from './layers';
+import { EXTENT, TileWriter, type CutTile } from './tile-writer';
 
-export interface CutTile {
-  x: number;
-  y: number;
-  /** A Mapbox vector tile. */
-  bytes: Uint8Array;
+export interface Drawable extends MapLayer {
+  /** Unique among ways and relations together. */
+  id: number;
+  outer: Path[];
+  inner: Path[];
 }
 
-const EXTENT = 8192;
-const CUT = { extent: EXTENT, buffer: 128, maxZoom: STREET_ZOOM, clip: true };
+/** How far past its edge a tile is drawn, in its own units. */
+const BUFFER = 128;
+const CUT = { extent: EXTENT, buffer: BUFFER, maxZoom: STREET_ZOOM, clip: true };
+/** Water or woods across more tiles than this wait until it is known which tiles have roads. */
+const MAX_TILES_AT_ONCE = 4;
 
 function holds(ring: Point[], [lon, lat]: Point): boolean {
   let inside = false;
@@ -28,65 +30,104 @@ function holds(ring: Point[], [lon, lat]: Point): boolean {
   return inside;
 }
 
-function geometryOf({ layer, outline }: Drawable, shapes: Shapes): Geometry {
-  const members = outline.type === 'relation' ? outline.members : [];
-  const ways = (inner: boolean): number[] =>
-    members
-      .filter(({ type, role }) => type === 'way' && (role === 'inner') === inner)
-      .map(({ ref }) => ref);
-  const outer = outline.type === 'way' ? [outline.id] : ways(false);
-  if (!AREA_LAYERS.has(layer)) {
-    const lines = outer.flatMap((id) => shapes.lines(id)).filter((line) => line.length > 1);
-    return { type: 'MultiLineString', coordinates: lines };
-  }
-  const holes = shapes.rings(ways(true));
-  const polygons = shapes
-    .rings(outer)
-    .map((ring) => [ring, ...holes.filter(([corner]) => corner && holds(ring, corner))]);
+function geometryOf({ layer, outer, inner }: Drawable): Geometry {
+  if (!AREA_LAYERS.has(layer))
+    return { type: 'MultiLineString', coordinates: outer.flatMap(linesOf) };
+  const holes = ringsOf(inner);
+  const polygons = ringsOf(outer).map((ring) => [
+    ring,
+    ...holes.filter(([corner]) => corner && holds(ring, corner)),
+  ]);
   return { type: 'MultiPolygon', coordinates: polygons };
 }
 
-function featureOf(drawable: Drawable, shapes: Shapes): Feature {
-  const { roadClass, name, outline } = drawable;
+/** The columns and rows of the first and the last tile that a shape may touch. */
+function tilesUnder({ outer }: Drawable): {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+} {
+  const [west, south, east, north] = boundsOf(outer.flat().filter((point) => point !== null));
+  const first = streetTileAt({ lat: north, lon: west });
+  const last = streetTileAt({ lat: south, lon: east });
   return {
-    type: 'Feature',
-    // Ways and relations are numbered apart.
-    id: outline.id * 2 + (outline.type === 'way' ? 0 : 1),
-    properties: { ...(roadClass && { class: roadClass }), ...(name && { name }) },
-    geometry: geometryOf(drawable, shapes),
+    left: Math.floor(first.x),
+    top: Math.floor(first.y),
+    right: Math.floor(last.x),
+    bottom: Math.floor(last.y),
   };
 }
 
-/** Cuts an extract into street tiles, holding the coordinates of one tile at a time. */
-export function* cutTiles({ drawables, shapes }: Extract): Generator<CutTile> {
-  const byTile = new Map<string, Drawable[]>();
-  const withRoads = new Map<string, { x: number; y: number }>();
-  for (const drawable of drawables) {
-    const points = shapes.points(drawable.outline);
-    if (points.length === 0) continue;
-    const [west, south, east, north] = boundsOf(points);
-    const first = streetTileAt({ lat: north, lon: west });
-    const last = streetTileAt({ lat: south, lon: east });
-    for (let x = Math.floor(first.x); x <= last.x; x++) {
-      for (let y = Math.floor(first.y); y <= last.y; y++) {
-        append(byTile, `${x}/${y}`, drawable);
-        if (drawable.layer === 'road') withRoads.set(`${x}/${y}`, { x, y });
-      }
+/** Cuts shapes into street tiles as they come, so that only the tiles' bytes are kept. */
+export class TileCutter {
+  private readonly tiles = new Map<number, TileWriter>();
+  private readonly wide: Drawable[] = [];
+
+  add(drawable: Drawable): void {
+    if (this.addUncut(drawable)) return;
+    const { left, top, right, bottom } = tilesUnder(drawable);
+    if (drawable.layer !== 'road' && (right - left + 1) * (bottom - top + 1) > MAX_TILES_AT_ONCE) {
+      this.wide.push(drawable);
+      return;
     }
+    const tiles: TileWriter[] = [];
+    for (let x = left; x <= right; x++)
+      for (let y = top; y <= bottom; y++) tiles.push(this.tile(x, y));
+    cutInto(tiles, drawable);
   }
-  for (const [key, tile] of withRoads) {
-    const layers = new Map<StreetLayer, Feature[]>();
-    for (const drawable of byTile.get(key) ?? []) {
-      append(layers, drawable.layer, featureOf(drawable, shapes));
+
+  /** The tiles that have a road. */
+  finish(): CutTile[] {
+    const tiles = [...this.tiles.values()].filter((tile) => tile.has('road'));
+    this.tiles.clear();
+    for (const drawable of this.wide.splice(0)) {
+      const { left, top, right, bottom } = tilesUnder(drawable);
+      const under = tiles.filter(({ x, y }) => x >= left && x <= right && y >= top && y <= bottom);
+      cutInto(under, drawable);
     }
-    const cut = [...layers].map(([layer, features]) => {
-      const collection = { type: 'FeatureCollection', features } as const;
-      return [layer, geoJSONToTile(collection, STREET_ZOOM, tile.x, tile.y, CUT)] as const;
-    });
-    if (!cut.some(([layer, { features }]) => layer === 'road' && features.length > 0)) continue;
-    yield {
-      ...tile,
-      bytes: fromGeojsonVt(Object.fromEntries(cut), { version: 2, extent: EXTENT }),
-    };
+    return tiles.map((tile) => tile.finish());
+  }
+
+  private tile(x: number, y: number): TileWriter {
+    return remembered(this.tiles, x * 2 ** STREET_ZOOM + y, () => new TileWriter(x, y));
+  }
+
+  /** Nearly every shape is one way inside one tile, which needs no joining and no clipping. */
+  private addUncut(drawable: Drawable): boolean {
+    const [path] = drawable.outer;
+    if (!path || drawable.outer.length + drawable.inner.length > 1 || !isWhole(path)) return false;
+    const isArea = AREA_LAYERS.has(drawable.layer);
+    if (isArea ? !isRing(path) : path.length < 2) return false;
+    const points: Point[] = [];
+    let tile: TileWriter | undefined;
+    for (const [lon, lat] of path) {
+      const { x, y } = streetTileAt({ lat, lon });
+      tile ??= this.tile(Math.floor(x), Math.floor(y));
+      if (Math.floor(x) !== tile.x || Math.floor(y) !== tile.y) return false;
+      points.push([Math.round((x - tile.x) * EXTENT), Math.round((y - tile.y) * EXTENT)]);
+    }
+    tile?.add(drawable, [isArea && !isClockwise(points) ? points.reverse() : points]);
+    return true;
+  }
+}
+
+/** As an outer ring must be, in a tile's units, which run downward. */
+function isClockwise(ring: Point[]): boolean {
+  let area = 0;
+  ring.reduce((from, to) => {
+    area += from[0] * to[1] - to[0] * from[1];
+    return to;
+  });
+  return area > 0;
+}
+
+function cutInto(tiles: TileWriter[], drawable: Drawable): void {
+  if (tiles.length === 0) return;
+  const geometry = geometryOf(drawable);
+  for (const tile of tiles) {
+    for (const feature of geoJSONToTile(geometry, STREET_ZOOM, tile.x, tile.y, CUT).features) {
+      if (feature.type !== 1) tile.add(drawable, feature.geometry);
+    }
   }
 }

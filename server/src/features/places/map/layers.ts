@@ -18,7 +18,8 @@ export const AREA_LAYERS: ReadonlySet<StreetLayer> = new Set(['water', 'green', 
 
 /** Where the street map draws a way or a relation, if it does. */
 export function layerOf(tags: Tags): MapLayer | null {
-  const roadClass = ROADS.find(([, pattern]) => pattern.test(tags.highway ?? ''))?.[0];
+  const { highway } = tags;
+  const roadClass = highway && ROADS.find(([, pattern]) => pattern.test(highway))?.[0];
   if (roadClass) {
     const besideRoad = tags.footway === 'sidewalk' || tags.footway === 'crossing';
     return besideRoad ? null : { layer: 'road', roadClass, name: tags.name };

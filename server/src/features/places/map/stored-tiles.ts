@@ -6,16 +6,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import Pbf from 'pbf';
 import { statement, type Db } from '../../../platform/db/database';
 import { streetTiles } from '../../../platform/db/schema';
-import type { CutTile } from './cut-tiles';
-
-/** A tile is judged in 8 by 8 squares, each 300 m wide at the equator. */
-const SQUARES_ACROSS = 8;
-
-/** The square at a place in a tile, given as shares of its side; null outside it. */
-function squareAt(x: number, y: number): number | null {
-  if (x < 0 || x >= 1 || y < 0 || y >= 1) return null;
-  return Math.floor(y * SQUARES_ACROSS) * SQUARES_ACROSS + Math.floor(x * SQUARES_ACROSS);
-}
+import { BUILT_LAYERS, squareAt, SQUARES_ACROSS } from './squares';
+import type { CutTile } from './tile-writer';
 
 function featuresOf(tile: VectorTile, name: string): VectorTileFeature[] {
   const layer = tile.layers[name];
@@ -24,7 +16,7 @@ function featuresOf(tile: VectorTile, name: string): VectorTileFeature[] {
 
 function builtSquares(tile: VectorTile): Set<number> {
   const squares = new Set<number>();
-  for (const feature of [...featuresOf(tile, 'road'), ...featuresOf(tile, 'building')]) {
+  for (const feature of BUILT_LAYERS.flatMap((layer) => featuresOf(tile, layer))) {
     for (const { x, y } of feature.loadGeometry().flat()) {
       const square = squareAt(x / feature.extent, y / feature.extent);
       if (square !== null) squares.add(square);
@@ -46,8 +38,7 @@ function isSurrounded(feature: VectorTileFeature, squares: Set<number>): boolean
 }
 
 /** A new tile, with what the old one showed beyond the new extract's edge. */
-function overlay(fresh: VectorTile, old: VectorTile): Uint8Array {
-  const squares = builtSquares(fresh);
+function overlay(fresh: VectorTile, squares: Set<number>, old: VectorTile): Uint8Array {
   const layers = Object.entries({ ...old.layers, ...fresh.layers }).map(([name, layer]) => {
     const features = featuresOf(fresh, name);
     const ids = new Set(features.map(({ id }) => id));
@@ -79,10 +70,15 @@ export async function gzippedTile(db: Db, x: number, y: number): Promise<Uint8Ar
   return tile?.gzipped ?? null;
 }
 
-export async function storeTile(db: Db, { x, y, bytes }: CutTile): Promise<void> {
-  const old = await gzippedTile(db, x, y);
-  const merged = old ? overlay(decode(bytes), decode(gunzipSync(old))) : bytes;
-  const content = { gzipped: gzipSync(merged), squares: [...builtSquares(decode(merged))] };
+export async function storeTile(db: Db, tile: CutTile): Promise<void> {
+  const { x, y, gzipped, squares } = tile;
+  let content = { gzipped, squares };
+  const old = squares.length < SQUARES_ACROSS ** 2 ? await gzippedTile(db, x, y) : null;
+  if (old) {
+    if (Buffer.compare(old, gzipped) === 0) return;
+    const merged = overlay(decode(gunzipSync(gzipped)), new Set(squares), decode(gunzipSync(old)));
+    content = { gzipped: gzipSync(merged), squares: [...builtSquares(decode(merged))] };
+  }
   await db
     .insert(streetTiles)
     .values({ x, y, ...content })

@@ -1,15 +1,16 @@
-import { isDeepStrictEqual } from 'node:util';
-import { distanceMeters } from '@food/core';
-import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { indexNames } from '../../../domain/name-index/entries';
+import { newId } from '../../../platform/db/columns';
 import type { Db } from '../../../platform/db/database';
+import { lockRows } from '../../../platform/db/locks';
 import { venues } from '../../../platform/db/schema';
 import type { Transaction } from '../../../platform/transact';
-import { indexNames } from '../../../domain/name-index/entries';
-import { append, batches, cheapest } from '../collections';
-import { pinOf } from '../pin';
+import { batches } from '../collections';
 import type { VenueRow } from '../stored-venue';
-import { boundsOf } from './shapes';
-import { SAME_ENTRY_METERS, type VenueEntry } from './venue-entries';
+import { recognise, type Recognised } from './recognise';
+import { changedRow, IMPORTED_COLUMNS, isKept, newRow, type ImportedRow } from './venue-changes';
+import type { VenueCollector } from './venue-entries';
 
 export interface VenueCounts {
   added: number;
@@ -17,91 +18,81 @@ export interface VenueCounts {
   unchanged: number;
   /** A diner added it, or its owner or a moderator keeps it. */
   kept: number;
+  closedDown: number;
 }
 
-/** How far mappers may move a venue that keeps its id and its name. */
-const MOVED_METERS = 2000;
-const MARGIN_DEGREES = 0.1;
-const ROWS_PER_INSERT = 500;
+const ROWS_PER_WRITE = 1000;
+const COLUMNS = ['id', ...IMPORTED_COLUMNS] as const;
+const STORED_NAMES = COLUMNS.map(toSnakeCase);
+const columns = sql.raw(STORED_NAMES.join(', '));
 
-function venuesAround(db: Db, entries: VenueEntry[]): Promise<VenueRow[]> {
-  const [west, south, east, north] = boundsOf(entries.map(({ lat, lon }) => [lon, lat]));
-  const within = (axis: 'lat' | 'lon', from: number, to: number): SQL =>
-    sql`coalesce((${venues.imported} ->> ${axis}::text)::float8, ${venues[axis]})
-      between ${from - MARGIN_DEGREES} and ${to + MARGIN_DEGREES}`;
-  return db
-    .select()
-    .from(venues)
-    .where(and(not(venues.sample), within('lat', south, north), within('lon', west, east)));
+/** Rows travel as one JSON value, which costs a fraction of a parameter for each column. */
+function given(rows: (ImportedRow & { id: string })[]): ReturnType<typeof sql> {
+  const records = rows.map((row) =>
+    Object.fromEntries(COLUMNS.map((key, at) => [STORED_NAMES[at] ?? key, row[key]])),
+  );
+  return sql`json_populate_recordset(null::venues, ${JSON.stringify(records)}::text::json) given`;
 }
 
-function metersFrom(entry: VenueEntry, venue: VenueRow): number {
-  const position = venue.imported ?? pinOf(venue);
-  return position ? distanceMeters(entry, position) : Infinity;
+function readVenues(db: Db, ids: string[]): Promise<VenueRow[]> {
+  return db.select().from(venues).where(inArray(venues.id, ids));
 }
 
-/** An id alone proves nothing, since some tools number each extract from 1. */
-function recogniser(stored: VenueRow[]): (entry: VenueEntry) => VenueRow | null {
-  const byKey = new Map<string, VenueRow[]>();
-  for (const venue of stored) {
-    append(byKey, `id ${venue.geoSourceId ?? ''}`, venue);
-    for (const key of new Set([venue.nameKey, venue.imported?.nameKey ?? venue.nameKey])) {
-      append(byKey, `name ${key}`, venue);
-    }
-  }
-  return (entry) => {
-    const sameId = byKey.get(`id ${entry.geoSourceId}`)?.find((venue) => {
-      const sameName = venue.imported?.nameKey === entry.nameKey;
-      return metersFrom(entry, venue) <= (sameName ? MOVED_METERS : SAME_ENTRY_METERS);
-    });
-    const namesakes = byKey.get(`name ${entry.nameKey}`) ?? [];
-    const nearest = sameId ?? cheapest(namesakes, (venue) => metersFrom(entry, venue));
-    return nearest && (sameId || metersFrom(entry, nearest) <= SAME_ENTRY_METERS) ? nearest : null;
-  };
-}
-
-function rowOf(entry: VenueEntry): VenueEntry & Pick<VenueRow, 'imported' | 'dietarySource'> {
-  const { nameKey, lat, lon } = entry;
-  return { ...entry, imported: { nameKey, lat, lon }, dietarySource: 'osm' };
-}
-
+/** Brings stored venues up to date, and resolves to the ids of those that changed. */
 async function refresh(
-  { db, changedVenues }: Transaction,
-  venue: VenueRow,
-  entry: VenueEntry,
-): Promise<keyof VenueCounts> {
-  if (!venue.imported || venue.ownerId || venue.editedAt) return 'kept';
-  // Where the extract has no cuisine, a diner may have supplied one.
-  const { cuisines, ...details } = rowOf(entry);
-  const changes = cuisines.length > 0 ? { ...details, cuisines } : details;
-  if (isDeepStrictEqual({ ...venue, ...changes }, { ...venue })) return 'unchanged';
-  await db
-    .update(venues)
-    .set(changes)
-    .where(and(eq(venues.id, venue.id), isNull(venues.ownerId), isNull(venues.editedAt)));
-  changedVenues.add(venue.id);
-  return 'updated';
+  db: Db,
+  ids: string[],
+  { known }: Recognised,
+  counts: VenueCounts,
+): Promise<string[]> {
+  const change = (venue: VenueRow): VenueRow | null =>
+    changedRow(venue, known.get(venue.id) ?? null);
+  const changing: string[] = [];
+  for (const venue of await readVenues(db, ids)) {
+    const changes = change(venue) !== null;
+    if (changes) changing.push(venue.id);
+    if (!known.get(venue.id)) counts.closedDown += Number(changes);
+    else if (!venue.imported || isKept(venue)) counts.kept += 1;
+    else counts[changes ? 'updated' : 'unchanged'] += 1;
+  }
+  if (changing.length === 0) return [];
+  // Only these are locked, and read again, since a running server may have changed them.
+  await lockRows(db, venues, changing);
+  const rows = (await readVenues(db, changing)).flatMap((venue) => change(venue) ?? []);
+  const values = sql.raw(
+    STORED_NAMES.slice(1)
+      .map((name) => `${name} = given.${name}`)
+      .join(', '),
+  );
+  await db.execute(sql`update venues set ${values} from ${given(rows)} where venues.id = given.id`);
+  return changing;
 }
 
 export async function saveVenues(
-  transaction: Transaction,
-  entries: VenueEntry[],
+  { db, now, changedVenues }: Transaction,
+  { entries, former }: VenueCollector,
+  onProgress: (share: number) => void,
 ): Promise<VenueCounts> {
-  const { db, now, changedVenues } = transaction;
-  const counts = { added: 0, updated: 0, unchanged: 0, kept: 0 };
-  if (entries.length === 0) return counts;
-  const recognise = recogniser(await venuesAround(db, entries));
-  const fresh: VenueEntry[] = [];
-  for (const entry of entries) {
-    const venue = recognise(entry);
-    if (venue) counts[await refresh(transaction, venue, entry)] += 1;
-    else fresh.push(entry);
+  const recognised = await recognise(db, entries, former);
+  const { fresh, known } = recognised;
+  const counts = { added: fresh.length, updated: 0, unchanged: 0, kept: 0, closedDown: 0 };
+  let done = 0;
+  const announce = async (ids: string[], handled: number): Promise<void> => {
+    for (const id of ids) changedVenues.add(id);
+    await indexNames(db, ids);
+    onProgress((done += handled) / (fresh.length + known.size));
+  };
+  for (const batch of batches(fresh, ROWS_PER_WRITE)) {
+    const rows = batch.map((entry) => ({ ...newRow(entry), id: newId() }));
+    await db.execute(sql`insert into venues (${columns}, created_at)
+      select ${columns}, ${now.toISOString()}::timestamptz from ${given(rows)}`);
+    await announce(
+      rows.map(({ id }) => id),
+      batch.length,
+    );
   }
-  for (const batch of batches(fresh, ROWS_PER_INSERT)) {
-    const rows = batch.map((entry) => ({ ...rowOf(entry), createdAt: now }));
-    const added = await db.insert(venues).values(rows).returning({ id: venues.id });
-    for (const { id } of added) changedVenues.add(id);
+  for (const ids of batches([...known.keys()].sort(), ROWS_PER_WRITE)) {
+    await announce(await refresh(db, ids, recognised, counts), ids.length);
   }
-  await indexNames(db, [...changedVenues]);
-  return { ...counts, added: fresh.length };
+  return counts;
 }

@@ -1,0 +1,56 @@
+import { distanceMeters, line, TEXT_LIMITS, type Position } from '@food/core';
+import { NEAR_ADDRESS_METERS, streetAddress } from '../address';
+import { append } from '../collections';
+import { degreesAround } from '../pin';
+import type { Street, StreetPoint } from './streets';
+import type { VenueEntry } from './venue-entries';
+
+const CELLS_PER_DEGREE = 300;
+/** A house number says more than a street's name, so it wins from this much further away. */
+const HOUSE_ADVANTAGE_METERS = 60;
+
+const addressRule = line(TEXT_LIMITS.address);
+
+interface Search {
+  entry: VenueEntry;
+  cost: number;
+  best?: { point: StreetPoint; country: string };
+}
+
+const cell = (degrees: number): number => Math.floor(degrees * CELLS_PER_DEGREE);
+const cellKey = (row: number, column: number): number => row * 400 * CELLS_PER_DEGREE + column;
+
+function* cellsAround({ lat, lon }: Position): Generator<number> {
+  const { north, east } = degreesAround(lat, NEAR_ADDRESS_METERS);
+  for (let row = cell(lat - north); row <= cell(lat + north); row++) {
+    for (let column = cell(lon - east); column <= cell(lon + east); column++)
+      yield cellKey(row, column);
+  }
+}
+
+/** Gives each venue without an address the closest one of the extract. */
+export function findNearAddresses(entries: VenueEntry[], streets: Iterable<Street>): void {
+  const searches = entries
+    .filter(({ address }) => !address)
+    .map((entry): Search => ({ entry, cost: Infinity }));
+  const byCell = new Map<number, Search[]>();
+  for (const search of searches)
+    for (const key of cellsAround(search.entry)) append(byCell, key, search);
+  for (const street of streets) {
+    for (const point of street.points()) {
+      for (const search of byCell.get(cellKey(cell(point.lat), cell(point.lon))) ?? []) {
+        const meters = distanceMeters(search.entry, point);
+        const cost = meters + (point.number ? 0 : HOUSE_ADVANTAGE_METERS);
+        if (meters > NEAR_ADDRESS_METERS || cost >= search.cost) continue;
+        search.cost = cost;
+        search.best = { point, country: street.city.country };
+      }
+    }
+  }
+  for (const { entry, best } of searches) {
+    if (!best) continue;
+    const [number = ''] = best.point.number.split(/[;,]/);
+    entry.nearAddress =
+      addressRule.safeParse(streetAddress(best.point.street, number, best.country)).data ?? null;
+  }
+}

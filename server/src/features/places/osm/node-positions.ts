@@ -1,0 +1,78 @@
+import type { OsmNode } from './pbf';
+import type { Point } from './shapes';
+
+const IDS_PER_PAGE = 2 ** 20;
+const UNITS_PER_DEGREE = 1e7;
+/** A node is its id within the page, its longitude and its latitude. */
+const WIDTH = 3;
+
+/** The nodes whose ids share their leading digits. */
+class Page {
+  private values = new Int32Array(16 * WIDTH);
+  private length = 0;
+  private sorted = true;
+  private latest = 0;
+
+  add(id: number, lon: number, lat: number): void {
+    if (this.length === this.values.length) {
+      const grown = new Int32Array(Math.ceil((this.length / WIDTH) * 1.25) * WIDTH);
+      grown.set(this.values);
+      this.values = grown;
+    }
+    if (this.length > 0 && id < this.at(this.length - WIDTH)) this.sorted = false;
+    this.values[this.length++] = id;
+    this.values[this.length++] = Math.round(lon * UNITS_PER_DEGREE);
+    this.values[this.length++] = Math.round(lat * UNITS_PER_DEGREE);
+  }
+
+  find(id: number): Point | null {
+    if (!this.sorted) this.sort();
+    let high = this.length / WIDTH - 1;
+    // A way's nodes were mostly drawn one after the other, so the first try is the next one.
+    let middle = Math.min(this.latest + 1, high);
+    for (let low = 0; low <= high; middle = (low + high) >>> 1) {
+      const start = middle * WIDTH;
+      if (this.at(start) < id) low = middle + 1;
+      else if (this.at(start) > id) high = middle - 1;
+      else {
+        this.latest = middle;
+        return [this.at(start + 1) / UNITS_PER_DEGREE, this.at(start + 2) / UNITS_PER_DEGREE];
+      }
+    }
+    return null;
+  }
+
+  private at(index: number): number {
+    return this.values[index] ?? 0;
+  }
+
+  /** Extracts are nearly always sorted, but need not be. */
+  private sort(): void {
+    const starts = Uint32Array.from({ length: this.length / WIDTH }, (_, node) => node * WIDTH);
+    starts.sort((one, other) => this.at(one) - this.at(other));
+    const values = new Int32Array(this.length);
+    starts.forEach((start, node) =>
+      values.set(this.values.subarray(start, start + WIDTH), node * WIDTH),
+    );
+    this.values = values;
+    this.sorted = true;
+  }
+}
+
+/** Where each node of an extract is, in twelve bytes a node outside the garbage-collected heap. */
+export class NodePositions {
+  private readonly pages = new Map<number, Page>();
+
+  add({ id, lon, lat }: OsmNode): void {
+    const number = Math.floor(id / IDS_PER_PAGE);
+    let page = this.pages.get(number);
+    if (!page) this.pages.set(number, (page = new Page()));
+    page.add(id - number * IDS_PER_PAGE, lon, lat);
+  }
+
+  /** Null for a node outside the extract. */
+  find(id: number): Point | null {
+    const number = Math.floor(id / IDS_PER_PAGE);
+    return this.pages.get(number)?.find(id - number * IDS_PER_PAGE) ?? null;
+  }
+}
