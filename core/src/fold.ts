@@ -16,10 +16,28 @@ const PLAIN_LETTERS: Record<string, string> = {
   œ: 'oe',
   þ: 'th',
   ς: 'σ',
+  // Arabic and Persian keyboards give different letters for the same kaf and yeh.
+  ك: 'ک',
+  ي: 'ی',
+  ى: 'ی',
+  '&': ' and ',
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'gu');
 
-/** Text without case, accents, width, apostrophes, punctuation or repeated spaces. */
+const OTHER_DIGITS = /(?![0-9])\p{Nd}/gu;
+
+/** Unicode lays out each script's digits in a row from zero to nine, and some rows adjoin. */
+function asciiDigit(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let first = code;
+  while (/\p{Nd}/u.test(String.fromCodePoint(first - 1))) first -= 1;
+  return String((code - first) % 10);
+}
+
+/**
+ * Text without case, accents, width, apostrophes, punctuation or repeated spaces, with "and" for
+ * "&" and with the digits 0 to 9. Its results are stored, so a change needs a `folding` upgrade.
+ */
 export function fold(text: string): string {
   return text
     .replace(APOSTROPHES, '')
@@ -29,6 +47,7 @@ export function fold(text: string): string {
     .replace(OPTIONAL_MARKS, '')
     .replace(INVISIBLE, '')
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(OTHER_DIGITS, asciiDigit)
     .replace(SEPARATORS, ' ')
     .trim()
     .normalize('NFC');

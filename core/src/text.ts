@@ -1,5 +1,4 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-export * from './fold';
 
 /** Letters and symbols that draw nothing: the Hangul fillers and the empty Braille cell. */
 const FILLERS = /[\u2800\u3164\uffa0]/gu;

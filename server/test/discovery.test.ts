@@ -153,9 +153,8 @@ describe('a venue', () => {
     const { position, place } = newTown();
     const venue = await addVenue(ana, place);
     const dish = await tastedDish(ana, venue, 'Soup', all(3));
-    await transact(community.services, async ({ db, changedVenues }) => {
+    await transact(community.services, async ({ db }) => {
       await db.update(venues).set({ status: 'hidden' }).where(eq(venues.id, venue.id));
-      changedVenues.add(venue.id);
     });
 
     expect((await ana.send(api.getVenue, { params: { id: venue.id } })).status).toBe(404);
@@ -304,12 +303,11 @@ test.runIf(postgresUrl)('a second server follows changes that commit out of orde
         v.match.percent,
       ]);
 
-    await transact(community.services, async ({ db, changedVenues }) => {
+    await transact(community.services, async ({ db }) => {
       await db
         .update(venues)
         .set({ cuisines: ['greek'] })
         .where(eq(venues.id, slow.id));
-      changedVenues.add(slow.id);
       const quick = await addVenue(ana, { ...place, name: 'Quick' });
       const dish = await addDish(ana, quick);
       expect((await getDish(there, dish)).venue.match.percent).toBe(100);

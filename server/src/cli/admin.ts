@@ -1,5 +1,6 @@
 import type { Command } from '../http/feature';
 import { features } from '../features';
+import { finishUpgrades } from '../features/upgrade';
 import { openServices } from '../platform/services';
 import type { Settings } from '../platform/settings';
 
@@ -24,6 +25,7 @@ export async function admin(settings: Settings, [name, ...rest]: string[]): Prom
   }
   const services = await openServices(settings);
   try {
+    await finishUpgrades(services);
     await command.run(services, rest[0] ?? '', console.log);
   } finally {
     await services.close();

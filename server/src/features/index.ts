@@ -4,6 +4,7 @@ import { artFeature } from './art';
 import { authFeature } from './auth';
 import { backupFeature } from './backup';
 import { discoveryFeature } from './discovery';
+import { upgradeFeature } from './upgrade';
 import { verifyFeature } from './verify';
 import { mediaFeature } from './media';
 import { moderationFeature } from './moderation';
@@ -20,6 +21,8 @@ import { searchFeature } from './search';
 import { trendingFeature } from './trending';
 
 export const features: Feature[] = [
+  // First, since the others read what it upgrades.
+  upgradeFeature,
   accountFeature,
   artFeature,
   authFeature,

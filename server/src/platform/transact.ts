@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Context, Services } from './services';
-import { sqlFault } from './db/database';
+import { sqlFault, sqlStatement } from './db/database';
 import { lockAll, LocksBusy, type Locks } from './db/locks';
-import { venueChanges } from './db/schema';
 
 export interface Transaction extends Context {
   /** Venues whose ranking may differ now. Every process reloads them after the commit. */
@@ -18,21 +17,16 @@ const ATTEMPTS = 12;
 /** Past these a request answers 503, and the app sends it again. */
 const TIMEOUTS = sql`select set_config('lock_timeout', '5s', true),
   set_config('statement_timeout', '20s', true)`;
-const CHANGES_PER_INSERT = 5000;
 
-async function recordChanges({ db, now, changedVenues }: Transaction): Promise<void> {
-  const rows = [...changedVenues].map((venueId) => ({ venueId, createdAt: now }));
-  for (let start = 0; start < rows.length; start += CHANGES_PER_INSERT) {
-    await db.insert(venueChanges).values(rows.slice(start, start + CHANGES_PER_INSERT));
-  }
-}
+/** Triggers note every change to a venue or its dishes, so no feature has to. */
+const venuesChanged = sqlStatement<{ id: string }>(sql`select distinct venue_id as id
+  from venue_changes where transaction_id = pg_current_xact_id_if_assigned()::text::bigint`);
 
 type Work<Result> = (transaction: Transaction) => Promise<Result>;
 type Pending = Omit<Transaction, keyof Context>;
 
 /** The change is stored, so nothing here may turn its answer into a failure. */
-async function finish(services: Services, pending: Pending): Promise<void> {
-  const changed = [...pending.changedVenues];
+async function finish(services: Services, pending: Pending, changed: string[]): Promise<void> {
   const listeners = changed.length > 0 ? [...services.venueListeners] : [];
   await Promise.all(
     [...listeners.map((listener) => () => listener(changed)), ...pending.afterCommit].map((step) =>
@@ -57,16 +51,15 @@ export async function transact<Result>(
   for (let attempt = 1; ; attempt += 1) {
     const pending: Pending = { changedVenues: new Set(), beforeCommit: [], afterCommit: [] };
     try {
-      const result = await services.db.transaction(async (db) => {
+      const { result, changed } = await services.db.transaction(async (db) => {
         if (bounded) await db.execute(TIMEOUTS);
         await lockAll(db, first);
         const transaction = { services, db, now: services.clock(), ...pending };
         const outcome = await work(transaction);
         for (const step of pending.beforeCommit) await step();
-        await recordChanges(transaction);
-        return outcome;
+        return { result: outcome, changed: (await venuesChanged(db)).map(({ id }) => id) };
       });
-      await finish(services, pending);
+      await finish(services, pending, changed);
       return result;
     } catch (error) {
       if (attempt === ATTEMPTS) throw error;

@@ -65,9 +65,8 @@ beforeAll(async () => {
       if (dice.below(3) > 0) await tagDish(community, dish, [tags, tags, tags]);
     }
     if (!place.hidden) continue;
-    await transact(community.services, async ({ db, changedVenues }) => {
+    await transact(community.services, async ({ db }) => {
       await db.update(venues).set({ status: 'hidden' }).where(eq(venues.id, venue.id));
-      changedVenues.add(venue.id);
     });
   }
 });

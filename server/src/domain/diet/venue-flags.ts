@@ -57,7 +57,7 @@ function flagsAfter(
  * what others said.
  */
 export async function editVenueFlags(
-  { db, viewer, changedVenues }: Writing,
+  { db, viewer }: Writing,
   venue: VenueRow,
   { dietary, ...rest }: { dietary?: DietaryFlag[] },
 ): Promise<void> {
@@ -65,12 +65,11 @@ export async function editVenueFlags(
   const alone = Object.keys(rest).length === 0;
   const flags = flagsAfter(viewer.id, venue, venueDietary(dietary), alone);
   await db.update(venues).set(flags).where(eq(venues.id, venue.id));
-  changedVenues.add(venue.id);
 }
 
 /** Takes a suspended diner's flags off their venues, or puts them back. */
 export async function withholdFlagsOf(
-  { db, changedVenues }: Transaction,
+  { db }: Transaction,
   dinerId: string,
   suspended: boolean,
 ): Promise<void> {
@@ -88,7 +87,6 @@ export async function withholdFlagsOf(
         : { dietary: sql`withheld_dietary`, withheldDietary: null },
     )
     .where(theirs);
-  for (const id of ids) changedVenues.add(id);
 }
 
 /** Nothing at these locked venues reads "says the owner" once that owner is gone. */

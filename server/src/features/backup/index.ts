@@ -1,4 +1,5 @@
 import type { Feature } from '../../http/feature';
+import { finishUpgrades } from '../upgrade';
 import { backUp } from './backup';
 import { restore } from './restore';
 
@@ -19,6 +20,7 @@ export const backupFeature: Feature = {
       summary: 'Load a backup into an empty database and media store',
       run: async (services, file, print) => {
         const { rows, files } = await restore(services, file);
+        await finishUpgrades(services);
         print(`Restored ${rows} rows and ${files} media files.`);
       },
     },

@@ -25,7 +25,6 @@ export async function removeSample(services: Services): Promise<void> {
       const tables = [ratings, reviews, posts, recommendations];
       const scope: Scope = tables.map((table) => [table, inArray(table.venueId, ids)]);
       await recounting(transaction, scope, () => db.delete(venues).where(inArray(venues.id, ids)));
-      for (const id of ids) transaction.changedVenues.add(id);
     },
     { patient: true },
   );

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../columns';
 
-/** How one process learns which venues the others changed. */
+/** The venues that each transaction changed. Triggers on venues, dishes and diet reports fill it. */
 export const venueChanges = pgTable(
   'venue_changes',
   {

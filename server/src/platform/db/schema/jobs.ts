@@ -6,3 +6,6 @@ export const jobRuns = pgTable('job_runs', {
   name: text().primaryKey(),
   startedAt: moment().notNull(),
 });
+
+/** Work on stored data that SQL cannot do. A migration names it here, and the next start does it. */
+export const pendingUpgrades = pgTable('pending_upgrades', { name: text().primaryKey() });
