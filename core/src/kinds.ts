@@ -19,5 +19,13 @@ export const NOTIFICATION_TYPES = [
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
-export const REPORT_TARGETS = ['post', 'review', 'comment', 'venue', 'profile'] as const;
+export const REPORT_TARGETS = [
+  'post',
+  'review',
+  'reply',
+  'comment',
+  'dish',
+  'venue',
+  'profile',
+] as const;
 export type ReportTarget = (typeof REPORT_TARGETS)[number];

@@ -27,7 +27,14 @@ const reportedVenue = {
   text: 'Rua Augusta 1',
   photoPaths: [],
   reportCount: 1,
+  countedReports: 1,
   reasons: ['It has moved'],
+  reports: [{ id: 'report-1', reason: 'It has moved', openByReporter: 1 }],
+  held: false,
+  deleted: false,
+  earlierTexts: [],
+  currentText: null,
+  context: null,
   createdAt: '2026-01-01T12:00:00.000Z',
 };
 

@@ -67,6 +67,7 @@ export const venueDetail = venueCard.extend({
   timeZone: z.string(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
+  hidden: z.boolean().describe('After reports. Only its owner, or else its creator, still gets it'),
   locationUnverified: z.boolean(),
   geoSourceId: z.string().nullable(),
   fromOpenStreetMap: z.boolean(),

@@ -8,12 +8,17 @@ import { pageOf, person } from './shapes';
 
 /** This many different diners hide an item until a moderator decides. */
 export const REPORTERS_TO_HIDE = 3;
+/** A reporter's open reports past these do not count toward hiding. */
+export const COUNTED_REPORTS = { newAccount: 3, other: 10 };
+export const NEW_ACCOUNT_DAYS = 7;
+/** How long a rejection binds its reporters, and a removal a review's author. */
+export const DECISION_DAYS = 30;
 export const REASONS_SHOWN = 20;
 
 export const REPORT_STATUSES = ['open', 'upheld', 'dismissed'] as const;
 const reportStatus = z.enum(REPORT_STATUSES);
 
-const targetType = z.enum(REPORT_TARGETS, 'Report a post, review, comment, venue or profile.');
+const targetType = z.enum(REPORT_TARGETS, `Report one of: ${REPORT_TARGETS.join(', ')}.`);
 
 export const report = z.object({
   id: z.string(),
@@ -30,6 +35,8 @@ export const reportedItem = z.object({
   targetType,
   targetId: z.string(),
   hidden: z.boolean(),
+  held: z.boolean().describe('The filter found a slur in it'),
+  deleted: z.boolean().describe('Since it was reported'),
   own: z.boolean().describe('It concerns the viewer, so another moderator must decide'),
   author: person
     .extend({ suspended: z.boolean(), moderator: z.boolean() })
@@ -38,10 +45,17 @@ export const reportedItem = z.object({
   venueName: z.string().nullable(),
   dishName: z.string().nullable(),
   stars: z.number().nullable(),
-  text: z.string().describe("The caption, review, comment or bio, or the venue's address"),
+  text: z.string().describe("Its words, or a venue's address, as last reported"),
+  earlierTexts: z.array(z.string()).describe('As others reported it before'),
+  currentText: z.string().nullable().describe('Where it has changed since'),
+  context: z.string().nullable().describe("A review's reply, or a reply's review"),
   photoPaths: z.array(z.string()),
   reportCount: z.number(),
+  countedReports: z.number().describe('Those that count toward hiding'),
   reasons: z.array(z.string()).describe(`The first ${REASONS_SHOWN}`),
+  reports: z
+    .array(z.object({ id: z.string(), reason: z.string(), openByReporter: z.number() }))
+    .describe('The same ones, with how many open reports each reporter has in all'),
   createdAt: z.string().describe('Of the first report'),
 });
 export type ReportedItem = z.output<typeof reportedItem>;
@@ -56,7 +70,7 @@ export const moderationRoutes = {
     summary: 'Report an item; reporting it again gives your first report',
     body: z.object({
       targetType,
-      targetId: id.describe("For a profile, the diner's id"),
+      targetId: id.describe("For a profile, the diner's id; for a reply, the review's"),
       reason: prose(TEXT_LIMITS.reason),
     }),
     response: report,
@@ -64,7 +78,7 @@ export const moderationRoutes = {
   reportedItems: route({
     method: 'GET',
     path: '/moderation/reports',
-    summary: 'Items with open reports: those with three reporters first, then the oldest',
+    summary: 'Items with open reports: hidden ones first, then the oldest',
     access: 'moderator',
     query: pageQuery,
     response: pageOf(reportedItem),
@@ -78,6 +92,14 @@ export const moderationRoutes = {
     params: byId,
     body: decisionBody,
     response: z.object({ status: reportStatus }),
+  }),
+  dismissReporter: route({
+    method: 'POST',
+    path: '/moderation/reports/:id/dismiss-reporter',
+    summary: 'Dismiss all open reports of whoever made this one, who stays unnamed',
+    access: 'moderator',
+    params: byId,
+    response: z.object({ dismissed: z.number() }),
   }),
   suspendedPeople: route({
     method: 'GET',

@@ -22,7 +22,7 @@ export const notification = z.object({
     .string()
     .nullable()
     .describe(
-      "An offer's title; `approved` or `rejected` for a claim; `hidden`, `removed` or `restored` for moderation",
+      "An offer's title; `approved` or `rejected` for a claim; `hidden`, `held`, `removed`, `restored` or `dish_removed` for moderation",
     ),
   read: z.boolean(),
   createdAt: z.string(),

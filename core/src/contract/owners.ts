@@ -63,7 +63,10 @@ export const venueStatistics = activity.extend({
 });
 export type VenueStatistics = z.output<typeof venueStatistics>;
 
-const replied = z.object({ ownerReply: z.string().nullable() });
+const replied = z.object({
+  ownerReply: z.string().nullable(),
+  replyHidden: z.boolean().describe('From others, until a moderator decides'),
+});
 
 export const ownersRoutes = {
   claimVenue: route({
@@ -103,7 +106,7 @@ export const ownersRoutes = {
     path: '/me/venues',
     summary: 'The venues that you own',
     query: pageQuery,
-    response: pageOf(venueCard),
+    response: pageOf(venueCard.extend({ hidden: z.boolean() })),
   }),
   recordView: route({
     method: 'PUT',

@@ -1,10 +1,11 @@
-import type { ReportedItem } from '@food/core';
+import { DECISION_DAYS, type ReportedItem } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, MoreMenu, Notice, Stars, Tag, Text } from '@/components/shared';
+import { Card, MoreMenu, Stars, Tag, Text } from '@/components/shared';
 import { formatAgo, joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
+import { CaseReasons } from './CaseReasons';
 import { Decision } from './Decision';
 import { Evidence } from './Evidence';
 import { SanctionDialog } from './SanctionDialog';
@@ -13,7 +14,7 @@ function CaseMenu({ item }: { item: ReportedItem }): ReactElement {
   const { targetType, targetId: id, hidden, author } = item;
   const nav = useNav();
   const [suspending, setSuspending] = useState(false);
-  const listed = targetType === 'venue' && !hidden;
+  const listed = targetType === 'venue' && !hidden && !item.deleted;
   const present = author && !author.suspended;
   return (
     <>
@@ -56,37 +57,38 @@ function CaseMenu({ item }: { item: ReportedItem }): ReactElement {
   );
 }
 
-function Reasons({ item: { reasons, reportCount } }: { item: ReportedItem }): ReactElement {
-  const lines = [...new Set(reasons)].map((reason) => {
-    const count = reasons.filter((other) => other === reason).length;
-    return count > 1 ? t('moderation.case.repeated', { reason, count }) : reason;
-  });
-  return (
-    <Notice tone="peach">
-      <Text variant="label" tone="ember-deep">
-        {reportCount > 0
-          ? t('moderation.case.reports', { count: reportCount })
-          : t('moderation.case.reportersGone')}
-      </Text>
-      {lines.map((line) => (
-        <Text key={line} selectable tone="ember-deep">
-          {line}
-        </Text>
-      ))}
-    </Notice>
-  );
+/** How else it has read, and the other half of a review and its reply. */
+function OtherWords({ item }: { item: ReportedItem }): ReactElement[] {
+  const { targetType, earlierTexts, currentText, context } = item;
+  const quotes = [
+    ...earlierTexts.map((text) => ['earlier', text] as const),
+    ['current', currentText] as const,
+    [targetType === 'reply' ? 'review' : 'reply', context] as const,
+  ];
+  return quotes
+    .filter(([, text]) => text !== null)
+    .map(([label, text]) => (
+      <View key={`${label} ${text}`} className="gap-0.5 rounded-control bg-field p-3">
+        <Text variant="label">{t(`moderation.case.${label}`)}</Text>
+        <Text selectable>{text === '' ? t('moderation.case.noWords') : text}</Text>
+      </View>
+    ));
 }
 
-/** A reported item as it stands now, with the reasons given. */
+/** An item as it was reported, with the reasons given. */
 export function ReportCase({ item }: { item: ReportedItem }): ReactElement {
   const { targetType, hidden, author, venueName, dishName, stars, text } = item;
   const dismissal = hidden ? (targetType === 'venue' ? 'restoreVenue' : 'restore') : 'keep';
+  const days = DECISION_DAYS;
+  // A removal still bars the author of a deleted review from writing another.
+  const moot = item.deleted && targetType !== 'review';
   return (
     <Card className="gap-3">
       <View className="-my-2 -mr-3 min-h-11 flex-row items-center">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
           <Tag tone="grey" label={t(`moderation.case.type.${targetType}`)} />
           {hidden && <Tag tone="danger" icon="eye-off" label={t('moderation.case.hidden')} />}
+          {item.deleted && <Tag tone="grey" icon="trash-2" label={t('moderation.case.deleted')} />}
           <Text variant="caption">{formatAgo(item.createdAt)}</Text>
         </View>
         <CaseMenu item={item} />
@@ -105,15 +107,20 @@ export function ReportCase({ item }: { item: ReportedItem }): ReactElement {
         {stars !== null && <Stars value={stars} size={14} />}
         {text !== '' && <Text selectable>{text}</Text>}
       </View>
+      <OtherWords item={item} />
       <Evidence paths={item.photoPaths} name={t('moderation.evidence.photo')} />
-      <Reasons item={item} />
+      <CaseReasons item={item} />
       <Decision
         kind="report"
         id={item.id}
         own={item.own}
         effects={{
-          approve: t(`moderation.case.removal.${targetType}`),
-          reject: t(`moderation.case.${dismissal}`),
+          approve: moot
+            ? t('moderation.case.closed')
+            : t(`moderation.case.removal.${targetType}`, { days }),
+          reject: item.deleted
+            ? t('moderation.case.closed')
+            : t(`moderation.case.${dismissal}`, { days }),
         }}
       />
     </Card>

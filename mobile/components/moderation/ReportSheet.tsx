@@ -9,6 +9,8 @@ const OF_WRITING = ['spam', 'abuse', 'offensive', 'other'] as const;
 const CAUSES = {
   post: OF_WRITING,
   comment: OF_WRITING,
+  reply: OF_WRITING,
+  dish: ['notServed', 'duplicate', 'spam', 'offensive', 'other'],
   review: ['fake', ...OF_WRITING],
   profile: ['impostor', ...OF_WRITING],
   venue: ['closed', 'wrong', 'duplicate', 'offensive', 'other'],

@@ -213,6 +213,10 @@ const moderation = {
     MODERATOR,
     async ({ bystander, post }) => ruling(await report(bystander, 'post', post), 'reject'),
   ],
+  dismissReporter: [
+    MODERATOR,
+    async ({ bystander, post }) => ({ params: { id: (await report(bystander, 'post', post)).id } }),
+  ],
   pendingClaims: [MODERATOR],
   decideClaim: [MODERATOR, async (cast) => ruling(await cast.claim(cast.bystander), 'reject')],
   suspendedPeople: [MODERATOR],

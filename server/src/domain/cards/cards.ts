@@ -19,7 +19,8 @@ export { dishRefOf };
 
 export const dishRefColumns = {
   id: dishes.id,
-  name: dishes.name,
+  // What was written about a hidden dish stays, without the name.
+  name: sql<string>`case when dishes.status = 'hidden' then 'A hidden dish' else dishes.name end`,
   tagCount: dishes.tagCount,
   tagSums: dishes.tagSums,
 };
@@ -57,7 +58,7 @@ const venueRows =
   join venues on venues.id = wanted.id
   join cities on cities.id = venues.city_id
   left join dishes on dishes.id = wanted.best_id
-  where ${venueVisible(sql`venues.id`)}
+  where ${venueVisible(sql`venues.id`)} or ${sql.placeholder('hiddenToo')}
   order by wanted.place`);
 
 const dishRows =
@@ -68,7 +69,7 @@ const dishRows =
   from unnest(${ids}) with ordinality as wanted (id, place)
   join dishes on dishes.id = wanted.id
   join venues on venues.id = dishes.venue_id
-  where ${venueVisible(sql`venues.id`)}
+  where dishes.status = 'visible' and ${venueVisible(sql`venues.id`)}
   order by wanted.place`);
 
 /** The cards of the visible venues among `venueIds`, in that order. */
@@ -76,6 +77,7 @@ export async function venueCards(
   reading: Reading,
   venueIds: string[],
   origin: Position | null = null,
+  { hiddenToo = false } = {},
 ): Promise<VenueCard[]> {
   if (venueIds.length === 0) return [];
   const { db, viewer } = reading;
@@ -84,6 +86,7 @@ export async function venueCards(
   const matches = new Map(distinct.map((id) => [id, matchOf(id)]));
   const rows = await venueRows(db, {
     ids: distinct,
+    hiddenToo,
     bestIds: [...matches.values()].map(({ bestDishId }) => bestDishId),
     viewerId: viewer.id,
   });

@@ -13,7 +13,7 @@ import {
   userFigures,
   venues,
 } from '../../platform/db/schema';
-import { notByOwner, personVisible } from '../../platform/db/visibility';
+import { commentOnPost, notByOwner, personVisible } from '../../platform/db/visibility';
 import type { Lockable } from '../../platform/db/locks';
 
 /** A stored column, with the aggregate that it equals: one for each element of an array column. */
@@ -107,7 +107,8 @@ export const tallies: Tally[] = [
   },
   {
     source: comments,
-    counted: sql`${comments.status} = 'visible' and ${personVisible(null, comments.authorId)}`,
+    counted: sql`${comments.status} = 'visible' and ${personVisible(null, comments.authorId)}
+      and ${commentOnPost}`,
     key: comments.postId,
     target: posts,
     figures: [count(posts.commentCount)],

@@ -7,7 +7,9 @@ import { only, type Db } from '../../platform/db/database';
 import { lockRows } from '../../platform/db/locks';
 import { dishes, venues } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
+import { screenAtCommit } from '../moderation/screening';
 import { indexNames } from '../name-index/entries';
+import { dishAwaitsModerator } from '../moderation/hidden-dishes';
 
 type StoredDish = Pick<typeof dishes.$inferSelect, 'id' | 'status'>;
 
@@ -70,12 +72,25 @@ export async function addDishNamed(
   const { ownerId } = found(venue, 'place');
   const listed = await dishNamed(db, venueId, name);
   if (listed?.status === 'visible') return { id: listed.id, added: false };
-  if (listed) throw conflict('dish_hidden', 'A dish with this name was taken off this menu.');
+  if (listed && (await db.$count(dishes, and(eq(dishes.id, listed.id), dishAwaitsModerator)))) {
+    throw conflict('dish_hidden', 'A dish with this name is hidden until a moderator looks at it.');
+  }
 
   await refuseFullMenu(db, venueId);
   if (ownerId !== viewer.id) await refuseTooManyToday(writing, venueId);
   const dish = { venueId, name, nameKey: nameKey(name), createdBy: viewer.id, createdAt: now };
-  const { id } = only(await db.insert(dishes).values(dish).returning({ id: dishes.id }));
+  // The name may be that of a dish that is hidden with its suspended creator. It passes to this diner.
+  const { id } = only(
+    await db
+      .insert(dishes)
+      .values(dish)
+      .onConflictDoUpdate({
+        target: [dishes.venueId, dishes.nameKey],
+        set: { ...dish, status: 'visible' },
+      })
+      .returning({ id: dishes.id }),
+  );
+  screenAtCommit(writing, { targetType: 'dish', targetId: id }, [name]);
   await indexNames(db, [venueId]);
   writing.changedVenues.add(venueId);
   return { id, added: true };

@@ -4,9 +4,13 @@ import { notifications, users } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
 import { personVisible } from '../../platform/db/visibility';
 
-type Subject = Omit<typeof notifications.$inferInsert, 'id' | 'userId' | 'createdAt' | 'readAt'>;
+export type Subject = Omit<
+  typeof notifications.$inferInsert,
+  'id' | 'userId' | 'createdAt' | 'readAt'
+>;
 
-const ROWS_PER_INSERT = 2000;
+/** Building a statement holds the process, so a crowd is told in parts. */
+const ROWS_PER_INSERT = 250;
 
 /** Offers are off until a diner asks for them. */
 export function isSwitchedOn(

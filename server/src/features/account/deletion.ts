@@ -16,6 +16,7 @@ import {
 import { transact, type Transaction } from '../../platform/transact';
 import type { Command } from '../../http/feature';
 import { recounting, recountingPerson } from '../../domain/counters/recount';
+import { releaseDishesOf } from '../../domain/moderation/hidden-dishes';
 import { write } from '../../http/endpoint';
 import { forgetMediaOf } from '../../domain/media/attach';
 import { endOffersOf } from '../owners/offers';
@@ -53,7 +54,7 @@ async function releaseVenues(transaction: Transaction, ownerId: string): Promise
       and strpos(${idempotencyKeys.answer}, ${reviews.id}::text) > 0`);
   await db
     .update(reviews)
-    .set({ ownerReply: null, repliedAt: null })
+    .set({ ownerReply: null, repliedAt: null, replyStatus: 'visible' })
     .where(and(theirs, isNotNull(reviews.ownerReply)));
   for (const id of ids) changedVenues.add(id);
 }
@@ -75,6 +76,7 @@ async function forgetAnswersAbout({ db }: Transaction, userId: string): Promise<
 export async function erase(transaction: Transaction, userId: string): Promise<void> {
   const { db } = transaction;
   await releaseVenues(transaction, userId);
+  await releaseDishesOf(transaction, userId);
   await forgetAnswersAbout(transaction, userId);
   await forgetMediaOf(transaction, userId);
   await forgetIdentitiesOf(transaction, userId);

@@ -7,6 +7,8 @@ import { userFigures, users } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
 import { recountingPerson } from '../../domain/counters/recount';
 import { conflict, forbidden, type Refusal } from '../../http/refusal';
+import { reweighReportsOf } from '../../domain/moderation/cases';
+import { refuseSlurs } from '../../domain/moderation/screening';
 import { indexPeople } from '../../domain/name-index/entries';
 import { loadMe } from './me';
 import { handleTaken, hasHandle, type UserRow } from '../../domain/people/people';
@@ -21,6 +23,7 @@ export async function createAccount(
   { services, db, now }: Transaction,
   fields: NewAccount,
 ): Promise<UserRow> {
+  refuseSlurs({ handle: fields.handle, displayName: fields.displayName });
   const { termsUrl, privacyUrl } = services.settings.account;
   const acceptedTerms = [termsUrl, privacyUrl].filter((address) => address !== null);
   const [user] = await db
@@ -60,6 +63,7 @@ export async function admit(
     await recountingPerson(transaction, user.id, () =>
       transaction.db.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, user.id)),
     );
+    await reweighReportsOf(transaction, user.id);
   }
   return {
     token: await startSession(transaction, user.id),

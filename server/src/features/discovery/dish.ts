@@ -19,7 +19,8 @@ const dishRow = sqlStatement<DishRow>(sql`select ${menuColumns}, dishes.tag_squa
     dishes.photo_path as "storedPath",
     venues.id as "venueId", venues.name as "venueName", ${verdictColumns(sql`dish_id = dishes.id`)}
   from dishes join venues on venues.id = dishes.venue_id
-  where dishes.id = ${sql.placeholder('id')} and ${venueVisible(sql`venues.id`)}`);
+  where dishes.id = ${sql.placeholder('id')} and dishes.status = 'visible'
+    and ${venueVisible(sql`venues.id`)}`);
 
 export const getDish = read(api.getDish, async (reading, { params, query }) => {
   const { db, viewer } = reading;

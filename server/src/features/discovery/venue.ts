@@ -10,7 +10,7 @@ import {
 import { sql } from 'drizzle-orm';
 import { sqlStatement } from '../../platform/db/database';
 import { posts } from '../../platform/db/schema';
-import { itemVisible, personVisible, venueVisible } from '../../platform/db/visibility';
+import { itemVisible, personVisible } from '../../platform/db/visibility';
 import { read } from '../../http/endpoint';
 import { found } from '../../http/refusal';
 import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers';
@@ -30,7 +30,7 @@ type VenueRow = Pick<VenueDetail,
   | 'id' | 'name' | 'kind' | 'lat' | 'lon' | 'address' | 'cityId' | 'city' | 'country' | 'timeZone'
   | 'geoSourceId' | 'cuisines' | 'photoPaths' | 'ownerId' | 'createdBy' | 'starCounts'
   | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource'
-  | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending'
+  | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending' | 'hidden'
   | 'hours' | 'phone' | 'website' | 'wheelchair' | 'outdoorSeating' | 'nearAddress' | 'pinRough'
   | 'cuisinesGuessed' | 'priceBand' | 'closedDown' | 'factSources' | 'myPriceBand' | 'mayEdit'
 > & { postPhotos: string[]; menu: MenuRow[]; nearOffers: OfferJson[] | null };
@@ -53,14 +53,16 @@ const venueRow =
     venues.pin_rough as "pinRough", venues.fact_sources as "factSources",
     (select band from venue_prices where venue_id = venues.id and author_id = ${viewerId}) as "myPriceBand",
     ${creatorMayCorrect(viewerId, sql.placeholder('now'))} as "mayEdit",
-    ${nearOffers} as "nearOffers",
+    venues.status = 'hidden' as hidden, ${nearOffers} as "nearOffers",
     array(select photo_paths[1] from posts
       where posts.venue_id = venues.id and ${itemVisible(viewerId, posts)}
       order by posts.created_at desc limit ${sql.raw(String(GALLERY_POSTS))}) as "postPhotos",
     (select coalesce(json_agg(dish order by dish.id), '[]')
-      from (select ${menuColumns} from dishes where dishes.venue_id = venues.id) dish) as menu
+      from (select ${menuColumns} from dishes
+        where dishes.venue_id = venues.id and dishes.status = 'visible') dish) as menu
   from venues join cities c on c.id = venues.city_id
-  where venues.id = ${sql.placeholder('id')} and ${venueVisible(sql`venues.id`)}`);
+  where venues.id = ${sql.placeholder('id')} and (venues.status = 'visible'
+    or (venues.merged_into is null and coalesce(venues.owner_id, venues.created_by) = ${viewerId}))`);
 
 /** One statement reads the venue and its dishes, so its match always agrees with its menu. */
 export const getVenue = read(api.getVenue, async (reading, { params, query }) => {

@@ -1,7 +1,9 @@
 import { api } from '@food/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { hasHandle, personColumns, personOf } from '../../domain/people/people';
-import { blocks, users } from '../../platform/db/schema';
+import { blocks, comments, users } from '../../platform/db/schema';
+import { lockRows } from '../../platform/db/locks';
+import { recounting } from '../../domain/counters/recount';
 import { personVisible } from '../../platform/db/visibility';
 import { read, write, type Writing } from '../../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../../http/paging';
@@ -19,23 +21,37 @@ async function idOf({ db }: Writing, handle: string): Promise<string> {
   return found(user, 'diner').id;
 }
 
+/** A block takes two diners' comments off each other's posts, for as long as it stands. */
+async function changingBlock(
+  writing: Writing,
+  otherId: string,
+  change: () => Promise<unknown>,
+): Promise<void> {
+  const { id } = writing.viewer;
+  await lockRows(writing.db, users, [otherId]);
+  const between = sql`${comments.authorId} in (${id}, ${otherId}) and exists (select from posts host
+    where host.id = ${comments.postId} and host.author_id in (${id}, ${otherId}))`;
+  await recounting(writing, [[comments, between]], change);
+}
+
 export const block = write(api.block, async (writing, { params }) => {
   const { db, viewer, now } = writing;
   const blockedId = await idOf(writing, params.handle);
   if (blockedId === viewer.id) throw invalid({ handle: 'You cannot block yourself.' });
+  await changingBlock(writing, blockedId, () =>
+    db
+      .insert(blocks)
+      .values({ blockerId: viewer.id, blockedId, createdAt: now })
+      .onConflictDoNothing(),
+  );
   await endFollowsBetween(writing, viewer.id, blockedId);
-  await db
-    .insert(blocks)
-    .values({ blockerId: viewer.id, blockedId, createdAt: now })
-    .onConflictDoNothing();
   return { blocked: true };
 });
 
 export const unblock = write(api.unblock, async (writing, { params }) => {
   const blockedId = await idOf(writing, params.handle);
-  await writing.db
-    .delete(blocks)
-    .where(and(eq(blocks.blockerId, writing.viewer.id), eq(blocks.blockedId, blockedId)));
+  const theirs = and(eq(blocks.blockerId, writing.viewer.id), eq(blocks.blockedId, blockedId));
+  await changingBlock(writing, blockedId, () => writing.db.delete(blocks).where(theirs));
   return { blocked: false };
 });
 

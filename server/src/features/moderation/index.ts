@@ -1,7 +1,9 @@
 import type { Feature } from '../../http/feature';
 import { block, blockedPeople, unblock } from './blocks';
-import { decideReport, reportedItems } from './queue';
+import { decideReport, dismissReporter } from './decisions';
+import { reportedItems } from './queue';
 import { createReport } from './reports';
+import { revokeModerator } from './roles';
 import { reinstate, suspend, suspendedPeople } from './suspensions';
 
 export const moderationFeature: Feature = {
@@ -9,6 +11,7 @@ export const moderationFeature: Feature = {
     createReport,
     reportedItems,
     decideReport,
+    dismissReporter,
     suspendedPeople,
     suspend,
     reinstate,
@@ -16,4 +19,5 @@ export const moderationFeature: Feature = {
     block,
     unblock,
   ],
+  commands: [revokeModerator],
 };

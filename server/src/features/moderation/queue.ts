@@ -1,122 +1,104 @@
 import { api, id, REASONS_SHOWN, type ReportedItem } from '@food/core';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { isOpen, reportStands } from '../../domain/moderation/cases';
+import { itemsOf } from '../../domain/moderation/items';
 import { personColumns, personOf } from '../../domain/people/people';
-import type { Db } from '../../platform/db/database';
+import { read } from '../../http/endpoint';
+import { cursorTime, cutPage, FIRST_ID, FIRST_TIME, readCursor } from '../../http/paging';
 import {
-  comments,
   dishes,
-  posts,
   reportCases,
   reports,
-  reviews,
   users,
   venues,
+  type Wording,
 } from '../../platform/db/schema';
-import { read, write, type Reading } from '../../http/endpoint';
-import { cursorTime, cutPage, FIRST_ID, FIRST_TIME, readCursor } from '../../http/paging';
-import { conflict, forbidden, found } from '../../http/refusal';
-import { remove, restore } from './outcomes';
-import { reportStands } from './reports';
-import { caseTargetId, lockTarget, venueAuthor } from './targets';
 
 const itsReports = sql`from ${reports} where ${reports.caseId} = ${reportCases.id} and ${reportStands}`;
-const authorId = sql`coalesce(${posts.authorId}, ${reviews.authorId}, ${comments.authorId},
-  ${reportCases.profileId}, ${venueAuthor})`;
 
-type Entry = Omit<ReportedItem, 'createdAt'> & typeof reportCases.$inferSelect;
+const authorId = sql`case ${reportCases.targetType} when 'venue'
+  then coalesce(${venues.ownerId}, ${venues.createdBy}) else ${reportCases.authorId} end`;
 
-/** Cases in the queue's order, each with its item as it is now, whoever has blocked whom. */
-async function entries(
-  { db, viewer }: Reading,
-  which: SQL | undefined,
-  limit: number,
-): Promise<Entry[]> {
-  const rows = await db
-    .select({
-      stored: reportCases,
-      targetId: caseTargetId,
-      author: { ...personColumns, role: users.role, suspendedAt: users.suspendedAt },
-      ownerId: venues.ownerId,
-      venueName: venues.name,
-      dishName: dishes.name,
-      stars: reviews.stars,
-      text: sql<string>`coalesce(${posts.caption}, ${reviews.text}, ${comments.text},
-        ${venues.address}, ${users.bio})`,
-      photoPaths: sql<string[]>`case ${reportCases.targetType}
-        when 'post' then ${posts.photoPaths}
-        when 'venue' then ${venues.photoPaths}
-        when 'profile' then array_remove(array[${users.avatarPath}], null)
-        else '{}' end`,
-      reportCount: sql<number>`(select count(*)::int ${itsReports})`,
-      reasons: sql<string[]>`array(select ${reports.reason} ${itsReports}
-        order by ${reports.id} limit ${REASONS_SHOWN})`,
-    })
-    .from(reportCases)
-    .leftJoin(posts, eq(posts.id, reportCases.postId))
-    .leftJoin(reviews, eq(reviews.id, reportCases.reviewId))
-    .leftJoin(comments, eq(comments.id, reportCases.commentId))
-    .leftJoin(
-      venues,
-      eq(venues.id, sql`coalesce(${reportCases.venueId}, ${posts.venueId}, ${reviews.venueId})`),
-    )
-    .leftJoin(dishes, eq(dishes.id, sql`coalesce(${posts.dishId}, ${reviews.dishId})`))
-    .leftJoin(users, eq(users.id, authorId))
-    .where(which)
-    .orderBy(sql`not ${reportCases.urgent}`, reportCases.createdAt, reportCases.id)
-    .limit(limit);
-  return rows.map(({ stored, author, ownerId, ...item }) => ({
-    ...stored,
-    ...item,
-    hidden: stored.urgent && stored.targetType !== 'profile',
-    // What is said of a moderator's own venue is their case too.
-    own: ownerId === viewer.id || (stored.targetType !== 'venue' && author?.id === viewer.id),
-    author: author && {
-      ...personOf(author),
-      suspended: author.suspendedAt !== null,
-      moderator: author.role === 'moderator',
-    },
-  }));
+/** A moderator's own item, or what is said of their venue, is another moderator's case. */
+export function concerns(viewerId: string): SQL<boolean> {
+  return sql`(${reportCases.authorId} is not distinct from ${viewerId} or exists (
+    select from venues owned where owned.id = ${reportCases.venueId} and owned.owner_id = ${viewerId}))`;
 }
+
+const shownReports = sql<ReportedItem['reports']>`(select coalesce(json_agg(shown), '[]') from (
+  select ${reports.id}, ${reports.reason},
+    (select count(*) from reports other join report_cases its on its.id = other.case_id
+      where other.reporter_id = ${reports.reporterId} and other.dismissed_at is null
+        and its.status = 'open') as "openByReporter"
+  ${itsReports} order by ${reports.id} limit ${REASONS_SHOWN}) shown)`;
+
+function inWords({ name, text }: Wording): string {
+  return [name, text].filter(Boolean).join('\n');
+}
+
+const NO_WORDING: Wording = { name: null, text: '', stars: null };
 
 const queueKey = z.tuple([z.boolean(), cursorTime, id]);
 
-export const reportedItems = read(api.reportedItems, async (reading, { query }) => {
+export const reportedItems = read(api.reportedItems, async ({ db, viewer }, { query }) => {
   const [canWait, time, caseId] = readCursor(query.cursor, queueKey, [false, FIRST_TIME, FIRST_ID]);
-  const waiting = and(
-    sql`${reportCases.status} = 'open'`,
-    sql`(${reportCases.urgent} or exists (select ${itsReports}))`,
-    sql`(not ${reportCases.urgent}, ${reportCases.createdAt}, ${reportCases.id})
-      > (${canWait}, ${time}, ${caseId})`,
+  const rows = await db
+    .select({
+      its: reportCases,
+      own: concerns(viewer.id),
+      author: { ...personColumns, role: users.role, suspendedAt: users.suspendedAt },
+      venueName: venues.name,
+      dishName: dishes.name,
+      reportCount: sql<number>`(select count(*)::int ${itsReports})`,
+      countedReports: sql<number>`(select count(*)::int ${itsReports} and ${reports.counts})`,
+      reports: shownReports,
+    })
+    .from(reportCases)
+    .leftJoin(venues, eq(venues.id, reportCases.venueId))
+    .leftJoin(dishes, eq(dishes.id, reportCases.dishId))
+    .leftJoin(users, eq(users.id, authorId))
+    .where(
+      and(
+        isOpen,
+        sql`(${reportCases.urgent} or exists (select ${itsReports}))`,
+        sql`(not ${reportCases.urgent}, ${reportCases.createdAt}, ${reportCases.id})
+          > (${canWait}, ${time}, ${caseId})`,
+      ),
+    )
+    .orderBy(sql`not ${reportCases.urgent}`, reportCases.createdAt, reportCases.id)
+    .limit(query.limit + 1);
+  const page = cutPage(rows, query.limit, ({ its }) => [!its.urgent, its.createdAt, its.id]);
+  const present = await itemsOf(
+    db,
+    page.items.map(({ its }) => its),
   );
-  const rows = await entries(reading, waiting, query.limit + 1);
-  const page = cutPage(rows, query.limit, (row) => [!row.urgent, row.createdAt, row.id]);
-  const items = page.items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  const items = page.items.map(({ its, author, ...row }): ReportedItem => {
+    const { targetType, targetId, wordings } = its;
+    const item = present.find((one) => one.targetId === targetId && one.targetType === targetType);
+    const reported = wordings.at(-1) ?? NO_WORDING;
+    const nameOf = (type: string): string | null => (type === targetType ? reported.name : null);
+    return {
+      ...its,
+      ...row,
+      ...reported,
+      hidden: item?.hidden ?? false,
+      deleted: !item,
+      venueName: nameOf('venue') ?? row.venueName,
+      dishName: nameOf('dish') ?? row.dishName,
+      earlierTexts: [...new Set(wordings.map(inWords))].filter((one) => one !== inWords(reported)),
+      currentText: item && inWords(item) !== inWords(reported) ? inWords(item) : null,
+      context: item?.context ?? null,
+      photoPaths: item?.photoPaths ?? [],
+      reasons: row.reports.map(({ reason }) => reason),
+      author: author && {
+        ...personOf(author),
+        displayName: nameOf('profile') ?? author.displayName,
+        suspended: author.suspendedAt !== null,
+        moderator: author.role === 'moderator',
+      },
+      createdAt: its.createdAt.toISOString(),
+    };
+  });
   return { ...page, items };
-});
-
-async function caseNamedBy(db: Db, given: string): Promise<SQL> {
-  const named = await db.select({ id: reports.caseId }).from(reports).where(eq(reports.id, given));
-  return inArray(reportCases.id, [given, ...named.map((row) => row.id)]);
-}
-
-export const decideReport = write(api.decideReport, async (writing, { params, body }) => {
-  const { db, viewer } = writing;
-  const which = await caseNamedBy(db, params.id);
-  const current = async (): Promise<Entry> =>
-    found((await entries(writing, which, 1))[0], 'report');
-  const target = found(await lockTarget(db, viewer.id, await current()), 'report');
-  // Read again under the lock, since another moderator may have come first.
-  const entry = await current();
-  if (entry.own) throw forbidden('This concerns you, so another moderator must decide it.');
-  const status: Entry['status'] = body.decision === 'approve' ? 'upheld' : 'dismissed';
-  if (entry.status === status) return { status };
-  if (entry.status !== 'open') {
-    throw conflict('already_decided', `These reports were already ${entry.status}.`);
-  }
-  const dismissedContent = status === 'dismissed' ? target.contentHash : null;
-  await db.update(reportCases).set({ status, dismissedContent }).where(which);
-  if (status === 'upheld') await remove(writing, target);
-  else if (entry.hidden) await restore(writing, target);
-  return { status };
 });

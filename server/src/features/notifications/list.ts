@@ -3,7 +3,12 @@ import { and, count, desc, eq, isNull, or, sql, type SQL, type SQLWrapper } from
 import { personColumns, personOf } from '../../domain/people/people';
 import { only, pageLimit, statement } from '../../platform/db/database';
 import { comments, notifications, posts, reviews, users, venues } from '../../platform/db/schema';
-import { itemVisible, personVisible, venueVisible } from '../../platform/db/visibility';
+import {
+  itemVisible,
+  personVisible,
+  replyVisible,
+  venueVisible,
+} from '../../platform/db/visibility';
 import { venueRefs } from '../../domain/cards/cards';
 import type { Reading } from '../../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../../http/paging';
@@ -13,6 +18,12 @@ const viewerId = sql.placeholder('viewerId');
 function unlessAbsent(column: SQLWrapper, condition: SQL): SQL | undefined {
   return or(isNull(column), condition);
 }
+
+/** The offer still runs, and no block stands between its owner and the viewer. */
+const offerStands = sql`exists (select from offers join venues offering on offering.id = offers.venue_id
+  where offers.id = ${notifications.offerId} and offers.status = 'live'
+    and offers.ends_at > ${sql.placeholder('now')}::timestamptz
+    and ${personVisible(viewerId, sql`offering.owner_id`)})`;
 
 /** The list and the count share this. An author still hears about their own hidden item. */
 const shown = and(
@@ -24,7 +35,11 @@ const shown = and(
       unlessAbsent(notifications.venueId, venueVisible(notifications.venueId)),
       unlessAbsent(notifications.postId, itemVisible(viewerId, posts)),
       unlessAbsent(notifications.commentId, itemVisible(viewerId, comments)),
-      unlessAbsent(notifications.reviewId, itemVisible(viewerId, reviews)),
+      unlessAbsent(
+        notifications.reviewId,
+        sql`${itemVisible(viewerId, reviews)} and ${replyVisible(viewerId)}`,
+      ),
+      unlessAbsent(notifications.offerId, offerStands),
     ),
   ),
 );
@@ -72,6 +87,7 @@ const unreadRows = statement((db) => {
 });
 
 function subjectOf(row: typeof notifications.$inferSelect): ReportTarget {
+  if (row.subject) return row.subject;
   if (row.commentId) return 'comment';
   if (row.postId) return 'post';
   if (row.reviewId) return 'review';
@@ -85,6 +101,7 @@ export async function listNotifications(
   const rows = await pageRows(reading.db).execute({
     rows: limit + 1,
     viewerId: reading.viewer.id,
+    now: reading.now.toISOString(),
     ...timeCursor(cursor),
   });
   const page = cutPage(rows, limit, ({ row }) => timeKeyOf(row));
@@ -98,13 +115,16 @@ export async function listNotifications(
     dishId: review?.dishId ?? null,
     postId: row.postId ?? comment?.postId ?? null,
     text:
-      (row.type === 'reply' ? review?.reply : (comment?.text ?? review?.text ?? caption)) || null,
+      (row.type === 'reply'
+        ? review?.reply
+        : (row.quote ?? comment?.text ?? review?.text ?? caption)) || null,
     read: row.readAt !== null,
     createdAt: row.createdAt.toISOString(),
   }));
   return { ...page, items };
 }
 
-export async function countUnread({ db, viewer }: Reading): Promise<{ count: number }> {
-  return only(await unreadRows(db).execute({ viewerId: viewer.id, rows: MAX_UNREAD_COUNT }));
+export async function countUnread({ db, viewer, now }: Reading): Promise<{ count: number }> {
+  const given = { viewerId: viewer.id, now: now.toISOString(), rows: MAX_UNREAD_COUNT };
+  return only(await unreadRows(db).execute(given));
 }

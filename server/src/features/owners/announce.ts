@@ -1,5 +1,6 @@
-import { earlyStartOf, explainVenue, seesOffer, tierFor } from '@food/core';
-import { and, eq, lte, ne, notExists } from 'drizzle-orm';
+import { setImmediate as yieldTurn } from 'node:timers/promises';
+import { earlyStartOf, matchOfVenue, MIN_TAGS, seesOffer, tierFor } from '@food/core';
+import { and, eq, gte, lte, ne, sql } from 'drizzle-orm';
 import { tasteColumns, tasteProfileOf } from '../../http/viewer';
 import {
   dishes,
@@ -15,8 +16,12 @@ import { notify } from '../../domain/notifications/notify';
 import type { Services } from '../../platform/services';
 import type { OfferRow } from './shown-offers';
 
-/** Those who saved the venue, can see the offer now, and have not been told of it. */
-async function untoldAudience({ db, now }: Transaction, offer: OfferRow): Promise<string[]> {
+/** Other requests get their turn after this many savers are matched. */
+const SAVERS_PER_TURN = 50;
+
+/** Those who saved the venue and can see the offer now. */
+async function audienceOf({ db, now }: Transaction, offer: OfferRow): Promise<Set<string>> {
+  const audience = new Set<string>();
   const [venue] = await db
     .select()
     .from(venues)
@@ -27,12 +32,17 @@ async function untoldAudience({ db, now }: Transaction, offer: OfferRow): Promis
         personVisible(null, venues.ownerId),
       ),
     );
-  if (!venue?.ownerId) return [];
-  const menu = await db.select().from(dishes).where(eq(dishes.venueId, venue.id));
-  const told = db
-    .select({ id: notifications.id })
-    .from(notifications)
-    .where(and(eq(notifications.offerId, offer.id), eq(notifications.userId, users.id)));
+  if (!venue?.ownerId) return audience;
+  const tasted = await db
+    .select({ tagSums: dishes.tagSums, tagCount: dishes.tagCount })
+    .from(dishes)
+    .where(
+      and(
+        eq(dishes.venueId, venue.id),
+        eq(dishes.status, 'visible'),
+        gte(dishes.tagCount, MIN_TAGS),
+      ),
+    );
   const savers = await db
     .select({ id: users.id, points: users.points, ...tasteColumns })
     .from(recommendations)
@@ -42,22 +52,35 @@ async function untoldAudience({ db, now }: Transaction, offer: OfferRow): Promis
         eq(recommendations.venueId, venue.id),
         ne(users.id, venue.ownerId),
         personVisible(venue.ownerId, users.id),
-        notExists(told),
       ),
     );
-  return savers.flatMap((saver) => {
-    const taste = tasteProfileOf(saver);
-    const percent = taste && explainVenue(taste, venue, menu).percent;
-    return seesOffer({ tier: tierFor(saver.points), percent }, offer, now) ? saver.id : [];
-  });
+  for (const [index, saver] of savers.entries()) {
+    if (index > 0 && index % SAVERS_PER_TURN === 0) await yieldTurn();
+    const { percent } = matchOfVenue(tasteProfileOf(saver), venue, tasted).match;
+    if (seesOffer({ tier: tierFor(saver.points), percent }, offer, now)) audience.add(saver.id);
+  }
+  return audience;
 }
 
-/** Tells whoever can see a live offer by now, and notes when it opens to more. Hold its row. */
+/**
+ * Leaves word of a live offer, as it reads now, with exactly those who can see it, and notes when
+ * it opens to more. Hold its row.
+ */
 export async function announceOffer(transaction: Transaction, offer: OfferRow): Promise<void> {
   const { db, now } = transaction;
   const { id, venueId, title } = offer;
-  const audience = await untoldAudience(transaction, offer);
-  await notify(transaction, audience, { type: 'offer', venueId, offerId: id, detail: title });
+  const audience = await audienceOf(transaction, offer);
+  const itsWord = eq(notifications.offerId, id);
+  await db
+    .delete(notifications)
+    .where(and(itsWord, sql`${notifications.userId} <> all(${sql.param([...audience])}::uuid[])`));
+  const told = await db
+    .update(notifications)
+    .set({ detail: title })
+    .where(itsWord)
+    .returning({ userId: notifications.userId });
+  for (const { userId } of told) audience.delete(userId);
+  await notify(transaction, [...audience], { type: 'offer', venueId, offerId: id, detail: title });
   const announceAt = [earlyStartOf(offer), offer.startsAt].find((time) => time > now) ?? null;
   await db.update(offers).set({ announceAt }).where(eq(offers.id, id));
 }

@@ -17,8 +17,9 @@ import { and, desc, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { newId } from '../../platform/db/columns';
 import { only } from '../../platform/db/database';
-import { notifications, offers } from '../../platform/db/schema';
+import { offers } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
+import { refuseSlurs } from '../../domain/moderation/screening';
 import { read, write, type Reading, type Writing } from '../../http/endpoint';
 import { cutPage, LAST_ID, readCursor } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusal';
@@ -68,6 +69,7 @@ async function saveOffer(
   body: OfferBody,
 ): Promise<Offer> {
   const { db, now } = writing;
+  refuseSlurs({ title: body.title, text: body.text });
   const period = periodOf(body, venue.timeZone);
   if (period.endsAt <= period.startsAt) throw invalid({ endsAt: 'End the offer after it starts.' });
   if (body.status === 'live') await assertMayRun(writing, venue, id, period);
@@ -79,13 +81,7 @@ async function saveOffer(
       .onConflictDoUpdate({ target: offers.id, set: content })
       .returning(),
   );
-  if (offer.status === 'live') {
-    await db
-      .update(notifications)
-      .set({ detail: offer.title })
-      .where(eq(notifications.offerId, id));
-    await announceOffer(writing, offer);
-  }
+  if (offer.status === 'live') await announceOffer(writing, offer);
   return offerOf(offer, venue.timeZone, now);
 }
 

@@ -1,10 +1,12 @@
 import { api } from '@food/core';
 import { and, eq } from 'drizzle-orm';
-import { notifications, reviews, venues } from '../../platform/db/schema';
-import { itemVisible, notByOwner } from '../../platform/db/visibility';
+import { reviews, venues } from '../../platform/db/schema';
+import { notByOwner, reviewVisible } from '../../platform/db/visibility';
 import { lockRows } from '../../platform/db/locks';
 import { write, type Writing } from '../../http/endpoint';
 import { found } from '../../http/refusal';
+import { eraseReply } from '../../domain/moderation/replies';
+import { screenText } from '../../domain/moderation/screening';
 import { notify } from '../../domain/notifications/notify';
 import { ownedVenue } from './owned';
 
@@ -14,7 +16,7 @@ async function reviewOfOwnVenue(
   id: string,
 ): Promise<typeof reviews.$inferSelect> {
   const { db, viewer } = writing;
-  const shown = and(eq(reviews.id, id), itemVisible(viewer.id, reviews), notByOwner(reviews));
+  const shown = and(eq(reviews.id, id), reviewVisible(viewer.id), notByOwner(reviews));
   const current = async (): Promise<typeof reviews.$inferSelect> =>
     found((await db.select().from(reviews).where(shown))[0], 'review');
   await lockRows(db, venues, [(await current()).venueId]);
@@ -28,6 +30,7 @@ export const replyEndpoints = [
     const { db, viewer, now } = writing;
     const { authorId, venueId, ownerReply } = await reviewOfOwnVenue(writing, id);
     await db.update(reviews).set({ ownerReply: text, repliedAt: now }).where(eq(reviews.id, id));
+    const replyHidden = await screenText(writing, { targetType: 'reply', targetId: id }, [text]);
     if (ownerReply === null) {
       await notify(writing, [authorId], {
         type: 'reply',
@@ -36,16 +39,12 @@ export const replyEndpoints = [
         venueId,
       });
     }
-    return { ownerReply: text };
+    return { ownerReply: text, replyHidden };
   }),
 
   write(api.deleteReply, async (writing, { params: { id } }) => {
-    const { db } = writing;
     await reviewOfOwnVenue(writing, id);
-    await db.update(reviews).set({ ownerReply: null, repliedAt: null }).where(eq(reviews.id, id));
-    await db
-      .delete(notifications)
-      .where(and(eq(notifications.reviewId, id), eq(notifications.type, 'reply')));
-    return { ownerReply: null };
+    await eraseReply(writing, id);
+    return { ownerReply: null, replyHidden: false };
   }),
 ];

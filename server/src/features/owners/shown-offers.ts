@@ -25,9 +25,9 @@ export function offerOf(row: OfferFacts, timeZone: string, now: Date): Offer {
 
 const now = sql`${sql.placeholder('now')}::timestamptz`;
 
-/** For a select from `venues`: the offers that someone may see now. An unclaimed one is not searched. */
+/** For a select from `venues`: the offers that the viewer may see now. An unclaimed one is not searched. */
 export const nearOffers = sql`case when venues.owner_id is not null
-  and ${personVisible(null, sql`venues.owner_id`)} then
+  and ${personVisible(sql.placeholder('viewerId'), sql`venues.owner_id`)} then
   (select json_agg(near order by near."startsAt", near.id) from (
     select id, venue_id as "venueId", title, text, starts_at as "startsAt", ends_at as "endsAt",
       min_match as "minMatch", offers.status

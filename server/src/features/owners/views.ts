@@ -9,7 +9,7 @@ import { zonedVenue } from './owned';
 /** A route of its own: reading a venue also serves pickers and explanations, which are no visit. */
 export const recordView = write(api.recordView, async (writing, { params: { id } }) => {
   const { db, viewer, now } = writing;
-  const { ownerId, timeZone } = await zonedVenue(db, id);
+  const { ownerId, timeZone } = await zonedVenue(writing, id);
   if (ownerId === viewer.id) return {};
   const matchAtView = (await venueMatches(writing, [id]))(id).match.percent;
   await db

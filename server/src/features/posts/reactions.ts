@@ -4,15 +4,16 @@ import { personColumns, personOf } from '../../domain/people/people';
 import { newId } from '../../platform/db/columns';
 import { only, pageLimit, statement } from '../../platform/db/database';
 import { comments, likes, notifications, posts, users } from '../../platform/db/schema';
-import { itemVisible } from '../../platform/db/visibility';
 import { lockRows } from '../../platform/db/locks';
 import { recounting } from '../../domain/counters/recount';
 import { read, write, type Reading, type Writing } from '../../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../../http/paging';
 import { forbidden, found } from '../../http/refusal';
+import { screenText } from '../../domain/moderation/screening';
 import { notify } from '../../domain/notifications/notify';
 import { awardPoints, reversePoints } from '../../domain/points/ledger';
-import { postVisible, viewerId } from './rows';
+import { postVisible } from './rows';
+import { commentShown } from './shown-comments';
 
 const visibleById = statement((db) =>
   db
@@ -72,7 +73,7 @@ const commentPage = statement((db) =>
         eq(comments.postId, sql.placeholder('id')),
         sql`(${comments.createdAt}, ${comments.id})
           < (${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`,
-        itemVisible(viewerId, comments),
+        commentShown,
       ),
     )
     .orderBy(desc(comments.createdAt), desc(comments.id))
@@ -88,6 +89,7 @@ export const postComments = read(api.postComments, async (reading, { params, que
     items: items.map(({ comment, author }) => ({
       ...comment,
       author: personOf(author),
+      hidden: comment.status === 'hidden',
       createdAt: comment.createdAt.toISOString(),
     })),
     nextCursor,
@@ -103,6 +105,9 @@ export const addComment = write(api.addComment, async (writing, { params, body }
     db.insert(comments).values({ ...comment, createdAt: now }),
   );
   const earned = await awardPoints(writing, 'comment', comment.id);
+  const hidden = await screenText(writing, { targetType: 'comment', targetId: comment.id }, [
+    body.text,
+  ]);
   await notify(writing, [post.authorId], {
     type: 'comment',
     actorId: viewer.id,
@@ -110,7 +115,7 @@ export const addComment = write(api.addComment, async (writing, { params, body }
     commentId: comment.id,
   });
   const author = only(await db.select(personColumns).from(users).where(eq(users.id, viewer.id)));
-  return { ...comment, author: personOf(author), createdAt: now.toISOString(), earned };
+  return { ...comment, author: personOf(author), hidden, createdAt: now.toISOString(), earned };
 });
 
 export const deleteComment = write(api.deleteComment, async (writing, { params: { id } }) => {

@@ -8,6 +8,7 @@ import { dishRefColumns, dishRefOf, venueRefs } from '../../domain/cards/cards';
 import type { Reading } from '../../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../../http/paging';
 import { found } from '../../http/refusal';
+import { shownCommentCount } from './shown-comments';
 
 export const viewerId = sql.placeholder('viewerId');
 export const postVisible = itemVisible(viewerId, posts);
@@ -22,6 +23,7 @@ interface PostRow {
   venueName: string;
   dish: Parameters<typeof dishRefOf>[1] | null;
   liked: true | null;
+  commentCount: number;
 }
 
 interface PostQuery {
@@ -36,6 +38,7 @@ function selectPosts(db: Db, condition: SQL): PostQuery {
       author: personColumns,
       venueName: venues.name,
       dish: dishRefColumns,
+      commentCount: shownCommentCount,
       // As a value and not as `exists`, which PostgreSQL may answer by hashing all of one's likes.
       liked: sql<true | null>`(select true from ${likes}
         where ${likes.authorId} = ${viewerId} and ${likes.postId} = ${posts.id})`,
@@ -53,8 +56,8 @@ async function postsOf(reading: Reading, rows: PostRow[]): Promise<Post[]> {
     reading,
     rows.map(({ post }) => post.venueId),
   );
-  return rows.map(({ post, author, venueName, dish, liked }) => {
-    const { id, caption, photoPaths, likeCount, commentCount, edited } = post;
+  return rows.map(({ post, author, venueName, dish, liked, commentCount }) => {
+    const { id, caption, photoPaths, likeCount, edited } = post;
     const venue = refOf({ id: post.venueId, name: venueName });
     return {
       id,

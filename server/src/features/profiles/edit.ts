@@ -6,12 +6,14 @@ import { sqlFault } from '../../platform/db/database';
 import { users } from '../../platform/db/schema';
 import type { Writing } from '../../http/endpoint';
 import { attachMedia } from '../../domain/media/attach';
+import { refuseSlurs } from '../../domain/moderation/screening';
 import { indexPeople } from '../../domain/name-index/entries';
 
 /** Changes only the fields that are given, so two devices can each change their own. */
 export async function changeProfile(writing: Writing, changes: ProfileChanges): Promise<Me> {
   const { db, viewer } = writing;
-  const { avatarPath } = changes;
+  const { avatarPath, handle, displayName, bio } = changes;
+  refuseSlurs({ handle, displayName, bio });
   if (avatarPath !== undefined) {
     const paths = avatarPath === null ? [] : [avatarPath];
     await attachMedia(writing, { avatarOf: viewer.id }, paths, 'avatarPath');

@@ -1,5 +1,6 @@
 import { api } from '@food/core';
 import { hasHandle, visibleDiner } from '../../domain/people/people';
+import { overseeing } from '../../domain/moderation/oversight';
 import { users } from '../../platform/db/schema';
 import type { Feature } from '../../http/feature';
 import { open, read, write } from '../../http/endpoint';
@@ -10,7 +11,9 @@ import { listFollowers, listFollowing, loadProfile } from './reads';
 
 export const profilesFeature: Feature = {
   endpoints: [
-    read(api.getProfile, (reading, { params }) => loadProfile(reading, params.handle)),
+    read(api.getProfile, async (reading, { params }) =>
+      loadProfile(await overseeing(reading, params.handle), params.handle),
+    ),
     write(api.changeProfile, (writing, { body }) => changeProfile(writing, body)),
     open(api.checkHandle, async ({ db }, { query }) => ({
       available: (await db.$count(users, hasHandle(query.handle))) === 0,
@@ -28,11 +31,11 @@ export const profilesFeature: Feature = {
       await endFollow(writing, viewer.id, id);
       return { following: false };
     }),
-    read(api.userFollowers, (reading, { params, query }) =>
-      listFollowers(reading, params.handle, query),
+    read(api.userFollowers, async (reading, { params, query }) =>
+      listFollowers(await overseeing(reading, params.handle), params.handle, query),
     ),
-    read(api.userFollowing, (reading, { params, query }) =>
-      listFollowing(reading, params.handle, query),
+    read(api.userFollowing, async (reading, { params, query }) =>
+      listFollowing(await overseeing(reading, params.handle), params.handle, query),
     ),
   ],
 };

@@ -1,5 +1,6 @@
 import { api } from '@food/core';
 import { visibleDiner } from '../../domain/people/people';
+import { overseeing } from '../../domain/moderation/oversight';
 import { recommendations } from '../../platform/db/schema';
 import type { Feature } from '../../http/feature';
 import { read, write } from '../../http/endpoint';
@@ -16,11 +17,13 @@ import {
 
 export const recommendationsFeature: Feature = {
   endpoints: [
-    read(api.userRecommendations, async (reading, { params, query }) => {
+    read(api.userRecommendations, async (given, { params, query }) => {
+      const reading = await overseeing(given, params.handle);
       const author = await visibleDiner(reading.db, reading.viewer.id, params.handle);
       return listRecommendations(reading, author.id, query);
     }),
-    read(api.recommendedCities, async (reading, { params }) => {
+    read(api.recommendedCities, async (given, { params }) => {
+      const reading = await overseeing(given, params.handle);
       const author = await visibleDiner(reading.db, reading.viewer.id, params.handle);
       return { cities: await recommendedCities(reading, author.id) };
     }),

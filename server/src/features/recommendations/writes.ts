@@ -10,6 +10,7 @@ import {
 } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
 import { recounting } from '../../domain/counters/recount';
+import { refuseSlurs } from '../../domain/moderation/screening';
 import type { Writing } from '../../http/endpoint';
 import { conflict, found, notFound } from '../../http/refusal';
 import {
@@ -56,6 +57,7 @@ export async function recommend(
   if (!(await db.$count(venues, and(eq(venues.id, venueId), venueVisible(venues.id))))) {
     throw notFound('place');
   }
+  refuseSlurs({ note: givenNote });
   const standing = await standingEntry(writing, venueId);
   const note = givenNote ?? standing?.note ?? '';
   if (standing) {

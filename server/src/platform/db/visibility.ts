@@ -1,4 +1,5 @@
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { reviews } from './schema';
 
 // The one rule for who sees what. Each condition is `not in` a small set that PostgreSQL hashes
 // once for the statement, so it costs a list no join.
@@ -42,4 +43,26 @@ export function itemVisible(
 export function notByOwner(verdict: { authorId: SQLWrapper; venueId: SQLWrapper }): SQL {
   return sql`not exists (select from venues owned
     where owned.id = ${verdict.venueId} and owned.owner_id = ${verdict.authorId})`;
+}
+
+/** For a select from `comments`: false where its author and the post's have a block between them. */
+export const commentOnPost = sql`not exists (select from posts host join blocks
+  on (blocker_id, blocked_id) in ((host.author_id, comments.author_id), (comments.author_id, host.author_id))
+  where host.id = comments.post_id)`;
+
+/** Whose blocks apply to a venue's reviews: an owner sees every review of their own venue. */
+export function reviewReader(viewerId: ViewerId, venueId: SQLWrapper): SQL {
+  return sql`nullif(${viewerId}::uuid, (select owner_id from venues where id = ${venueId}))`;
+}
+
+/** For a select from `reviews` that names one. */
+export function reviewVisible(viewerId: ViewerId): SQL {
+  return itemVisible(reviewReader(viewerId, reviews.venueId), reviews);
+}
+
+/** For a select from `reviews`. A reply is hidden with its writer, who still sees it after reports. */
+export function replyVisible(viewerId: ViewerId): SQL {
+  return sql`not exists (select from venues answered where answered.id = reviews.venue_id
+    and answered.owner_id is distinct from ${viewerId}
+    and (reviews.reply_status = 'hidden' or answered.owner_id in (${unseenPeople(viewerId)})))`;
 }
