@@ -15,14 +15,18 @@ test.use({
 const button = (page, name) => page.getByRole('button', { name });
 const tiles = (page) => button(page, /^Photo \d of \d$/);
 
-async function choose(page, buffers) {
+async function choose(page, buffers, type = 'jpeg') {
   await button(page, /^Add photo/).click();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose from library').click();
   await (
     await chooser
   ).setFiles(
-    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
+    buffers.map((buffer, index) => ({
+      name: `${index}.${type}`,
+      mimeType: `image/${type}`,
+      buffer,
+    })),
   );
 }
 
@@ -132,6 +136,91 @@ test('a draft keeps its caption and its dragged photos when the app is killed', 
     .toMatchObject([{ venue: { id: venue.id }, photos: [{ width: 300 }, { width: 200 }] }]);
 });
 
+test('Compose takes a new place, a photo dragged to another row and a clear PNG', async ({
+  page,
+  diner,
+  openAs,
+}) => {
+  const ana = await diner();
+  await openAs(ana, '/compose');
+  await button(page, /^Place/).click();
+  await page.getByRole('textbox', { name: 'Search by name' }).fill('Tasca Nova');
+  await button(page, /Add a place/).click();
+  await button(page, 'Use my position').click();
+  await expect(page.getByRole('textbox', { name: 'City' })).toHaveValue('Lisbon');
+  await page.getByRole('checkbox', { name: 'Portuguese' }).click();
+  await button(page, 'Add place').click();
+  await expect(button(page, 'Place: Tasca Nova')).toBeVisible();
+
+  const create = { width: 400, height: 100, channels: 4, background: '#00000000' };
+  const clear = await sharp({ create }).png().toBuffer();
+  await choose(page, await Promise.all([100, 200, 300].map((width) => plainJpeg(width, 100))));
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await choose(page, [clear], 'png');
+  await expect(tiles(page)).toHaveCount(4);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.setViewportSize({ width: 375, height: 560 });
+  const [first, last] = [await centreOf(tiles(page).first()), await centreOf(tiles(page).last())];
+  const finger = await touchDown(page, last);
+  await expect
+    .poll(async () => (await tiles(page).last().boundingBox()).width)
+    .toBeGreaterThan((await tiles(page).first().boundingBox()).width + 4);
+  await finger.moveBy(0, first.y - last.y);
+  await finger.lift();
+  await button(page, 'Publish').click();
+
+  await expect(page.getByText('Follow people to fill your feed')).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Posted/ })).toBeVisible();
+  await screenshot(page, 'posted');
+  const [post] = (await ana.call(api.userPosts, { params: ana })).items;
+  expect(post.photos.map(({ width }) => width)).toEqual([400, 100, 200, 300]);
+  const stored = await (await page.request.get(`/v1/media/${post.photoPaths[0]}`)).body();
+  const [red] = await sharp(stored).flatten({ background: 'white' }).raw().toBuffer();
+  expect(red).toBeGreaterThan(240);
+});
+
+test('a photo is enlarged, swiped, zoomed and dragged away', async ({ page, diner, openAs }) => {
+  const ana = await diner();
+  const post = await publish(ana, await addVenue(ana), 'Worth the queue', 2);
+  await openAs(ana, `/posts/${post.id}`);
+  await button(page, 'Enlarge photo 1 of 2').click();
+  const photo = (number) => page.getByRole('img', { name: `Photo ${number} of 2` });
+  const width = async () => (await photo(2).boundingBox()).width;
+  const drag = async (dx, dy) => {
+    const finger = await touchDown(page, { x: 200, y: 400 });
+    await finger.moveBy(dx, dy);
+    await finger.lift();
+  };
+  await expect(photo(1)).toBeInViewport();
+  await drag(-180, 0);
+  await expect(photo(2)).toBeInViewport({ ratio: 0.99 });
+  await expectAccessible(page);
+  await screenshot(page, 'viewer');
+
+  const whole = await width();
+  await page.mouse.dblclick(200, 400, { delay: 30 });
+  await expect.poll(width).toBeCloseTo(whole * 2.5, 0);
+  await drag(150, 0);
+  await expect(button(page, 'Next photo').last()).toBeDisabled();
+  await button(page, 'Zoom out').click();
+  await expect.poll(width).toBeCloseTo(whole, 0);
+  await drag(0, 250);
+  await expect(page).toHaveURL(new RegExp(`/posts/${post.id}$`));
+});
+
+test("a comment's notification opens the post at that comment", async ({ page, diner, openAs }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  const [ana, ben] = [await diner(), await diner()];
+  const post = await publish(ana, await addVenue(ana), 'Worth the queue');
+  for (const text of ['The oldest', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven']) {
+    await ben.call(api.addComment, { params: post, body: { text } });
+  }
+  await openAs(ana, '/notifications');
+  await button(page, /The oldest/).click();
+  await expect(page.getByText('The oldest').filter({ visible: true })).toBeInViewport({ ratio: 1 });
+  await expect(page).toHaveURL(new RegExp(`/posts/${post.id}$`));
+});
+
 test('offline, the place picker searches the venues that were seen', async ({
   page,
   context,
@@ -200,6 +289,9 @@ test('a follower likes, swipes and comments on a small phone', async ({ page, di
   await button(page, 'Send').click();
   await expect(field).toHaveValue('');
   await expect(page.getByText(text)).toBeInViewport();
+  const [points, sent] = [page.getByText('+2 points'), page.getByText(text)];
+  const toast = await points.boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await sent.boundingBox()).y);
   expect(await ana.call(api.getPost, { params: post })).toMatchObject({
     likeCount: 1,
     commentCount: 1,

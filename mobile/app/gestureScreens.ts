@@ -5,4 +5,5 @@ export { default as Compose } from './posts/ComposeScreen';
 export { default as Diner } from './profile/DinerScreen';
 export { default as DishForm } from './owners/DishFormScreen';
 export { default as EditVenue } from './owners/EditVenueScreen';
+export { default as Photos } from './posts/PhotosScreen';
 export { default as Profile } from './profile/ProfileScreen';

@@ -21,6 +21,7 @@ export const colors = {
   'ink-body': '#454747',
   'ink-muted': '#5C5F5E',
   white: '#FFFFFF',
+  black: '#000000',
   danger: '#BA1A1A',
   'danger-soft': '#FFEDEA',
   star: '#F59E0B',

@@ -139,6 +139,17 @@ describe('a profile', () => {
 });
 
 describe('following', () => {
+  test('a list says who follows the viewer, as their profile does', async () => {
+    const [ana, ben, cat] = await diners(3);
+    await follow(ben, ana);
+    expect(await allPages(ana, api.userFollowers, about(ana))).toMatchObject([
+      { followsViewer: true },
+    ]);
+    expect(await allPages(cat, api.userFollowers, about(ana))).toMatchObject([
+      { followsViewer: false },
+    ]);
+  });
+
   test('shows on both sides, once however often it is asked', async () => {
     const [ana, ben] = await diners(2);
     await Promise.all([follow(ana, ben), follow(ana, ben), follow(ana, ben)]);

@@ -19,6 +19,10 @@ export const post = z.object({
   commentCount: z.number(),
   liked: z.boolean().describe('By the viewer'),
   edited: z.boolean(),
+  hidden: z
+    .literal(true)
+    .optional()
+    .describe('Only its author still sees it, and no photo is served'),
   createdAt: z.string(),
 });
 export type Post = z.output<typeof post>;
@@ -94,7 +98,7 @@ export const postsRoutes = {
     path: '/feed/following',
     summary: 'Posts of the diners you follow, newest first',
     query: pageQuery,
-    response: pageOf(post),
+    response: pageOf(post).extend({ followsAnyone: z.boolean() }),
   }),
   userPosts: route({
     method: 'GET',

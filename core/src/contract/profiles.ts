@@ -16,6 +16,7 @@ import { pageOf, person } from './shapes';
 
 /** A diner as a list shows them to the viewer. */
 export const listedPerson = person.extend({
+  followsViewer: z.boolean(),
   similarity: z.number().nullable().describe('Null until both have a taste'),
   following: z.boolean().describe('The viewer follows them'),
 });
@@ -25,7 +26,6 @@ export type ListedPerson = z.output<typeof listedPerson>;
 export const profile = listedPerson.extend({
   bio: z.string(),
   points: z.number(),
-  followsViewer: z.boolean(),
   followerCount: z.number(),
   followingCount: z.number(),
   postCount: z.number(),

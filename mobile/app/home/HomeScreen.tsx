@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppState, View } from 'react-native';
 import { ForYou } from '@/components/home/ForYou';
 import { FollowingFeed } from '@/components/posts/FollowingFeed';
 import { Screen, Segments } from '@/components/shared';
+import { Pane } from '@/components/shared/Pane';
 import { t } from '@/lib/i18n';
 import { openTab, useParams } from '@/lib/navigation';
 import { refreshPosition } from '@/lib/position';
@@ -17,6 +18,9 @@ function followPosition(): () => void {
 
 export default function HomeScreen(): ReactElement {
   const segment = useParams('Home').segment === 'following' ? 'following' : 'forYou';
+  const [first] = useState(segment);
+  const [switched, setSwitched] = useState(false);
+  if (segment !== first && !switched) setSwitched(true);
   useEffect(followPosition, []);
   return (
     <Screen tab title={t('common.tabs.Home')} scroll={false}>
@@ -29,7 +33,18 @@ export default function HomeScreen(): ReactElement {
         ]}
         className="mx-4 mb-1 mt-3"
       />
-      {segment === 'following' ? <FollowingFeed /> : <ForYou />}
+      <View className="flex-1">
+        {(switched || first === 'following') && (
+          <Pane inFront={segment === 'following'}>
+            <FollowingFeed />
+          </Pane>
+        )}
+        {(switched || first === 'forYou') && (
+          <Pane inFront={segment === 'forYou'}>
+            <ForYou />
+          </Pane>
+        )}
+      </View>
     </Screen>
   );
 }

@@ -1,11 +1,20 @@
-import { api } from '@food/core';
+import { api, type VenueCard } from '@food/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
+import { pickerWaitingFor } from '@/components/places/addedVenue';
 import { AlreadyListed } from '@/components/places/AlreadyListed';
 import { EMPTY_VENUE } from '@/components/places/venue-form';
 import { VenueFields } from '@/components/places/VenueFields';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
-import { Button, Card, FormProblem, LeaveGuard, Screen, useForm } from '@/components/shared';
+import {
+  Button,
+  Card,
+  FormProblem,
+  LeaveGuard,
+  leaveSaved,
+  Screen,
+  useForm,
+} from '@/components/shared';
 import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
@@ -18,7 +27,7 @@ const ADDRESS_FIELDS_Y = 280;
 
 export default function AddVenueScreen(): ReactElement {
   const nav = useNav();
-  const { name = '' } = useParams('AddVenue');
+  const { name = '', picker } = useParams('AddVenue');
   const scroller = useRef<ScrollView>(null);
   const create = useWrite(api.createVenue, { errors: 'form' });
   const twinId = create.error?.venueId;
@@ -32,6 +41,14 @@ export default function AddVenueScreen(): ReactElement {
     if (addedId) nav.replace('Venue', { id: addedId });
   }, [addedId, nav]);
 
+  const pick = pickerWaitingFor(picker);
+  const handBack =
+    pick &&
+    ((venue: VenueCard): void => {
+      leaveSaved(nav);
+      pick(venue);
+    });
+
   const submit = async (differentPlace: boolean): Promise<void> => {
     create.reset();
     const photoPaths = await uploads.send(photos);
@@ -39,7 +56,8 @@ export default function AddVenueScreen(): ReactElement {
     const result = await create.run({ body: { ...form.values, photoPaths, differentPlace } });
     if (result.ok) {
       showToast(t('places.add.added', { name: result.answer.name }));
-      setAddedId(result.answer.id);
+      if (handBack) handBack(result.answer);
+      else setAddedId(result.answer.id);
     } else if (result.error.fields.photoPaths) {
       uploads.forget();
     } else if (result.error.status === 422) {
@@ -75,6 +93,7 @@ export default function AddVenueScreen(): ReactElement {
       <AlreadyListed
         venueId={twinId}
         onClose={create.reset}
+        onChoose={handBack}
         onDifferent={() => void submit(true)}
       />
       <LeaveGuard when={(form.dirty || photos.length > 0) && !addedId} />

@@ -1,7 +1,7 @@
 import type { Routes } from '@/lib/navigation';
 
 export interface PlacesParams {
-  AddVenue: { name?: string } | undefined;
+  AddVenue: { name?: string; picker?: string } | undefined;
 }
 
 export const placesRoutes: Routes<PlacesParams> = {

@@ -1,6 +1,6 @@
 import { api, post as postShape, type Post, type PostComment } from '@food/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { AuthorLine } from '@/components/shared/AuthorLine';
 import { CommentForm } from '@/components/posts/CommentForm';
@@ -13,6 +13,7 @@ import {
   Card,
   EmptyState,
   Loaded,
+  Notice,
   PagedList,
   Screen,
   SectionTitle,
@@ -20,20 +21,27 @@ import {
   SkeletonRows,
   Text,
 } from '@/components/shared';
+import { useToastsOverhead } from '@/components/shared/Toasts';
 import { usePages, usePreview, useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
-import { openTab, useParams } from '@/lib/navigation';
+import { openTab, useNav, useParams } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
 
 /** Leaves the heading of the comments in view above the newest one. */
 const HEADING_ROOM = 48;
 
-function PostBody({ post, onComment }: { post: Post; onComment: () => void }): ReactElement {
+function PostBody({ post, onComment }: { post: Post; onComment?: () => void }): ReactElement {
   return (
     <>
-      <View className="-mx-4 -mt-3">
-        <PhotoPager photos={post.photos} />
-      </View>
+      {post.hidden ? (
+        <Notice tone="peach" icon="eye-off">
+          {t('posts.post.hidden')}
+        </Notice>
+      ) : (
+        <View className="-mx-4 -mt-3">
+          <PhotoPager photos={post.photos} />
+        </View>
+      )}
       <Card padded={false} className="gap-1 px-4 py-3">
         <Subject venue={post.venue} />
         {post.dish && <Subject dish={post.dish} />}
@@ -45,9 +53,9 @@ function PostBody({ post, onComment }: { post: Post; onComment: () => void }): R
             {post.caption}
           </Text>
         )}
-        <Reactions post={post} onComment={onComment} />
+        {onComment ? <Reactions post={post} onComment={onComment} /> : <View className="h-2" />}
       </Card>
-      <SectionTitle title={t('posts.comments.title')} className="pt-1" />
+      {onComment && <SectionTitle title={t('posts.comments.title')} className="pt-1" />}
     </>
   );
 }
@@ -62,7 +70,8 @@ function BodySkeleton(): ReactElement {
 }
 
 export default function PostScreen(): ReactElement {
-  const { id } = useParams('Post');
+  const nav = useNav();
+  const { id, comment: wanted } = useParams('Post');
   const me = useMe();
   const read = useRead(api.getPost, { params: { id } });
   const comments = usePages(api.postComments, { params: { id } });
@@ -72,6 +81,21 @@ export default function PostScreen(): ReactElement {
   const gone = read.error?.status === 404;
   const post = gone ? undefined : (read.data ?? preview);
   const title = t('posts.post.title');
+
+  useToastsOverhead();
+
+  // A notification's comment is brought into view once, as soon as the list has it.
+  const wantedAt = post ? comments.items.findIndex((comment) => comment.id === wanted) : -1;
+  const [measured, setMeasured] = useState(false);
+  useEffect(() => {
+    if (wantedAt < 0 || !measured) return;
+    void list.current?.scrollToIndex({
+      index: wantedAt,
+      viewOffset: -HEADING_ROOM,
+      animated: true,
+    });
+    nav.setParams({ comment: undefined });
+  }, [wantedAt, measured, nav]);
 
   if (!post) {
     return (
@@ -92,6 +116,19 @@ export default function PostScreen(): ReactElement {
     );
   }
 
+  if (post.hidden) {
+    return (
+      <Screen
+        title={title}
+        action={<PostMenu post={post} />}
+        onRefresh={read.refresh}
+        refreshing={read.refreshing}
+      >
+        <PostBody post={post} />
+      </Screen>
+    );
+  }
+
   const showNewest = (): void =>
     list.current?.scrollToOffset({
       offset: list.current.getFirstItemOffset() - HEADING_ROOM,
@@ -107,6 +144,7 @@ export default function PostScreen(): ReactElement {
       <PagedList
         ref={list}
         gap={8}
+        onLoad={() => setMeasured(true)}
         pages={{ ...comments, refresh: () => Promise.all([read.refresh(), comments.refresh()]) }}
         keyOf={(comment) => comment.id}
         renderItem={(comment) => (

@@ -1,5 +1,7 @@
+import { api, type VenueCard } from '@food/core';
 import type { ReactElement } from 'react';
 import { afterOverlays, Button, Dialog, Text } from '@/components/shared';
+import { useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 
@@ -8,10 +10,14 @@ interface Props {
   venueId: string | undefined;
   onClose: () => void;
   onDifferent: () => void;
+  /** Where a picker waits for a place. */
+  onChoose?: (venue: VenueCard) => void;
 }
 
-export function AlreadyListed({ venueId, onClose, onDifferent }: Props): ReactElement {
+export function AlreadyListed({ venueId, onClose, onDifferent, onChoose }: Props): ReactElement {
   const nav = useNav();
+  const enabled = Boolean(venueId && onChoose);
+  const { data: listed } = useRead(api.getVenue, { params: { id: venueId ?? '' } }, { enabled });
   const open = (): void => {
     onClose();
     // Pushed, so that the form is still there if it turns out to be another branch.
@@ -20,7 +26,20 @@ export function AlreadyListed({ venueId, onClose, onDifferent }: Props): ReactEl
   return (
     <Dialog visible={venueId !== undefined} onClose={onClose} title={t('places.listed.title')}>
       <Text>{t('places.listed.hint')}</Text>
-      <Button label={t('places.listed.open')} onPress={open} />
+      {listed && onChoose && (
+        <Button
+          label={t('places.listed.choose', { name: listed.name })}
+          onPress={() => {
+            onClose();
+            afterOverlays(() => onChoose(listed));
+          }}
+        />
+      )}
+      <Button
+        variant={onChoose ? 'secondary' : 'primary'}
+        label={t('places.listed.open')}
+        onPress={open}
+      />
       <Button variant="secondary" label={t('places.listed.different')} onPress={onDifferent} />
       <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </Dialog>

@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { DragSurface } from '@/components/shared/DragSurface';
 import { shadows } from '@/lib/theme';
 
 export const TILE_COLUMNS = 3;
@@ -41,7 +42,8 @@ export function DraggableTile({
   onDrop,
   children,
 }: Props): ReactElement {
-  const [lifted, setLifted] = useState(false);
+  const lifted = useSharedValue(false);
+  const [raised, setRaised] = useState(false);
   const origin = useSharedValue({ x: 0, y: 0 });
   const held = useSharedValue<{ x: number; y: number } | null>(null);
   const rest = tileCorner(index, side);
@@ -52,7 +54,8 @@ export function DraggableTile({
     .activateAfterLongPress(HOLD_MS)
     .onStart(() => {
       origin.set(rest);
-      setLifted(true);
+      lifted.set(true);
+      setRaised(true);
       onHover(index);
       void impactAsync(ImpactFeedbackStyle.Light);
     })
@@ -63,7 +66,8 @@ export function DraggableTile({
     })
     .onEnd(() => {
       held.set(null);
-      setLifted(false);
+      lifted.set(false);
+      setRaised(false);
       onDrop();
     });
 
@@ -71,7 +75,7 @@ export function DraggableTile({
     transform: [
       { translateX: held.get()?.x ?? withTiming(rest.x, SETTLE) },
       { translateY: held.get()?.y ?? withTiming(rest.y, SETTLE) },
-      { scale: withTiming(lifted ? 1.06 : 1, SETTLE) },
+      { scale: withTiming(raised ? 1.06 : 1, SETTLE) },
     ],
   }));
 
@@ -80,11 +84,11 @@ export function DraggableTile({
       <Animated.View
         style={[
           { position: 'absolute', width: side, height: side, borderRadius: 16 },
-          lifted && { zIndex: 1, ...shadows.floating },
+          raised && { zIndex: 1, ...shadows.floating },
           position,
         ]}
       >
-        {children}
+        <DragSurface lifted={lifted}>{children}</DragSurface>
       </Animated.View>
     </GestureDetector>
   );

@@ -1,10 +1,11 @@
 import type { Post } from '@food/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Skeleton, Text } from '@/components/shared';
+import { Card, Skeleton } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { AuthorLine } from '@/components/shared/AuthorLine';
+import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoPager } from './PhotoPager';
 import { Reactions } from './Reactions';
 import { Subject } from './Subject';
@@ -24,9 +25,9 @@ export function FeedPost({ post }: { post: Post }): ReactElement {
         <Subject venue={post.venue} />
         {post.dish && <Subject dish={post.dish} />}
         {post.caption !== '' && (
-          <Text numberOfLines={3} className="pt-1">
-            {post.caption}
-          </Text>
+          <View className="pt-1">
+            <FoldedText text={post.caption} />
+          </View>
         )}
         <Reactions post={post} onComment={open} />
       </View>

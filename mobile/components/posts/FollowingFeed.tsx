@@ -1,38 +1,41 @@
 import { api } from '@food/core';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { EmptyState, PagedList } from '@/components/shared';
 import { usePages } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { openTab } from '@/lib/navigation';
 import { usePending } from '@/lib/outbox';
 import { FeedPost, PostSkeleton } from './FeedPost';
+import { JustPosted } from './JustPosted';
 import { PendingPost } from './PendingPost';
 
-/** For a `Screen` that does not scroll. `header` scrolls away with the posts. */
-export function FollowingFeed({ header }: { header?: ReactNode }): ReactElement {
+/** For a `Screen` that does not scroll. */
+export function FollowingFeed(): ReactElement {
   const feed = usePages(api.followingFeed, {});
   const pending = usePending('post');
+  const emptiness = feed.firstPage?.followsAnyone ? 'quiet' : 'empty';
   return (
     <PagedList
       pages={feed}
       keyOf={(post) => post.id}
       renderItem={(post) => <FeedPost post={post} />}
-      header={
-        (Boolean(header) || pending.length > 0) && (
-          <>
-            {header}
-            {pending.map((item) => (
-              <PendingPost key={item.id} item={item} />
-            ))}
-          </>
-        )
+      ListHeaderComponent={
+        <>
+          {pending.map((item) => (
+            <View key={item.id} className="pb-3">
+              <PendingPost item={item} />
+            </View>
+          ))}
+          <JustPosted />
+        </>
       }
       skeleton={<PostSkeleton />}
       empty={
         <EmptyState
           icon="users"
-          title={t('posts.following.empty')}
-          hint={t('posts.following.emptyHint')}
+          title={t(`posts.following.${emptiness}`)}
+          hint={t(`posts.following.${emptiness}Hint`)}
           action={{ label: t('posts.following.trending'), onPress: () => openTab('Trending') }}
         />
       }

@@ -2,6 +2,7 @@ import type { Photo as PostPhoto } from '@food/core';
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import { OpenedPhoto, Pager, Photo, Touch } from '@/components/shared';
+import { Enlarge } from '@/components/shared/Enlarge';
 import { t } from '@/lib/i18n';
 
 const WIDEST = 16 / 9;
@@ -30,9 +31,11 @@ export function PhotoPager({ photos, opens }: Props): ReactElement {
         </Touch>
       );
     }
-    const label = t('posts.photos.numbered', { number: index + 1, count: photos.length });
+    const label = t('posts.viewer.open', { number: index + 1, count: photos.length });
     return (
-      <OpenedPhoto path={path} blurhash={blurhash} fit="contain" label={label} style={frame} />
+      <Enlarge label={label} path={path} among={photos.map((photo) => photo.path)}>
+        <OpenedPhoto path={path} blurhash={blurhash} fit="contain" style={frame} />
+      </Enlarge>
     );
   };
 

@@ -15,6 +15,8 @@ interface Props<Item extends LocalPhoto> {
   onChange: (photos: (Item | LocalPhoto)[]) => void;
   limit: number;
   error?: string | null;
+  /** The index of the photo that `error` is about. */
+  refused?: number;
   /** For each photo, from 0 to 1, while they are being sent. */
   progress?: number[];
 }
@@ -38,6 +40,7 @@ export function PhotoPicker<Item extends LocalPhoto>({
   onChange,
   limit,
   error,
+  refused,
   progress,
 }: Props<Item>): ReactElement {
   const [width, setWidth] = useState(USUAL_WIDTH);
@@ -83,6 +86,7 @@ export function PhotoPicker<Item extends LocalPhoto>({
               number={arranged.indexOf(photo) + 1}
               count={count}
               progress={progress && (progress[index] ?? 0)}
+              refused={index === refused}
               onPress={() => setMenu({ index, visible: true })}
               onRemove={() => remove(index)}
             />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Photo, ProgressBar, Tag, Touch } from '@/components/shared';
+import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
 interface Props {
@@ -10,6 +11,7 @@ interface Props {
   count: number;
   /** From 0 to 1 while it is being sent, when it can no longer be changed. */
   progress?: number;
+  refused: boolean;
   onPress: () => void;
   onRemove: () => void;
 }
@@ -33,6 +35,7 @@ export function PhotoTile({
   number,
   count,
   progress,
+  refused,
   onPress,
   onRemove,
 }: Props): ReactElement {
@@ -40,7 +43,10 @@ export function PhotoTile({
   return (
     <View className="flex-1">
       <Touch
-        label={t('posts.photos.numbered', { number, count })}
+        label={joinFacts(
+          t('posts.photos.numbered', { number, count }),
+          refused && t('posts.photos.refused'),
+        )}
         disabled={sending}
         onPress={onPress}
         // A hold is the start of a drag, and must not end as a tap.
@@ -49,7 +55,12 @@ export function PhotoTile({
         className="flex-1"
       >
         <Photo uri={uri} className="pointer-events-none flex-1 rounded-control">
-          {number === 1 && count > 1 && !sending && (
+          {refused && (
+            <View className="absolute inset-0 items-start justify-end rounded-control border-2 border-danger p-1">
+              <Tag tone="danger" label={t('posts.photos.refused')} />
+            </View>
+          )}
+          {number === 1 && count > 1 && !sending && !refused && (
             <View aria-hidden className="absolute bottom-1.5 left-1.5">
               <Tag tone="brand" label={t('posts.photos.cover')} />
             </View>

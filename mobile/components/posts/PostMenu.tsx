@@ -31,11 +31,12 @@ export function PostMenu({ post }: { post: Post }): ReactElement {
     <>
       <MoreMenu
         actions={[
-          own && {
-            icon: 'edit-2',
-            label: t('posts.post.editCaption'),
-            onPress: () => setOpen('caption'),
-          },
+          own &&
+            !post.hidden && {
+              icon: 'edit-2',
+              label: t('posts.post.editCaption'),
+              onPress: () => setOpen('caption'),
+            },
           own && {
             icon: 'trash-2',
             label: t('posts.post.delete'),

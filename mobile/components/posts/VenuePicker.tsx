@@ -2,6 +2,7 @@ import { api, fold, type VenueCard } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueRow } from '@/components/match/VenueRow';
+import { useAddedVenue } from '@/components/places/addedVenue';
 import { queryProblem } from '@/lib/queryProblem';
 import {
   afterOverlays,
@@ -180,6 +181,7 @@ interface Props {
 /** Recent and nearby venues first, or any by name. It closes itself. */
 export function VenuePicker({ visible, onClose, onPick, title }: Props): ReactElement {
   const nav = useNav();
+  const picker = useAddedVenue(onPick);
   return (
     <Sheet
       visible={visible}
@@ -194,7 +196,7 @@ export function VenuePicker({ visible, onClose, onPick, title }: Props): ReactEl
         }}
         onAdd={(name) => {
           onClose();
-          afterOverlays(() => nav.navigate('AddVenue', name ? { name } : undefined));
+          afterOverlays(() => nav.navigate('AddVenue', { name, picker }));
         }}
       />
     </Sheet>

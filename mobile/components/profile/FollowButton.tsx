@@ -6,7 +6,7 @@ import { t } from '@/lib/i18n';
 import { useMe } from '@/stores/session';
 
 interface Props {
-  person: ListedPerson & { followsViewer?: boolean };
+  person: ListedPerson;
   /** For a row, where the button takes only the room that it needs. */
   compact?: boolean;
 }

@@ -15,11 +15,12 @@ import {
   useBottomClearance,
   type SheetAction,
 } from '@/components/shared';
+import { DragSurface } from '@/components/shared/DragSurface';
+import { useTopOnTabPress } from '@/components/shared/Pane';
 import { t } from '@/lib/i18n';
 import { openTab } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
-import { DragSurface } from './DragSurface';
 import { moveEntry, removeEntry } from './listChanges';
 import { OwnEntry } from './OwnEntry';
 import { shareRecommendations } from './sharing';
@@ -65,7 +66,7 @@ function actionsFor(
 function Toolbar(): ReactElement {
   const me = useMe();
   return (
-    <View className="-mt-3 flex-row items-center justify-between gap-3">
+    <View className="flex-row items-center justify-between gap-3">
       <Text variant="caption" className="shrink py-3">
         {t('profile.list.hint')}
       </Text>
@@ -88,6 +89,7 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
   const [menu, setMenu] = useState<{ item: Recommendation; visible: boolean }>();
 
   const list = useRef<FlatList<Recommendation>>(null);
+  useTopOnTabPress(list);
   const keepList = useCallback(
     (mounted: FlatList<Recommendation> | null) => {
       list.current = mounted;

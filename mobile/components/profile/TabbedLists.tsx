@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import Animated, {
@@ -7,11 +6,8 @@ import Animated, {
   useScrollOffset,
 } from 'react-native-reanimated';
 import { useBottomClearance } from '@/components/shared';
+import { Pane, type Scrollable } from '@/components/shared/Pane';
 import { GUTTER } from '@/lib/theme';
-
-interface Scrollable {
-  scrollToOffset: (to: { offset: number; animated: boolean }) => void;
-}
 
 /** What makes a list one of the tabs. */
 export interface ListFrame {
@@ -113,17 +109,9 @@ export function TabbedLists({ header, initial, renderTabs, renderList }: Props):
         </View>
       </Animated.View>
       {([0, 1] as const).map((index) => (
-        <View
-          key={index}
-          aria-hidden={index !== chosen}
-          pointerEvents={index === chosen ? 'auto' : 'none'}
-          className={clsx(
-            'absolute inset-0',
-            index === chosen ? 'opacity-100' : 'opacity-0 web:invisible',
-          )}
-        >
+        <Pane key={index} inFront={index === chosen}>
           {renderList(index, frameOf(index), choose)}
-        </View>
+        </Pane>
       ))}
     </View>
   );

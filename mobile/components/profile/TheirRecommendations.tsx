@@ -40,7 +40,7 @@ export function TheirRecommendations(props: DinerListProps): ReactElement {
   const pages = useRecommendations(props, { sort, cityId: city?.id });
 
   const filters = (
-    <View className="-mt-1 flex-row flex-wrap gap-x-2 pb-2">
+    <View className="flex-row flex-wrap gap-x-2 pb-2">
       <PillRow wrap single label={t('profile.list.sort')} className="shrink">
         {RECOMMENDATION_SORTS.map((choice) => (
           <Pill

@@ -2,7 +2,7 @@ import { api, type Recommendation } from '@food/core';
 import { write, type CacheEditor } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session';
-import { showToast } from '@/stores/toast';
+import { dismissToast, showToast } from '@/stores/toast';
 
 // Changes to one's own recommendations. Each shows at once, and is taken back if it fails.
 
@@ -64,11 +64,14 @@ export async function removeEntry(venue: Place): Promise<void> {
     changeCount(cache, 1);
     changeList(cache, (items) => (removed ? placed(items, removed, removed.rank - 1) : items));
   };
-  showToast(t('profile.list.removed', { name: venue.name }), {
+  const message = t('profile.list.removed', { name: venue.name });
+  showToast(message, {
     label: t('common.undo'),
+    lasting: true,
     onPress: () => void write(api.restoreRecommendation, input, { optimistic: putBack }),
   });
-  await write(api.removeRecommendation, input, { optimistic: takeOut });
+  const { ok } = await write(api.removeRecommendation, input, { optimistic: takeOut });
+  if (!ok) dismissToast(message);
 }
 
 export function showNote(cache: CacheEditor, venueId: string, note: string): void {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, Card, Text, useAnnouncement } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { TasteTags } from './ReviewEntry';
-import { ReviewText } from './ReviewText';
+import { FoldedText } from '@/components/shared/FoldedText';
 
 interface Props {
   earlier: ReviewContent;
@@ -20,7 +20,7 @@ export function ReplaceQuestion({ earlier, onReplace, onKeep }: Props): ReactEle
       <Text variant="section">{t('reviews.replace.title')}</Text>
       <Text tone="ink-muted">{t('reviews.replace.hint')}</Text>
       <View className="gap-2 rounded-control border border-line p-3">
-        <ReviewText text={earlier.text} />
+        <FoldedText text={earlier.text} />
         {earlier.tasteTags && <TasteTags tags={earlier.tasteTags} />}
       </View>
       <Button variant="mint" label={t('reviews.replace.confirm')} onPress={onReplace} />

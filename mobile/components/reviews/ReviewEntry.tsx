@@ -18,7 +18,7 @@ import { useNav } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
 import { Byline } from './Byline';
 import { OwnReviewFooter } from './OwnReviewFooter';
-import { ReviewText } from './ReviewText';
+import { FoldedText } from '@/components/shared/FoldedText';
 
 export function TasteTags({ tags }: { tags: Taste }): ReactElement {
   return (
@@ -98,12 +98,12 @@ export function ReviewEntry({
           )}
           {!own && <ReportButton reviewId={review.id} />}
         </View>
-        <ReviewText text={review.text} />
+        <FoldedText text={review.text} />
         {tasteTags && <TasteTags tags={tasteTags} />}
         {ownerReply !== null && (
           <View className="gap-0.5 rounded-control bg-field p-3">
             <Text variant="label">{t('reviews.ownerReply')}</Text>
-            <ReviewText text={ownerReply} />
+            <FoldedText text={ownerReply} />
           </View>
         )}
       </View>

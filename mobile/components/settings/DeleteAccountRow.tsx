@@ -23,8 +23,10 @@ export function DeleteAccountRow(): ReactElement {
   const submit = async (): Promise<void> => {
     const result = await deletion.run({ body: { confirm: DELETION_WORD } });
     if (result.ok) {
+      // Signing out clears the toasts, so it goes first.
+      const forgetting = forgetAccount();
       showToast(t('account.delete.done', { days: DELETION_WAIT_DAYS }));
-      await forgetAccount();
+      await forgetting;
     } else if (result.error.status === 401) {
       // Either a first try took effect and its answer was lost, or the sign-in had ended before.
       showToast(t('account.delete.signedOut'));

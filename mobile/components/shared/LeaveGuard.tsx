@@ -12,6 +12,31 @@ export function leaveSaved(nav: Nav): void {
   nav.dispatch({ ...CommonActions.goBack(), payload: SAVED });
 }
 
+interface DiscardProps {
+  visible: boolean;
+  onClose: () => void;
+  /** Called once the dialog has left. */
+  onDiscard: () => void;
+}
+
+export function DiscardDialog({ visible, onClose, onDiscard }: DiscardProps): ReactElement {
+  return (
+    <ConfirmDialog
+      danger
+      visible={visible}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      onClose={onClose}
+      onConfirm={() => {
+        onClose();
+        afterOverlays(onDiscard);
+      }}
+    />
+  );
+}
+
 /** Asks before the screen is left with unsaved typing. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement {
   const nav = useNav();
@@ -21,18 +46,10 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement {
     else setHeld(action);
   });
   return (
-    <ConfirmDialog
-      danger
+    <DiscardDialog
       visible={held !== null}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
       onClose={() => setHeld(null)}
-      onConfirm={() => {
-        setHeld(null);
-        if (held) afterOverlays(() => nav.dispatch(held));
-      }}
+      onDiscard={() => held && nav.dispatch(held)}
     />
   );
 }

@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { t } from '@/lib/i18n';
 import { colors, GUTTER } from '@/lib/theme';
 import { LinkButton } from './Button';
+import { useTopOnTabPress } from './Pane';
 import { pullToRefresh } from './refreshControl';
 import { KEYBOARD_SCROLLING, useBottomClearance } from './Screen';
 import { Loaded, type ReadState } from './States';
@@ -55,11 +56,16 @@ export function PagedList<Item>({
   skeleton,
   gap = 12,
   padded = true,
+  ref,
   ...list
 }: Props<Item>): ReactElement {
   const paddingBottom = useBottomClearance();
+  const own = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => own.current as FlashListRef<Item>, []);
+  useTopOnTabPress(own);
   return (
     <FlashList
+      ref={own}
       data={pages.data}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (

@@ -2,6 +2,7 @@ import type { TextLimit } from '@food/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { ApiError } from '@/lib/api';
 import { Button } from './Button';
+import { DiscardDialog, LeaveGuard } from './LeaveGuard';
 import { Field } from './Field';
 import { Sheet } from './Sheet';
 
@@ -19,7 +20,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Edits one saved text. Closing it keeps what was typed for the next time that it opens. */
+/** Edits one saved text. Closing it asks before typing is dropped. */
 export function TextSheet({
   field,
   saved,
@@ -31,6 +32,8 @@ export function TextSheet({
 }: Props): ReactElement {
   const [typed, setTyped] = useState<{ text: string; sent?: true }>();
   const text = typed?.text ?? saved;
+  const [asking, setAsking] = useState(false);
+  const unsaved = sheet.visible && !typed?.sent && text !== saved;
   const submit = async (): Promise<void> => {
     if (!(await onSave(text))) return;
     setTyped({ text, sent: true });
@@ -39,7 +42,11 @@ export function TextSheet({
   return (
     <Sheet
       {...sheet}
-      onClosed={() => typed?.sent && setTyped(undefined)}
+      onClose={() => (unsaved ? setAsking(true) : sheet.onClose())}
+      onClosed={() => {
+        setTyped(undefined);
+        write.reset();
+      }}
       footer={<Button label={saveLabel} busy={write.pending} onPress={() => void submit()} />}
     >
       {children}
@@ -54,6 +61,9 @@ export function TextSheet({
         }}
         error={write.error?.message}
       />
+      {/* Inside the sheet, since iOS shows one modal over another only where it is nested. */}
+      <DiscardDialog visible={asking} onClose={() => setAsking(false)} onDiscard={sheet.onClose} />
+      <LeaveGuard when={unsaved} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import {
   CommonActions,
   createNavigationContainerRef,
+  StackActions,
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
@@ -36,5 +37,17 @@ export function openTab<Name extends TabName>(screen: Name, params?: ScreenParam
   navigationRef.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true }));
 }
 
-/** Navigates from outside a screen. */
-export const openScreen = navigationRef.navigate.bind(navigationRef);
+/** Navigates from outside a screen. One of the same name about something else stays beneath. */
+export function openScreen<Name extends keyof StackParams>(
+  name: Name,
+  params?: StackParams[Name],
+): void {
+  const subjectOf = (given: object = {}): unknown[] =>
+    ['id', 'handle', 'venueId', 'dishId'].map((key): unknown => Reflect.get(given, key));
+  const current = navigationRef.getCurrentRoute();
+  const another =
+    current?.name === name && subjectOf(current.params).join() !== subjectOf(params).join();
+  navigationRef.dispatch(
+    another ? StackActions.push(name, params) : CommonActions.navigate(name, params),
+  );
+}

@@ -11,6 +11,7 @@ import {
 } from '@/components/shared';
 import { Toasts } from '@/components/shared/Toasts';
 import { useNav } from '@/lib/navigation';
+import { endSession, useSession } from '@/stores/session';
 import { hideToast, showToast } from '@/stores/toast';
 import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
@@ -97,4 +98,24 @@ describe('a screen with unsaved typing', () => {
     await press('Save');
     expect(visited()).toEqual({ name: 'Before' });
   });
+});
+
+test('an Undo outlasts later toasts, waits its turn, and goes with the account', async () => {
+  renderScreen(null);
+  act(() => useSession.setState({ me: { id: 'ana' } }));
+  const undone = [];
+  act(() => {
+    for (const name of ['Alba', 'Brasa', 'Cais']) {
+      showToast(name, { label: `Undo ${name}`, lasting: true, onPress: () => undone.push(name) });
+    }
+    showToast('First');
+    showToast('Second');
+  });
+  expect(screen.queryByText('First')).toBeNull();
+  await press('Undo Brasa');
+  await press('Undo Alba');
+  expect(undone).toEqual(['Brasa', 'Alba']);
+  expect(screen.getByText('Cais')).toBeOnTheScreen();
+  act(endSession);
+  expect(screen.queryByText(/Cais|Second/)).toBeNull();
 });

@@ -1,8 +1,9 @@
 import { api } from '@food/core';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { hasHandle, visibleDiner } from '../../domain/people/people';
 import { pageLimit } from '../../platform/db/database';
 import { follows, posts, userFigures, users } from '../../platform/db/schema';
+import { personVisible } from '../../platform/db/visibility';
 import { read } from '../../http/endpoint';
 import { afterCursor, newestFirst, pagedPosts, postVisible, viewerId } from './rows';
 
@@ -59,6 +60,9 @@ const postsOfFollowed = pagedPosts(sql`
       ${newestFirst} limit ${pageLimit}
     )`);
 
-export const followingFeed = read(api.followingFeed, (reading, { query }) =>
-  postsOfFollowed(reading, query),
-);
+export const followingFeed = read(api.followingFeed, async (reading, { query }) => {
+  const { db, viewer } = reading;
+  const page = await postsOfFollowed(reading, query);
+  const own = and(eq(follows.followerId, viewer.id), personVisible(viewer.id, follows.followeeId));
+  return { ...page, followsAnyone: page.items.length > 0 || (await db.$count(follows, own)) > 0 };
+});

@@ -55,8 +55,6 @@ const profileByHandle = statement((db) =>
       ...listedColumns,
       bio: users.bio,
       cuisines: users.cuisines,
-      followsViewer: sql<boolean>`exists (select from ${follows}
-        where ${follows.followerId} = ${users.id} and ${follows.followeeId} = ${viewerId})`,
       followerCount: followCount(userFigures.followerCount, follows.followeeId, follows.followerId),
       followingCount: followCount(
         userFigures.followingCount,

@@ -1,14 +1,15 @@
 import { textLength } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { LinkButton, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
+import { LinkButton } from './Button';
+import { Text } from './Text';
 
 const FOLDED_LINES = 4;
 const LONG_TEXT = 300;
 
 /** Text that starts folded when it is long. */
-export function ReviewText({ text }: { text: string }): ReactElement {
+export function FoldedText({ text }: { text: string }): ReactElement {
   // A list reuses its rows, so the state names the text that it is about.
   const [opened, setOpened] = useState<string | null>(null);
   const open = opened === text;

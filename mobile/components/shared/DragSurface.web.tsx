@@ -3,7 +3,7 @@ import type { DragSurfaceProps } from './DragSurface';
 
 const CLICK_SLOP = 8;
 
-/** Makes a browser treat the reorderable list inside as a phone would. */
+/** Makes a browser treat what can be dragged inside as a phone would. */
 export function DragSurface({ lifted, children }: DragSurfaceProps): ReactElement {
   const surface = useRef<HTMLDivElement>(null);
   const start = useRef({ x: 0, y: 0 });
