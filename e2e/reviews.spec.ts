@@ -232,3 +232,32 @@ test('Trending ranks places, dishes and people, and filters them by taste', asyn
   await expect(button(page, /^1 Red Lantern/)).toBeVisible();
   await expect(shown(page, 'Le Bistro')).toBeHidden();
 });
+
+test('a review written without knowing of an earlier one asks before it replaces it', async ({
+  page,
+  diner,
+  openAs,
+}) => {
+  const ana = await diner({ taste: FIVES });
+  const venue = await addVenue(ana, { name: 'Red Lantern' });
+  const dish = await addDish(ana, venue, 'Mapo tofu');
+  await review(ana, dish, { tags: THREES });
+  await rate(await diner(), venue, 3);
+  await page.route('**/reviews/summary', (route) => route.fulfill({ status: 500, json: {} }));
+  await openAs(ana, `/review?venueId=${venue.id}&dishId=${dish.id}`);
+  await radio(page, /^2 stars/).click();
+  await textField(page).fill('Too oily on my second visit.');
+  await page.unrouteAll();
+  await button(page, 'Publish review').click();
+  await expect(page.getByRole('heading', { name: "You've already reviewed this" })).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'replace-question');
+  await button(page, 'Replace it with my draft').click();
+  await button(page, 'Save changes').click();
+  await expect(shown(page, 'Review updated')).toBeVisible();
+  expect(await summaryOf(ana, dish)).toMatchObject({ myRating: 2, dish: { tagCount: 1 } });
+
+  await page.goto(`/venues/${venue.id}/reviews?stars=3`);
+  await expect(page.getByRole('group', { name: /Its dishes, from 1 rating: 2.0/ })).toBeVisible();
+  await screenshot(page, 'place-and-dish-stars');
+});

@@ -1,6 +1,7 @@
 import { api } from '@food/core';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import WelcomeScreen from '@/app/welcome/WelcomeScreen';
+import { queryClient } from '@/lib/api/cache';
 import { useSession } from '@/stores/session';
 import { fill, SERVICE } from '@/test/account/support';
 import { account, fakeServer, TestApi } from '@/test/api';
@@ -63,4 +64,14 @@ test.each([
   fill({ ...CREDENTIALS, Name: 'Ana', Handle: 'ana' });
   press('Create account');
   expect(await screen.findAllByText('Change it.')).toHaveLength(1);
+});
+
+test('terms and other sign-ins that did not load are not taken to be absent', async () => {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  server.refuse(api.getService, 404);
+  await act(() => queryClient.resetQueries());
+  const retry = await screen.findByText(/didn't load/);
+  server.on(api.getService, SERVICE);
+  fireEvent.press(retry);
+  await waitFor(() => expect(screen.queryByText(/didn't load/)).toBeNull());
 });

@@ -2,16 +2,17 @@ import { api } from '@food/core';
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { allPages, sharedCommunity } from './support/community';
 import { addDish, addVenue } from './support/places';
+import { addPost } from './support/posts';
 import { deleteReview, rate, review, unrate } from './support/reviews';
 
 const community = sharedCommunity();
 const dishes = [];
 
 beforeAll(async () => {
-  const cook = await community.diner();
-  const venue = await addVenue(cook);
+  const cooks = [await community.diner(), await community.diner()];
+  const venue = await addVenue(cooks[0]);
   for (let count = 0; count < 30; count += 1)
-    dishes.push(await addDish(cook, venue, `Dish ${count}`));
+    dishes.push(await addDish(cooks[count % 2], venue, `Dish ${count}`));
 });
 
 afterEach(() => community.setTime(null));
@@ -99,4 +100,21 @@ describe('reversal', () => {
     await deleteReview(diner, last);
     expect(await accountOf(diner)).toMatchObject({ points: 190, tier: 'bronze' });
   });
+});
+
+test('the history names the place and the dish, also of what was deleted', async () => {
+  const diner = await community.diner();
+  const venue = await addVenue(diner, { name: 'Tasca Funda' });
+  await deleteReview(diner, await review(diner, await addDish(diner, venue, 'Caldo verde')));
+  const post = await addPost(community, diner, venue.id);
+  await diner.call(api.addComment, { params: { id: post.id }, body: { text: 'Still good.' } });
+  await diner.call(api.recommend, { params: { venueId: venue.id }, body: { note: '' } });
+  const { items } = await diner.call(api.pointEvents, {});
+  expect(items.map(({ points, venueName, dishName }) => [points, venueName, dishName])).toEqual([
+    [5, 'Tasca Funda', null],
+    [2, 'Tasca Funda', null],
+    [10, 'Tasca Funda', null],
+    [-15, 'Tasca Funda', 'Caldo verde'],
+    [15, 'Tasca Funda', 'Caldo verde'],
+  ]);
 });

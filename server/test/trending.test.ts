@@ -3,6 +3,7 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { Week } from '../src/features/trending/week';
 import { allPages, sharedCommunity } from './support/community';
 import { addDish, addVenue, LISBON, metersNorth, PORTO } from './support/places';
+import { addPost } from './support/posts';
 import { deleteReview, review, tagDish } from './support/reviews';
 import { hideReview, withdraw } from './support/standing';
 
@@ -209,6 +210,19 @@ describe('people', () => {
     await follow(crowd[2], rising);
     const { items } = await viewer.call(api.trendingPeople, {});
     expect(items.map((person) => person.followersGained)).toEqual([3, 1]);
+  });
+
+  test('can keep to those who reviewed or posted in the scope', async () => {
+    const [reviewer, poster, away] = await Promise.all([1, 2, 3].map(() => community.diner()));
+    const here = await place('Here');
+    await review(reviewer, here);
+    await addPost(community, poster, here.id);
+    await review(away, await place('Away', PORTO));
+    for (const diner of [reviewer, poster, away]) await follow(crowd[0], diner);
+    await follow(crowd[1], reviewer);
+    const locals = (scope) => names(api.trendingPeople, { local: true, ...scope });
+    expect(await locals(IN_LISBON)).toEqual([reviewer.handle, poster.handle]);
+    expect(await locals({ lat: PORTO.lat, lon: PORTO.lon })).toEqual([away.handle]);
   });
 
   test('filter by similarity and by who followed them, and leave out the withdrawn', async () => {

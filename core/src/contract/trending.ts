@@ -33,7 +33,9 @@ export const trendingRoutes = {
     method: 'GET',
     path: '/trending/people',
     summary: 'Diners by the followers gained this week, wherever they are',
-    query: trendingQuery,
+    query: trendingQuery.extend({
+      local: queryFlag.optional().describe('Only those who have reviewed or posted in reach'),
+    }),
     response: pageOf(listedPerson.extend({ followersGained: z.number() })),
   }),
 };

@@ -9,7 +9,7 @@ import { openTab, useNav, useParams } from '@/lib/navigation';
 import { useScope } from '@/lib/scope';
 
 const TABS = ['places', 'dishes', 'people'] as const;
-const UNFILTERED = { matchMyTaste: false, following: false };
+const UNFILTERED = { matchMyTaste: false, following: false, local: false };
 
 export default function TrendingScreen(): ReactElement {
   const nav = useNav();
@@ -17,12 +17,14 @@ export default function TrendingScreen(): ReactElement {
   const tab = TABS.find((known) => known === asked) ?? 'places';
   const scope = useScope();
   const [filters, setFilters] = useState(UNFILTERED);
-  const local = tab !== 'people';
+  const people = tab === 'people';
+  const { local: onlyLocals, ...shared } = filters;
+  const local = !people || onlyLocals;
   const Chart = CHARTS[tab];
 
   const empty = (): ReactElement => {
     if (local && scope.kind === 'none') return <NothingInReach />;
-    if (filters.matchMyTaste || filters.following) {
+    if (filters.matchMyTaste || filters.following || (people && onlyLocals)) {
       const clear = { label: t('trending.clear'), onPress: (): void => setFilters(UNFILTERED) };
       return (
         <EmptyState
@@ -33,7 +35,7 @@ export default function TrendingScreen(): ReactElement {
         />
       );
     }
-    const action = local
+    const action = !people
       ? { label: t('reviews.writeOne'), onPress: (): void => nav.navigate('WriteReview') }
       : {
           label: t('trending.findPeople'),
@@ -58,6 +60,13 @@ export default function TrendingScreen(): ReactElement {
           options={TABS.map((value) => ({ value, label: t(`trending.tabs.${value}`) }))}
         />
         <PillRow label={t('trending.filters')}>
+          {people && (
+            <Pill
+              label={t('trending.local')}
+              selected={onlyLocals}
+              onPress={() => setFilters({ ...filters, local: !onlyLocals })}
+            />
+          )}
           {local && <ScopePill />}
           {(['matchMyTaste', 'following'] as const).map((filter) => (
             <Pill
@@ -70,8 +79,8 @@ export default function TrendingScreen(): ReactElement {
         </PillRow>
       </View>
       <Chart
-        query={{ ...filters, ...(local && scope.query) }}
-        enabled={scope.ready}
+        query={{ ...shared, ...(local && scope.query), ...(people && local && { local }) }}
+        enabled={scope.ready || !local}
         empty={empty()}
       />
     </Screen>

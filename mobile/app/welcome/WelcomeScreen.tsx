@@ -19,7 +19,8 @@ const TALL_SCREEN = 800;
 export default function WelcomeScreen(): ReactElement {
   const nav = useNav();
   const { height } = useWindowDimensions();
-  const providers = useRead(api.getService, {}).data?.providers ?? [];
+  const service = useRead(api.getService, {});
+  const providers = service.data?.providers ?? [];
   const [creating, setCreating] = useState(false);
   const signIn = useSignIn(api.signIn);
   const signUp = useWrite(api.signUp, { errors: 'form' });
@@ -61,6 +62,13 @@ export default function WelcomeScreen(): ReactElement {
         className="mt-1"
       />
       <ProviderButtons providers={providers} />
+      {service.error && (
+        <LinkButton
+          icon="refresh-cw"
+          label={t('welcome.notLoaded')}
+          onPress={() => void service.refresh()}
+        />
+      )}
       <View className="-mt-1 flex-row flex-wrap items-center justify-center gap-x-1.5">
         <Text tone="ink-muted">{t(`welcome.${mode}.switchLead`)}</Text>
         <LinkButton

@@ -13,7 +13,7 @@ const ICONS: Record<PointKind, IconName> = {
 };
 
 export function PointEventRow({ event }: { event: PointEvent }): ReactElement {
-  const { points, capped, createdAt } = event;
+  const { points, capped, createdAt, venueName, dishName } = event;
   const kind = t(`points.kind.${event.kind}`);
   const reversed = points < 0;
   return (
@@ -22,6 +22,8 @@ export function PointEventRow({ event }: { event: PointEvent }): ReactElement {
         icon={reversed ? 'rotate-ccw' : ICONS[event.kind]}
         title={reversed ? t('points.reversed', { kind }) : kind}
         hint={joinFacts(
+          dishName,
+          venueName,
           formatAgo(createdAt),
           capped && t('points.capped', { cap: DAILY_POINT_CAP }),
         )}

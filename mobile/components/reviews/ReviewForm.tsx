@@ -50,15 +50,17 @@ export function ReviewForm(props: Props): ReactElement {
   const subject = useReviewSubject(target, reviewId);
   const { summary, venue, dishName, stored } = subject;
   const draft = useReviewDraft(draftKeyOf(target), subject);
-  const { refusal, unseen, takeFrom } = draft;
+  const { refusal, unseen } = draft;
 
   // An earlier review would fill the form, so an untouched form waits to hear of one.
   const waiting = summary.loading && online && !draft.exists && !draft.editing;
   // What was typed follows the diner, but never onto a review that they have written already.
-  const carrying = waiting || draft.editing || draft.exists ? undefined : carriedFrom;
+  const opened = useRef(false);
   useLayoutEffect(() => {
-    if (carrying) takeFrom(carrying);
-  }, [carrying, takeFrom]);
+    if (waiting || opened.current) return;
+    opened.current = true;
+    if (carriedFrom && !draft.editing) draft.takeFrom(carriedFrom);
+  });
 
   const send = async (): Promise<void> => {
     const outcome = await draft.send();

@@ -10,7 +10,7 @@ import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
 interface Props {
-  query: Sent<Api['trendingPlaces']>['query'];
+  query: Sent<Api['trendingPeople']>['query'];
   enabled: boolean;
   empty: ReactNode;
 }
@@ -68,10 +68,10 @@ function DishesChart({ query, enabled, empty }: Props): ReactElement {
   );
 }
 
-function PeopleChart({ query, empty }: Props): ReactElement {
+function PeopleChart({ query, enabled, empty }: Props): ReactElement {
   return (
     <PagedList
-      pages={usePages(api.trendingPeople, { query })}
+      pages={usePages(api.trendingPeople, { query }, { enabled })}
       empty={empty}
       keyOf={(person) => person.id}
       renderItem={(person, index) => (

@@ -51,12 +51,14 @@ test("the first release's data opens, with its sign-ins, matches, figures and ph
   );
   const claims = await diner.call(api.ownClaims);
   const blocked = await diner.call(api.blockedPeople);
+  const history = await diner.call(api.pointEvents);
   await app.close();
 
   expect(feed.items.map(({ match }) => match.percent)).toEqual([79, 79, 49]);
   expect(profile).toMatchObject({ followerCount: 2, followingCount: 2, points: 100 });
   expect(venues.flatMap(({ offers }) => offers)).toMatchObject([{ title: 'Free iced tea' }]);
   expect(claims.items).toMatchObject([{ status: 'pending' }]);
+  expect(history.items.map(({ venueName }) => venueName)).not.toContain(null);
   expect(blocked.items).toHaveLength(1);
   expect(posts.items).toHaveLength(3);
   for (const { photoPaths } of posts.items) {

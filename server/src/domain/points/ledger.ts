@@ -7,6 +7,7 @@ import { lockRows } from '../../platform/db/locks';
 import type { Transaction } from '../../platform/transact';
 import type { Writing } from '../../http/write';
 import type { Context } from '../../platform/services';
+import { subjectColumns } from './subject';
 
 const daySum = statement((db) =>
   db
@@ -32,7 +33,9 @@ export async function recordPoints(
   { db, now }: Transaction,
   event: Omit<typeof pointEvents.$inferInsert, 'createdAt'>,
 ): Promise<void> {
-  await db.insert(pointEvents).values({ ...event, createdAt: now });
+  await db
+    .insert(pointEvents)
+    .values({ ...event, ...subjectColumns(event.kind, event.refId), createdAt: now });
   await db
     .update(users)
     .set({ points: sql`${users.points} + ${event.points}` })

@@ -1,15 +1,30 @@
 import { api } from '@food/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { pageLimit, statement } from '../../platform/db/database';
-import { pointEvents } from '../../platform/db/schema';
+import { dishes, pointEvents, venues } from '../../platform/db/schema';
 import type { Feature } from '../../http/feature';
 import { read } from '../../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../../http/paging';
 
 const history = statement((db) =>
   db
-    .select()
+    .select({ ...getTableColumns(pointEvents), venueName: venues.name, dishName: dishes.name })
     .from(pointEvents)
+    // A reversal is named by the credit that it takes back.
+    .leftJoinLateral(
+      sql`(select venue_id, dish_id from point_events credit
+        where credit.ref_id = ${pointEvents.refId} and credit.venue_id is not null limit 1) subject`,
+      sql`true`,
+    )
+    .leftJoin(venues, and(sql`${venues.id} = subject.venue_id`, eq(venues.status, 'visible')))
+    .leftJoin(
+      dishes,
+      and(
+        sql`${dishes.id} = subject.dish_id`,
+        eq(dishes.venueId, venues.id),
+        eq(dishes.status, 'visible'),
+      ),
+    )
     .where(
       and(
         eq(pointEvents.userId, sql.placeholder('viewerId')),

@@ -5,11 +5,13 @@ import { rowsOf, statement } from '../../platform/db/database';
 import { follows, users } from '../../platform/db/schema';
 import { personVisible, unseenPeople } from '../../platform/db/visibility';
 import { followChanges } from '../../domain/counters/recount';
+import { scopeOf } from '../../domain/ranking';
 import { read, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
 import { listedColumns, listedPersonOf } from '../../domain/people/listed';
 import { perServices, type Context } from '../../platform/services';
 import { precedes, type Position } from './chart';
+import { firstLocals } from './locals';
 
 /** How soon another process's follows show. This process's own show at once. */
 const SHARED_FOR_MS = 1000;
@@ -87,12 +89,12 @@ export const trendingPeople = read(api.trendingPeople, async (reading, { query }
     !query.matchMyTaste ||
     (own !== null && taste !== null && closeness(own, taste, 1) >= GOOD_MATCH);
 
-  const next: Riser[] = [];
-  for (const riser of risers) {
-    if (next.length > query.limit) break;
-    if ((!after || precedes(after, riser)) && !hiddenIds.has(riser.id) && suits(riser))
-      next.push(riser);
-  }
+  const candidates = risers.filter(
+    (riser) => (!after || precedes(after, riser)) && !hiddenIds.has(riser.id) && suits(riser),
+  );
+  const next = query.local
+    ? await firstLocals(reading, scopeOf(reading, query), candidates, query.limit + 1)
+    : candidates.slice(0, query.limit + 1);
   const { items, nextCursor } = cutPage(next, query.limit, (last) => [last.score, last.id]);
   const rows = await peopleById(db).execute({
     ids: items.map((riser) => riser.id),

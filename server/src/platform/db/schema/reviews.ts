@@ -87,6 +87,9 @@ export const pointEvents = pgTable(
     userId: personReference(),
     kind: text({ enum: POINT_KINDS }).notNull(),
     refId: uuid().notNull(),
+    /** What a credit was about. They only name it in the history, and may outlive it. */
+    venueId: uuid(),
+    dishId: uuid(),
     /** Negative for a reversal. */
     points: integer().notNull(),
     capped: boolean().notNull(),
