@@ -124,3 +124,32 @@ test('a draft outlives a reload and a second tab, and comes back when it is refu
   await button(page, 'Publish').click();
   await expect(shown(page, '+10 points')).toBeVisible();
 });
+
+test('a post that the server keeps failing on stays in the grid until it is retried', async ({
+  page,
+  diner,
+  openAs,
+}) => {
+  const ana = await diner();
+  const venue = await addVenue(ana, { name: 'Red Lantern' });
+  await openAs(ana, `/compose?venueId=${venue.id}`);
+  await addPhotos(page, 1);
+  await button(page, /^Dish/).click();
+  await page.getByLabel('Dish name').fill('Dan dan noodles');
+  await button(page, /Add .*Dan dan noodles/).click();
+  await page.route('**/v1/posts', (route) => route.fulfill({ status: 500, json: {} }));
+  await button(page, /^Publish$/).click();
+  await expect(shown(page, /^Failed$/)).toBeVisible({ timeout: 20_000 });
+  await screenshot(page, 'failed-post');
+  const menu = async () => (await ana.call(api.getVenue, { params: { id: venue.id } })).dishes;
+  expect(await menu()).toEqual([]);
+
+  await page.goto('/profile');
+  await button(page, 'Post at Red Lantern, failed').click();
+  await expectAccessible(page);
+  await screenshot(page, 'failed-tile');
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(shown(page, '+10 points')).toBeVisible();
+  expect(await menu()).toMatchObject([{ name: 'Dan dan noodles' }]);
+});

@@ -8,6 +8,7 @@ import {
   afterOverlays,
   Button,
   EmptyState,
+  ErrorState,
   Loaded,
   MoreFooter,
   Notice,
@@ -70,6 +71,8 @@ function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }
       <Rows title={t('posts.venue.recent')} venues={latest} onPick={onPick} />
       {inReach && nearest.loading ? (
         <SkeletonRows count={3} />
+      ) : nearest.error ? (
+        <ErrorState message={nearest.error.message} onRetry={nearest.refresh} />
       ) : latest.length + others.length === 0 ? (
         <EmptyState
           icon="map-pin"

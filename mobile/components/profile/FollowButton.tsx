@@ -32,8 +32,9 @@ export function FollowButton({ person, compact }: Props): ReactElement | null {
       { params: { handle } },
       {
         optimistic: (_, cache) => showFollow(cache, viewerId, id, !following),
-        // The row stays in its list, so that a slip of the thumb can be taken back.
-        refresh: 'later',
+        // The row stays in its list, so that a slip of the thumb can be taken back. Only the
+        // server knows whether a follow counts in Trending.
+        refresh: 'followersGained' in person ? 'now' : 'later',
       },
     );
   const action = t(person.followsViewer ? 'profile.follow.back' : 'profile.follow.start');

@@ -7,7 +7,7 @@ import { LinkButton } from './Button';
 import { useTopOnTabPress } from './Pane';
 import { pullToRefresh } from './refreshControl';
 import { KEYBOARD_SCROLLING, useBottomClearance } from './Screen';
-import { Loaded, type ReadState } from './States';
+import { ErrorState, Loaded, type ReadState } from './States';
 import { Text } from './Text';
 
 interface Paging {
@@ -77,7 +77,14 @@ export function PagedList<Item>({
           {() => empty}
         </Loaded>
       }
-      ListFooterComponent={<MoreFooter pages={pages} />}
+      ListFooterComponent={
+        // Rows from the phone, such as a queued post, must not pass for the whole list.
+        pages.error && pages.data?.length ? (
+          <ErrorState message={pages.error.message} onRetry={pages.refresh} />
+        ) : (
+          <MoreFooter pages={pages} />
+        )
+      }
       onEndReached={() => {
         if (pages.hasMore && !pages.loadingMore && !pages.moreError) void pages.loadMore();
       }}

@@ -20,6 +20,7 @@ export interface PendingItem {
   /** The server may hold it although no answer came. */
   mayBeSent: boolean;
   resource?: string;
+  draftKey?: string;
   body?: unknown;
   photos: { uri: string; progress: number; mediaPath?: string }[];
   retry?: () => void;
@@ -42,6 +43,7 @@ function ofItem(
     problem: refusal?.message ?? failure,
     mayBeSent: !refusal && Boolean(item.mayBeSent),
     resource: resourceOfItem(item),
+    draftKey: item.draft?.key,
     body: item.input.body,
     photos: item.photos.map(({ name, mediaPath }) => ({
       uri: keptPhotoUri(accountId, name),
@@ -65,6 +67,7 @@ function ofDraft(accountId: string, key: string, draft: SavedDraft): PendingItem
       state: 'refused',
       problem: refusal?.message,
       mayBeSent: false,
+      draftKey: key,
       photos: photos.map((name) => ({ uri: keptPhotoUri(accountId, name), progress: 0 })),
       edit: formOpener(returned),
       discard: () => discardDraft(accountId, key),

@@ -254,6 +254,8 @@ describe('an earlier review', () => {
     setConnected(true);
     await waitFor(() => expect(useUnsent.getState().queue).toEqual([]));
     expect(lastSent().replaces).toBeNull();
+    draw(<ReviewsSection target={ON_DISH} />);
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeVisible();
 
     draw(<WriteReviewScreen />, ON_DISH);
     expect(await screen.findByText(TEXT)).toBeVisible();

@@ -31,6 +31,12 @@ test('while loading, the header stays over a skeleton', async () => {
   expect(screen.queryByText('Nothing yet')).toBeNull();
 });
 
+test('rows from the phone do not hide that the rest failed to load', async () => {
+  show({ data: ['Queued'], error: { message: 'No answer.' } });
+  expect(await screen.findByText('Queued')).toBeOnTheScreen();
+  expect(screen.getByText('No answer.')).toBeOnTheScreen();
+});
+
 test('an empty list says so', async () => {
   show({ data: [] });
   expect(await screen.findByText('Nothing yet')).toBeOnTheScreen();

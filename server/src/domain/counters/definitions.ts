@@ -17,37 +17,37 @@ import { commentOnPost, notByOwner, personVisible } from '../../platform/db/visi
 import type { Lockable } from '../../platform/db/locks';
 
 /** A stored column, with the aggregate that it equals: one for each element of an array column. */
-export interface Figure {
+export interface CounterColumn {
   column: PgColumn;
   terms: SQL[];
 }
 
-/** Figures on the rows of `target`, each counted from the `source` rows whose `key` names it. */
-export interface Tally {
+/** Columns of `target`. A row's values are counted from the `source` rows whose `key` is its id. */
+export interface Counter {
   source: PgTable;
   counted: SQL;
   key: PgColumn;
   target: Lockable;
-  figures: Figure[];
+  columns: CounterColumn[];
 }
 
 const everyRow = sql`true`;
 
-function count(column: PgColumn): Figure {
+function count(column: PgColumn): CounterColumn {
   return { column, terms: [sql`count(*)`] };
 }
 
-function histogram(column: PgColumn): Figure {
+function histogram(column: PgColumn): CounterColumn {
   const terms = [1, 2, 3, 4, 5].map((stars) => sql.raw(`count(*) filter (where stars = ${stars})`));
   return { column, terms };
 }
 
-function tagPowers(column: PgColumn, term: (tag: string) => string): Figure {
+function tagPowers(column: PgColumn, term: (tag: string) => string): CounterColumn {
   const tags = DIMENSIONS.map((_, index) => `taste_tags[${index + 1}]`);
   return { column, terms: tags.map((tag) => sql.raw(`coalesce(sum(${term(tag)}), 0)`)) };
 }
 
-/** The reviews that stand in the figures. A hidden venue keeps its own for when it returns. */
+/** The reviews that are counted. A hidden venue keeps its own for when it returns. */
 export const reviewCounted = sql`(${reviews.status} = 'visible'
   and ${personVisible(null, reviews.authorId)} and ${notByOwner(reviews)})`;
 
@@ -59,39 +59,39 @@ export const voteShown = sql`not exists (select from reviews hidden where hidden
 export const voteCounted = sql`(${personVisible(null, ratings.authorId)} and ${notByOwner(ratings)}
   and ${voteShown})`;
 
-function ofPerson(source: PgTable, key: PgColumn, column: PgColumn, counted = everyRow): Tally {
-  return { source, counted, key, target: userFigures, figures: [count(column)] };
+function ofPerson(source: PgTable, key: PgColumn, column: PgColumn, counted = everyRow): Counter {
+  return { source, counted, key, target: userFigures, columns: [count(column)] };
 }
 
-/** Every stored figure, defined once. */
-export const tallies: Tally[] = [
+/** Every stored count and sum, defined once. */
+export const counters: Counter[] = [
   {
     source: ratings,
     counted: sql`${ratings.dishId} is null and ${voteCounted}`,
     key: ratings.venueId,
     target: venues,
-    figures: [histogram(venues.starCounts)],
+    columns: [histogram(venues.starCounts)],
   },
   {
     source: reviews,
     counted: reviewCounted,
     key: reviews.venueId,
     target: venues,
-    figures: [count(venues.reviewCount)],
+    columns: [count(venues.reviewCount)],
   },
   {
     source: ratings,
     counted: voteCounted,
     key: ratings.dishId,
     target: dishes,
-    figures: [histogram(dishes.starCounts)],
+    columns: [histogram(dishes.starCounts)],
   },
   {
     source: reviews,
     counted: reviewCounted,
     key: reviews.dishId,
     target: dishes,
-    figures: [
+    columns: [
       count(dishes.reviewCount),
       { column: dishes.tagCount, terms: [sql`count(${reviews.tasteTags})`] },
       tagPowers(dishes.tagSums, (tag) => tag),
@@ -103,7 +103,7 @@ export const tallies: Tally[] = [
     counted: personVisible(null, likes.authorId),
     key: likes.postId,
     target: posts,
-    figures: [count(posts.likeCount)],
+    columns: [count(posts.likeCount)],
   },
   {
     source: comments,
@@ -111,7 +111,7 @@ export const tallies: Tally[] = [
       and ${commentOnPost}`,
     key: comments.postId,
     target: posts,
-    figures: [count(posts.commentCount)],
+    columns: [count(posts.commentCount)],
   },
   ofPerson(reviews, reviews.authorId, userFigures.reviewCount, reviewCounted),
   ofPerson(posts, posts.authorId, userFigures.postCount, sql`${posts.status} = 'visible'`),

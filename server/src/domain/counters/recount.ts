@@ -15,82 +15,86 @@ import { beforeLocking, byLockOrder } from '../../platform/db/locks';
 import type { Transaction } from '../../platform/transact';
 import { perServices } from '../../platform/services';
 import { settlePricesOf } from '../venues/prices';
-import { tallies, type Figure, type Tally } from './definitions';
+import { counters, type CounterColumn, type Counter } from './definitions';
 
 /** The rows that a change may touch: a table, and a condition on it. */
 export type Scope = [PgTable, SQL | undefined][];
 
-interface Share {
-  tally: number;
+/** What some source rows add to one target row. `counter` is an index into `counters`. */
+interface RowCounts {
+  counter: number;
   key: string;
   values: number[];
 }
 
 const casing = new CasingCache('snake_case');
 
-/** For each target row, what the source rows that meet `condition` add to its figures. */
-export function sharesOf({ source, counted, key, figures }: Tally, condition: SQL): SQL {
-  const terms = figures.flatMap((figure) => figure.terms);
+/** For each target row, what the source rows that meet `condition` add to its columns. */
+export function countsQuery({ source, counted, key, columns }: Counter, condition: SQL): SQL {
+  const terms = columns.flatMap((stored) => stored.terms);
   return sql`select ${key} as key, array[${sql.join(terms, sql`, `)}]::int[] as values
     from ${source} where ${key} is not null and (${condition}) and ${counted} group by ${key}`;
 }
 
-/** A figure's stored numbers, one for each of its terms. */
-export function storedCells({ column, terms }: Figure): SQL[] {
+/** A column's stored numbers, one for each of its terms. */
+export function storedValues({ column, terms }: CounterColumn): SQL[] {
   if (column.dataType !== 'array') return [sql`${column}`];
   return terms.map((_, index) => sql`${column}[${sql.raw(String(index + 1))}]`);
 }
 
-/** The `set` list that gives each stored number, by its place in the tally, a new value. */
-export function assignments(figures: Figure[], value: (cell: SQL, place: number) => SQL): SQL {
-  let place = 0;
-  const columns = figures.map((figure) => {
+/** The `set` list that gives each stored number, by its index in the counter, a new value. */
+export function assignments(
+  columns: CounterColumn[],
+  value: (current: SQL, index: number) => SQL,
+): SQL {
+  let index = 0;
+  const sets = columns.map((stored) => {
     const values = sql.join(
-      storedCells(figure).map((cell) => value(cell, place++)),
+      storedValues(stored).map((current) => value(current, index++)),
       sql`, `,
     );
-    const name = sql.identifier(casing.getColumnCasing(figure.column));
-    return figure.column.dataType === 'array'
+    const name = sql.identifier(casing.getColumnCasing(stored.column));
+    return stored.column.dataType === 'array'
       ? sql`${name} = array[${values}]`
       : sql`${name} = ${values}`;
   });
-  return sql.join(columns, sql`, `);
+  return sql.join(sets, sql`, `);
 }
 
-function measure(db: Db, scope: Scope): Promise<Share[]> {
-  const parts = tallies.flatMap((tally, index) =>
+function measure(db: Db, scope: Scope): Promise<RowCounts[]> {
+  const parts = counters.flatMap((counter, index) =>
     scope
-      .filter(([table]) => table === tally.source)
+      .filter(([table]) => table === counter.source)
       .map(([, condition]) => {
-        const shares = sharesOf(tally, condition ?? sql`true`);
-        return sql`select ${sql.raw(String(index))} as tally, * from (${shares}) shares`;
+        const counts = countsQuery(counter, condition ?? sql`true`);
+        return sql`select ${sql.raw(String(index))} as counter, * from (${counts}) counts`;
       }),
   );
-  return rowsOf<Share>(db, sql.join(parts, sql` union all `));
+  return rowsOf<RowCounts>(db, sql.join(parts, sql` union all `));
 }
 
-/** The shares that a change moved, each by how much. */
-function differences(before: Share[], after: Share[]): Share[] {
-  const changes = new Map<string, Share>();
-  const add = ({ tally, key, values }: Share, sign: number): void => {
-    const sofar = changes.get(`${tally} ${key}`)?.values ?? [];
-    const sums = values.map((value, place) => (sofar[place] ?? 0) + sign * value);
-    changes.set(`${tally} ${key}`, { tally, key, values: sums });
+/** The rows whose counts changed, each with the difference. */
+function differences(before: RowCounts[], after: RowCounts[]): RowCounts[] {
+  const changes = new Map<string, RowCounts>();
+  const add = ({ counter, key, values }: RowCounts, sign: number): void => {
+    const soFar = changes.get(`${counter} ${key}`)?.values ?? [];
+    const sums = values.map((value, index) => (soFar[index] ?? 0) + sign * value);
+    changes.set(`${counter} ${key}`, { counter, key, values: sums });
   };
-  for (const share of before) add(share, -1);
-  for (const share of after) add(share, 1);
+  for (const row of before) add(row, -1);
+  for (const row of after) add(row, 1);
   return [...changes.values()].filter(({ values }) => values.some((value) => value !== 0));
 }
 
-/** Moves one tally's figures, on any number of rows, in one statement. */
+/** Adds differences to one counter's columns, on any number of rows, in one statement. */
 async function move(
   { db, changedVenues }: Transaction,
-  { source, target, figures }: Tally,
-  shares: Share[],
+  { source, target, columns }: Counter,
+  counts: RowCounts[],
 ): Promise<void> {
   const changes = assignments(
-    figures,
-    (cell, place) => sql`${cell} + moved.values[${sql.raw(String(place + 1))}]`,
+    columns,
+    (current, index) => sql`${current} + moved.values[${sql.raw(String(index + 1))}]`,
   );
   // Matches follow a dish's tags, its diet follows its votes, and Trending follows every review.
   const venueId = target === dishes ? dishes.venueId : venues.id;
@@ -98,24 +102,24 @@ async function move(
   const changed = await rowsOf<{ id: string }>(
     db,
     sql`update ${target} set ${changes}
-      from json_to_recordset(${JSON.stringify(shares)}::text::json) moved(key uuid, "values" int[])
+      from json_to_recordset(${JSON.stringify(counts)}::text::json) moved(key uuid, "values" int[])
       where ${target.id} = moved.key
-        and ${target.id} = any(${sql.param(shares.map(({ key }) => key))}::uuid[])
+        and ${target.id} = any(${sql.param(counts.map(({ key }) => key))}::uuid[])
       ${followed ? sql`returning ${venueId} as id` : sql``}`,
   );
   for (const { id } of changed) changedVenues.add(id);
 }
 
-const targets = [...new Set(tallies.map(({ target }) => target))].sort(byLockOrder);
+const targets = [...new Set(counters.map(({ target }) => target))].sort(byLockOrder);
 
-async function apply(transaction: Transaction, shares: Share[]): Promise<void> {
+async function apply(transaction: Transaction, counts: RowCounts[]): Promise<void> {
   for (const target of targets) {
-    const its = shares.filter(({ tally }) => tallies[tally]?.target === target);
+    const its = counts.filter(({ counter }) => counters[counter]?.target === target);
     const keys = its.map(({ key }) => key);
     await beforeLocking(transaction.db, target, keys);
-    for (const [index, tally] of tallies.entries()) {
-      const moved = its.filter((share) => share.tally === index);
-      if (moved.length > 0) await move(transaction, tally, moved);
+    for (const [index, counter] of counters.entries()) {
+      const moved = its.filter((row) => row.counter === index);
+      if (moved.length > 0) await move(transaction, counter, moved);
     }
   }
 }
@@ -131,7 +135,7 @@ function noteFollowChange({ services, afterCommit }: Transaction): void {
 }
 
 /**
- * Runs a change and moves every stored figure by what it did to the rows in scope. Those rows must
+ * Runs a change and updates every counter by what it did to the rows in scope. Those rows must
  * be safe from other writers, which holding their author's lock ensures. Calls must not nest.
  */
 export async function recounting<Result>(
