@@ -6,7 +6,7 @@ import { t } from '@/lib/i18n';
 import { openTab, useNav, useParams } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
 
-const TABS = ['reports', 'claims', 'suspended'] as const;
+const TABS = ['reports', 'claims', 'suggestions', 'suspended'] as const;
 
 export default function ModerationScreen(): ReactElement {
   const nav = useNav();

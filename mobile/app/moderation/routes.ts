@@ -1,7 +1,7 @@
 import type { Routes } from '@/lib/navigation';
 
 export interface ModerationParams {
-  Moderation: { tab?: 'reports' | 'claims' | 'suspended' } | undefined;
+  Moderation: { tab?: 'reports' | 'claims' | 'suggestions' | 'suspended' } | undefined;
   Blocked: undefined;
 }
 

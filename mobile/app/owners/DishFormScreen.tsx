@@ -1,5 +1,5 @@
 import { api, type DishDetail } from '@food/core';
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { DishRemoval } from '@/components/owners/DishRemoval';
 import { Editing } from '@/components/owners/Editing';
 import { storedPhoto } from '@/components/owners/storedPhoto';
@@ -25,15 +25,21 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): Re
   const add = useWrite(api.addDish, { errors: 'form' });
   const edit = useWrite(api.editDish, { errors: 'form' });
   const uploads = useUploads('photo');
-  const form = useEditForm({ name: dish?.name ?? '' }, add.error ?? edit.error);
+  const [refusal, setRefusal] = useState<{ message: string; fields: { name: string } }>();
+  const form = useEditForm({ name: dish?.name ?? '' }, add.error ?? edit.error ?? refusal);
   const album = useEditForm({ photos: dish?.ownPhotoPath ? [storedPhoto(dish.ownPhotoPath)] : [] });
   const { name } = form.values;
 
-  // Adding a name again gives the dish that has it, so a second try after a failure is safe.
+  // A second try after a failure goes on with the dish that the first one added.
+  const ownId = useRef(dish?.id);
   const idToEdit = async (): Promise<string | undefined> => {
-    if (dish) return dish.id;
+    if (ownId.current) return ownId.current;
     const added = await add.run({ params: { id: venueId }, body: { name } });
-    return added.ok ? added.answer.id : undefined;
+    if (!added.ok) return undefined;
+    const message = t('venue.dishes.already');
+    if (added.answer.added) ownId.current = added.answer.id;
+    else setRefusal({ message, fields: { name: message } });
+    return ownId.current;
   };
   const submit = async (): Promise<void> => {
     edit.reset();

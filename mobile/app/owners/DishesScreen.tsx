@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { starWords } from '@/components/match/words';
+import { ClearDishes } from '@/components/owners/ClearDishes';
 import { Editing, useVenue } from '@/components/owners/Editing';
 import { Button, Card, EmptyState, ListRow, Photo, Screen } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
@@ -53,6 +54,7 @@ export default function DishesScreen(): ReactElement {
                 ))}
             </Card>
           )}
+          {dishes.length > 0 && <ClearDishes venueId={venueId} />}
         </Screen>
       )}
     </Editing>

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { DishesRow } from '@/components/owners/DishesRow';
 import { Editing, useVenue } from '@/components/owners/Editing';
 import { storedPhoto } from '@/components/owners/storedPhoto';
-import { formOfVenue } from '@/components/places/venue-form';
+import { FactFields } from '@/components/places/FactFields';
+import { usePinQuestion } from '@/components/places/usePinQuestion';
+import { useVenueChanges } from '@/components/places/useVenueChanges';
 import { VenueFields } from '@/components/places/VenueFields';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
 import {
@@ -20,20 +22,25 @@ import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
 import { useUploads } from '@/lib/useUploads';
+import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
 function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
   const nav = useNav();
   const save = useWrite(api.editVenue, { errors: 'form' });
   const uploads = useUploads('photo');
-  const form = useEditForm(formOfVenue(venue), save.error);
+  const moderates = useMe().role === 'moderator';
+  const keeps = venue.ownedByMe || moderates;
+  const edit = useVenueChanges(venue, save.error);
   const album = useEditForm({ photos: venue.photoPaths.map(storedPhoto) });
 
-  const submit = async (): Promise<void> => {
+  const { submit, question } = usePinQuestion(edit.details, async (details) => {
     save.reset();
+    const changes = edit.changes(details);
+    if (!changes) return;
     const photoPaths = album.dirty ? await uploads.send(album.values.photos) : undefined;
     if (photoPaths === null) return;
-    const body = { ...form.values, photoPaths };
+    const body = { ...changes, photoPaths };
     const result = await save.run({ params: { id: venue.id }, body });
     if (result.ok) {
       showToast(t('owners.edit.saved'));
@@ -41,7 +48,7 @@ function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
     } else if (result.error.fields.photoPaths) {
       uploads.forget();
     }
-  };
+  });
 
   return (
     <Screen
@@ -49,16 +56,16 @@ function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
       footer={
         <>
           {/* The form is long, so the field at fault may be out of sight. */}
-          <FormProblem form={{ problem: uploads.error ?? save.error?.message }} />
+          <FormProblem form={{ problem: edit.problem ?? uploads.error ?? save.error?.message }} />
           <Button
             label={t('common.save')}
             busy={Boolean(uploads.progress) || save.pending}
-            onPress={() => void submit()}
+            onPress={submit}
           />
         </>
       }
     >
-      {!venue.ownedByMe && (
+      {moderates && !venue.ownedByMe && (
         <Card padded={false} className="px-4 py-1">
           <DishesRow venue={venue} />
         </Card>
@@ -72,9 +79,11 @@ function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
           progress={uploads.progress}
         />
       </Card>
-      <VenueFields form={form} />
+      <VenueFields form={edit.details} />
+      <FactFields form={edit.facts} contacts={keeps} priceIn={keeps ? venue.country : undefined} />
+      {question}
       {venue.ownedByMe && <Notice icon="info">{t('owners.edit.confirms')}</Notice>}
-      <LeaveGuard when={form.dirty || album.dirty} />
+      <LeaveGuard when={edit.dirty || album.dirty} />
     </Screen>
   );
 }
@@ -82,7 +91,7 @@ function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
 export default function EditVenueScreen(): ReactElement {
   const read = useVenue(useParams('EditVenue').id);
   return (
-    <Editing title={t('owners.edit.title')} read={read}>
+    <Editing title={t('owners.edit.title')} read={read} allowed={read.data?.mayEdit}>
       {(venue) => <VenueForm venue={venue} />}
     </Editing>
   );

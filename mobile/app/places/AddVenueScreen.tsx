@@ -1,9 +1,10 @@
-import { api, type VenueCard } from '@food/core';
+import { api, type SavedVenue, type VenueCard } from '@food/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { pickerWaitingFor } from '@/components/places/addedVenue';
 import { AlreadyListed } from '@/components/places/AlreadyListed';
-import { EMPTY_VENUE } from '@/components/places/venue-form';
+import { usePinQuestion } from '@/components/places/usePinQuestion';
+import { bodyOfForm, EMPTY_VENUE, type VenueForm } from '@/components/places/venue-form';
 import { VenueFields } from '@/components/places/VenueFields';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
 import {
@@ -34,12 +35,14 @@ export default function AddVenueScreen(): ReactElement {
   const form = useForm({ ...EMPTY_VENUE, name }, twinId ? null : create.error);
   const [photos, setPhotos] = useState<LocalPhoto[]>([]);
   const uploads = useUploads('photo');
-  const [addedId, setAddedId] = useState<string | null>(null);
+  const [added, setAdded] = useState<SavedVenue | null>(null);
 
   // A render later, when the guard has let go.
   useEffect(() => {
-    if (addedId) nav.replace('Venue', { id: addedId });
-  }, [addedId, nav]);
+    if (!added) return;
+    nav.replace('Venue', { id: added.id });
+    if (added.pinRough) nav.push('VenueMap', { id: added.id, move: '1' });
+  }, [added, nav]);
 
   const pick = pickerWaitingFor(picker);
   const handBack =
@@ -49,21 +52,24 @@ export default function AddVenueScreen(): ReactElement {
       pick(venue);
     });
 
-  const submit = async (differentPlace: boolean): Promise<void> => {
+  const send = async (values: VenueForm, differentPlace = false): Promise<void> => {
     create.reset();
     const photoPaths = await uploads.send(photos);
     if (!photoPaths) return scroller.current?.scrollToEnd();
-    const result = await create.run({ body: { ...form.values, photoPaths, differentPlace } });
+    const result = await create.run({
+      body: { ...bodyOfForm(values), photoPaths, differentPlace },
+    });
     if (result.ok) {
       showToast(t('places.add.added', { name: result.answer.name }));
       if (handBack) handBack(result.answer);
-      else setAddedId(result.answer.id);
+      else setAdded(result.answer);
     } else if (result.error.fields.photoPaths) {
       uploads.forget();
     } else if (result.error.status === 422) {
       scroller.current?.scrollTo({ y: result.error.fields.name ? 0 : ADDRESS_FIELDS_Y });
     }
   };
+  const { submit, question } = usePinQuestion(form, send);
 
   return (
     <Screen
@@ -75,7 +81,7 @@ export default function AddVenueScreen(): ReactElement {
           <Button
             label={t('places.add.submit')}
             busy={Boolean(uploads.progress) || create.pending}
-            onPress={() => void submit(false)}
+            onPress={submit}
           />
         </>
       }
@@ -92,11 +98,13 @@ export default function AddVenueScreen(): ReactElement {
       </Card>
       <AlreadyListed
         venueId={twinId}
+        message={create.error?.message}
         onClose={create.reset}
         onChoose={handBack}
-        onDifferent={() => void submit(true)}
+        onDifferent={() => void send(form.values, true)}
       />
-      <LeaveGuard when={(form.dirty || photos.length > 0) && !addedId} />
+      {question}
+      <LeaveGuard when={(form.dirty || photos.length > 0) && !added} />
     </Screen>
   );
 }

@@ -1,21 +1,23 @@
 import { api, venueCard } from '@food/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ClaimInvite } from '@/components/owners/ClaimInvite';
 import { OfferPanels } from '@/components/owners/OfferPanels';
 import { useVisit } from '@/components/owners/useVisit';
+import { CuisineGuess } from '@/components/places/CuisineGuess';
 import { VenueGaps } from '@/components/places/VenueGaps';
 import { VenueMap } from '@/components/places/VenueMap';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { Loaded, Screen, Text } from '@/components/shared';
 import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
 import { DietFacts } from '@/components/venue/DietFacts';
+import { GoodToKnow } from '@/components/venue/GoodToKnow';
 import { VenueActions } from '@/components/venue/VenueActions';
 import { VenueHead } from '@/components/venue/VenueHead';
 import { VenueMenu } from '@/components/venue/VenueMenu';
 import { WhatToOrder } from '@/components/venue/WhatToOrder';
 import { usePreview, useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
-import { useParams } from '@/lib/navigation';
+import { useNav, useParams } from '@/lib/navigation';
 import { usePosition } from '@/lib/position';
 
 export default function VenueScreen(): ReactElement {
@@ -24,6 +26,12 @@ export default function VenueScreen(): ReactElement {
   const card = usePreview(venueCard, { id });
   const venue = read.data;
   useVisit(venue);
+  // A merged venue answers with the one that stayed.
+  const nav = useNav();
+  const shownId = venue?.id ?? id;
+  useEffect(() => {
+    if (shownId.toLowerCase() !== id.toLowerCase()) nav.setParams({ id: shownId });
+  }, [id, shownId, nav]);
   const head = venue ?? (read.error?.status === 404 ? undefined : card);
   return (
     <Screen
@@ -38,8 +46,10 @@ export default function VenueScreen(): ReactElement {
         {(loaded) => (
           <>
             <OfferPanels offers={loaded.offers} />
+            <CuisineGuess venue={loaded} />
             <WhatToOrder venue={loaded} />
             <DietFacts of={loaded} />
+            <GoodToKnow venue={loaded} />
             <VenueGaps venue={loaded} />
             <VenueMap venue={loaded} />
           </>

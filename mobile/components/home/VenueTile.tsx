@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
+import { OpenLine } from '@/components/match/OpenLine';
+import { priceSigns } from '@/components/match/price';
 import { cuisineWords, distanceWords } from '@/components/match/words';
 import { Card, Photo, StarShape, Text, Touch } from '@/components/shared';
 import { formatAverage, formatCount, joinFacts } from '@/lib/format';
@@ -28,6 +30,7 @@ export function VenueTile({ venue }: { venue: VenueCard }): ReactElement {
   const facts = joinFacts(
     cuisineWords(venue),
     distanceWords(venue),
+    priceSigns(venue),
     venue.sample && t('common.sample'),
   );
   return (
@@ -42,6 +45,7 @@ export function VenueTile({ venue }: { venue: VenueCard }): ReactElement {
             <Rating venue={venue} />
           </View>
           <Text variant="caption">{facts}</Text>
+          <OpenLine venue={venue} />
           {venue.bestDish && (
             <Text variant="tag" tone="brand" numberOfLines={1}>
               {t('match.facts.order', { dish: venue.bestDish.name })}

@@ -1,7 +1,7 @@
-import type { VenueRef } from '@food/core';
+import type { ArtName, VenueRef } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Photo, Text, Touch, type IconName } from '@/components/shared';
+import { CuisineArt, Photo, Text, Touch, type IconName } from '@/components/shared';
 import { useCramped } from '@/lib/useCramped';
 import { BadgeLine, FitNote } from './FitNote';
 import { MatchLabel } from './MatchBadge';
@@ -19,7 +19,9 @@ export interface RowOptions {
 interface Props extends RowOptions {
   item: VenueRef;
   photoPath: string | null;
-  icon: IconName;
+  /** Stands in where there is no photo: a venue's art, or else an icon. */
+  art?: ArtName;
+  icon?: IconName;
   onPress: () => void;
   /** A control beside the row. Left out, the match is shown as part of the row. */
   badge?: ReactNode;
@@ -30,6 +32,7 @@ interface Props extends RowOptions {
 export function MatchRow({
   item,
   photoPath,
+  art,
   icon,
   detail,
   leading,
@@ -45,7 +48,16 @@ export function MatchRow({
       <View className="flex-row items-center gap-2">
         <Touch onPress={onPress} className="min-h-14 flex-1 flex-row items-center gap-3">
           {leading}
-          <Photo path={photoPath} size="thumb" icon={icon} className="h-14 w-14 rounded-control" />
+          {art && !photoPath ? (
+            <CuisineArt name={art} className="h-14 w-14 rounded-control" />
+          ) : (
+            <Photo
+              path={photoPath}
+              size="thumb"
+              icon={icon}
+              className="h-14 w-14 rounded-control"
+            />
+          )}
           <View className="flex-1 gap-0.5">
             <Text variant="label" numberOfLines={2}>
               {item.name}

@@ -1,4 +1,4 @@
-import type { VenueCard } from '@food/core';
+import { artOf, type VenueCard } from '@food/core';
 import type { ReactElement } from 'react';
 import { Card, Text } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
@@ -6,6 +6,8 @@ import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { MatchBadge } from './MatchBadge';
 import { MatchRow, type RowOptions } from './MatchRow';
+import { OpenLine } from './OpenLine';
+import { priceSigns } from './price';
 import { cuisineWords, distanceWords, starWords } from './words';
 
 export function VenueRow({
@@ -18,6 +20,7 @@ export function VenueRow({
   const facts = joinFacts(
     cuisineWords(venue),
     distanceWords(venue) ?? venue.city,
+    priceSigns(venue),
     starWords(venue),
     venue.sample && t('common.sample'),
   );
@@ -26,13 +29,14 @@ export function VenueRow({
       <MatchRow
         item={venue}
         photoPath={venue.photoPath}
-        icon={venue.kind === 'cafe' ? 'coffee' : 'map-pin'}
+        art={artOf(venue)}
         detail={detail ?? facts}
         leading={leading}
         onPress={onPress ?? (() => nav.push('Venue', { id: venue.id }))}
         badge={!onPress && <MatchBadge venue={venue} />}
       >
-        {venue.bestDish && !onPress ? (
+        {(!onPress || venue.closedDown) && <OpenLine venue={venue} />}
+        {venue.bestDish && !onPress && !venue.closedDown ? (
           <Text variant="tag" tone="brand" numberOfLines={1}>
             {t('match.facts.order', { dish: venue.bestDish.name })}
           </Text>

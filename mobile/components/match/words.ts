@@ -1,5 +1,6 @@
 import {
   MIN_TAGS,
+  type Cuisine,
   type DietaryFlag,
   type DishDetail,
   type Likeness,
@@ -83,10 +84,18 @@ export function venueSummary({ dishPercents, likenesses, furthestDish }: VenueWh
   return [likenessSentence(likenesses), gap].filter(Boolean).join(' ');
 }
 
-/** Its first cuisines, or else what kind of place it is. */
-export function cuisineWords({ cuisines, kind }: Pick<VenueCard, 'cuisines' | 'kind'>): string {
-  const names = cuisines.slice(0, 2).map((cuisine) => t(`common.cuisine.${cuisine}`));
-  return names.join(', ') || t(`common.kind.${kind}`);
+export function cuisineNames(cuisines: readonly Cuisine[]): string {
+  return cuisines.map((cuisine) => t(`common.cuisine.${cuisine}`)).join(', ');
+}
+
+/** Its first cuisines, marked if they are a guess, or else what kind of place it is. */
+export function cuisineWords(
+  { cuisines, cuisinesGuessed, kind }: Pick<VenueCard, 'cuisines' | 'cuisinesGuessed' | 'kind'>,
+  most = 2,
+): string {
+  const names = cuisineNames(cuisines.slice(0, most));
+  if (!names) return t(`common.kind.${kind}`);
+  return cuisinesGuessed ? t('venue.probably', { cuisines: names }) : names;
 }
 
 export function distanceWords({

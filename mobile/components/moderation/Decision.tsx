@@ -9,6 +9,7 @@ import { showToast } from '@/stores/toast';
 const QUEUES = {
   report: { decide: api.decideReport, list: api.reportedItems },
   claim: { decide: api.decideClaim, list: api.pendingClaims },
+  suggestion: { decide: api.decideSuggestion, list: api.openSuggestions },
 };
 const DECISIONS = ['reject', 'approve'] as const;
 type Choice = (typeof DECISIONS)[number];

@@ -7,6 +7,7 @@ import { BarredPerson } from './BarredPerson';
 import { ClaimCase } from './ClaimCase';
 import { ReportCase } from './ReportCase';
 import { reinstate } from './sanctions';
+import { SuggestionCase } from './SuggestionCase';
 
 interface Props {
   empty: ReactElement;
@@ -38,6 +39,17 @@ function Claims({ empty }: Props): ReactElement {
   );
 }
 
+function Suggestions({ empty }: Props): ReactElement {
+  return (
+    <PagedList
+      pages={usePages(api.openSuggestions, {})}
+      keyOf={idOf}
+      renderItem={(suggestion) => <SuggestionCase key={suggestion.id} suggestion={suggestion} />}
+      empty={empty}
+    />
+  );
+}
+
 function Suspended({ empty }: Props): ReactElement {
   const action = t('moderation.suspend.reinstate');
   return (
@@ -50,4 +62,9 @@ function Suspended({ empty }: Props): ReactElement {
   );
 }
 
-export const QUEUES = { reports: Reports, claims: Claims, suspended: Suspended };
+export const QUEUES = {
+  reports: Reports,
+  claims: Claims,
+  suggestions: Suggestions,
+  suspended: Suspended,
+};

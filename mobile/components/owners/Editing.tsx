@@ -25,15 +25,22 @@ export function NotYours(): ReactElement {
 interface Props<Data> {
   title: string;
   read: Read<Data>;
+  /** Lets in someone who is neither the owner nor a moderator. */
+  allowed?: boolean;
   /** The whole screen, for someone who may edit what has loaded. */
   children: (data: Data) => ReactNode;
 }
 
 /** Stands in for an editing screen while its subject loads, fails, or is someone else's. */
-export function Editing<Data extends object>({ title, read, children }: Props<Data>): ReactNode {
+export function Editing<Data extends object>({
+  title,
+  read,
+  allowed,
+  children,
+}: Props<Data>): ReactNode {
   const moderates = useMe().role === 'moderator';
   const { data } = read;
-  const foreign = data && 'ownedByMe' in data && !data.ownedByMe && !moderates;
+  const foreign = data && 'ownedByMe' in data && !data.ownedByMe && !moderates && !allowed;
   if (data && !foreign) return children(data);
   return (
     <Screen title={title}>

@@ -8,13 +8,21 @@ import { useNav } from '@/lib/navigation';
 interface Props {
   /** The venue that the new one seems to repeat; without it the dialog is closed. */
   venueId: string | undefined;
+  /** Its name and address, in the server's words. */
+  message: string | undefined;
   onClose: () => void;
   onDifferent: () => void;
   /** Where a picker waits for a place. */
   onChoose?: (venue: VenueCard) => void;
 }
 
-export function AlreadyListed({ venueId, onClose, onDifferent, onChoose }: Props): ReactElement {
+export function AlreadyListed({
+  venueId,
+  message,
+  onClose,
+  onDifferent,
+  onChoose,
+}: Props): ReactElement {
   const nav = useNav();
   const enabled = Boolean(venueId && onChoose);
   const { data: listed } = useRead(api.getVenue, { params: { id: venueId ?? '' } }, { enabled });
@@ -25,6 +33,7 @@ export function AlreadyListed({ venueId, onClose, onDifferent, onChoose }: Props
   };
   return (
     <Dialog visible={venueId !== undefined} onClose={onClose} title={t('places.listed.title')}>
+      <Text variant="label">{message}</Text>
       <Text>{t('places.listed.hint')}</Text>
       {listed && onChoose && (
         <Button

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, Field, FieldNote, LinkButton, Tag, type Form } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { LocationSearch, type Spot } from './LocationSearch';
-import type { VenueForm } from './venue-form';
+import { isRough, type VenueForm } from './venue-form';
 
 /** A search that fills the address and sets the pin, above the fields for typing it instead. */
 export function LocationFields({ form }: { form: Form<VenueForm> }): ReactElement {
@@ -11,8 +11,16 @@ export function LocationFields({ form }: { form: Form<VenueForm> }): ReactElemen
     form.set('lat', pin?.lat ?? null);
     form.set('lon', pin?.lon ?? null);
   };
-  const fill = ({ pin, place }: Spot): void => {
+  const fill = (spot: Spot): void => {
+    const { pin, place } = spot;
+    const { address, city, country } = form.values;
     setPin(pin);
+    form.set('pinRough', isRough(spot));
+    form.set('pinnedAt', {
+      address: place?.address || address,
+      city: place?.city ?? city,
+      country: place?.countryName ?? country,
+    });
     if (!place) return;
     if (place.address) form.set('address', place.address);
     form.set('city', place.city);
@@ -43,8 +51,13 @@ export function LocationFields({ form }: { form: Form<VenueForm> }): ReactElemen
         <FieldNote hint={t('places.location.unpinned')} />
       ) : (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Tag icon="map-pin" label={t('places.location.pinned')} />
+          {form.values.pinRough ? (
+            <Tag tone="peach" icon="map-pin" label={t('venue.pin.rough')} />
+          ) : (
+            <Tag icon="map-pin" label={t('places.location.pinned')} />
+          )}
           <LinkButton label={t('places.location.unpin')} onPress={() => setPin(null)} />
+          {form.values.pinRough && <FieldNote hint={t('venue.pin.roughHint')} />}
         </View>
       )}
     </Card>

@@ -6,8 +6,14 @@ import { t } from '@/lib/i18n';
 import { LocationFields } from './LocationFields';
 import type { VenueForm } from './venue-form';
 
+interface Props {
+  form: Form<VenueForm>;
+  /** Also asks for the dietary flags. */
+  flags?: boolean;
+}
+
 /** A venue's details, for adding one and for editing it. */
-export function VenueFields({ form }: { form: Form<VenueForm> }): ReactElement {
+export function VenueFields({ form, flags = true }: Props): ReactElement {
   const { kind, cuisines, dietary } = form.values;
   return (
     <>
@@ -26,12 +32,16 @@ export function VenueFields({ form }: { form: Form<VenueForm> }): ReactElement {
           value={cuisines}
           onChange={(next) => form.set('cuisines', next)}
         />
-        <DietaryChips
-          title={t('places.form.dietary')}
-          value={dietary}
-          onChange={(next) => form.set('dietary', next)}
-        />
-        <FieldNote hint={t('places.form.dietaryHint')} />
+        {flags && (
+          <>
+            <DietaryChips
+              title={t('places.form.dietary')}
+              value={dietary}
+              onChange={(next) => form.set('dietary', next)}
+            />
+            <FieldNote hint={t('places.form.dietaryHint')} />
+          </>
+        )}
       </Card>
     </>
   );

@@ -1,85 +1,59 @@
-import { api, type Cuisine, type Sent, type VenueDetail } from '@food/core';
+import type { VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
-import { Button, Card, FieldNote, ListRow, SectionTitle, Sheet } from '@/components/shared';
-import { CuisineChips } from '@/components/taste/TasteChips';
-import { useWrite } from '@/lib/api';
+import { priceWords } from '@/components/match/price';
+import { Card, ListRow, SectionTitle, type IconName } from '@/components/shared';
 import { t } from '@/lib/i18n';
-import { showToast } from '@/stores/toast';
-import { LocationSearch, type Spot } from './LocationSearch';
+import { CuisineSheet, HoursSheet, PinSheet, PriceSheet } from './GapSheets';
 
-interface Props {
-  venue: Pick<VenueDetail, 'id' | 'lat' | 'address' | 'city' | 'cuisines' | 'claimed'>;
+const SHEETS = { cuisine: CuisineSheet, pin: PinSheet, hours: HoursSheet, price: PriceSheet };
+type Gap = keyof typeof SHEETS;
+
+function gapsOf(venue: VenueDetail): { gap: Gap; icon: IconName; title: string; hint: string }[] {
+  const { claimed, myPriceBand } = venue;
+  const priceStated = venue.priceBand !== null && venue.factSources?.priceBand !== 'diner';
+  const priceHint = myPriceBand
+    ? t('venue.gaps.priceMine', { band: priceWords(myPriceBand, venue.country) })
+    : t('venue.gaps.priceHint');
+  const all = [
+    [
+      !claimed && venue.cuisines.length === 0,
+      'cuisine',
+      'tag',
+      t('places.gaps.cuisine'),
+      t('places.gaps.cuisineHint'),
+    ],
+    [
+      !claimed && venue.lat === null,
+      'pin',
+      'map-pin',
+      t('places.gaps.pin'),
+      t('places.gaps.pinHint'),
+    ],
+    [!claimed && !venue.week, 'hours', 'clock', t('venue.gaps.hours'), t('venue.gaps.hoursHint')],
+    [!venue.ownedByMe && !priceStated, 'price', 'credit-card', t('venue.gaps.price'), priceHint],
+  ] as const;
+  return all
+    .filter(([open]) => open)
+    .map(([, gap, icon, title, hint]) => ({ gap, icon, title, hint }));
 }
 
-/** Invites any diner to supply what an unclaimed venue lacks. */
-export function VenueGaps({ venue }: Props): ReactElement {
-  const [open, setOpen] = useState<'cuisine' | 'pin' | null>(null);
-  const [cuisines, setCuisines] = useState<Cuisine[]>([]);
-  const [spot, setSpot] = useState<Spot | null>(null);
-  const fill = useWrite(api.fillVenueGaps, { errors: 'form' });
-  const gaps = [
-    ...(venue.cuisines.length === 0 ? (['cuisine'] as const) : []),
-    ...(venue.lat === null ? (['pin'] as const) : []),
-  ];
-
-  const close = (): void => {
-    setOpen(null);
-    fill.reset();
-  };
-  const save = async (body: Sent<typeof api.fillVenueGaps>['body']): Promise<void> => {
-    if (!(await fill.run({ params: { id: venue.id }, body })).ok) return;
-    close();
-    showToast(t('places.gaps.thanks'));
-  };
-  const footer = (label: string, body: Parameters<typeof save>[0] | null): ReactElement => (
-    <>
-      <FieldNote error={fill.error?.message} />
-      <Button
-        label={label}
-        disabled={!body}
-        busy={fill.pending}
-        onPress={() => void save(body ?? undefined)}
-      />
-    </>
-  );
-  const place = spot?.place?.address || t('places.gaps.yourPosition');
-
+/** Invites any diner to supply what a venue lacks. */
+export function VenueGaps({ venue }: { venue: VenueDetail }): ReactElement {
+  const [open, setOpen] = useState<Gap | null>(null);
+  const gaps = venue.closedDown ? [] : gapsOf(venue);
   return (
     <>
-      {!venue.claimed && gaps.length > 0 && (
+      {gaps.length > 0 && (
         <Card className="pb-2">
           <SectionTitle title={t('places.gaps.title')} />
-          {gaps.map((gap) => (
-            <ListRow
-              key={gap}
-              icon={gap === 'pin' ? 'map-pin' : 'tag'}
-              title={t(`places.gaps.${gap}`)}
-              hint={t(`places.gaps.${gap}Hint`)}
-              onPress={() => setOpen(gap)}
-            />
+          {gaps.map(({ gap, ...row }) => (
+            <ListRow key={gap} {...row} onPress={() => setOpen(gap)} />
           ))}
         </Card>
       )}
-      <Sheet
-        visible={open === 'cuisine'}
-        onClose={close}
-        title={t('places.gaps.cuisine')}
-        footer={footer(t('common.save'), cuisines.length > 0 ? { cuisines } : null)}
-      >
-        <CuisineChips title={t('places.form.cuisines')} value={cuisines} onChange={setCuisines} />
-      </Sheet>
-      <Sheet
-        visible={open === 'pin'}
-        onClose={close}
-        title={t('places.gaps.pin')}
-        footer={spot && footer(t('places.gaps.pinAt', { place }), spot.pin)}
-      >
-        <LocationSearch
-          pinsOnly
-          initialText={venue.address && `${venue.address}, ${venue.city}`}
-          onPick={setSpot}
-        />
-      </Sheet>
+      {Object.entries(SHEETS).map(([gap, GapSheet]) => (
+        <GapSheet key={gap} venue={venue} visible={open === gap} onClose={() => setOpen(null)} />
+      ))}
     </>
   );
 }

@@ -1,24 +1,26 @@
-import { api, type Position, type VenueDetail } from '@food/core';
+import type { Position, VenueDetail } from '@food/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, ListRow, Skeleton, Tag, Text } from '@/components/shared';
-import { useOnline, useRead } from '@/lib/api';
+import { Card, IconButton, LinkButton, ListRow, Skeleton, Tag, Touch } from '@/components/shared';
+import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
-import { shadows } from '@/lib/theme';
-import { useMapScene } from './map/useMapScene';
-
-interface Props {
-  venue: Pick<VenueDetail, 'name' | 'lat' | 'lon' | 'address' | 'city'>;
-}
+import { useNav } from '@/lib/navigation';
+import { copyAddress, streetWords } from './address';
+import { CentrePin, MapCredit } from './map/MapMarks';
+import { useVenueScene } from './map/useVenueScene';
 
 const MAP_HEIGHT = 'h-48';
 
-function PinnedMap({ name, lat, lon }: Position & { name: string }): ReactElement | null {
-  const online = useOnline();
-  const coverage = useRead(api.mapCoverage, { query: { lat, lon } });
-  const streets = online && !coverage.error && coverage.data?.streets;
-  const base = streets === undefined ? null : streets ? 'street' : 'world';
-  const scene = useMapScene(base, lat, lon);
+function PinnedMap({
+  name,
+  pin,
+  onOpen,
+}: {
+  name: string;
+  pin: Position;
+  onOpen: () => void;
+}): ReactElement | null {
+  const scene = useVenueScene(pin);
   if (scene === 'unavailable') return null;
   if (scene === 'loading') return <Skeleton className={MAP_HEIGHT} />;
   const { Canvas, view, onFail } = scene;
@@ -30,37 +32,56 @@ function PinnedMap({ name, lat, lon }: Position & { name: string }): ReactElemen
         role="img"
         aria-label={t('places.map.label', { name })}
         pointerEvents="none"
-        className="flex-1 items-center justify-center"
+        className="flex-1"
       >
         <Canvas view={view} onFail={onFail} />
-        <View
-          className="h-6 w-6 rounded-full border-4 border-white bg-brand"
-          style={shadows.floating}
-        />
+        <CentrePin />
       </View>
-      <View className="absolute bottom-0 right-0 rounded-tl-tag bg-card px-2 py-0.5">
-        <Text variant="caption">{t(`places.map.${view.base}Credit`)}</Text>
-      </View>
+      <Touch label={t('venue.pin.openMap')} onPress={onOpen} className="absolute inset-0" />
+      <MapCredit base={view.base} />
     </View>
   );
 }
 
 /** The address, under a map where the venue has a pin and this build can draw one. */
-export function VenueMap({ venue: { name, lat, lon, address, city } }: Props): ReactElement {
+export function VenueMap({ venue }: { venue: VenueDetail }): ReactElement {
+  const nav = useNav();
+  const { id, name, lat, lon, city } = venue;
   const pinned = lat !== null && lon !== null;
+  const street = streetWords(venue);
+  const doubt = pinned ? venue.pinRough && t('venue.pin.rough') : t('places.map.unverified');
+  const movable = pinned && venue.mayEdit;
   return (
     <Card padded={false}>
-      {pinned && <PinnedMap name={name} lat={lat} lon={lon} />}
+      {pinned && (
+        <PinnedMap name={name} pin={{ lat, lon }} onOpen={() => nav.navigate('VenueMap', { id })} />
+      )}
       <View className="px-4 py-2">
-        <ListRow icon="map-pin" title={address || city} hint={address && city} />
-        {!pinned && (
-          <Tag
-            tone="peach"
-            icon="alert-circle"
-            label={t('places.map.unverified')}
-            className="mb-2"
-          />
-        )}
+        <ListRow
+          icon="map-pin"
+          title={street || city}
+          hint={joinFacts(
+            street && city,
+            pinned && venue.factSources?.pin === 'diner' && t('venue.pin.diner'),
+          )}
+          trailing={
+            <IconButton
+              icon="copy"
+              label={t('venue.go.copy')}
+              onPress={() => void copyAddress(venue)}
+            />
+          }
+        />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          {doubt && <Tag tone="peach" icon="alert-circle" label={doubt} className="mb-2" />}
+          {movable && (
+            <LinkButton
+              icon="move"
+              label={t('venue.pin.move')}
+              onPress={() => nav.navigate('VenueMap', { id, move: '1' })}
+            />
+          )}
+        </View>
       </View>
     </Card>
   );

@@ -1,6 +1,7 @@
+import type { ArtName } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, OpenedPhoto, Pager, type IconName } from '@/components/shared';
+import { CuisineArt, Icon, OpenedPhoto, Pager, type IconName } from '@/components/shared';
 import { t } from '@/lib/i18n';
 
 const PHOTO_HEIGHT = 208;
@@ -8,14 +9,15 @@ const PHOTO_HEIGHT = 208;
 interface Props {
   name: string;
   photoPaths: readonly string[];
-  /** Stands in where there is no photo. */
-  icon: IconName;
+  /** Stands in where there is no photo: a venue's art, or else an icon. */
+  art?: ArtName;
+  icon?: IconName;
   /** The badges across the lower edge. */
   children: ReactNode;
 }
 
 /** The top of the Venue and Dish screens. */
-export function Hero({ name, photoPaths, icon, children }: Props): ReactElement {
+export function Hero({ name, photoPaths, art, icon = 'image', children }: Props): ReactElement {
   return (
     <View className="-mx-4 -mb-1 -mt-3">
       {photoPaths.length > 0 ? (
@@ -30,6 +32,8 @@ export function Hero({ name, photoPaths, icon, children }: Props): ReactElement 
             />
           )}
         />
+      ) : art ? (
+        <CuisineArt name={art} size={72} className="h-32 pb-2" />
       ) : (
         <View className="h-24 items-end justify-center bg-mint pr-8">
           <Icon name={icon} size={48} tone="leaf" />

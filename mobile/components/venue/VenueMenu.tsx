@@ -1,17 +1,20 @@
 import type { VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { ClosureQuestion } from '@/components/places/ClosureQuestion';
 import { MoreMenu } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { linkTo, useNav } from '@/lib/navigation';
 import { shareLink } from '@/lib/share';
 import { useMe } from '@/stores/session';
+import { MergeVenue } from './MergeVenue';
 
 export function VenueMenu({ venue }: { venue: VenueDetail }): ReactElement {
   const nav = useNav();
   const moderates = useMe().role === 'moderator';
   const [reporting, setReporting] = useState(false);
-  const { id, name, ownedByMe, claimed, claimPending } = venue;
+  const [asking, setAsking] = useState<'closure' | 'merge' | null>(null);
+  const { id, name, mayEdit, closedDown, ownedByMe, claimed, claimPending } = venue;
   return (
     <>
       <MoreMenu
@@ -22,11 +25,27 @@ export function VenueMenu({ venue }: { venue: VenueDetail }): ReactElement {
             label: t('common.share'),
             onPress: () => void shareLink(name, linkTo('Venue', { id })),
           },
-          (ownedByMe || moderates) && {
+          mayEdit && {
             icon: 'edit-3',
             label: t('owners.edit.action'),
             onPress: () => nav.navigate('EditVenue', { id }),
           },
+          !(ownedByMe || moderates) && {
+            icon: 'message-square',
+            label: t('venue.suggest.action'),
+            onPress: () => nav.navigate('SuggestChange', { id }),
+          },
+          {
+            icon: closedDown ? 'unlock' : 'slash',
+            label: t(closedDown ? 'venue.suggest.reopened' : 'venue.suggest.closed'),
+            onPress: () => setAsking('closure'),
+          },
+          moderates &&
+            !claimed && {
+              icon: 'git-merge',
+              label: t('venue.merge.action'),
+              onPress: () => setAsking('merge'),
+            },
           !(claimed || claimPending) && {
             icon: 'briefcase',
             label: t('owners.claim.action'),
@@ -39,6 +58,14 @@ export function VenueMenu({ venue }: { venue: VenueDetail }): ReactElement {
           },
         ]}
       />
+      <ClosureQuestion
+        venue={venue}
+        visible={asking === 'closure'}
+        onClose={() => setAsking(null)}
+      />
+      {moderates && (
+        <MergeVenue twin={venue} visible={asking === 'merge'} onClose={() => setAsking(null)} />
+      )}
       <ReportSheet
         targetType="venue"
         targetId={id}

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CanvasProps } from './view';
 
-export function Canvas({ view: { style, center, zoom }, onFail }: CanvasProps): ReactElement {
+export function Canvas({
+  view: { style, center, zoom },
+  gestures,
+  onFail,
+}: CanvasProps): ReactElement {
   return (
     <Map
       style={StyleSheet.absoluteFill}
@@ -13,9 +17,18 @@ export function Canvas({ view: { style, center, zoom }, onFail }: CanvasProps): 
       attribution={false}
       logo={false}
       compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      onRegionDidChange={({ nativeEvent }) => gestures?.onMove(nativeEvent)}
       onDidFailLoadingMap={onFail}
     >
-      <Camera center={center} zoom={zoom} duration={0} />
+      <Camera
+        center={center}
+        zoom={zoom}
+        minZoom={gestures?.minZoom}
+        maxZoom={gestures?.maxZoom}
+        duration={0}
+      />
     </Map>
   );
 }

@@ -13,6 +13,7 @@ import reviews from './reviews.json';
 import search from './search.json';
 import settings from './settings.json';
 import trending from './trending.json';
+import venue from './venue.json';
 import welcome from './welcome.json';
 
 export const en = {
@@ -31,5 +32,6 @@ export const en = {
   search,
   settings,
   trending,
+  venue,
   welcome,
 };
