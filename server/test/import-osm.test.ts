@@ -363,7 +363,17 @@ describe('geocoding', () => {
     ['sao joao 21', 'Rua de São João 21, Porto'],
     ['R. de SÃO JOÃO, 21a, 4050-030 Porto, Portugal', 'Rua de São João 21 A, Porto'],
     ['joao 34 porto', 'Rua de São João 30-34, Porto'],
-    ['Rua de São João 999, Porto', 'Rua de São João, Porto'],
+    ['Rua de São João 999, Porto', 'Rua de São João 999, Porto'],
+    ['Rua de São João, nº 21', 'Rua de São João 21, Porto'],
+    ['Rua do São João n.º21 R/C, Porto', 'Rua de São João 21, Porto'],
+    ['rua sao joao 21 porto portugal', 'Rua de São João 21, Porto'],
+    ['Tasca Velha, Rua de São João 21, Oporto', 'Rua de São João 21, Porto'],
+    ['Rua de São Jaoo 21', 'Rua de São João 21, Porto'],
+    ['172 Bowerry Road', '172 Bowery Road, New York City'],
+    ['Rua de São João, 4050 Porto', 'Rua de São João, Porto'],
+    ['Rua de São João 21 Coimbra', 'Coimbra, Portugal'],
+    ['Porto Portugal', 'Porto, Portugal'],
+    ['portland me', 'Portland, ME, United States'],
     ['Rua de São Jo, Braga', 'Rua de São João, Braga'],
     ['31 de Janeiro', 'Rua 31 de Janeiro, Porto'],
     ['Rua 31 de Janeiro 7', 'Rua 31 de Janeiro 7, Porto'],
@@ -376,6 +386,66 @@ describe('geocoding', () => {
     ['brooklyn', 'Brooklyn, New York City, NY, United States'],
   ])('%s is %s', async (q, label) => {
     expect((await labels(q))[0]).toBe(label);
+  });
+
+  test('an unknown number is placed between its neighbours, as typed, and never as exact', async () => {
+    const numbers = [
+      ['101', 0],
+      ['201', 400],
+      ['150', 900],
+      ['3/1', 500],
+      ['14/3 к1', 550],
+      ['17 к2', 600],
+      ['17', 620],
+      ['58-BS', 650],
+    ];
+    await load(
+      numbers.map(([number, meters], id) => house(id + 1, north(meters), 'Rua das Flores', number)),
+    );
+    const find = async (q) => (await ana.call(api.geocode, { query: { q } })).items[0];
+    const between = await find('Rua de Flores 151');
+    expect(between).toMatchObject({ address: 'Rua das Flores 151', precision: 'estimated' });
+    expect(distanceMeters(between, north(200))).toBeLessThan(2);
+    for (const [number, meters] of numbers) {
+      const found = await find(`Rua das Flores ${number}`);
+      expect(found).toMatchObject({ address: `Rua das Flores ${number}`, precision: 'address' });
+      expect(distanceMeters(found, north(meters))).toBe(0);
+    }
+    for (const number of ['3', '1', '14', '14/3', '17 к1', '58', '101 B', '31']) {
+      const address = `Rua das Flores ${number}`;
+      expect(await find(address)).toMatchObject({ address, precision: 'estimated' });
+    }
+    expect(await find('駅前通り 5')).toMatchObject({ address: '駅前通り 5', precision: 'street' });
+    expect(await find('Travessa das Flores 101')).toBeUndefined();
+  });
+
+  test('an address is found in the ways that people write it', async () => {
+    await load(await brought('first'));
+    for (const [address, ...ways] of [
+      ['10 West 4th Street', '10 W 4 St', '10 West Fourth Street', '10 W 4th St New York NY 10012'],
+      ['10 West 41st Street', '10 w 41 st', '10 West 41st Street, Apt 4, New York, USA'],
+      ['3 Saint Orlo Place', '3 St. Orlo Pl'],
+      ['8 Northwest Tarn Road', '8 NW Tarn Rd'],
+      ['20-26 Quillon Avenue', '22 Quillon Ave', '20-26 Quillon Avenue'],
+      [
+        'Quendelstraße 5',
+        'Quendel Str. 5',
+        'Quendelstr.5',
+        'quendelstrase 5',
+        'Berlin, Quendelstraße 5',
+      ],
+      ['Quendelstraße 12a', 'Quendelstraße 12 A, 10178 Berlin'],
+      ['Zwirbelner Straße 7', 'Zwirbelnerstr. 7', 'Zwirbelnerstraße 7 Berlin Deutschland'],
+    ]) {
+      for (const q of ways) {
+        const { items } = await ana.call(api.geocode, { query: { q } });
+        expect(
+          items.filter(({ precision }) => precision === 'address'),
+          q,
+        ).toMatchObject([{ address }]);
+        expect(items[0].address, q).toBe(address);
+      }
+    }
   });
 
   test('nearer results come first, streets and towns alike', async () => {

@@ -125,7 +125,42 @@ describe("a venue's city", () => {
   });
 });
 
+describe('a city that a diner typed', () => {
+  test.each(['Portto', 'prto', 'Potro, Portugal'])(
+    '%s without a pin is asked about',
+    async (city) => {
+      const { status, body } = await tryAdding(ana, { ...NO_PIN, city });
+      expect([status, body.error.fields.city]).toEqual([
+        422,
+        expect.stringMatching(/^Did you mean Porto\?/),
+      ]);
+    },
+  );
+
+  test("is in nobody else's picker", async () => {
+    const { cityId } = await addVenue(ana, { ...NO_PIN, city: 'BUY PILLS' });
+    const offers = async (diner, q) =>
+      (await allPages(diner, api.listCities, { query: { q } })).some(({ id }) => id === cityId);
+    expect([await offers(ana), await offers(ben), await offers(ben, 'buy')]).toEqual([
+      true,
+      false,
+      false,
+    ]);
+    expect(await offers(ben, 'buy pills')).toBe(true);
+  });
+});
+
 describe('cities', () => {
+  test('one that is found by another name, or by a district, says so', async () => {
+    const { items } = await ana.call(api.listCities, { query: { q: 'porto' } });
+    const named = (name) => items.find((city) => city.name === name);
+    expect(named('Naples').district).toBe('Porto');
+    expect(named('Bordeaux').otherName).toMatch(/^porto$/i);
+    for (const { name, otherName, district } of items) {
+      expect(/^p[oô]rt[oó]/i.test(name)).toBe(!otherName && !district);
+    }
+  });
+
   test('without a query, those that have venues come once each, fullest first', async () => {
     const listed = await allPages(ana, api.listCities, {}, 2);
     expect(listed[0]).toMatchObject({ id: LISBON.id, name: 'Lisbon', country: 'PT' });

@@ -35,6 +35,8 @@ export const city = z.object({
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   venueCount: z.number(),
+  otherName: z.string().optional().describe('The other name of it that the search found'),
+  district: z.string().optional().describe('The part of it that the search found'),
 });
 export type City = z.output<typeof city>;
 
@@ -62,8 +64,10 @@ const dishName = z.object({ name: line(TEXT_LIMITS.name) });
 export const geocoded = z.object({
   label: z.string(),
   precision: z
-    .enum(['address', 'street', 'town'])
-    .describe("A town's centre is no pin for a venue"),
+    .enum(['address', 'estimated', 'street', 'town'])
+    .describe(
+      "Only `address` is exact. `estimated` is a number placed by its neighbours. A town's centre is no pin for a venue",
+    ),
   lat: z.number(),
   lon: z.number(),
   address: z.string(),

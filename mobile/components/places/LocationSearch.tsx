@@ -72,6 +72,7 @@ export function LocationSearch({ onPick, pinsOnly, initialText = '' }: Props): R
               key={`${label} ${lat} ${lon}`}
               icon={isTown ? 'globe' : 'map-pin'}
               title={label}
+              hint={t(`places.location.precision.${precision}`)}
               trailing={null}
               onPress={() => pick({ pin: isTown ? null : { lat, lon }, place })}
             />

@@ -1,16 +1,16 @@
 import { api, fold, MAX_PAGE_SIZE, type City, type Position } from '@food/core';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { loadMe } from '../auth/me';
 import { statement } from '../../platform/db/database';
-import { cities, users } from '../../platform/db/schema';
+import { cities, users, venues } from '../../platform/db/schema';
 import { rankingIndex } from '../../domain/ranking';
-import { preparedWrite, read } from '../../http/endpoint';
+import { preparedWrite, read, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
 import { invalid } from '../../http/refusal';
 import type { Context } from '../../platform/services';
-import { findCity, keepCities, type CityRow } from './city-choice';
-import { gazetteer } from './gazetteer';
+import { findCity, isUnlisted, keepCities, type CityRow } from './city-choice';
+import { gazetteer, type TownMatch } from './gazetteer';
 import { countryName } from './gazetteer/countries';
 import { pinOf } from './pin';
 
@@ -37,6 +37,36 @@ async function citiesWithVenues({ services, db }: Context): Promise<City[]> {
   return rows.map((row) => cityOf(row, counts.get(row.id) ?? 0));
 }
 
+/**
+ * Anyone can name a town that the gazetteer lacks. It is offered only to those who added a place
+ * there or type its whole name, until a moderator has approved an owner in it.
+ */
+async function offered({ db, viewer }: Reading, inUse: City[], text = ''): Promise<City[]> {
+  const unlisted = inUse.filter(isUnlisted).map(({ id }) => id);
+  if (unlisted.length === 0) return inUse;
+  const vouched = await db
+    .selectDistinct({ id: venues.cityId })
+    .from(venues)
+    .where(
+      and(
+        inArray(venues.cityId, unlisted),
+        or(eq(venues.createdBy, viewer.id), isNotNull(venues.ownerId)),
+      ),
+    );
+  return inUse.filter(
+    (city) =>
+      !isUnlisted(city) ||
+      vouched.some(({ id }) => id === city.id) ||
+      fold(city.name) === fold(text),
+  );
+}
+
+/** Why a city is listed whose own name is not what was typed. */
+function foundBy({ town, city, name }: TownMatch, prefix: string): Partial<City> {
+  if (fold(city.name).startsWith(prefix)) return {};
+  return town.id === city.id ? { otherName: name } : { district: name };
+}
+
 /** Cities that have venues and start with the text, then the gazetteer's. */
 async function searchCities(inUse: City[], text: string, near: Position | null): Promise<City[]> {
   const prefix = fold(text);
@@ -49,16 +79,19 @@ async function searchCities(inUse: City[], text: string, near: Position | null):
     // A neighbourhood stands for its city only once its whole name is typed.
     ...matches
       .filter(({ town, city, whole }) => whole || town.id === city.id)
-      .map(({ city }) => cityOf(city, counts.get(city.id) ?? 0)),
+      .map((match) => ({
+        ...cityOf(match.city, counts.get(match.city.id) ?? 0),
+        ...foundBy(match, prefix),
+      })),
   ];
-  return [...new Map(found.map((city) => [city.id, city])).values()];
+  return found.filter((city, at) => found.findIndex(({ id }) => id === city.id) === at);
 }
 
 const cityKey = z.tuple([z.number(), z.string()]);
 
 export const cityEndpoints = [
   read(api.listCities, async (reading, { query }) => {
-    const inUse = await citiesWithVenues(reading);
+    const inUse = await offered(reading, await citiesWithVenues(reading), query.q);
     const ranked = query.q
       ? (await searchCities(inUse, query.q, pinOf(query))).map((city, rank) => ({ city, rank }))
       : inUse.map((city) => ({ city, rank: -city.venueCount }));

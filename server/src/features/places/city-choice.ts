@@ -37,11 +37,16 @@ export interface StatedPlace extends MaybePinned {
   country: string;
 }
 
+/** Whether a diner named this city, which the gazetteer lacks. */
+export function isUnlisted({ id }: { id: string }): boolean {
+  return /^[A-Z]{2}-/.test(id);
+}
+
 const NAMESAKES = 20;
 
 /**
  * The city of a venue: the stated one if the pin agrees, else the one that the pin lies in. A town
- * that the gazetteer lacks becomes a city of its own.
+ * that the gazetteer lacks becomes a city of its own, unless it is one typo from a known one.
  */
 export async function chooseCity(db: Db, stated: StatedPlace): Promise<CityRow> {
   const towns = await gazetteer();
@@ -64,6 +69,11 @@ export async function chooseCity(db: Db, stated: StatedPlace): Promise<CityRow> 
   const named = agreeing.find(({ town }) => town.region === region) ?? agreeing[0];
   const known = named?.city ?? (pin && towns.cityAt(pin));
   if (known) return cityRowOf(known);
+  const meant = pin ? null : towns.meantBy(name, country);
+  if (meant) {
+    const city = `Did you mean ${meant.town.name}? If not, pin the place or give the nearest town.`;
+    throw invalid({ city });
+  }
   return {
     id: `${country}-${hash('sha256', nameKey(name)).slice(0, 16)}`,
     name,

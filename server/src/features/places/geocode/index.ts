@@ -1,14 +1,16 @@
-import { api, distanceMeters, type Geocoded, type Position } from '@food/core';
+import { api, distanceMeters, NEARBY_METERS, type Geocoded, type Position } from '@food/core';
 import { z } from 'zod';
 import type { Db } from '../../../platform/db/database';
 import { read } from '../../../http/endpoint';
 import { cutPage, readCursor } from '../../../http/paging';
 import { findCity } from '../city-choice';
-import { gazetteer, type TownMatch } from '../gazetteer';
+import { gazetteer, type Gazetteer, type TownMatch } from '../gazetteer';
 import { countryName } from '../gazetteer/countries';
 import { pinOf } from '../pin';
-import { parseStreetQuery } from './street-terms';
-import { addressAt, findStreets, type Candidate } from './streets';
+import { addressAt } from './near-address';
+import { wordsOf } from './street-words';
+import { findStreets, type Candidate } from './streets';
+import { TypedTowns } from './typed-town';
 
 const TOWNS_SEARCHED = 20;
 const TOWNS_LISTED = 5;
@@ -31,14 +33,25 @@ function townPlace({ town, city }: Pick<TownMatch, 'town' | 'city'>): Geocoded {
   };
 }
 
+/** "Porto Portugal" and "Portland ME" as a name and what qualifies it. */
+function splitQualifier(towns: Gazetteer, text: string): [name: string, qualifier: string] | null {
+  const words = text.split(/\s+/);
+  const cut = words.findIndex((_, at) => {
+    const end = words.slice(at).join(' ');
+    return at > 0 && (/^[a-z]{2}$/i.test(end) || towns.countryCode(end) !== null);
+  });
+  return cut < 0 ? null : [words.slice(0, cut).join(' '), words.slice(cut).join(' ')];
+}
+
 /** Towns by name, narrowed by a state or a country among `qualifiers` where that leaves any. */
-async function findTowns(
-  name: string,
-  qualifiers: string[],
+function findTowns(
+  towns: Gazetteer,
+  [name = '', ...qualifiers]: string[],
   near: Position | null,
-): Promise<Candidate[]> {
-  const towns = await gazetteer();
+): Candidate[] {
   const matches = towns.search(name, { limit: TOWNS_SEARCHED, near });
+  const split = matches.length === 0 && splitQualifier(towns, name);
+  if (split) return findTowns(towns, [...split, ...qualifiers], near);
   const qualified = matches.filter(({ town }) =>
     qualifiers.some(
       (text) => town.region === text.toUpperCase() || town.country === towns.countryCode(text),
@@ -46,38 +59,62 @@ async function findTowns(
   );
   return (qualified.length > 0 ? qualified : matches)
     .slice(0, TOWNS_LISTED)
-    .map((match) => ({ place: townPlace(match), whole: match.whole }));
+    .map((match) => ({ place: townPlace(match), whole: match.whole, cost: Number(!match.whole) }));
 }
 
-/** Whole words before prefixes; within each, nearer first, or without a position houses first. */
+/** Whole words and whole names first; within each, what is in reach, then exact houses, then the nearer. */
 function ranked(candidates: Candidate[], near: Position | null): Geocoded[] {
-  const cost = ({ place }: Candidate): number =>
-    near ? distanceMeters(near, place) : Number(place.precision !== 'address');
-  return candidates
-    .toSorted((one, other) => Number(other.whole) - Number(one.whole) || cost(one) - cost(other))
+  const keyed = candidates.map(({ place, whole, cost }) => {
+    const meters = near ? distanceMeters(near, place) : 0;
+    const reach = Math.floor(meters / NEARBY_METERS);
+    const key = [
+      Number(!whole),
+      Math.floor(cost),
+      reach,
+      cost,
+      Number(place.precision !== 'address'),
+      meters,
+    ];
+    return { place, key };
+  });
+  return keyed
+    .sort(
+      (one, other) => one.key.map((value, at) => value - (other.key[at] ?? 0)).find(Boolean) ?? 0,
+    )
     .map(({ place }) => place);
 }
 
-/** Reads "street and number, town, state or country", any of which may be missing. */
+/** Reads "street and number, town, state or country", where any part or comma may be missing. */
 async function geocode(db: Db, text: string, near: Position | null): Promise<Geocoded[]> {
-  const parts = text.split(/[,，、]/).map((part) => part.trim());
-  const [first = '', ...later] = parts.filter((part) => !NUMBER.test(part));
-  const numbers = parts.filter((part) => NUMBER.test(part));
-  const [second = '', ...qualifiers] = later.map((part) => part.replace(/[\d-]{3,}/g, '').trim());
+  const towns = await gazetteer();
+  const [first = '', ...rest] = text
+    .split(/[,，、،]/)
+    .map((part) => part.trim())
+    .filter((part) => !NUMBER.test(part));
+  const later = rest.map((part) => part.replace(/[\d-]{3,}/g, '').trim());
+  const asTown = findTowns(towns, [first, ...later], near);
+  const townsAfter = findTowns(towns, later, near);
+  const typedTowns = new TypedTowns(towns, near);
+  const streets = await findStreets(db, {
+    typed: wordsOf(text),
+    near,
+    towns: typedTowns,
+    preferredCityIds: townsAfter.map(({ place }) => place.cityId),
+  });
 
-  const asTown = await findTowns(first, [second, ...qualifiers], near);
-  const townsAfter = await findTowns(second, qualifiers, near);
-  const cityIds = townsAfter.map(({ place }) => place.cityId);
-  const query = parseStreetQuery([first, ...numbers].join(' '));
-  const streets = query ? await findStreets(db, query, near, cityIds) : [];
-
-  const inNamedTown = streets.filter(({ place }) => cityIds.includes(place.cityId));
-  if (inNamedTown.length > 0) return ranked(inNamedTown, near);
+  const fitting = streets.filter(({ elsewhere }) => elsewhere.length === 0);
+  if (fitting.length > 0 || asTown.some(({ whole }) => whole))
+    return ranked([...asTown, ...fitting], near);
   // With no such street there, the named town is a better answer than that street elsewhere.
-  const namedTowns = asTown.some(({ whole }) => whole)
-    ? []
-    : townsAfter.filter(({ whole }) => whole);
-  return [...ranked(namedTowns, near), ...ranked([...asTown, ...streets], near)];
+  const strayName = streets[0]?.elsewhere.at(-1)?.join(' ') ?? '';
+  const named = later.length > 0 ? townsAfter : findTowns(towns, [strayName], near);
+  return [
+    ...ranked(
+      named.filter(({ whole }) => whole),
+      near,
+    ),
+    ...ranked([...asTown, ...streets], near),
+  ];
 }
 
 const rankKey = z.tuple([z.int().min(0)]);

@@ -1,121 +1,167 @@
-import {
-  distanceMeters,
-  nameKey,
-  RADIANS_PER_DEGREE,
-  type Geocoded,
-  type Position,
-} from '@food/core';
+import { fold, RADIANS_PER_DEGREE, type Geocoded, type Position } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { rowsOf, type Db } from '../../../platform/db/database';
-import { termsOf } from '../../../domain/name-index/terms';
-import { streetAddress } from '../address';
-import { append, cheapest } from '../collections';
-import { countryName } from '../gazetteer/countries';
-import { degreesAround } from '../pin';
-import type { StreetQuery } from './street-terms';
+import { append } from '../collections';
+import { findHouses, type FoundHouse, type House } from './houses';
+import { matchName, type NameMatch } from './name-match';
+import { placeOf } from './place';
+import { streetQuery, withTypos, type StreetQuery } from './street-terms';
+import { isDirection, isStreetType, type Word } from './street-words';
+import { partsOf, type StreetPlace, type TypedTowns } from './typed-town';
 
-export interface Candidate {
+export interface Candidate extends Pick<NameMatch, 'cost' | 'whole'> {
   place: Geocoded;
-  /** Every typed word is a whole word of it. */
-  whole: boolean;
 }
 
-interface Address extends Position {
+export interface StreetCandidate extends Candidate {
+  /** The typed words, by commas, if they may name another town than the street's. */
+  elsewhere: string[][];
+}
+
+export interface StreetSearch {
+  typed: Word[];
+  near: Position | null;
+  towns: TypedTowns;
+  preferredCityIds: string[];
+}
+
+interface StreetRow extends StreetPlace {
+  id: string;
   street: string;
-  number: string | null;
-  city: string;
-  cityId: string;
-  country: string;
 }
 
-interface StreetRow extends Omit<Address, 'number'> {
-  whole: boolean;
-  numbered: boolean;
-  houses: ({ key: string; number: string } & Position)[] | null;
+/** A long street is several rows, of which the first is the nearest. */
+interface MatchedStreet {
+  rows: [StreetRow, ...StreetRow[]];
+  match: NameMatch;
 }
 
 const CANDIDATES = 100;
-const DOORSTEP_METERS = 40;
+const STREETS_WITH_HOUSES = 20;
 
-function placeOf({ street, number, ...place }: Address): Geocoded {
-  const address = streetAddress(street, number ?? '', place.country);
-  return {
-    ...place,
-    address,
-    label: `${address}, ${place.city}`,
-    precision: number ? 'address' : 'street',
-    countryName: countryName(place.country),
-  };
-}
-
-/**
- * The typed house on a street, where a number in the street's own name is not a house. `miss` is 0
- * for the likeliest number as typed, and grows for the next and for "21 A" found by "21".
- */
-function houseOn(row: StreetRow, typed: string[]): { address: Address; miss: number } {
-  const inName = new Set(termsOf(row.street));
-  for (const [rank, key] of typed.filter((number) => !inName.delete(number)).entries()) {
-    const house = row.houses?.find((candidate) => candidate.key === key);
-    if (!house) continue;
-    return {
-      address: { ...row, ...house },
-      miss: rank + (nameKey(house.number) === key ? 0 : 0.5),
-    };
-  }
-  return { address: { ...row, number: null }, miss: typed.length };
-}
-
-/** Imported streets by name, each at the typed house number where it has one. */
-export async function findStreets(
+function readStreets(
   db: Db,
   query: StreetQuery,
-  near: Position | null,
-  preferredCityIds: string[],
-): Promise<Candidate[]> {
+  { near, preferredCityIds }: StreetSearch,
+): Promise<StreetRow[]> {
   const shrink = Math.cos((near?.lat ?? 0) * RADIANS_PER_DEGREE);
   const remoteness = near
     ? sql`(lat - ${near.lat}) ^ 2 + ((lon - ${near.lon}) * ${shrink}) ^ 2`
     : sql`length(name)`;
-  const rows = await rowsOf<StreetRow>(
+  const met = sql.join(
+    query.each.map((word) => sql`(terms @@ ${word}::tsquery)::int`),
+    sql` + `,
+  );
+  return rowsOf<StreetRow>(
     db,
-    sql`select found.name as street, found.lat, found.lon, whole, numbered,
-        cities.id as "cityId", cities.name as city, cities.country,
-        (select json_agg(house) from house_numbers house
-          where street_id = found.id and key = any(${sql.param(query.numbers)})) as houses
+    sql`select found.id, found.name as street, found.lat, found.lon,
+        cities.id as "cityId", cities.name as city, cities.region, cities.country
       from (
-        select id, city_id, name, lat, lon, ${remoteness} as remoteness,
-          terms @@ ${query.whole}::tsquery as whole, terms @@ ${query.numbered}::tsquery as numbered
-        from streets where terms @@ ${query.prefixes}::tsquery
-        order by city_id = any(${sql.param(preferredCityIds)}) desc,
-          numbered desc, whole desc, remoteness, id
+        select id, city_id, name, lat, lon, ${remoteness} as remoteness
+        from streets where terms @@ ${query.any}::tsquery
+        order by ${met} desc, city_id = any(${sql.param(preferredCityIds)}) desc, remoteness, id
         limit ${CANDIDATES}
       ) found join cities on cities.id = found.city_id
       order by remoteness, found.id`,
   );
-  const anyNumbered = rows.some(({ numbered }) => numbered);
-  // A long street is several rows, of which the nearest with the best house stands for it.
-  const byStreet = new Map<string, (Candidate & { miss: number })[]>();
-  for (const row of rows) {
-    const { address, miss } = houseOn(row, query.numbers);
-    const whole = row.whole && (row.numbered || !anyNumbered);
-    append(byStreet, `${row.cityId} ${row.street}`, { place: placeOf(address), whole, miss });
-  }
-  return [...byStreet.values()].flatMap((parts) => cheapest(parts, ({ miss }) => miss) ?? []);
 }
 
-/** The imported address at whose door a position lies. */
-export async function addressAt(db: Db, position: Position): Promise<Geocoded | null> {
-  const { lat, lon } = position;
-  const { north, east } = degreesAround(lat, DOORSTEP_METERS);
-  const rows = await rowsOf<Address>(
+function matchStreets(
+  rows: StreetRow[],
+  { typed, preferredCityIds }: StreetSearch,
+): MatchedStreet[] {
+  const byStreet = new Map<string, StreetRow[]>();
+  for (const row of rows) append(byStreet, `${row.cityId} ${row.street}`, row);
+  const doubt = ({ rows: [{ cityId }], match: { cost, before, after } }: MatchedStreet): number =>
+    cost + before.length + after.length - Number(preferredCityIds.includes(cityId));
+  return [...byStreet.values()]
+    .flatMap(([first, ...rest]): MatchedStreet[] => {
+      const match = first && matchName(first.street, typed);
+      return match ? [{ rows: [first, ...rest], match }] : [];
+    })
+    .sort((one, other) => doubt(one) - doubt(other))
+    .slice(0, STREETS_WITH_HOUSES);
+}
+
+async function readHouses(db: Db, streets: MatchedStreet[]): Promise<Map<string, House[]>> {
+  const ids = streets
+    .filter(({ match }) => match.before.length + match.after.length > 0)
+    .flatMap(({ rows }) => rows.map(({ id }) => id));
+  if (ids.length === 0) return new Map();
+  const rows = await rowsOf<{ id: string; houses: House[] }>(
     db,
-    sql`select streets.name as street, house.number, house.lat, house.lon,
-        cities.id as "cityId", cities.name as city, cities.country
-      from house_numbers house
-      join streets on streets.id = house.street_id join cities on cities.id = streets.city_id
-      where house.lat between ${lat - north} and ${lat + north}
-        and house.lon between ${lon - east} and ${lon + east}`,
+    sql`select street_id as id,
+        json_agg(json_build_object('number', number, 'lat', lat, 'lon', lon) order by key) as houses
+      from house_numbers where street_id = any(${sql.param(ids)}::uuid[]) group by street_id`,
   );
-  const nearest = cheapest(rows, (row) => distanceMeters(position, row));
-  return nearest && placeOf(nearest);
+  return new Map(rows.map(({ id, houses }) => [id, houses]));
+}
+
+/** What the typed text says besides street and house, if not the street's town; null if another street. */
+function strayWords(
+  { rows: [row], match }: MatchedStreet,
+  house: FoundHouse,
+  { typed, towns }: StreetSearch,
+): string[][] | null {
+  const rest = [...match.before, ...match.after].filter(
+    ({ chunk }) => !house.chunks.includes(chunk),
+  );
+  const [last, next] = [match.before.at(-1), match.after[0]];
+  const ends = [typed[match.before.length], typed.at(-1 - match.after.length)];
+  // Words that touch the name are part of the name that was meant, unless they are its town.
+  if (last && last.chunk.part === ends[0]?.chunk.part) {
+    if (rest.includes(last) || (isDirection(last.text) && !house.exact)) return null;
+  }
+  const isPlace = (words: string[]): boolean =>
+    towns.isTownOf(words, row) || towns.isRegionOf(words, row);
+  const parts = partsOf([...new Set(rest.map(({ chunk }) => chunk))]);
+  if (
+    next &&
+    rest.includes(next) &&
+    next.chunk.part === ends[1]?.chunk.part &&
+    !/\d/.test(next.text)
+  ) {
+    const words = parts.find(([word]) => word === next.chunk.text);
+    if (!words || !isPlace(words)) return null;
+  }
+  const stray = parts.filter((words) => !isPlace(words));
+  if (stray.flat().some((word) => isStreetType(fold(word)) && fold(word) !== 'st')) return null;
+  return parts.some((words) => towns.isTownOf(words, row)) ? [] : stray;
+}
+
+async function candidatesFor(
+  db: Db,
+  query: StreetQuery,
+  search: StreetSearch,
+): Promise<StreetCandidate[]> {
+  const streets = matchStreets(await readStreets(db, query, search), search);
+  const housesById = await readHouses(db, streets);
+  const candidates = streets.flatMap((street) => {
+    const { rows, match } = street;
+    const houses = rows.flatMap(({ id }) => housesById.get(id) ?? []);
+    return findHouses(match, houses, rows[0].country).flatMap((house): StreetCandidate[] => {
+      const elsewhere = strayWords(street, house, search);
+      if (!elsewhere) return [];
+      const { lat, lon } = house.position ?? rows[0];
+      const rough = house.position ? 'estimated' : 'street';
+      const place = placeOf(
+        { ...rows[0], number: house.number, lat, lon },
+        house.exact ? 'address' : rough,
+      );
+      return [{ place, cost: match.cost, whole: match.whole, elsewhere }];
+    });
+  });
+  // One house may be stored under several keys.
+  const spot = ({ label, lat, lon }: Geocoded): string =>
+    `${label} ${lat.toFixed(3)} ${lon.toFixed(3)}`;
+  return [...new Map(candidates.map((candidate) => [spot(candidate.place), candidate])).values()];
+}
+
+/** Imported streets by name, each at the typed house number or where that would be. */
+export async function findStreets(db: Db, search: StreetSearch): Promise<StreetCandidate[]> {
+  const query = streetQuery(search.typed);
+  if (!query) return [];
+  const found = await candidatesFor(db, query, search);
+  const forgiving = found.length === 0 && withTypos(query, search.typed);
+  return forgiving ? candidatesFor(db, forgiving, search) : found;
 }

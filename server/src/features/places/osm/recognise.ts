@@ -140,7 +140,7 @@ export async function recognise(
   const close = (venue: Stored | null): void => {
     if (venue && !known.has(venue.id)) known.set(venue.id, null);
   };
-  for (const entry of fresh) stored.onObject(entry).forEach(close);
+  for (const entry of entries) stored.onObject(entry).forEach(close);
   for (const object of former) {
     // A restaurant that is now tagged as a bar or a shop of the same name has not closed.
     const ended = (venue: Stored): boolean =>

@@ -28,9 +28,6 @@ function housesOf(streetId: string, points: StreetPoint[]): Rows['houses'] {
       // A door with the number to itself is a better pin than a building with several.
       if (numbers.length === 1 || !houses.has(key))
         houses.set(key, { streetId, key, number, lat, lon });
-      for (const digits of number.match(/\d+/g) ?? []) {
-        if (!houses.has(digits)) houses.set(digits, { streetId, key: digits, number, lat, lon });
-      }
     }
   }
   return [...houses.values()];
