@@ -180,7 +180,10 @@ test.describe('with a position', () => {
     await page.reload();
     await expect(badge(page, 'Red Lantern')).toBeVisible();
     await expect(badge(page, 'Casa Nova')).toBeHidden();
+    await page.getByRole('button', { name: /^Filters/ }).click();
     await page.getByRole('checkbox', { name: 'Cafés' }).click();
+    await page.getByRole('button', { name: 'Done' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await page.getByRole('button', { name: 'Clear filters' }).click();
 
     await page.getByRole('button', { name: /^Red Lantern/ }).click();

@@ -20,6 +20,8 @@ test('a newcomer sees the sample ranked, searches it, and the operator removes i
   await screenshot(page, 'sample-home');
 
   await openAs(ana, '/search');
+  await expect(page.getByText(/^\d+ places$/).first()).toBeVisible();
+  await screenshot(page, 'search-browse');
   await page.getByLabel('Search by name').fill('pho duc');
   await expect(page.getByText('Phở Đức Nhỏ')).toBeVisible();
   await expectAccessible(page);

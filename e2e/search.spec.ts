@@ -27,7 +27,7 @@ test('names are found as people type them, filtered, and opened', async ({
     page.getByRole(role, { name }).click();
 
   await openAs(ana, '/search');
-  await expect(shown('Where to?')).toBeVisible();
+  await expect(shown('In the mood for')).toBeVisible();
   await screenshot(page, 'search-begin');
   // Neighbours differ in their results, so that none passes on the one before it.
   for (const [typed, found] of [
@@ -47,16 +47,20 @@ test('names are found as people type them, filtered, and opened', async ({
   await expectAccessible(page);
   await screenshot(page, 'search-long');
 
-  await tap('button', 'Any city');
-  await tap('button', /^Lisbon/);
+  await tap('button', 'Filters');
+  await page.getByRole('checkbox', { name: 'At a time' }).click();
+  await expectAccessible(page);
+  await screenshot(page, 'search-filters');
+  await page.getByRole('checkbox', { name: 'Greek' }).click();
+  await tap('button', 'Done');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(shown('Nothing found')).toBeVisible();
   await screenshot(page, 'search-filtered');
   await tap('button', 'Clear filters');
-  await tap('button', 'Cuisine');
-  await expect(shown('Italian')).toBeVisible();
-  await screenshot(page, 'search-cuisines');
-  await tap('button', /^Italian$/);
-  await expect(page.getByRole('checkbox', { name: 'Italian' })).toBeChecked();
+  await field.fill('');
+  await tap('button', /^Italian/);
+  await expect(page.getByRole('button', { name: 'Italian, remove this filter' })).toBeVisible();
+  await expect(shown(LONG_NAME)).toBeVisible();
 
   await tap('tab', 'People');
   await field.fill('lukasiewcz');

@@ -23,7 +23,9 @@ export function useScope(): Scope {
   const locating = useLocationAccess() === 'checking';
   const ready = browsing.restored && (browsing.city !== null || !locating);
   const city = browsing.city ?? (position || locating ? null : homeCity);
-  if (city) return { kind: 'city', query: { cityId: city.id }, cityName: city.name, ready };
+  // In any city, distances are from the diner where their position is known.
+  if (city)
+    return { kind: 'city', query: { cityId: city.id, ...position }, cityName: city.name, ready };
   return {
     kind: position || !ready ? 'near' : 'none',
     query: { ...position },
@@ -32,13 +34,15 @@ export function useScope(): Scope {
   };
 }
 
+/** It also ends a visit to another city, which would hide it. */
+export async function chooseHomeCity(cityId: string): Promise<void> {
+  if ((await write(api.saveHomeCity, { body: { cityId } })).ok) setBrowsing({ city: null });
+}
+
 /** Without a position it becomes the home city; with one, it is only visited. */
 export async function lookInCity({ id, name }: { id: string; name: string }): Promise<void> {
-  if (locationAccess() === 'granted') {
-    setBrowsing({ city: { id, name } });
-  } else if ((await write(api.saveHomeCity, { body: { cityId: id } })).ok) {
-    setBrowsing({ city: null });
-  }
+  if (locationAccess() === 'granted') setBrowsing({ city: { id, name } });
+  else await chooseHomeCity(id);
 }
 
 export async function lookNearby(): Promise<void> {

@@ -9,7 +9,7 @@ interface Browsing {
   /** A city to look at in place of the diner's surroundings. */
   city: { id: string; name: string } | null;
   tastedOnly: boolean;
-  /** The diner's needs that a place must list. */
+  /** The dietary needs that a place must list. */
   required: DietaryFlag[];
 }
 

@@ -34,7 +34,10 @@ export const placeFilters = z.object({
   newToMe: queryFlag
     .optional()
     .describe('Only places that you have not rated, reviewed or posted about'),
-  openAt: instant.optional().describe('Only places known to be open at this instant'),
+  openAt: z
+    .union([instant, z.literal('now')], 'Give an ISO instant, or "now".')
+    .optional()
+    .describe('Only places known to be open at this instant, or `now`'),
   hoursUnknown: queryFlag
     .optional()
     .describe('With `openAt`: the places that may or may not be open then, instead'),

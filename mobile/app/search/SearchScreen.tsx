@@ -1,50 +1,44 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Filters, type PlaceFilters } from '@/components/search/Filters';
-import { queryProblem } from '@/lib/queryProblem';
+import { View } from 'react-native';
+import { ChosenPill, FilterPills } from '@/components/filters/FilterPills';
+import { ScopePill } from '@/components/match/ScopePill';
+import { Browse } from '@/components/search/Browse';
 import { PeopleResults, PlaceResults } from '@/components/search/Results';
-import {
-  EmptyState,
-  KEYBOARD_SCROLLING,
-  Screen,
-  SearchField,
-  Segments,
-  useBottomClearance,
-} from '@/components/shared';
+import { usePlaceSearch } from '@/components/search/usePlaceSearch';
+import { Screen, SearchField, Segments } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
+import { queryProblem } from '@/lib/queryProblem';
 import { useSettled } from '@/lib/useSettled';
 
 const TYPES = ['venue', 'dish', 'people'] as const;
-
-function Invitation({ type }: { type: (typeof TYPES)[number] }): ReactElement {
-  const paddingBottom = useBottomClearance();
-  return (
-    <ScrollView {...KEYBOARD_SCROLLING} contentContainerStyle={{ paddingBottom }}>
-      <EmptyState
-        icon={type === 'people' ? 'users' : 'search'}
-        title={t(`search.begin.${type}`)}
-        hint={t(`search.beginHint.${type}`)}
-      />
-    </ScrollView>
-  );
-}
 
 export default function SearchScreen(): ReactElement {
   const nav = useNav();
   const asked = useParams('Search').type;
   const type = TYPES.find((known) => known === asked) ?? 'venue';
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState<PlaceFilters>({});
-  const q = useSettled(text.trim());
-  const problem = queryProblem(q);
+  const typed = useSettled(text.trim());
+  const problem = queryProblem(typed);
+  const q = problem ? '' : typed;
+  const search = usePlaceSearch(q);
+  const { filters } = search;
+  const { mood } = search.query;
+  const browsing = type !== 'people' && !q && !search.filtered && !filters.value.sort;
 
   const results = (): ReactElement => {
-    if (!q || problem) return <Invitation type={type} />;
     if (type === 'people') return <PeopleResults q={q} />;
     // The key keeps one type's results from standing in while the other's load.
+    if (!browsing) return <PlaceResults key={type} type={type} search={search} />;
     return (
-      <PlaceResults key={type} q={q} type={type} filters={filters} onClear={() => setFilters({})} />
+      <Browse
+        onMood={search.setMood}
+        onCuisine={(cuisine) => {
+          filters.onChange({ cuisine });
+          nav.setParams({ type: 'venue' });
+        }}
+        onPeople={() => nav.setParams({ type: 'people' })}
+      />
     );
   };
 
@@ -53,16 +47,36 @@ export default function SearchScreen(): ReactElement {
       <View className="gap-2 px-4 pt-3">
         <SearchField
           label={t('search.field')}
+          placeholder={t(type === 'people' ? 'search.people.placeholder' : 'search.placeholder')}
           value={text}
           onChangeText={setText}
           error={problem}
         />
-        <Segments
-          value={type}
-          onChange={(chosen) => nav.setParams({ type: chosen })}
-          options={TYPES.map((value) => ({ value, label: t(`search.types.${value}`) }))}
-        />
-        {type !== 'people' && <Filters value={filters} onChange={setFilters} />}
+        {type !== 'people' && (
+          <FilterPills
+            {...filters}
+            shortcuts={['diet', 'price']}
+            onClear={search.clear}
+            before={
+              <>
+                <ScopePill />
+                {mood && (
+                  <ChosenPill
+                    label={t(`search.moods.${mood}`)}
+                    onPress={() => search.setMood(undefined)}
+                  />
+                )}
+              </>
+            }
+          />
+        )}
+        {!browsing && (
+          <Segments
+            value={type}
+            onChange={(chosen) => nav.setParams({ type: chosen })}
+            options={TYPES.map((value) => ({ value, label: t(`search.types.${value}`) }))}
+          />
+        )}
       </View>
       {results()}
     </Screen>

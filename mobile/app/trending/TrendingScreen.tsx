@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { DistanceNote } from '@/components/match/DistanceNote';
 import { NothingInReach } from '@/components/match/NothingInReach';
 import { ScopePill } from '@/components/match/ScopePill';
 import { EmptyState, Pill, PillRow, Screen, Segments } from '@/components/shared';
@@ -77,6 +78,7 @@ export default function TrendingScreen(): ReactElement {
             />
           ))}
         </PillRow>
+        {local && <DistanceNote />}
       </View>
       <Chart
         query={{ ...shared, ...(local && scope.query), ...(people && local && { local }) }}

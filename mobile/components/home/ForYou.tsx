@@ -1,19 +1,13 @@
-import { api, type DietaryFlag } from '@food/core';
+import { api } from '@food/core';
 import { useState, type ReactElement } from 'react';
+import { FilteredList, useFilteredPages } from '@/components/filters/FilteredList';
+import { FilterPills, OrderButton } from '@/components/filters/FilterPills';
 import { NothingInReach } from '@/components/match/NothingInReach';
 import { ScopePill } from '@/components/match/ScopePill';
 import { VenueRow } from '@/components/match/VenueRow';
-import {
-  EmptyState,
-  PagedList,
-  Pill,
-  PillRow,
-  SectionTitle,
-  Skeleton,
-  SkeletonRows,
-  Text,
-} from '@/components/shared';
-import { usePages, useRead } from '@/lib/api';
+import { EmptyState, Pill, SectionTitle, Skeleton, SkeletonRows, Text } from '@/components/shared';
+import { useRead } from '@/lib/api';
+import { filterCount, filterQuery, toggleNeed, type Filters } from '@/lib/filters';
 import { t } from '@/lib/i18n';
 import { refreshPosition, usePosition } from '@/lib/position';
 import { useScope } from '@/lib/scope';
@@ -36,22 +30,27 @@ export function ForYou(): ReactElement {
   const located = usePosition() !== null;
   const { tastedOnly, required } = useBrowsing();
   const needs = useMe().taste?.dietary ?? [];
-  const dietary = needs.filter((need) => required.includes(need));
-  const toggle = (need: DietaryFlag): void =>
-    setBrowsing({
-      required: dietary.includes(need)
-        ? dietary.filter((other) => other !== need)
-        : [...dietary, need],
-    });
-  const [cafes, setCafes] = useState(false);
-  const query = {
-    ...scope.query,
-    kind: cafes ? ('cafe' as const) : undefined,
-    dietary: dietary.join(',') || undefined,
+  // The diet is remembered. The other filters suit one outing, and end with it.
+  const [passing, setPassing] = useState<Filters>({});
+  const filters = { ...passing, dietary: required };
+  const change = ({ dietary = [], ...others }: Filters): void => {
+    setPassing(others);
+    setBrowsing({ required: dietary });
   };
+  const tasted = {
+    label: t('match.home.tastedOnly'),
+    on: tastedOnly,
+    toggle: () => setBrowsing({ tastedOnly: !tastedOnly }),
+  };
+  const choices = { value: filters, onChange: change, ownFilters: [tasted] };
+  const query = { ...scope.query, ...filterQuery(filters) };
   const when = { enabled: scope.ready && scope.kind !== 'none' };
-  const places = usePages(api.forYou, { query: { ...query, tastedOnly } }, when);
-  const dishes = useRead(api.dishesForYou, { query: { ...query, limit: RAIL_LENGTH } }, when);
+  const places = useFilteredPages(api.forYou, { query: { ...query, tastedOnly } }, when);
+  const dishes = useRead(
+    api.dishesForYou,
+    { query: { ...query, sort: undefined, limit: RAIL_LENGTH } },
+    when,
+  );
 
   // Without a scope, what is cached from the last position must not pass for an answer.
   const venues = scope.kind === 'none' ? [] : places.data;
@@ -60,49 +59,56 @@ export function ForYou(): ReactElement {
   const refresh = (): Promise<unknown> =>
     Promise.all([refreshPosition(), places.refresh(), dishes.refresh()]);
   const clearFilters = (): void => {
-    setCafes(false);
+    setPassing({ sort: passing.sort });
     setBrowsing({ tastedOnly: false, required: [] });
   };
 
   const header = scope.kind !== 'none' && (
     <>
-      <PillRow label={t('match.home.filters')} className="-my-1">
-        <ScopePill />
-        {needs.map((need) => (
-          <Pill
-            key={need}
-            label={t(`common.dietary.${need}`)}
-            selected={dietary.includes(need)}
-            onPress={() => toggle(need)}
-          />
-        ))}
-        <Pill
-          label={t('match.home.tastedOnly')}
-          selected={tastedOnly}
-          onPress={() => setBrowsing({ tastedOnly: !tastedOnly })}
-        />
-        <Pill label={t('match.home.cafes')} selected={cafes} onPress={() => setCafes(!cafes)} />
-      </PillRow>
+      <FilterPills
+        {...choices}
+        shortcuts={['newToMe']}
+        onClear={clearFilters}
+        before={<ScopePill />}
+        after={
+          <>
+            {needs.map((need) => (
+              <Pill
+                key={need}
+                label={t(`common.dietary.${need}`)}
+                selected={required.includes(need)}
+                onPress={() => change(toggleNeed(filters, need))}
+              />
+            ))}
+            <Pill label={tasted.label} selected={tasted.on} onPress={tasted.toggle} />
+          </>
+        }
+        className="-my-1"
+      />
       {scope.kind === 'city' && !located && listing && (
         <Text variant="caption">{t('match.scope.byCity', { city: scope.cityName })}</Text>
       )}
       {railShown && <DishRail dishes={dishes.data?.items} />}
-      {listing && <SectionTitle title={t('match.home.places')} />}
+      {listing && (
+        <SectionTitle title={t('match.home.places')}>
+          <OrderButton {...choices} />
+        </SectionTitle>
+      )}
     </>
   );
   const empty =
-    scope.kind !== 'none' && (tastedOnly || cafes || dietary.length > 0) ? (
+    scope.kind !== 'none' && (tastedOnly || filterCount(filters) > 0) ? (
       <EmptyState
         icon="filter"
-        title={t('match.home.noneFiltered')}
+        title={t('filters.none')}
         hint={tastedOnly ? t('match.home.noneTastedHint') : undefined}
-        action={{ label: t('match.home.clearFilters'), onPress: clearFilters }}
+        action={{ label: t('filters.clear'), onPress: clearFilters }}
       />
     ) : (
       <NothingInReach />
     );
   return (
-    <PagedList
+    <FilteredList
       pages={{ ...places, data: venues, hasMore: places.hasMore && when.enabled, refresh }}
       keyOf={(venue) => venue.id}
       getItemType={(venue) => (venue.photoPath ? 'tile' : 'row')}

@@ -1,73 +1,99 @@
-import { api } from '@food/core';
+import { api, type Answer } from '@food/core';
 import type { ReactElement } from 'react';
+import { FilteredList, useFilteredPages } from '@/components/filters/FilteredList';
 import { DishRow } from '@/components/match/DishRow';
+import { DistanceNote } from '@/components/match/DistanceNote';
 import { VenueRow } from '@/components/match/VenueRow';
+import { cuisineWords, distanceWords, starWords } from '@/components/match/words';
 import { PersonRow } from '@/components/profile/PersonRow';
 import { EmptyState, PagedList } from '@/components/shared';
 import { usePages } from '@/lib/api';
+import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
-import { usePosition } from '@/lib/position';
-import type { PlaceFilters } from './Filters';
+import type { PlaceSearch } from './usePlaceSearch';
 
 interface Props {
-  q: string;
   type: 'venue' | 'dish';
-  filters: PlaceFilters;
-  onClear: () => void;
+  search: PlaceSearch;
 }
 
-function NoPlaces({ q, type, filters, onClear }: Props): ReactElement {
+function NoPlaces({ type, search: { query, filtered, clear } }: Props): ReactElement {
   const nav = useNav();
   // A filter may hide the place, so adding it is offered only without one.
-  const filtered = Object.values(filters).some((filter) => filter !== undefined);
   const add = {
     label: t('search.add'),
-    onPress: (): void => nav.navigate('AddVenue', { name: q }),
+    onPress: (): void => nav.navigate('AddVenue', { name: query.q }),
   };
-  const clear = { label: t('search.clear'), onPress: onClear };
+  const cause = query.mood ? 'mood' : filtered ? 'filtered' : type;
   return (
     <EmptyState
       icon={filtered ? 'filter' : 'search'}
       title={t('search.nothing')}
-      hint={t(`search.nothingHint.${filtered ? 'filtered' : type}`)}
-      action={filtered ? clear : type === 'venue' ? add : undefined}
+      hint={t(`search.nothingHint.${cause}`)}
+      action={
+        filtered
+          ? { label: t('filters.clear'), onPress: clear }
+          : type === 'venue'
+            ? add
+            : undefined
+      }
     />
   );
 }
 
+/** A result that is out of reach names its city. */
+function Result({ item }: { item: Answer<typeof api.search>['items'][number] }): ReactElement {
+  const what = item.type === 'venue' ? cuisineWords(item) : item.venue.name;
+  const detail = item.far
+    ? joinFacts(what, item.city, distanceWords(item), starWords(item))
+    : undefined;
+  return item.type === 'venue' ? (
+    <VenueRow venue={item} detail={detail} />
+  ) : (
+    <DishRow dish={item} detail={detail} />
+  );
+}
+
 export function PlaceResults(props: Props): ReactElement {
-  const { q, type, filters } = props;
-  const { city, cuisine, minMatch } = filters;
-  const query = { q, type, cuisine, minMatch, cityId: city?.id, ...usePosition() };
-  const pages = usePages(api.search, { query }, { keepPrevious: true });
+  const { type, search } = props;
+  const query = { ...search.query, type };
+  const pages = useFilteredPages(
+    api.search,
+    { query },
+    { keepPrevious: true, enabled: search.ready },
+  );
+  const measured = pages.items.some(({ distanceMeters }) => distanceMeters !== null);
   return (
-    <PagedList
+    <FilteredList
       // A new search starts at its top.
-      key={JSON.stringify([q, filters])}
+      key={JSON.stringify({ ...query, lat: null, lon: null })}
       pages={pages}
       keyOf={(item) => item.id}
-      renderItem={(item) =>
-        item.type === 'venue' ? <VenueRow venue={item} /> : <DishRow dish={item} />
-      }
+      renderItem={(item) => <Result item={item} />}
+      header={measured && query.lat === undefined && <DistanceNote />}
       empty={<NoPlaces {...props} />}
     />
   );
 }
 
 export function PeopleResults({ q }: { q: string }): ReactElement {
-  const pages = usePages(api.searchPeople, { query: { q } }, { keepPrevious: true });
+  const pages = usePages(
+    api.searchPeople,
+    { query: { q } },
+    { keepPrevious: true, enabled: q !== '' },
+  );
   return (
     <PagedList
       key={q}
-      pages={pages}
+      pages={q ? pages : { ...pages, data: [], hasMore: false, refresh: () => undefined }}
       keyOf={(person) => person.id}
       renderItem={(person) => <PersonRow person={person} />}
       empty={
         <EmptyState
           icon="users"
-          title={t('search.nothing')}
-          hint={t('search.nothingHint.people')}
+          title={t(q ? 'search.nothing' : 'search.people.begin')}
+          hint={t(q ? 'search.nothingHint.people' : 'search.people.beginHint')}
         />
       }
     />

@@ -1,9 +1,8 @@
-import { api } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { CityPicker } from '@/components/match/CityPicker';
 import { ListRow, Text } from '@/components/shared';
-import { write } from '@/lib/api';
 import { t } from '@/lib/i18n';
+import { chooseHomeCity } from '@/lib/scope';
 import { useMe } from '@/stores/session';
 
 export function HomeCityRow(): ReactElement {
@@ -22,7 +21,7 @@ export function HomeCityRow(): ReactElement {
         title={t('settings.homeCity')}
         visible={choosing}
         onClose={() => setChoosing(false)}
-        onPick={({ id }) => void write(api.saveHomeCity, { body: { cityId: id } })}
+        onPick={({ id }) => void chooseHomeCity(id)}
       />
     </>
   );

@@ -1,8 +1,11 @@
 import { api } from '@food/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { isTomorrow } from 'date-fns/isTomorrow';
 import * as Location from 'expo-location';
 import { ForYou } from '@/components/home/ForYou';
+import { HomeCityRow } from '@/components/settings/HomeCityRow';
 import { refreshPosition } from '@/lib/position';
+import { setBrowsing } from '@/stores/browsing';
 import { account, fakeServer, signInAs, TestApi } from '@/test/api';
 import { renderScreen } from '@/test/support/screen';
 import { pageOf, TASTE, venueCard } from './fixtures';
@@ -17,10 +20,13 @@ jest.mock('expo-location', () => ({
 }));
 
 const LISBON = { id: '2267057', name: 'Lisbon' };
+const PORTO = { id: '2735943', name: 'Porto' };
 const standAt = (latitude, longitude) =>
   Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude, longitude } });
 
-async function openForYou(status, homeCity = null, dietary = []) {
+afterEach(() => act(() => setBrowsing({ city: null, required: [] })));
+
+async function openForYou(status, homeCity = null, dietary = [], beside = null) {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status });
   await refreshPosition();
   const server = fakeServer();
@@ -29,8 +35,14 @@ async function openForYou(status, homeCity = null, dietary = []) {
   server.on(api.listCities, () => pageOf({ ...LISBON, countryName: 'Portugal', venueCount: 60 }));
   server.on(api.saveHomeCity, () => account({ taste: TASTE, homeCity: LISBON }));
   await signInAs({ taste: { ...TASTE, dietary }, homeCity });
-  renderScreen(<ForYou />, { wrapper: TestApi });
-  return { asked: () => server.requests(api.forYou).map(({ query }) => query) };
+  renderScreen(
+    <>
+      {beside}
+      <ForYou />
+    </>,
+    { wrapper: TestApi },
+  );
+  return { server, asked: () => server.requests(api.forYou).map(({ query }) => query) };
 }
 
 test('the permission is asked for only on a tap, and a coarse position is sent', async () => {
@@ -72,7 +84,7 @@ test("a pill for each of the diner's needs keeps the places that list it", async
   expect(asked().map(({ dietary }) => dietary)).toEqual([
     undefined,
     'nut-free',
-    'vegetarian,nut-free',
+    'nut-free,vegetarian',
     'vegetarian',
   ]);
 });
@@ -87,4 +99,63 @@ test('a few steps do not reload the list', async () => {
   await act(refreshPosition);
   await screen.findByText('Red Lantern');
   expect(asked().map(({ lat }) => lat)).toEqual([38.7, 38.71]);
+});
+
+test('in a picked city, distances are still from the diner', async () => {
+  standAt(38.7, -9.1);
+  const { asked } = await openForYou('granted');
+  act(() => setBrowsing({ city: PORTO }));
+  await screen.findByText('Red Lantern');
+  expect(asked().at(-1)).toMatchObject({ cityId: PORTO.id, lat: 38.7, lon: -9.1 });
+  expect(screen.queryByText(/from its centre/)).toBeNull();
+});
+
+test('a home city chosen in Settings replaces a city picked earlier', async () => {
+  const { asked } = await openForYou('denied', null, [], <HomeCityRow />);
+  act(() => setBrowsing({ city: PORTO }));
+  await screen.findByText('Red Lantern');
+  fireEvent.press(screen.getByText('Home city'));
+  fireEvent.press(await screen.findByText('Lisbon'));
+  await screen.findByText(/ranked within Lisbon/);
+  expect(asked().at(-1)).toMatchObject({ cityId: LISBON.id });
+});
+
+test('"Open now" offers the places with unknown hours at its end', async () => {
+  const { server, asked } = await openForYou('denied', LISBON);
+  const unlisted = { ...venueCard(), id: 'unlisted', name: 'Adega Funda' };
+  server.on(api.forYou, ({ query }) => pageOf(query.hoursUnknown ? unlisted : venueCard()));
+  fireEvent.press(await screen.findByText('Open now'));
+  const offer = await screen.findByText('Show places with unknown hours');
+  expect(asked().at(-1)).toMatchObject({ openAt: 'now' });
+  expect(screen.queryByText('Adega Funda')).toBeNull();
+  fireEvent.press(offer);
+  await screen.findByText('Adega Funda');
+  expect(screen.getByText('Red Lantern')).toBeTruthy();
+});
+
+test('the sheet sends each filter and the order', async () => {
+  const { asked } = await openForYou('denied', LISBON);
+  fireEvent.press(await screen.findByText('Filters'));
+  const choices = [
+    'Nearest',
+    'At a time',
+    'Tomorrow',
+    /Within 500/,
+    'Cheap',
+    'Halal',
+    'Cafés',
+    'Greek',
+  ];
+  for (const choice of choices) fireEvent.press(await screen.findByText(choice));
+  await screen.findByText('Filters · 6');
+  const query = asked().at(-1);
+  expect(query).toMatchObject({
+    sort: 'distance',
+    withinMeters: 500,
+    priceBand: 1,
+    dietary: 'halal',
+    kind: 'cafe',
+    cuisine: 'greek',
+  });
+  expect(isTomorrow(new Date(query.openAt))).toBe(true);
 });

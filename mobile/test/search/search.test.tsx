@@ -5,24 +5,29 @@ import { account, fakeServer, refusal, signInAs, TestApi } from '@/test/api';
 import { pageOf, venueCard } from '@/test/match/fixtures';
 import { renderScreen } from '@/test/support/screen';
 
+jest.mock('expo-location', () => ({
+  PermissionStatus: { GRANTED: 'granted', DENIED: 'denied' },
+  getForegroundPermissionsAsync: () => Promise.resolve({ status: 'denied' }),
+}));
+
 const LANTERN = { ...venueCard(), type: 'venue' };
 const PORTO = { id: '2735943', name: 'Porto', countryName: 'Portugal', venueCount: 7 };
 
 const type = (text) => fireEvent.changeText(screen.getByLabelText('Search by name'), text);
 const press = async (text) => fireEvent.press(await screen.findByText(text));
 
-async function openSearch(answer, params?) {
+async function openSearch(answer, params?, me?) {
   const server = fakeServer();
   server.on(api.search, answer);
-  server.on(api.listCities, pageOf(PORTO));
-  await signInAs();
+  server.on(api.nearbyCuisines, { cuisines: [{ cuisine: 'greek', venueCount: 12 }] });
+  await signInAs(me);
   const view = renderScreen(<SearchScreen />, { name: 'Search', params, wrapper: TestApi });
   return { ...view, server, asked: () => server.requests(api.search).map(({ query }) => query) };
 }
 
 test('it asks once typing pauses, and a result opens its place', async () => {
   const { asked, visited } = await openSearch(pageOf(LANTERN));
-  expect(screen.getByText('Where to?')).toBeTruthy();
+  await screen.findByText('12 places');
   for (const text of ['r', 're', ' red ']) type(text);
   await press('Red Lantern');
   expect(asked()).toEqual([{ q: 'red', type: 'venue' }]);
@@ -30,19 +35,18 @@ test('it asks once typing pauses, and a result opens its place', async () => {
 });
 
 test('filters go to the server, and adding a place is offered once they are cleared', async () => {
-  const { asked, visited } = await openSearch(pageOf());
+  const { asked, visited } = await openSearch(pageOf(), undefined, { homeCity: PORTO });
   type('zuzu');
-  await press('Any city');
-  await press('Porto');
-  await press('Cuisine');
-  await press('Greek');
-  await press('85% and up');
+  await screen.findByText('Nothing found');
+  expect(asked().at(-1)).toMatchObject({ cityId: PORTO.id, everywhere: true });
+  for (const choice of ['Filters', 'In Porto', 'Greek', '85% and up', 'Done']) await press(choice);
   const filters = { cityId: PORTO.id, cuisine: 'greek', minMatch: 85 };
   await waitFor(() => expect(asked().at(-1)).toMatchObject(filters));
-  await screen.findByText('Clear filters');
+  expect(asked().at(-1).everywhere).toBeUndefined();
+  await screen.findByText('Nothing passes these filters.');
   expect(screen.queryByText('Add a place')).toBeNull();
 
-  await press('Clear filters');
+  fireEvent.press(screen.getAllByText('Clear filters')[0]);
   await press('Add a place');
   expect(visited()).toEqual({ name: 'AddVenue', params: { name: 'zuzu' } });
 });
@@ -77,8 +81,27 @@ test('a link opens People, which has no filters', async () => {
   const { server, visited } = await openSearch(pageOf(), { type: 'people' });
   const bruno = account({ handle: 'bruno', displayName: 'Bruno Reis' });
   server.on(api.searchPeople, pageOf({ ...bruno, following: false, similarity: 80 }));
-  expect(screen.queryByText('Any city')).toBeNull();
+  expect(screen.queryByText('Filters')).toBeNull();
   type('bru');
   await press('Bruno Reis');
   expect(visited()).toMatchObject({ name: 'Diner', params: { handle: 'bruno' } });
+});
+
+test.each([
+  ['Greek', { cuisine: 'greek' }],
+  ['Hot', { mood: 'hot' }],
+  ['Open now', { openAt: 'now' }],
+])('"%s" lists places without any text', async (choice, filter) => {
+  const { asked } = await openSearch(pageOf(LANTERN));
+  await press(choice);
+  await screen.findByText('Red Lantern');
+  expect(asked()[0]).toEqual({ type: 'venue', ...filter });
+});
+
+test('a far result names its city, and a distance says what it is from', async () => {
+  const far = { ...LANTERN, far: true, city: 'Helsinki', distanceMeters: 3_100_000 };
+  await openSearch(pageOf(far), undefined, { homeCity: PORTO });
+  type('red');
+  await screen.findByText(/Helsinki · 3,100/);
+  expect(screen.getByText('Distances are from the centre of Porto.')).toBeTruthy();
 });

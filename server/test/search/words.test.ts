@@ -111,6 +111,11 @@ describe.each([
   });
 });
 
+test('"now" is the time of the request', async () => {
+  await place('Night Owl', { hours: '24/7' }, LISBON);
+  expect(await names({ cityId: LISBON.id, openAt: 'now' })).toEqual(['Night Owl']);
+});
+
 test('a mood keeps the dishes that taste so and their places, but none that conflicts', async () => {
   const inMood = async (mood, viewer) => (await names({ mood, ...IN_PORTO }, viewer)).sort();
   expect(await inMood('hot')).toEqual(['Café Santiago', 'Francesinha']);

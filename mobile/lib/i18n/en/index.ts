@@ -1,5 +1,6 @@
 import account from './account.json';
 import common from './common.json';
+import filters from './filters.json';
 import match from './match.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
@@ -19,6 +20,7 @@ import welcome from './welcome.json';
 export const en = {
   account,
   common,
+  filters,
   match,
   moderation,
   notifications,

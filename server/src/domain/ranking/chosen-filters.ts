@@ -83,10 +83,11 @@ export function filtersOf(
 
 /** The filters of a request. `withinMeters` is measured from `origin`. */
 export async function chosenFilters(
-  { db, viewer }: Reading,
+  { db, viewer, now }: Reading,
   query: PlaceFilters,
   origin: Position | null,
 ): Promise<Filters> {
   const visited = query.newToMe ? await visitedBy(db, { id: viewer.id }) : [];
-  return filtersOf(query, origin, new Set(visited.map(({ id }) => id)));
+  const openAt = query.openAt === 'now' ? now.toISOString() : query.openAt;
+  return filtersOf({ ...query, openAt }, origin, new Set(visited.map(({ id }) => id)));
 }
