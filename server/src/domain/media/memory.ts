@@ -3,7 +3,9 @@ import type { Metadata } from 'sharp';
 const MEGABYTE = 1024 * 1024;
 
 /** The most that decoding one photo may take. */
-export const MOST_DECODING_BYTES = 260 * MEGABYTE;
+export const MOST_DECODING_BYTES = 220 * MEGABYTE;
+/** The most that a light photo and its decoding take, as any that the app has shrunk is. */
+export const LIGHT_BYTES = 20 * MEGABYTE;
 
 /** How many rows of a photo that is read row by row are in memory at once. */
 const ROWS_HELD = 1300;

@@ -3,7 +3,8 @@ import { encode } from 'blurhash';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { applyColourLabel } from './colour-label';
 import { heicAsPng } from './heic';
-import { decodingBytes, MOST_DECODING_BYTES } from './memory';
+import { decodingBytes, LIGHT_BYTES, MOST_DECODING_BYTES } from './memory';
+import { DecoderFault, shrinkApart } from './shrink-apart';
 
 /** A file that cannot become a photo. Its message is fit to show. */
 export class UnusableFile extends Error {}
@@ -31,6 +32,7 @@ interface Pixels {
 }
 
 function damaged(cause: unknown): never {
+  if (cause instanceof DecoderFault) throw cause;
   throw new UnusableFile('That photo is damaged or cut off. Choose it again, or another.', {
     cause,
   });
@@ -57,8 +59,11 @@ export async function memoryFor(bytes: Buffer): Promise<number> {
   return bytes.length + (fileKind(bytes) === 'image' ? decodingBytes(await headerOf(bytes)) : 0);
 }
 
-function decode(bytes: Buffer, failOn: 'error' | 'warning'): Promise<Pixels> {
-  return sharp(bytes, { autoOrient: true, failOn })
+async function decode(bytes: Buffer, header: Metadata, failOn: 'error' | 'warning'): Promise<Pixels> {
+  let readable = bytes;
+  if (header.compression === 'hevc') readable = await heicAsPng(bytes, header);
+  else if (decodingBytes(header) > LIGHT_BYTES) readable = await shrinkApart(bytes, header, failOn);
+  return sharp(readable, { autoOrient: true, failOn })
     .resize(FULL_PHOTO_EDGE, FULL_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
@@ -70,14 +75,12 @@ const JPEG_END = Buffer.from([0xff, 0xd9]);
 
 async function uprightPixels(bytes: Buffer): Promise<Pixels> {
   const header = await headerOf(bytes);
-  const readable =
-    header.compression === 'hevc' ? await heicAsPng(bytes, header).catch(damaged) : bytes;
   // Some phones write harmless irregularities, which sharp's default would refuse.
-  const pixels = await decode(readable, 'error')
+  const pixels = await decode(bytes, header, 'error')
     .catch((error: unknown) => {
-      if (header.format !== 'jpeg') throw error;
+      if (header.format !== 'jpeg' || error instanceof DecoderFault) throw error;
       // Some leave out the end marker. With one added, a file that lacks more draws a warning.
-      return decode(Buffer.concat([bytes, JPEG_END]), 'warning');
+      return decode(Buffer.concat([bytes, JPEG_END]), header, 'warning');
     })
     .catch(damaged);
   if (header.format === 'heif' && !header.icc) applyColourLabel(bytes, pixels.data);

@@ -15,9 +15,6 @@ import { uploadsOf } from './upload-store';
 
 type UploadRow = typeof uploads.$inferSelect;
 
-/** The most memory that a file and its decoding may take in the light lane. */
-const LIGHT_BYTES = 20 * 1024 * 1024;
-
 async function ownUpload({ db, viewer, now }: Reading, id: string): Promise<UploadRow> {
   const [row] = await db
     .select()
