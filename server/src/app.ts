@@ -56,7 +56,7 @@ export async function buildApp(services: Services): Promise<FastifyInstance> {
   answerErrors(app, services);
   if (settings.mode === 'production') logRequests(app);
   await protect(app, settings);
-  if (settings.rateLimits) await limitRates(app);
+  if (settings.rateLimits) await limitRates(app, services);
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: COMPRESS_FROM_BYTES,

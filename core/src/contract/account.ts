@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { cancelDeletion, email, newcomer, newPassword, password, signedIn } from './auth';
+import { cancelDeletion, email, me, newcomer, newPassword, password, signedIn } from './auth';
 import { route } from './route';
 import { done } from './shapes';
 
@@ -14,7 +14,10 @@ export type SocialFailure = 'declined' | 'expired' | 'failed';
 
 export const RESET_CODE_MINUTES = 15;
 
-const resetCode = z
+/** `GET` answers with a zip, so it is not among the JSON routes. */
+export const DATA_ARCHIVE_PATH = '/me/export/archive';
+
+const mailedCode = z
   .string('Enter the code.')
   .overwrite((value) => value.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase())
   .regex(/^[A-Z\d]{8}$/, 'Enter the 8 letters and digits from the email.');
@@ -58,8 +61,22 @@ export const accountRoutes = {
     path: '/auth/password-reset/confirm',
     summary: 'Set a new password with a mailed code, and end all sign-ins',
     access: 'public',
-    body: z.object({ email, code: resetCode, newPassword }),
+    body: z.object({ email, code: mailedCode, newPassword }),
     response: done,
+  }),
+  requestEmailCode: route({
+    method: 'POST',
+    path: '/auth/email',
+    summary: "Mail a code to the account's address, or with the password to a new one",
+    body: z.object({ email, password: password.optional() }),
+    response: done,
+  }),
+  confirmEmail: route({
+    method: 'POST',
+    path: '/auth/email/confirm',
+    summary: "Make the address that got this code the account's confirmed one",
+    body: z.object({ code: mailedCode }),
+    response: me,
   }),
   startSocialSignIn: route({
     method: 'POST',

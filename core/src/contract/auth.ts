@@ -38,6 +38,7 @@ export const newcomer = z.object({
 
 export const me = person.extend({
   email: z.string().nullable(),
+  emailConfirmed: z.boolean().default(false),
   bio: z.string(),
   role: z.enum(ROLES),
   points: z.number(),

@@ -1,37 +1,28 @@
 import { hash } from 'node:crypto';
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { email } from '@food/core';
+import rateLimit from '@fastify/rate-limit';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
-import { bearerToken } from './viewer';
-import { RATE_RULES, type Counted, type RateRule } from './rate-rules';
+import type { Services } from '../platform/services';
+import { clientsOf } from './rate-clients';
+import { RATE_RULES, type RateRule } from './rate-rules';
 import { Refusal } from './refusal';
 
 /** How many clients each rule remembers. */
 const REMEMBERED = 50_000;
-/** One household or phone holds this much of an IPv6 address. */
-const IPV6_PREFIX = 64;
-
-const namingEmail = z.object({ email });
-
-const IDENTIFY: Record<Counted, (request: FastifyRequest) => string> = {
-  address: (request) => normalizeIP(request.ip, IPV6_PREFIX),
-  signIn: (request) => bearerToken(request.headers.authorization) ?? IDENTIFY.address(request),
-  email: (request) => namingEmail.safeParse(request.body).data?.email ?? IDENTIFY.address(request),
-};
 
 interface Limiter extends RateRule {
   count: ReturnType<FastifyInstance['createRateLimit']>;
 }
 
-function limiterFor(app: FastifyInstance, rule: RateRule): Limiter {
+function limiterFor(app: FastifyInstance, clients: ReturnType<typeof clientsOf>, rule: RateRule): Limiter {
   const options = {
     max: rule.max,
     timeWindow: rule.minutes * 60_000,
     cache: REMEMBERED,
-    keyGenerator: (request: FastifyRequest): string =>
-      hash('sha1', rule.per.map((part) => IDENTIFY[part](request)).join(' '), 'base64'),
+    keyGenerator: async (request: FastifyRequest): Promise<string> => {
+      const parts = await Promise.all(rule.per.map(async (part) => clients[part](request)));
+      return hash('sha1', parts.join(' '), 'base64');
+    },
   };
   return { ...rule, count: app.createRateLimit(options) };
 }
@@ -44,9 +35,10 @@ function tooMany(reply: FastifyReply, seconds: number): Refusal {
 }
 
 /** Applies the rules to every route that is added from here on. Each process counts for itself. */
-export async function limitRates(app: FastifyInstance): Promise<void> {
+export async function limitRates(app: FastifyInstance, services: Services): Promise<void> {
   await app.register(rateLimit, { global: false });
-  const limiters = RATE_RULES.map((rule) => limiterFor(app, rule));
+  const clients = clientsOf(services);
+  const limiters = RATE_RULES.map((rule) => limiterFor(app, clients, rule));
   const toGiveBack = new WeakMap<FastifyRequest, Limiter[]>();
 
   // After parsing, since some rules need the email in the body.

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { api } from '@food/core';
 import { addMinutes, addSeconds } from 'date-fns';
 import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -135,6 +136,88 @@ describe('a mailed code', () => {
     expect((await fault).code).toBe('ETLS');
     expect(mail.codesFor(email)).toEqual([]);
   });
+});
+
+describe('an address', () => {
+  const request = (diner, email, password?) =>
+    diner.send(api.requestEmailCode, { body: { email, password } });
+  const confirm = (diner, code) => diner.send(api.confirmEmail, { body: { code } });
+
+  test('is confirmed by its code, which survives a lost answer and no more than five tries', async () => {
+    const diner = await community.diner();
+    expect((await diner.call(api.getMe)).emailConfirmed).toBe(false);
+    await request(diner, diner.email);
+    for (let tries = 0; tries < 5; tries++) await confirm(diner, '00000000');
+    expect((await confirm(diner, mail.codesFor(diner.email)[0])).status).toBe(422);
+    await request(diner, diner.email);
+    const code = mail.codesFor(diner.email)[1];
+    expect((await confirm(await community.diner(), code)).status).toBe(422);
+    expect((await confirm(diner, code)).body.emailConfirmed).toBe(true);
+    expect((await confirm(diner, code)).status).toBe(200);
+  });
+
+  test('is changed with the password and a code, and the old one is told and opens nothing', async () => {
+    const [diner, other] = [await community.diner(), await community.diner()];
+    const next = `new.${diner.email}`;
+    const resetCode = await mailedCode(diner.email);
+    expect((await request(diner, next)).body.error.fields).toHaveProperty('password');
+    expect((await request(diner, other.email, PASSWORD)).body.error.code).toBe('email_taken');
+    await request(diner, next, PASSWORD);
+    await request(other, next, PASSWORD);
+    expect((await signIn(next, PASSWORD)).status).toBe(401);
+
+    const [mine, theirs] = mail.codesFor(next);
+    expect((await confirm(diner, mine)).body).toMatchObject({ email: next, emailConfirmed: true });
+    expect(mail.mails.at(-1)).toMatchObject({ to: diner.email, text: expect.stringContaining('changed') });
+    expect((await confirm(other, theirs)).body.error.code).toBe('email_taken');
+    expect((await signIn(next, PASSWORD)).status).toBe(200);
+    expect((await signIn(diner.email, PASSWORD)).status).toBe(401);
+    expect((await redeem(next, resetCode)).status).toBe(422);
+  });
+
+  test('stays when the password changes before the code is used', async () => {
+    const diner = await community.diner();
+    await request(diner, `new.${diner.email}`, PASSWORD);
+    await change(diner, PASSWORD);
+    expect((await confirm(diner, mail.codesFor(`new.${diner.email}`)[0])).status).toBe(422);
+  });
+
+  test.each([
+    ['mira@xn--bcher-kva.example', 'mira@bücher.example'],
+    ['noor@Bücher.example', 'noor@xn--bcher-kva.example'],
+  ])('%s is also %s', async (email, other) => {
+    const { id } = await community.diner({ email });
+    expect((await signIn(other, PASSWORD)).body.user.id).toBe(id);
+    await expect(community.diner({ email: other })).rejects.toThrow('has an account');
+  });
+
+  test('that was stored in its ASCII spelling is found by the other', async () => {
+    const { id } = await community.diner();
+    await community.db.execute(`update users set email = 'old@xn--bcher-kva.example' where id = '${id}'`);
+    expect((await signIn('old@bücher.example', PASSWORD)).body.user.id).toBe(id);
+    await expect(community.diner({ email: 'old@bücher.example' })).rejects.toThrow('has an account');
+  });
+
+  const { stdout: pem } = spawnSync('openssl', [
+    ...'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:prime256v1 -nodes -keyout -'.split(' '),
+    ...['-subj', '/CN=test', '-addext', 'subjectAltName=IP:127.0.0.1'],
+  ]);
+  test.runIf(pem?.length).each(['smtp', 'smtps'])(
+    'gets its code by %s over TLS, and only from a server that is trusted',
+    async (scheme) => {
+      const secure = await startMailServer({ key: pem, cert: pem, secure: scheme === 'smtps' });
+      onTestFinished(secure.stop);
+      const smtpUrl = `${secure.settings.SMTP_URL.replace('smtp', scheme)}?requireTLS=true`;
+      const settings = { from: 'food@example.com', smtpUrl };
+      useMailSettings(settings);
+      community.services.logFault = () => undefined;
+      const diner = await community.diner();
+      expect((await request(diner, diner.email)).body.error.code).toBe('mail_failed');
+      settings.smtpUrl += `&tls.ca=${encodeURIComponent(pem.toString())}`;
+      expect((await request(diner, diner.email)).status).toBe(200);
+      expect(secure.mails).toMatchObject([{ to: diner.email, secure: true }]);
+    },
+  );
 });
 
 describe.runIf(postgresUrl)('at the same moment', () => {

@@ -101,6 +101,31 @@ describe('rate limits', () => {
     expect((await signIn('198.51.100.2', ana)).statusCode).toBe(200);
   });
 
+  test('a new password ends the wait that wrong ones brought', async () => {
+    const { email } = await signUp('198.51.100.5', 'forgetful');
+    const signIn = (password) => from('198.51.100.5')(api.signIn, { email, password });
+    expect(await statuses(11, () => signIn('wrong guess'))).toEqual([401, 429]);
+    const [line] = await community.admin('reset-password', 'forgetful');
+    expect((await signIn(line.split(' ').at(-1))).statusCode).toBe(200);
+  });
+
+  test('asking again for a code too soon is told how long to wait', async () => {
+    const ask = () => from('198.51.100.6')(api.requestPasswordReset, { email: 'soon@example.com' });
+    await ask();
+    expect((await ask()).json().error.message).toMatch(/Try again in (1 minute|\d+ seconds)/);
+  });
+
+  test('made-up tokens count against their address, and new sign-ins against their account', async () => {
+    const client = '198.51.100.7';
+    const { email } = await signUp(client, 'returning');
+    expect(await statuses(11, (time) => from(client, `made-up-${time}`)(api.exportMyData))).toEqual([401, 429]);
+    const anew = async () => {
+      const { token } = (await from(client)(api.signIn, { email, password: PASSWORD })).json();
+      return from(client, token)(api.exportMyData);
+    };
+    expect(await statuses(11, anew)).toEqual([200, 429]);
+  });
+
   test('a client cannot pick its address by sending its own X-Forwarded-For', async () => {
     const body = { email: 'nobody@example.com', password: 'wrong guess' };
     const guess = (time) => from(`192.0.2.${time}, 198.51.100.3`)(api.signIn, body);

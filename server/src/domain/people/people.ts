@@ -1,7 +1,7 @@
 import { tierFor, type Person } from '@food/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
-import { users } from '../../platform/db/schema';
+import { releasedHandles, users } from '../../platform/db/schema';
 import { personVisible } from '../../platform/db/visibility';
 import { beforeLocking } from '../../platform/db/locks';
 import { conflict, found } from '../../http/refusal';
@@ -24,8 +24,16 @@ export function personOf(row: Pick<UserRow, keyof typeof personColumns>): Person
   return { id, handle, displayName, avatarPath, sample, tier: tierFor(row.points) };
 }
 
+/** Whoever has this handle, or released it lately. An id may stand in its place. */
 export function hasHandle(handle: unknown): SQL {
-  return sql`lower(${users.handle}) = lower(${handle})`;
+  return sql`${users.id} = (select coalesce(
+    (select holder.id from ${users} holder where lower(holder.handle) = lower(${handle})),
+    (select user_id from ${releasedHandles} where handle = lower(${handle})),
+    substring(lower(${handle}) from '^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$')::uuid))`;
+}
+
+export function emailTaken(message = 'This email has an account already. Sign in instead.'): Refusal {
+  return conflict('email_taken', message, { fields: { email: message } });
 }
 
 export function handleTaken(): Refusal {

@@ -112,20 +112,23 @@ async function addNames({ db, viewer }: Reading, rows: Row[]): Promise<void> {
   }
 }
 
-export const exportMyData = read(api.exportMyData, async (reading) => {
+export async function dataOf(reading: Reading): Promise<Row> {
   const { db, viewer, now } = reading;
   const { createdAt, acceptedTerms, tasteUpdatedAt, notificationSwitches } = users;
   const [record] = await db
     .select({ createdAt, acceptedTerms, tasteUpdatedAt, notificationSwitches })
     .from(users)
     .where(eq(users.id, viewer.id));
+  const formerHandles = await ownRows(reading, schema.releasedHandles.userId);
   const parts: Record<string, Row[]> = {};
   for (const [part, key] of Object.entries(PARTS)) parts[part] = await ownRows(reading, key);
   Object.assign(parts, await ownersRows(reading));
   await addNames(reading, Object.values(parts).flat());
   return {
     exportedAt: now,
-    account: { ...(await loadMe(reading, viewer.id)), ...record },
+    account: { ...(await loadMe(reading, viewer.id)), ...record, formerHandles },
     ...parts,
   };
-});
+}
+
+export const exportMyData = read(api.exportMyData, dataOf);

@@ -1,27 +1,18 @@
-import { randomInt } from 'node:crypto';
-import { api, RESET_CODE_MINUTES } from '@food/core';
-import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
-import { createTransport } from 'nodemailer';
+import { api } from '@food/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { NIL } from 'uuid';
 import { hashPassword, passwordMatches } from '../auth/passwords';
 import { accountByHandle, lockPerson } from '../../domain/people/people';
 import { endSessions } from '../../http/sessions';
 import type { Db } from '../../platform/db/database';
-import { passwordResets, users } from '../../platform/db/schema';
+import { accountByEmail } from '../../platform/db/emails';
+import { emailCodes, passwordResets, users } from '../../platform/db/schema';
 import { transact } from '../../platform/transact';
 import type { Command } from '../../http/feature';
-import { open, preparedWrite } from '../../http/endpoint';
+import { open, preparedWrite, type Reading } from '../../http/endpoint';
 import { conflict, invalid, type Refusal } from '../../http/refusal';
 import type { Context } from '../../platform/services';
-import type { AccountSettings } from '../../platform/account-settings';
-
-const MAX_TRIES = 5;
-/** No 0 or O, and no 1, I or L. */
-const READABLE = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-
-function readableSecret(length: number): string {
-  return Array.from({ length }, () => READABLE.charAt(randomInt(READABLE.length))).join('');
-}
+import { mailCode, mailOf, readableSecret, stillOpen, wrongCode, type Mail } from './codes';
 
 /** Sets a password and ends the account's sign-ins, but for the one named. */
 async function storePassword(
@@ -32,6 +23,7 @@ async function storePassword(
 ): Promise<void> {
   await db.update(users).set({ passwordHash }).where(eq(users.id, userId));
   await db.delete(passwordResets).where(eq(passwordResets.userId, userId));
+  await db.delete(emailCodes).where(eq(emailCodes.userId, userId));
   await endSessions(db, userId, keptTokenHash);
 }
 
@@ -39,19 +31,20 @@ function wrongPassword(): Refusal {
   return invalid({ currentPassword: 'That is not your current password.' });
 }
 
-function wrongCode(): Refusal {
-  return invalid({ code: 'That code is wrong or has expired. Check it, or ask for a new one.' });
+export async function passwordHashOf({ db, viewer }: Reading): Promise<string> {
+  const [user] = await db.select().from(users).where(eq(users.id, viewer.id));
+  if (!user?.passwordHash) {
+    throw conflict('no_password', 'This account signs in through a provider, not by password.');
+  }
+  return user.passwordHash;
 }
 
 const changePassword = preparedWrite(
   api.changePassword,
-  async ({ db, viewer }, { body }) => {
-    const [user] = await db.select().from(users).where(eq(users.id, viewer.id));
-    if (!user?.passwordHash) {
-      throw conflict('no_password', 'This account signs in through a provider, not by password.');
-    }
-    if (!(await passwordMatches(user.passwordHash, body.currentPassword))) throw wrongPassword();
-    return { checked: user.passwordHash, next: await hashPassword(body.newPassword) };
+  async (reading, { body }) => {
+    const checked = await passwordHashOf(reading);
+    if (!(await passwordMatches(checked, body.currentPassword))) throw wrongPassword();
+    return { checked, next: await hashPassword(body.newPassword) };
   },
   async ({ db, viewer }, _, { checked, next }) => {
     // A reset may have come between the check and the lock, and the old password must not undo it.
@@ -61,59 +54,33 @@ const changePassword = preparedWrite(
   },
 );
 
-async function mailCode(
-  { db, now }: Context,
-  mail: NonNullable<AccountSettings['mail']>,
-  email: string,
-): Promise<void> {
-  const [user] = await db.select().from(users).where(eq(users.email, email));
-  if (!user) return;
+/** Every request that is not refused sends one. The rate limits say how often. */
+async function mailResetCode({ db, now }: Context, mail: Mail, email: string): Promise<void> {
+  const user = await accountByEmail(db, email);
+  if (!user?.email) return;
   const code = readableSecret(8);
   const reset = { codeHash: await hashPassword(code), wrongTries: 0, createdAt: now };
-  const issued = await db
+  await db
     .insert(passwordResets)
     .values({ userId: user.id, ...reset })
-    .onConflictDoUpdate({
-      target: passwordResets.userId,
-      set: reset,
-      // One mail a minute, however often it is asked for.
-      setWhere: lte(passwordResets.createdAt, subMinutes(now, 1)),
-    })
-    .returning();
-  if (issued.length === 0) return;
-  await createTransport(mail.smtpUrl).sendMail({
-    from: mail.from,
-    to: { name: '', address: email },
-    subject: 'Your Food Discovery code',
-    text: [
-      `Your code for a new password is ${code}.`,
-      `It works for ${RESET_CODE_MINUTES} minutes. If you did not ask for it, ignore this mail.`,
-    ].join('\n\n'),
-  });
+    .onConflictDoUpdate({ target: passwordResets.userId, set: reset });
+  await mailCode(mail, user.email, 'a new password', code);
 }
 
 const requestReset = open(api.requestPasswordReset, (context, { body }) => {
-  const { mail } = context.services.settings.account;
-  if (!mail) {
-    throw conflict('no_mail', 'This server sends no mail. Ask its operator for a new password.');
-  }
+  const mail = mailOf(context.services, 'Ask its operator for a new password.');
   // The answer does not wait, so neither its timing nor a mail fault shows who has an account.
-  mailCode(context, mail, body.email).catch(context.services.logFault);
+  mailResetCode(context, mail, body.email).catch(context.services.logFault);
   return Promise.resolve({});
 });
 
 const resetPassword = open(api.resetPassword, async ({ services, db, now }, { body }) => {
+  const user = await accountByEmail(db, body.email);
   // The try is counted before it is judged, so that parallel guesses get no more of them.
   const [reset] = await db
     .update(passwordResets)
     .set({ wrongTries: sql`${passwordResets.wrongTries} + 1` })
-    .where(
-      and(
-        eq(passwordResets.userId, sql`(select id from users where email = ${body.email})`),
-        lt(passwordResets.wrongTries, MAX_TRIES),
-        gt(passwordResets.createdAt, subMinutes(now, RESET_CODE_MINUTES)),
-      ),
-    )
+    .where(and(eq(passwordResets.userId, user?.id ?? NIL), stillOpen(passwordResets, now)))
     .returning();
   if (!(await passwordMatches(reset?.codeHash, body.code)) || !reset) throw wrongCode();
   const passwordHash = await hashPassword(body.newPassword);

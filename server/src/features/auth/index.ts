@@ -1,5 +1,6 @@
 import { api, toValues } from '@food/core';
 import { eq } from 'drizzle-orm';
+import { accountByEmail } from '../../platform/db/emails';
 import { sessions, users } from '../../platform/db/schema';
 import { transact } from '../../platform/transact';
 import type { Feature } from '../../http/feature';
@@ -11,6 +12,7 @@ import { admit, createAccount } from './admission';
 import { loadMe } from './me';
 import { hashPassword, passwordMatches } from './passwords';
 import { accountByHandle, lockPerson } from '../../domain/people/people';
+import { forgetOldAnswers } from '../../http/write';
 import { dropExpiredSessions } from '../../http/sessions';
 
 function wrongCredentials(): Refusal {
@@ -28,7 +30,7 @@ const signUp = open(api.signUp, async ({ services }, { body: { password, ...fiel
 });
 
 const signIn = open(api.signIn, async ({ services, db }, { body }) => {
-  const [known] = await db.select().from(users).where(eq(users.email, body.email));
+  const known = await accountByEmail(db, body.email);
   if (!(await passwordMatches(known?.passwordHash, body.password)) || !known) {
     throw wrongCredentials();
   }
@@ -60,6 +62,11 @@ const saveTaste = write(api.saveTaste, async (writing, { body }) => {
 export const authFeature: Feature = {
   endpoints: [signUp, signIn, signOut, getMe, saveTaste],
   jobs: [
+    {
+      name: 'forget-old-answers',
+      cron: '5 * * * *',
+      run: (services) => forgetOldAnswers(contextOf(services)),
+    },
     {
       name: 'drop-expired-sessions',
       cron: '10 3 * * *',

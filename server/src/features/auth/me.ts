@@ -18,6 +18,7 @@ export async function loadMe(context: Context, id: string): Promise<Me> {
   return {
     ...personOf(user),
     email: user.email,
+    emailConfirmed: user.emailConfirmedAt !== null,
     bio: user.bio,
     role: user.role,
     points: user.points,

@@ -5,6 +5,7 @@ import { notifications, users } from '../../platform/db/schema';
 import type { Feature } from '../../http/feature';
 import { read, write, type Reading } from '../../http/endpoint';
 import { countUnread, listNotifications } from './list';
+import { pruneNotifications } from './prune';
 import { isSwitchedOn } from '../../domain/notifications/notify';
 
 async function loadSwitches({ db, viewer }: Reading): Promise<NotificationSwitches> {
@@ -52,4 +53,5 @@ export const notificationsFeature: Feature = {
     switchNotifications,
     markRead,
   ],
+  jobs: [{ name: 'prune-notifications', cron: '35 * * * *', run: pruneNotifications }],
 };
