@@ -22,3 +22,16 @@ export async function saveFile(
   file.write(content);
   await shareAsync(file.uri, { mimeType });
 }
+
+/** The same for a file on the server, which may be too large to hold in memory. */
+export async function saveDownload(
+  name: string,
+  mimeType: string,
+  url: string,
+  headers: Record<string, string>,
+): Promise<void> {
+  folder().create({ idempotent: true });
+  const file = new File(folder(), name);
+  await File.downloadFileAsync(url, file, { headers, idempotent: true });
+  await shareAsync(file.uri, { mimeType });
+}

@@ -10,6 +10,7 @@ import {
   Screen,
   useForm,
 } from '@/components/shared';
+import { asUncertain, useUnanswered } from '@/components/account/useUnanswered';
 import { NEXT, PasswordField } from '@/components/welcome/AccountFields';
 import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
@@ -21,13 +22,19 @@ export default function ChangePasswordScreen(): ReactElement {
   const nav = useNav();
   const { hasPassword } = useMe();
   const change = useWrite(api.changePassword, { errors: 'form' });
-  const form = useForm({ currentPassword: '', newPassword: '' }, change.error);
+  const form = useForm({ currentPassword: '', newPassword: '' }, asUncertain(change.error));
+  const mayBeRepeat = useUnanswered();
   const next = useRef<TextInput>(null);
   const title = t('account.password.title');
 
   const submit = async (): Promise<void> => {
     if (change.pending) return;
-    if (!(await change.run({ body: form.values })).ok) return;
+    const { newPassword } = form.values;
+    let result = await change.run({ body: form.values });
+    if (mayBeRepeat(newPassword, result)) {
+      result = await change.run({ body: { currentPassword: newPassword, newPassword } });
+    }
+    if (!result.ok) return;
     showToast(t('account.password.changed'));
     nav.goBack();
   };

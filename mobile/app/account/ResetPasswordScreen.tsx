@@ -13,18 +13,18 @@ import { useParams } from '@/lib/navigation';
 export default function ResetPasswordScreen(): ReactElement {
   const service = useRead(api.getService, {});
   const [email, setEmail] = useState(useParams('ResetPassword').email);
-  const [sent, setSent] = useState(false);
+  const [sent, setSent] = useState<'codeLead' | 'earlierLead' | null>(null);
 
   if (sent) {
     return (
       <WelcomeFrame
         title={t('account.reset.codeTitle')}
-        lead={t('account.reset.codeLead', { email, minutes: RESET_CODE_MINUTES })}
+        lead={t(`account.reset.${sent}`, { email, minutes: RESET_CODE_MINUTES })}
       >
         <RedeemCode email={email} />
         <LinkButton
           label={t('account.reset.again')}
-          onPress={() => setSent(false)}
+          onPress={() => setSent(null)}
           className="-my-2"
         />
         <BackToSignIn />
@@ -32,9 +32,9 @@ export default function ResetPasswordScreen(): ReactElement {
     );
   }
 
-  const onSent = (address: string): void => {
+  const onSent = (address: string, fresh: boolean): void => {
     setEmail(address);
-    setSent(true);
+    setSent(fresh ? 'codeLead' : 'earlierLead');
   };
   const lead = service.data && (service.data.sendsMail ? 'askLead' : 'noMailLead');
   return (

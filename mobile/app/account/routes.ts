@@ -5,6 +5,7 @@ export interface AccountParams {
   ResetPassword: { email: string };
   ChooseHandle: SocialProof & { suggestedName?: string };
   ChangePassword: undefined;
+  Email: undefined;
 }
 
 export const accountRoutes: Routes<AccountParams> = {
@@ -14,5 +15,6 @@ export const accountRoutes: Routes<AccountParams> = {
     load: () => import('./ResetPasswordScreen'),
   },
   ChooseHandle: { path: 'choose-handle', open: true, load: () => import('./ChooseHandleScreen') },
+  Email: { path: 'settings/email', load: () => import('./EmailScreen') },
   ChangePassword: { path: 'settings/password', load: () => import('./ChangePasswordScreen') },
 };

@@ -6,11 +6,15 @@ import { useDinerHandle } from '@/components/profile/useDinerHandle';
 import { Screen } from '@/components/shared';
 import { useRead } from '@/lib/api';
 import { useParams } from '@/lib/navigation';
+import { useMe } from '@/stores/session';
 
 export default function DinerScreen(): ReactElement {
   const params = useParams('Diner');
-  const handle = useDinerHandle(params.handle);
-  const read = useRead(api.getProfile, { params: { handle } });
+  const linked = useDinerHandle(params.handle);
+  const read = useRead(api.getProfile, { params: { handle: linked } });
+  const me = useMe();
+  // The link may hold a handle that the viewer has given up.
+  const handle = read.data?.id === me.id ? me.handle : linked;
   return (
     <Screen
       scroll={false}

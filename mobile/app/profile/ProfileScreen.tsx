@@ -9,8 +9,9 @@ import { useMe } from '@/stores/session';
 
 export default function ProfileScreen(): ReactElement {
   const nav = useNav();
-  const { handle } = useMe();
-  const read = useRead(api.getProfile, { params: { handle } }, { keepPrevious: true });
+  const { id, handle } = useMe();
+  // By id, since the handle may have been changed on another device.
+  const read = useRead(api.getProfile, { params: { handle: id } });
   const settings = (
     <IconButton
       icon="settings"

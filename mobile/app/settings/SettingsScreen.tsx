@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { UnsentItems } from '@/components/offline/UnsentItems';
 import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
 import { DownloadRow } from '@/components/settings/DownloadRow';
+import { EmailRow } from '@/components/settings/EmailRow';
 import { HomeCityRow } from '@/components/settings/HomeCityRow';
 import { NotificationToggles } from '@/components/settings/NotificationToggles';
 import { OperatorRows } from '@/components/settings/OperatorRows';
@@ -29,6 +30,7 @@ export default function SettingsScreen(): ReactElement {
       <NotificationToggles />
       <Card>
         <SectionTitle title={t('settings.account')} />
+        <EmailRow />
         {hasPassword && (
           <ListRow
             icon="lock"

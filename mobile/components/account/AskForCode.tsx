@@ -1,13 +1,14 @@
 import { api } from '@food/core';
 import type { ReactElement } from 'react';
-import { Button, FormProblem, useForm } from '@/components/shared';
+import { Button, FormProblem, LinkButton, useForm } from '@/components/shared';
 import { EmailField } from '@/components/welcome/AccountFields';
 import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 
 interface Props {
   email: string;
-  onSent: (email: string) => void;
+  /** `fresh` is false for one who goes on with an earlier code. */
+  onSent: (email: string, fresh: boolean) => void;
 }
 
 export function AskForCode({ email, onSent }: Props): ReactElement {
@@ -17,7 +18,7 @@ export function AskForCode({ email, onSent }: Props): ReactElement {
   const submit = async (): Promise<void> => {
     if (ask.pending) return;
     const result = await ask.run({ body: form.values });
-    if (result.ok) onSent(form.values.email.trim());
+    if (result.ok) onSent(form.values.email.trim(), true);
   };
 
   return (
@@ -29,6 +30,9 @@ export function AskForCode({ email, onSent }: Props): ReactElement {
       />
       <FormProblem form={form} />
       <Button label={t('account.reset.send')} busy={ask.pending} onPress={() => void submit()} />
+      {ask.error?.status === 429 && (
+        <LinkButton label={t('account.reset.haveCode')} onPress={() => onSent(form.values.email.trim(), false)} className="-my-2" />
+      )}
     </>
   );
 }

@@ -1,18 +1,21 @@
 import { api } from '@food/core';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { Button, Field, FormProblem, useForm } from '@/components/shared';
+import { Button, FormProblem, useForm } from '@/components/shared';
 import { NEXT, PasswordField } from '@/components/welcome/AccountFields';
 import { useSignIn } from '@/components/welcome/useSignIn';
 import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
+import { CodeField } from './CodeField';
+import { asUncertain, useUnanswered } from './useUnanswered';
 
 /** Sets a new password with the mailed code, and signs in with it. */
 export function RedeemCode({ email }: { email: string }): ReactElement {
   const reset = useWrite(api.resetPassword, { errors: 'form' });
   const signIn = useSignIn(api.signIn);
-  const form = useForm({ code: '', newPassword: '' }, reset.error ?? signIn.error);
+  const form = useForm({ code: '', newPassword: '' }, asUncertain(reset.error) ?? signIn.error);
+  const mayBeRepeat = useUnanswered();
   // The code works once, so after a sign-in that failed only the sign-in is tried again.
   const [changedTo, setChangedTo] = useState<string>();
   const password = useRef<TextInput>(null);
@@ -22,7 +25,9 @@ export function RedeemCode({ email }: { email: string }): ReactElement {
     if (pending) return;
     const { newPassword } = form.values;
     if (newPassword !== changedTo) {
-      if (!(await reset.run({ body: { email, ...form.values } })).ok) return;
+      const result = await reset.run({ body: { email, ...form.values } });
+      if (mayBeRepeat(newPassword, result)) await signIn.run({ email, password: newPassword });
+      if (!result.ok) return;
       setChangedTo(newPassword);
       showToast(t('account.password.changed'));
     }
@@ -32,11 +37,7 @@ export function RedeemCode({ email }: { email: string }): ReactElement {
 
   return (
     <>
-      <Field
-        label={t('account.reset.code')}
-        autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
+      <CodeField
         onSubmitEditing={() => password.current?.focus()}
         {...NEXT}
         {...form.field('code')}

@@ -7,11 +7,11 @@ import { useSession } from '@/stores/session';
 /** What to say beneath a handle field. Nothing is called wrong until the typing pauses. */
 export function useHandleCheck(text: string): { error?: string; hint?: string } {
   const settled = useSettled(text);
-  const ownHandle = useSession((session) => session.me?.handle);
+  const me = useSession((session) => session.me);
   const { data: handle = '', error } = handleField.safeParse(text);
   const paused = settled === text;
-  const worthAsking = handle !== '' && handle.toLowerCase() !== ownHandle?.toLowerCase();
-  const check = useRead(api.checkHandle, { query: { handle } }, { enabled: worthAsking && paused });
+  const worthAsking = handle !== '' && handle.toLowerCase() !== me?.handle.toLowerCase();
+  const check = useRead(api.checkHandle, { query: { handle, userId: me?.id } }, { enabled: worthAsking && paused });
 
   if (error && paused && text.trim().length >= TEXT_LIMITS.handle.min) {
     return { error: error.issues[0]?.message };

@@ -1,23 +1,20 @@
-import { api } from '@food/core';
+import { DATA_ARCHIVE_PATH } from '@food/core';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@/components/shared';
-import { ApiError, fetchRead } from '@/lib/api';
-import { reportCrash } from '@/lib/crash';
+import { ApiError, apiUrl, authHeaders } from '@/lib/api';
 import { t } from '@/lib/i18n';
-import { saveFile } from '@/lib/saveFile';
+import { saveDownload } from '@/lib/saveFile';
 import { colors } from '@/lib/theme';
 import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
 async function download(handle: string): Promise<void> {
   try {
-    const data = await fetchRead(api.exportMyData, {});
-    const name = `food-discovery-${handle}-${lightFormat(new Date(), 'yyyy-MM-dd')}.json`;
-    await saveFile(name, 'application/json', JSON.stringify(data, null, 2));
+    const name = `food-discovery-${handle}-${lightFormat(new Date(), 'yyyy-MM-dd')}.zip`;
+    await saveDownload(name, 'application/zip', apiUrl(DATA_ARCHIVE_PATH), authHeaders());
   } catch (error) {
-    if (!(error instanceof ApiError)) reportCrash(error);
     showToast(error instanceof ApiError ? error.message : t('account.download.failed'));
   }
 }

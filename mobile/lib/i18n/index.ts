@@ -1,4 +1,5 @@
 import './plurals';
+import { isolated } from '@food/core';
 import { createInstance } from 'i18next';
 import { en } from './en';
 
@@ -15,8 +16,8 @@ void i18n.init({
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React escapes what it renders.
-  interpolation: { escapeValue: false },
+  // React escapes what it renders. What is left is that a name must not turn its sentence around.
+  interpolation: { escape: isolated },
 });
 
 /** Keys begin with their catalogue's name, as in `t('common.retry')`. */

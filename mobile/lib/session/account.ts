@@ -9,8 +9,17 @@ import { endSession, useSession, type Session } from '@/stores/session';
 import { keyOf, queryClient, viewerOf } from '@/lib/api/cache';
 import { call } from '@/lib/api/client';
 import { eraseCache, restoreCache } from '@/lib/api/savedCache';
+import { endOnServer } from './signOuts';
 
 const ME_KEY = 'session.me';
+
+/** Whether the last sign-in ended without the diner asking for it. */
+export const useSignInLost = create(() => false);
+
+function leave(): void {
+  endSession();
+  useSignInLost.setState(false);
+}
 
 async function open(token: string, me: Me): Promise<void> {
   await Promise.all([restoreCache(me.id), openUnsent(me.id)]);
@@ -18,7 +27,7 @@ async function open(token: string, me: Me): Promise<void> {
 }
 
 export async function startSession({ token, user }: SignedIn): Promise<void> {
-  if (useSession.getState().me?.id !== user.id) endSession();
+  if (useSession.getState().me?.id !== user.id) leave();
   await Promise.all([saveToken(token), saveJson(ME_KEY, user)]);
   await open(token, user);
 }
@@ -41,6 +50,7 @@ export async function restoreSession(): Promise<void> {
 export function followSession(now: Session, before: Session): void {
   const saves: Promise<void>[] = [];
   if (before.token && !now.token) saves.push(saveToken(null), eraseSavedFiles());
+  if (now.token !== before.token) useSignInLost.setState(!now.token);
   if (now.me !== before.me) saves.push(saveJson(ME_KEY, now.me));
   if (before.me && viewerOf(now) !== viewerOf(before)) {
     queryClient.removeQueries({ predicate: (read) => keyOf(read)[0] !== viewerOf(now) });
@@ -52,9 +62,9 @@ export function followSession(now: Session, before: Session): void {
 
 /** Drafts and unsent items stay on the phone for this account's next sign-in. */
 export function signOut(): void {
-  // The request leaves with the token; offline, the token is forgotten here and expires there.
-  call(api.signOut, {}).catch(() => undefined);
-  endSession();
+  const { token } = useSession.getState();
+  if (token) endOnServer(token);
+  leave();
 }
 
 export const useSignOutQuestion = create(() => ({ asked: false, count: 0 }));
@@ -68,6 +78,6 @@ export function askToSignOut(): void {
 /** After a request for deletion, which has ended the sign-in on the server already. */
 export async function forgetAccount(): Promise<void> {
   const { me } = useSession.getState();
-  endSession();
+  leave();
   if (me) await eraseUnsent(me.id);
 }

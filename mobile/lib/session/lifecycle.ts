@@ -10,12 +10,14 @@ import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { followSession, restoreSession } from './account';
 import { announceTier } from './announceTier';
+import { sendSignOuts } from './signOuts';
 import { refreshStaleReads } from '@/lib/api/cache';
 import { keepCacheSaved } from '@/lib/api/savedCache';
 
 function noteNetwork({ isConnected }: NetworkState): void {
   // Not `isInternetReachable`: the server may be on a local network.
   useConnection.setState({ network: isConnected !== false, server: true });
+  sendSignOuts();
 }
 
 /** Starts everything that runs beside the screens. Gives the function that stops it. */
@@ -42,6 +44,7 @@ export function startDataLayer(): () => void {
     useConnection.subscribe((now, before) => {
       if (!isOnline(now) || isOnline(before)) return;
       void refreshStaleReads();
+      if (!before.server) sendSignOuts();
       sendQueue();
     }),
   ];

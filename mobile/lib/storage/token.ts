@@ -1,11 +1,12 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'session.token';
+/** The sign-in's token, or those of sign-outs that the server has not heard of yet. */
+type Key = 'session.token' | 'session.signedOut';
 
-export function readToken(): Promise<string | null> {
-  return SecureStore.getItemAsync(KEY);
+export function readToken(key: Key = 'session.token'): Promise<string | null> {
+  return SecureStore.getItemAsync(key);
 }
 
-export function saveToken(token: string | null): Promise<void> {
-  return token === null ? SecureStore.deleteItemAsync(KEY) : SecureStore.setItemAsync(KEY, token);
+export function saveToken(token: string | null, key: Key = 'session.token'): Promise<void> {
+  return token === null ? SecureStore.deleteItemAsync(key) : SecureStore.setItemAsync(key, token);
 }

@@ -4,6 +4,7 @@ import { uploads } from '../../platform/db/schema';
 import { preparedWrite, type Reading } from '../../http/endpoint';
 import { found, invalid, Refusal } from '../../http/refusal';
 import { keysOfUpload, partKey, saveMedia } from '../../domain/media/files';
+import { LIGHT_BYTES } from '../../domain/media/memory';
 import {
   memoryFor,
   renderPhoto,
