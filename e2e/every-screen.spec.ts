@@ -33,6 +33,7 @@ function addressesIn({ me, friend, venue, bare, own, dish, post }) {
     settings: '/settings',
     credits: '/credits',
     password: '/settings/password',
+    email: '/settings/email',
     blocked: '/settings/blocked',
     dashboard: '/dashboard',
     claim: `/claim?venueId=${venue.id}`,

@@ -3,11 +3,7 @@ import { refusalOf } from '@/lib/api/error';
 /** Time for a browser that asks before it downloads. */
 const LINK_LIFE_MS = 60_000;
 
-export function saveFile(
-  name: string,
-  mimeType: string,
-  content: BlobPart,
-): Promise<void> {
+export function saveFile(name: string, mimeType: string, content: BlobPart): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   link.download = name;

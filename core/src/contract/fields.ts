@@ -80,7 +80,8 @@ export const handle = z
     new RegExp(`^\\w{${TEXT_LIMITS.handle.min},${TEXT_LIMITS.handle.max}}$`),
     `Use ${TEXT_LIMITS.handle.min} to ${TEXT_LIMITS.handle.max} letters (a to z), digits or underscores.`,
   );
-export const byHandle = z.object({ handle });
+/** A handle can pass to someone else, so an id may stand in its place. */
+export const byHandle = z.object({ handle: z.union([handle, id]) });
 
 export const latitude = z.number('Give a latitude.').min(-90).max(90);
 export const longitude = z.number('Give a longitude.').min(-180).max(180);

@@ -5,6 +5,7 @@ import {
   byHandle,
   cuisine,
   handle,
+  id,
   line,
   mediaPath,
   pageQuery,
@@ -70,7 +71,10 @@ export const profilesRoutes = {
     path: '/handle-check',
     summary: 'Whether a handle is free, ignoring case',
     access: 'public',
-    query: byHandle,
+    query: z.object({
+      handle,
+      userId: id.optional().describe('Who asks. A handle that they released is free for them'),
+    }),
     response: z.object({ available: z.boolean() }),
   }),
   follow: route({

@@ -50,16 +50,26 @@ export default function EmailScreen(): ReactElement {
     >
       {sent ? (
         <Card className="gap-4">
-          <Text>{t('account.email.codeLead', { email: email.trim(), minutes: RESET_CODE_MINUTES })}</Text>
+          <Text>
+            {t('account.email.codeLead', { email: email.trim(), minutes: RESET_CODE_MINUTES })}
+          </Text>
           <CodeField enterKeyHint="go" onSubmitEditing={onSubmit} {...form.field('code')} />
-          <LinkButton label={t('account.reset.again')} onPress={() => setSent(false)} className="-my-2" />
+          <LinkButton
+            label={t('account.reset.again')}
+            onPress={() => setSent(false)}
+            className="-my-2"
+          />
         </Card>
       ) : (
         <Card className="gap-4">
           <Text>{t(isSettled ? 'account.email.isConfirmed' : 'account.email.askLead')}</Text>
           <EmailField enterKeyHint="send" onSubmitEditing={onSubmit} {...form.field('email')} />
           {isNew && (
-            <PasswordField label={t('account.password.current')} onSubmitEditing={onSubmit} {...form.field('password')} />
+            <PasswordField
+              label={t('account.password.current')}
+              onSubmitEditing={onSubmit}
+              {...form.field('password')}
+            />
           )}
         </Card>
       )}

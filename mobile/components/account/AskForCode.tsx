@@ -31,7 +31,11 @@ export function AskForCode({ email, onSent }: Props): ReactElement {
       <FormProblem form={form} />
       <Button label={t('account.reset.send')} busy={ask.pending} onPress={() => void submit()} />
       {ask.error?.status === 429 && (
-        <LinkButton label={t('account.reset.haveCode')} onPress={() => onSent(form.values.email.trim(), false)} className="-my-2" />
+        <LinkButton
+          label={t('account.reset.haveCode')}
+          onPress={() => onSent(form.values.email.trim(), false)}
+          className="-my-2"
+        />
       )}
     </>
   );

@@ -11,7 +11,11 @@ export function useHandleCheck(text: string): { error?: string; hint?: string } 
   const { data: handle = '', error } = handleField.safeParse(text);
   const paused = settled === text;
   const worthAsking = handle !== '' && handle.toLowerCase() !== me?.handle.toLowerCase();
-  const check = useRead(api.checkHandle, { query: { handle, userId: me?.id } }, { enabled: worthAsking && paused });
+  const check = useRead(
+    api.checkHandle,
+    { query: { handle, userId: me?.id } },
+    { enabled: worthAsking && paused },
+  );
 
   if (error && paused && text.trim().length >= TEXT_LIMITS.handle.min) {
     return { error: error.issues[0]?.message };

@@ -10,7 +10,15 @@ import ResetPasswordScreen from '@/app/account/ResetPasswordScreen';
 import SettingsScreen from '@/app/settings/SettingsScreen';
 import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session';
-import { account, fakeServer, NO_ANSWER, refusal, setConnected, signInAs, TestApi } from '@/test/api';
+import {
+  account,
+  fakeServer,
+  NO_ANSWER,
+  refusal,
+  setConnected,
+  signInAs,
+  TestApi,
+} from '@/test/api';
 import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 import { fill, SERVICE } from './support';
@@ -125,7 +133,8 @@ test('a changed password leads back', async () => {
 test('a password whose change lost its answer is not called wrong', async () => {
   let password = 'the old one';
   server.on(api.changePassword, ({ body }) => {
-    if (body.currentPassword !== password) return refusal(422, { fields: { currentPassword: 'Wrong.' } });
+    if (body.currentPassword !== password)
+      return refusal(422, { fields: { currentPassword: 'Wrong.' } });
     const isFirst = password !== body.newPassword;
     password = body.newPassword;
     return isFirst ? NO_ANSWER : {};

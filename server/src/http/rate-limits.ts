@@ -14,7 +14,11 @@ interface Limiter extends RateRule {
   count: ReturnType<FastifyInstance['createRateLimit']>;
 }
 
-function limiterFor(app: FastifyInstance, clients: ReturnType<typeof clientsOf>, rule: RateRule): Limiter {
+function limiterFor(
+  app: FastifyInstance,
+  clients: ReturnType<typeof clientsOf>,
+  rule: RateRule,
+): Limiter {
   const options = {
     max: rule.max,
     timeWindow: rule.minutes * 60_000,

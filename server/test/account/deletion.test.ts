@@ -1,6 +1,6 @@
 import { api } from '@food/core';
 import { addHours, addSeconds } from 'date-fns';
-import { eq } from 'drizzle-orm';
+import { and, isNotNull, eq } from 'drizzle-orm';
 import { afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { purgeDueAccounts } from '../../src/features/account/deletion';
 import { idempotencyKeys, offers, users, venues } from '../../src/platform/db/schema';
@@ -125,7 +125,8 @@ test("no answer that is kept for someone else's repeat names a leaver's photo", 
 
   await leave(leaver);
   await community.admin('purge-account', leaver.handle);
-  const kept = eq(idempotencyKeys.userId, moderator.id);
+  expect((await edit(shown)).body.error.code).toBe('already_done');
+  const kept = and(eq(idempotencyKeys.userId, moderator.id), isNotNull(idempotencyKeys.answer));
   expect(await community.db.select().from(idempotencyKeys).where(kept)).toMatchObject([
     { key: other.id },
   ]);

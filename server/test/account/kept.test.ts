@@ -11,7 +11,7 @@ import { addPost, fetchMedia } from '../support/posts';
 const community = sharedCommunity();
 afterEach(() => community.setTime(null));
 
-test('the archive holds the data and each photo, and nobody else\'s', async () => {
+test("the archive holds the data and each photo, and nobody else's", async () => {
   const [ana, rui] = [await community.diner(), await community.diner()];
   const { id } = await addVenue(ana, { name: 'Archive Café' });
   const [{ path }] = (await addPost(community, ana, id, { caption: 'Phở' })).photos;
@@ -23,7 +23,10 @@ test('the archive holds the data and each photo, and nobody else\'s', async () =
   });
   const files = unzipSync(rawPayload);
   expect(Object.keys(files)).toEqual(['data.json', `${path}.webp`]);
-  expect(JSON.parse(strFromU8(files['data.json']))).toMatchObject({ posts: [{ caption: 'Phở' }], dishesAdded: [{ name: 'Bún chả' }] });
+  expect(JSON.parse(strFromU8(files['data.json']))).toMatchObject({
+    posts: [{ caption: 'Phở' }],
+    dishesAdded: [{ name: 'Bún chả' }],
+  });
   expect((await fetchMedia(community, path)).rawPayload.equals(files[`${path}.webp`])).toBe(true);
 });
 
@@ -41,7 +44,9 @@ test('the text of an answer goes after three days, and a later repeat does nothi
   };
   expect(await after(2)).toEqual(first);
   expect((await after(3)).body.error.code).toBe('already_done');
-  expect(JSON.stringify(await community.db.select().from(schema.idempotencyKeys))).not.toContain('regret');
+  expect(JSON.stringify(await community.db.select().from(schema.idempotencyKeys))).not.toContain(
+    'regret',
+  );
   expect((await diner.call(api.getVenue, { params })).reviewCount).toBe(0);
 });
 
@@ -60,19 +65,28 @@ describe('a released handle', () => {
   const rename = (diner, handle) => diner.send(api.changeProfile, { body: { handle } });
   const holderOf = async (viewer, handle) =>
     (await viewer.send(api.getProfile, { params: { handle } })).body.id;
-  const isFree = async (query) => (await community.stranger.call(api.checkHandle, { query })).available;
+  const isFree = async (query) =>
+    (await community.stranger.call(api.checkHandle, { query })).available;
 
   test('leads to its last holder, and is theirs alone, for 90 days', async () => {
     const [first, other] = [await community.diner({ handle: 'Olde' }), await community.diner()];
     await rename(first, 'newer');
-    expect([await holderOf(other, 'olde'), await holderOf(other, first.id)]).toEqual([first.id, first.id]);
+    expect([await holderOf(other, 'olde'), await holderOf(other, first.id)]).toEqual([
+      first.id,
+      first.id,
+    ]);
     expect((await rename(other, 'OLDE')).body.error.code).toBe('handle_taken');
-    await expect(community.diner({ handle: 'olde', email: 'x@example.com' })).rejects.toThrow('handle is taken');
+    await expect(community.diner({ handle: 'olde', email: 'x@example.com' })).rejects.toThrow(
+      'handle is taken',
+    );
     expect(await isFree({ handle: 'olde' })).toBe(false);
     expect(await isFree({ handle: 'olde', userId: first.id })).toBe(true);
     expect((await rename(first, 'olde')).status).toBe(200);
 
-    for (const [days, holder] of [[89, first.id], [90, undefined]]) {
+    for (const [days, holder] of [
+      [89, first.id],
+      [90, undefined],
+    ]) {
       community.setTime(addDays(new Date(), days));
       await community.runJob('free-old-handles');
       expect(await holderOf(other, 'newer')).toBe(holder);
@@ -92,9 +106,18 @@ test('a dish name heavy with marks is saved or refused', async () => {
   const diner = await community.diner();
   const params = { id: (await addVenue(diner, { name: 'Marked Café' })).id };
   const statuses = [];
-  for (const [first, range, marks] of [[0x300, 70, 19], [0x1dc0, 60, 19], [0x1dc0, 60, 6], [0x20d0, 12, 5]]) {
-    const mark = fc.integer({ min: first, max: first + range }).map((code) => String.fromCharCode(code));
-    const letter = fc.string({ unit: mark, minLength: marks, maxLength: marks }).map((some) => `a${some}`);
+  for (const [first, range, marks] of [
+    [0x300, 70, 19],
+    [0x1dc0, 60, 19],
+    [0x1dc0, 60, 6],
+    [0x20d0, 12, 5],
+  ]) {
+    const mark = fc
+      .integer({ min: first, max: first + range })
+      .map((code) => String.fromCharCode(code));
+    const letter = fc
+      .string({ unit: mark, minLength: marks, maxLength: marks })
+      .map((some) => `a${some}`);
     const name = fc.sample(letter, { numRuns: 100, seed: 1, unbiased: true }).join('');
     statuses.push((await diner.send(api.addDish, { params, body: { name } })).status);
   }

@@ -168,7 +168,10 @@ describe('an address', () => {
 
     const [mine, theirs] = mail.codesFor(next);
     expect((await confirm(diner, mine)).body).toMatchObject({ email: next, emailConfirmed: true });
-    expect(mail.mails.at(-1)).toMatchObject({ to: diner.email, text: expect.stringContaining('changed') });
+    expect(mail.mails.at(-1)).toMatchObject({
+      to: diner.email,
+      text: expect.stringContaining('changed'),
+    });
     expect((await confirm(other, theirs)).body.error.code).toBe('email_taken');
     expect((await signIn(next, PASSWORD)).status).toBe(200);
     expect((await signIn(diner.email, PASSWORD)).status).toBe(401);
@@ -193,9 +196,13 @@ describe('an address', () => {
 
   test('that was stored in its ASCII spelling is found by the other', async () => {
     const { id } = await community.diner();
-    await community.db.execute(`update users set email = 'old@xn--bcher-kva.example' where id = '${id}'`);
+    await community.db.execute(
+      `update users set email = 'old@xn--bcher-kva.example' where id = '${id}'`,
+    );
     expect((await signIn('old@bücher.example', PASSWORD)).body.user.id).toBe(id);
-    await expect(community.diner({ email: 'old@bücher.example' })).rejects.toThrow('has an account');
+    await expect(community.diner({ email: 'old@bücher.example' })).rejects.toThrow(
+      'has an account',
+    );
   });
 
   const { stdout: pem } = spawnSync('openssl', [

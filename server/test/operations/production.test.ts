@@ -118,7 +118,9 @@ describe('rate limits', () => {
   test('made-up tokens count against their address, and new sign-ins against their account', async () => {
     const client = '198.51.100.7';
     const { email } = await signUp(client, 'returning');
-    expect(await statuses(11, (time) => from(client, `made-up-${time}`)(api.exportMyData))).toEqual([401, 429]);
+    expect(await statuses(11, (time) => from(client, `made-up-${time}`)(api.exportMyData))).toEqual(
+      [401, 429],
+    );
     const anew = async () => {
       const { token } = (await from(client)(api.signIn, { email, password: PASSWORD })).json();
       return from(client, token)(api.exportMyData);

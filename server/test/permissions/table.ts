@@ -71,6 +71,8 @@ const accounts = {
   signOut: [SIGNED_IN],
   changePassword: [SIGNED_IN, sending({ currentPassword: PASSWORD, newPassword: PASSWORD })],
   requestDeletion: [SIGNED_IN, sending({ confirm: 'DELETE' })],
+  requestEmailCode: [[401, 409, 409, 409, 409], sending({ email: 'new@example.com' })],
+  confirmEmail: [[401, 422, 422, 422, 422], sending({ code: 'AAAAAAAA' })],
   exportMyData: [SIGNED_IN],
   getMe: [SIGNED_IN],
   saveTaste: [SIGNED_IN, async (_, caller) => ({ body: (await caller.call(api.getMe)).taste })],
@@ -262,6 +264,7 @@ export const OTHER_ROWS = {
   'GET /v1/map/tiles/{z}/{x}/{y}': [everyone(204), () => ({ url: '/v1/map/tiles/14/7776/6278' })],
   'GET /v1/map/glyphs/{font}/{range}': [PUBLIC, () => ({ url: '/v1/map/glyphs/any/0-255' })],
   'GET /v1/media/{*}': [[401, 404, 404, 200, 200], ({ proof }) => ({ url: `/v1/media/${proof}` })],
+  'GET /v1/me/export/archive': [SIGNED_IN],
   'OPTIONS /v1/uploads': [everyone(204)],
   'POST /v1/uploads': [
     [401, 201, 201, 201, 201],

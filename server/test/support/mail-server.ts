@@ -26,7 +26,9 @@ export async function startMailServer(tls?: { key: Buffer; cert: Buffer; secure:
     mails,
     /** The codes that were mailed to an address, oldest first. */
     codesFor: (email) =>
-      mails.filter(({ to }) => to === email).flatMap(({ text }) => / is ([A-Z\d]{8})\./.exec(text)?.[1] ?? []),
+      mails
+        .filter(({ to }) => to === email)
+        .flatMap(({ text }) => / is ([A-Z\d]{8})\./.exec(text)?.[1] ?? []),
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

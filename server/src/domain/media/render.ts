@@ -59,7 +59,11 @@ export async function memoryFor(bytes: Buffer): Promise<number> {
   return bytes.length + (fileKind(bytes) === 'image' ? decodingBytes(await headerOf(bytes)) : 0);
 }
 
-async function decode(bytes: Buffer, header: Metadata, failOn: 'error' | 'warning'): Promise<Pixels> {
+async function decode(
+  bytes: Buffer,
+  header: Metadata,
+  failOn: 'error' | 'warning',
+): Promise<Pixels> {
   let readable = bytes;
   if (header.compression === 'hevc') readable = await heicAsPng(bytes, header);
   else if (decodingBytes(header) > LIGHT_BYTES) readable = await shrinkApart(bytes, header, failOn);

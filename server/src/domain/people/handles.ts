@@ -18,7 +18,11 @@ function stillKept(now: Date): SQL {
  * Refuses a handle that is kept for someone else. Call it after storing the handle: that waits for
  * whoever is giving it up in the same moment, whose row is then seen here.
  */
-export async function claimHandle({ db, now }: Context, userId: string, handle: string): Promise<void> {
+export async function claimHandle(
+  { db, now }: Context,
+  userId: string,
+  handle: string,
+): Promise<void> {
   const [released] = await db
     .delete(releasedHandles)
     .where(eq(releasedHandles.handle, handle.toLowerCase()))
@@ -26,13 +30,19 @@ export async function claimHandle({ db, now }: Context, userId: string, handle: 
   if (released?.kept && released.userId !== userId) throw handleTaken();
 }
 
-export async function releaseHandle({ db, now }: Context, userId: string, handle: string): Promise<void> {
+export async function releaseHandle(
+  { db, now }: Context,
+  userId: string,
+  handle: string,
+): Promise<void> {
   const theirs = and(eq(releasedHandles.userId, userId), stillKept(now));
   if ((await db.$count(releasedHandles, theirs)) >= MOST_KEPT) {
     const rule = `You can have ${MOST_KEPT} new handles in ${KEPT_DAYS} days.`;
     throw invalid({ handle: `${rule} Keep this one, or go back to an earlier one.` });
   }
-  await db.insert(releasedHandles).values({ handle: handle.toLowerCase(), userId, releasedAt: now });
+  await db
+    .insert(releasedHandles)
+    .values({ handle: handle.toLowerCase(), userId, releasedAt: now });
 }
 
 export async function freeOldHandles({ db, now }: Context): Promise<void> {

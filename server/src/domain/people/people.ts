@@ -32,7 +32,9 @@ export function hasHandle(handle: unknown): SQL {
     substring(lower(${handle}) from '^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$')::uuid))`;
 }
 
-export function emailTaken(message = 'This email has an account already. Sign in instead.'): Refusal {
+export function emailTaken(
+  message = 'This email has an account already. Sign in instead.',
+): Refusal {
   return conflict('email_taken', message, { fields: { email: message } });
 }
 

@@ -48,7 +48,12 @@ export async function sendMail(
   await createTransport(smtpUrl).sendMail({ from, to: { name: '', address }, subject, text });
 }
 
-export function mailCode(mail: Mail, address: string, purpose: string, code: string): Promise<void> {
+export function mailCode(
+  mail: Mail,
+  address: string,
+  purpose: string,
+  code: string,
+): Promise<void> {
   const text = [
     `Your code for ${purpose} is ${code}.`,
     `It works for ${RESET_CODE_MINUTES} minutes. If you did not ask for it, ignore this mail.`,

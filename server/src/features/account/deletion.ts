@@ -49,7 +49,7 @@ async function releaseVenues(transaction: Transaction, ownerId: string): Promise
   await endOffersOf(transaction, ids);
   const theirs = inArray(reviews.venueId, ids);
   // The answer to a reviewer's edit, kept for its repeat, quotes the reply as it was then.
-  await db.execute(sql`delete from ${idempotencyKeys} using ${reviews}
+  await db.execute(sql`update ${idempotencyKeys} set answer = null from ${reviews}
     where ${theirs} and ${idempotencyKeys.userId} = ${reviews.authorId}
       and strpos(${idempotencyKeys.answer}, ${reviews.id}::text) > 0`);
   await db
@@ -68,7 +68,8 @@ async function forgetAnswersAbout({ db }: Transaction, userId: string): Promise<
   const files = sql`select path from ${media} where owner_id = ${userId}`;
   const theirs = sql.join([files, ...items], sql` union all `);
   // Splitting the JSON at its quotes takes one pass, however many of them there are.
-  await db.execute(sql`delete from ${idempotencyKeys} where strpos(${answer}, ${userId}) > 0
+  await db.execute(sql`update ${idempotencyKeys} set answer = null
+    where strpos(${answer}, ${userId}) > 0
     or exists (select from string_to_table(${answer}, '"') piece where (piece in (${theirs})) is true)`);
 }
 

@@ -23,14 +23,29 @@ const getService = open(api.getService, ({ services }) => {
 });
 
 export const accountFeature: Feature = {
-  endpoints: [getService, ...passwordEndpoints, ...emailEndpoints, ...socialEndpoints, exportMyData, requestDeletion],
+  endpoints: [
+    getService,
+    ...passwordEndpoints,
+    ...emailEndpoints,
+    ...socialEndpoints,
+    exportMyData,
+    requestDeletion,
+  ],
   mount: (app, services) => {
-mountArchive(app, services);
-return mountCallback(app, services);
-},
+    mountArchive(app, services);
+    return mountCallback(app, services);
+  },
   jobs: [
-    { name: 'free-old-handles', cron: '5 * * * *', run: (services) => freeOldHandles(contextOf(services)) },
-    { name: 'drop-lapsed-email-codes', cron: '5 * * * *', run: (services) => dropLapsedEmailCodes(contextOf(services)) },
+    {
+      name: 'free-old-handles',
+      cron: '5 * * * *',
+      run: (services) => freeOldHandles(contextOf(services)),
+    },
+    {
+      name: 'drop-lapsed-email-codes',
+      cron: '5 * * * *',
+      run: (services) => dropLapsedEmailCodes(contextOf(services)),
+    },
     { name: 'revoke-for-leavers', cron: '15 * * * *', run: revokeForLeavers },
     { name: 'purge-accounts', cron: '20 * * * *', run: purgeDueAccounts },
     {

@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { eq } from 'drizzle-orm';
+import { accountByEmail, readableEmail } from '../../platform/db/emails';
 import { userFigures, users } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
 import { recountingPerson } from '../../domain/counters/recount';
@@ -11,7 +12,8 @@ import { reweighReportsOf } from '../../domain/moderation/cases';
 import { refuseSlurs } from '../../domain/moderation/screening';
 import { indexPeople } from '../../domain/name-index/entries';
 import { loadMe } from './me';
-import { handleTaken, hasHandle, type UserRow } from '../../domain/people/people';
+import { claimHandle } from '../../domain/people/handles';
+import { emailTaken, handleTaken, hasHandle, type UserRow } from '../../domain/people/people';
 import { startSession } from '../../http/sessions';
 
 type NewAccount = Pick<
@@ -20,22 +22,20 @@ type NewAccount = Pick<
 >;
 
 export async function createAccount(
-  { services, db, now }: Transaction,
+  transaction: Transaction,
   fields: NewAccount,
 ): Promise<UserRow> {
+  const { services, db, now } = transaction;
   refuseSlurs({ handle: fields.handle, displayName: fields.displayName });
   const { termsUrl, privacyUrl } = services.settings.account;
   const acceptedTerms = [termsUrl, privacyUrl].filter((address) => address !== null);
-  const [user] = await db
-    .insert(users)
-    .values({ ...fields, acceptedTerms, createdAt: now })
-    .onConflictDoNothing()
-    .returning();
-  if (!user) {
-    if (await db.$count(users, hasHandle(fields.handle))) throw handleTaken();
-    const message = 'This email has an account already. Sign in instead.';
-    throw conflict('email_taken', message, { fields: { email: message } });
-  }
+  const email = fields.email && readableEmail(fields.email);
+  const isKnown = email && (await accountByEmail(db, email));
+  const insert = db.insert(users).values({ ...fields, email, acceptedTerms, createdAt: now });
+  const [user] = isKnown ? [] : await insert.onConflictDoNothing().returning();
+  if (!user)
+    throw (await db.$count(users, hasHandle(fields.handle))) ? handleTaken() : emailTaken();
+  await claimHandle(transaction, user.id, user.handle);
   await db.insert(userFigures).values({ id: user.id });
   await indexPeople(db, [user.id]);
   return user;

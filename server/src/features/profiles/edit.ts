@@ -1,6 +1,7 @@
 import type { Me, ProfileChanges } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { loadMe } from '../auth/me';
+import { claimHandle, releaseHandle } from '../../domain/people/handles';
 import { handleTaken } from '../../domain/people/people';
 import { sqlFault } from '../../platform/db/database';
 import { users } from '../../platform/db/schema';
@@ -25,6 +26,10 @@ export async function changeProfile(writing: Writing, changes: ProfileChanges): 
     .catch((error: unknown) => {
       throw sqlFault(error).constraint === 'users_handle' ? handleTaken() : error;
     });
+  if (handle && handle.toLowerCase() !== viewer.handle.toLowerCase()) {
+    await claimHandle(writing, viewer.id, handle);
+    await releaseHandle(writing, viewer.id, viewer.handle);
+  }
   if (changes.handle ?? changes.displayName) await indexPeople(db, [viewer.id]);
   return loadMe(writing, viewer.id);
 }

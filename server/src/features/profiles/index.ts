@@ -15,9 +15,12 @@ export const profilesFeature: Feature = {
       loadProfile(await overseeing(reading, params.handle), params.handle),
     ),
     write(api.changeProfile, (writing, { body }) => changeProfile(writing, body)),
-    open(api.checkHandle, async ({ db }, { query }) => ({
-      available: (await db.$count(users, hasHandle(query.handle))) === 0,
-    })),
+    open(api.checkHandle, async ({ db }, { query }) => {
+      const { id, handle } = users;
+      const [holder] = await db.select({ id, handle }).from(users).where(hasHandle(query.handle));
+      const isReleased = holder?.handle.toLowerCase() !== query.handle.toLowerCase();
+      return { available: !holder || (isReleased && holder.id === query.userId) };
+    }),
     write(api.follow, async (writing, { params }) => {
       const { db, viewer } = writing;
       const { id } = await visibleDiner(db, viewer.id, params.handle);
