@@ -1,10 +1,11 @@
 import { api } from '@food/core';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { blocks, notifications, posts } from '../src/platform/db/schema';
+import { notifications, posts } from '../src/platform/db/schema';
 import { transact } from '../src/platform/transact';
 import { notify } from '../src/domain/notifications/notify';
 import { allPages, sharedCommunity } from './support/community';
+import { block } from './support/moderation';
 import { addVenue } from './support/places';
 import { addPost } from './support/posts';
 
@@ -85,9 +86,7 @@ describe('the list', () => {
 
   test('leaves out someone who was blocked since, as the count does', async () => {
     const { ana, bruno } = await commentedPost();
-    await community.db
-      .insert(blocks)
-      .values({ blockerId: ana.id, blockedId: bruno.id, createdAt: new Date() });
+    await block(ana, bruno);
     expect([await inbox(ana), await unread(ana)]).toEqual([[], 0]);
   });
 

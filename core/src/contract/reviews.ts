@@ -30,6 +30,7 @@ export const review = z.object({
   text: z.string(),
   tasteTags: tasteValues.nullable(),
   ownerReply: z.string().nullable(),
+  replyHidden: z.boolean().describe('After reports; only the owner still sees it'),
   edited: z.boolean(),
   hidden: z.boolean().describe('After reports; only its author still sees it'),
   removed: z.boolean().describe('Hidden for good by a moderator; it can only be deleted'),

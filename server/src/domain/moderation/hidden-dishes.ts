@@ -3,7 +3,7 @@ import { lockRows } from '../../platform/db/locks';
 import { dishes, reportCases, venues } from '../../platform/db/schema';
 import { personVisible } from '../../platform/db/visibility';
 import type { Transaction } from '../../platform/transact';
-import { removeDish } from './remove-dish';
+import { removeDishes } from './remove-dishes';
 
 /** For a select from `dishes`: reports or the filter hide it until a moderator decides. */
 export const dishAwaitsModerator = sql<boolean>`exists (select from report_cases waiting
@@ -26,7 +26,7 @@ const dueStatus = sql<'hidden' | 'visible'>`case
 
 /** Hides those of these dishes that should be hidden, and shows the others. */
 export async function settleDishes(transaction: Transaction, which: SQL): Promise<void> {
-  const { db, changedVenues } = transaction;
+  const { db } = transaction;
   const stale = and(which, sql`${dishes.status} <> ${dueStatus}`);
   const rows = await db
     .select({ id: dishes.id, venueId: dishes.venueId })
@@ -40,7 +40,6 @@ export async function settleDishes(transaction: Transaction, which: SQL): Promis
     .update(dishes)
     .set({ status: dueStatus })
     .where(sql`${dishes.id} = any(${sql.param(ids)}::uuid[])`);
-  for (const id of venueIds) changedVenues.add(id);
 }
 
 /** After a suspension or its end: the person's dishes, and those that only they kept in use. */
@@ -60,7 +59,8 @@ export async function releaseDishesOf(transaction: Transaction, userId: string):
     .select({ id: dishes.id })
     .from(dishes)
     .where(and(theirs, eq(dishes.status, 'hidden'), sql`not ${inUse}`));
-  for (const { id } of hidden) await removeDish(transaction, id);
+  const ids = hidden.map(({ id }) => id);
+  if (ids.length > 0) await removeDishes(transaction, ids);
   const kept = db.select({ id: dishes.id }).from(dishes).where(theirs);
   await db.update(reportCases).set({ authorId: null }).where(inArray(reportCases.targetId, kept));
 }

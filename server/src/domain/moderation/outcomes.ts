@@ -5,7 +5,7 @@ import { comments, dishes, posts, reviews, users, venues } from '../../platform/
 import type { Transaction } from '../../platform/transact';
 import { recounting, verdictScope } from '../counters/recount';
 import { settleDishes } from './hidden-dishes';
-import { removeDish } from './remove-dish';
+import { removeDishes } from './remove-dishes';
 import { detachMedia } from '../media/attach';
 import { indexPeople } from '../name-index/entries';
 import { notify, type Subject } from '../notifications/notify';
@@ -53,17 +53,15 @@ const OUTCOMES: Record<ReportTarget, Outcomes> = {
   },
   dish: {
     setStatus: (transaction, id) => settleDishes(transaction, eq(dishes.id, id)),
-    remove: removeDish,
+    remove: (transaction, id) => removeDishes(transaction, [id]),
     about: ({ venueId, name }) => ({ subject: 'dish', venueId, quote: name }),
   },
   venue: {
-    setStatus: ({ db, changedVenues }, id, status) => {
-      changedVenues.add(id);
-      return db
+    setStatus: ({ db }, id, status) =>
+      db
         .update(venues)
         .set({ status })
-        .where(and(eq(venues.id, id), isNull(venues.mergedInto)));
-    },
+        .where(and(eq(venues.id, id), isNull(venues.mergedInto))),
     about: ({ venueId }) => ({ venueId }),
   },
   // Never hidden, so that three diners cannot silence a person.

@@ -21,7 +21,10 @@ const WHOLE_WORDS = [
 /** Mostly the English meatballs. */
 const INNOCENT = [
   ...['faggots and', 'faggots &', 'faggots in', 'faggots with', 'faggot and', 'faggot &'],
-  ...['pork faggot', 'lamb faggot', 'venison faggot', 'beef faggot', 'welsh faggot'],
+  ...['pork', 'lamb', 'venison', 'beef', 'welsh'].flatMap((kind) => [
+    `${kind} faggot`,
+    `${kind} faggots`,
+  ]),
   ...['van dyke', 'dyke road', 'dyke street', 'dyke lane', "offa's dyke", "devil's dyke"],
   'niggard',
 ];
@@ -38,6 +41,6 @@ const words = new DataSet<{ originalWord: string }>()
 const matcher = new RegExpMatcher({ ...words.build(), ...englishRecommendedTransformers });
 
 export function hasSlur(text: string): boolean {
-  // A handle joins its words with underscores.
-  return matcher.hasMatch(text.replaceAll('_', ' '));
+  // A handle joins its words with underscores, and the library reads a closing "!" as an "i".
+  return matcher.hasMatch(text.replace(/_|[!(|](?!\p{L})|(?<!\p{L})[!(|]/gu, ' '));
 }

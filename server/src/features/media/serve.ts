@@ -24,7 +24,7 @@ const onVisibleRecord = sql`exists (select from ${mediaUses}
   left join ${dishes} on ${dishes.id} = ${mediaUses.dishId}
   where ${mediaUses.path} = ${media.path} and case
     when ${posts.id} is not null then ${itemVisible(null, posts)}
-    when ${dishes.id} is not null then ${venueVisible(dishes.venueId)}
+    when ${dishes.id} is not null then ${dishes.status} = 'visible' and ${venueVisible(dishes.venueId)}
     when ${mediaUses.venueId} is not null then ${venueVisible(mediaUses.venueId)}
     else true end)`;
 

@@ -10,6 +10,8 @@ import {
 import { endSessions } from '../../http/sessions';
 import { users } from '../../platform/db/schema';
 import { recountingPerson } from '../../domain/counters/recount';
+import { reweighReportsOf } from '../../domain/moderation/cases';
+import { settleDishesOf } from '../../domain/moderation/hidden-dishes';
 import { withdrawFills } from '../../domain/venues/fills';
 import { read, write, type Writing } from '../../http/endpoint';
 import { cutPage, timeCursor } from '../../http/paging';
@@ -30,6 +32,8 @@ async function setSuspension(
   await recountingPerson(writing, id, () =>
     writing.db.update(users).set({ suspendedAt }).where(eq(users.id, id)),
   );
+  await reweighReportsOf(writing, id);
+  await settleDishesOf(writing, id);
 }
 
 export const suspend = write(api.suspend, async (writing, { params }) => {

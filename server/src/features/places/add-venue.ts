@@ -3,6 +3,7 @@ import { only } from '../../platform/db/database';
 import { venues } from '../../platform/db/schema';
 import { preparedWrite } from '../../http/endpoint';
 import { attachMedia } from '../../domain/media/attach';
+import { screenAtCommit } from '../../domain/moderation/screening';
 import { chooseCity, keepCities } from './city-choice';
 import { pinOf } from './pin';
 import { announce, savedVenue } from './stored-venue';
@@ -33,6 +34,7 @@ export const addVenue = preparedWrite(
     const venue = only(await db.insert(venues).values(draft).returning());
     await attachMedia(writing, { venueId: venue.id }, venue.photoPaths, 'photoPaths');
     await announce(writing, venue.id);
+    screenAtCommit(writing, { targetType: 'venue', targetId: venue.id }, [body.name, body.address]);
     return savedVenue(writing, venue.id);
   },
 );

@@ -1,17 +1,17 @@
 import { api, nameKey } from '@food/core';
-import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { only } from '../../platform/db/database';
-import { dishes, posts, ratings, reviews } from '../../platform/db/schema';
+import { dishes, posts } from '../../platform/db/schema';
 import { lockRows } from '../../platform/db/locks';
 import { itemVisible } from '../../platform/db/visibility';
 import { creatorMayRemove } from '../../domain/venues/rights';
 import { dishCards } from '../../domain/cards/cards';
-import { recounting } from '../../domain/counters/recount';
 import { addDishNamed, dishNamed } from '../../domain/dishes/add-dish';
 import { write, type Writing } from '../../http/endpoint';
 import { conflict, forbidden, found, invalid } from '../../http/refusal';
-import { attachMedia, detachMedia } from '../../domain/media/attach';
-import { reversePointsOf } from '../../domain/points/ledger';
+import { attachMedia } from '../../domain/media/attach';
+import { removeDishes } from '../../domain/moderation/remove-dishes';
+import { screenAtCommit } from '../../domain/moderation/screening';
 import { announce, assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
 import { editDishFlags } from '../../domain/diet/dish-flags';
 
@@ -45,29 +45,6 @@ async function assertMayRemove(writing: Writing, venue: VenueRow, id: string): P
   assertMayEdit(writing, venue);
 }
 
-/** Removes dishes with their votes and reviews, and the points that those earned. */
-async function removeDishes(writing: Writing, venueId: string, ids: string[]): Promise<void> {
-  const { db } = writing;
-  await lockRows(db, dishes, ids);
-  const tagged = await db.select({ id: posts.id }).from(posts).where(inArray(posts.dishId, ids));
-  await lockRows(
-    db,
-    posts,
-    tagged.map((post) => post.id),
-  );
-  for (const table of [reviews, ratings]) {
-    const onThem = inArray(table.dishId, ids);
-    const verdicts = await db
-      .select({ id: table.id, authorId: table.authorId })
-      .from(table)
-      .where(onThem);
-    await reversePointsOf(writing, verdicts);
-    await recounting(writing, [[table, onThem]], () => db.delete(table).where(onThem));
-  }
-  await db.delete(dishes).where(inArray(dishes.id, ids));
-  writing.changedVenues.add(venueId);
-}
-
 export const dishEndpoints = [
   write(api.addDish, async (writing, { params, body: { name } }) => {
     const { id, added } = await addDishNamed(writing, params.id, name);
@@ -79,6 +56,12 @@ export const dishEndpoints = [
     const { name, photoPath } = body;
     const venue = await lockDish(writing, id);
     assertMayEdit(writing, venue);
+    const [shown] = await db
+      .select()
+      .from(dishes)
+      .where(and(eq(dishes.id, id), eq(dishes.status, 'visible')));
+    const renamed = name !== found(shown, 'dish').name;
+    screenAtCommit(writing, { targetType: 'dish', targetId: id }, renamed ? [name] : []);
     await editDishFlags(writing, venue, id, body);
     if (name !== undefined) {
       if (((await dishNamed(db, venue.id, name))?.id ?? id) !== id) {
@@ -100,8 +83,7 @@ export const dishEndpoints = [
   write(api.deleteDish, async (writing, { params: { id } }) => {
     const venue = await lockDish(writing, id);
     await assertMayRemove(writing, venue, id);
-    await detachMedia(writing, { dishId: id });
-    await removeDishes(writing, venue.id, [id]);
+    await removeDishes(writing, [id], writing.viewer.id);
     return {};
   }),
 
@@ -123,7 +105,6 @@ export const dishEndpoints = [
       );
     await removeDishes(
       writing,
-      venue.id,
       unused.map(({ id }) => id),
     );
     return { removed: unused.length };

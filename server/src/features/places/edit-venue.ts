@@ -5,6 +5,7 @@ import { venues } from '../../platform/db/schema';
 import { preparedWrite, type Writing } from '../../http/endpoint';
 import { forbidden } from '../../http/refusal';
 import { attachMedia } from '../../domain/media/attach';
+import { screenAtCommit } from '../../domain/moderation/screening';
 import { creatorMayCorrect } from '../../domain/venues/rights';
 import { changeVenue, cityAfter } from './change-venue';
 import { gazetteer } from './gazetteer';
@@ -56,6 +57,9 @@ export const editVenue = preparedWrite(
     await editVenueFlags(writing, venue, body);
     if (body.photoPaths) await replacePhotos(writing, venue, body.photoPaths);
     await changeVenue(writing, venue, await cityAfter(db, venue, body), body, editor);
+    const fields = (['name', 'address'] as const).filter((field) => body[field] !== venue[field]);
+    const written = fields.map((field) => body[field]);
+    screenAtCommit(writing, { targetType: 'venue', targetId: venue.id }, written);
     return savedVenue(writing, venue.id);
   },
 );

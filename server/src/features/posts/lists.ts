@@ -1,5 +1,6 @@
 import { api } from '@food/core';
 import { and, eq, sql } from 'drizzle-orm';
+import { overseeing } from '../../domain/moderation/oversight';
 import { hasHandle, visibleDiner } from '../../domain/people/people';
 import { pageLimit } from '../../platform/db/database';
 import { follows, posts, userFigures, users } from '../../platform/db/schema';
@@ -14,7 +15,8 @@ const postsOfHandle = pagedPosts(
     ${newestFirst} limit ${pageLimit}`,
 );
 
-export const userPosts = read(api.userPosts, async (reading, { params, query }) => {
+export const userPosts = read(api.userPosts, async (asked, { params, query }) => {
+  const reading = await overseeing(asked, params.handle);
   const page = await postsOfHandle(reading, query, params);
   if (page.items.length === 0) await visibleDiner(reading.db, reading.viewer.id, params.handle);
   return page;

@@ -9,6 +9,7 @@ import { addDishNamed } from '../../domain/dishes/add-dish';
 import { write, type Writing } from '../../http/endpoint';
 import { forbidden, invalid } from '../../http/refusal';
 import { attachMedia, detachMedia } from '../../domain/media/attach';
+import { screenText } from '../../domain/moderation/screening';
 import { awardPoints, reversePointsOf } from '../../domain/points/ledger';
 import { visiblePost } from './rows';
 
@@ -18,7 +19,10 @@ async function checkSubject({ db }: Writing, { venueId, dishId }: NewPost): Prom
   }
   if (
     dishId &&
-    !(await db.$count(dishes, and(eq(dishes.id, dishId), eq(dishes.venueId, venueId))))
+    !(await db.$count(
+      dishes,
+      and(eq(dishes.id, dishId), eq(dishes.venueId, venueId), eq(dishes.status, 'visible')),
+    ))
   ) {
     throw invalid({ dishId: "That dish is not on this place's menu." });
   }
@@ -37,7 +41,9 @@ export const createPost = write(api.createPost, async (writing, { body }) => {
   const photoLooks = photos.map(({ width, height, blurhash }) => ({ width, height, blurhash }));
   await db.update(posts).set({ photoLooks }).where(eq(posts.id, id));
   const earned = await awardPoints(writing, 'post', id);
-  return { ...(await visiblePost(writing, id)), earned };
+  const post = await visiblePost(writing, id);
+  const hidden = await screenText(writing, { targetType: 'post', targetId: id }, [body.caption]);
+  return { ...post, ...(hidden && { hidden }), earned };
 });
 
 export const editCaption = write(api.editCaption, async (writing, { params, body }) => {
@@ -46,7 +52,10 @@ export const editCaption = write(api.editCaption, async (writing, { params, body
   if (post.caption === body.caption) return post;
   const change = { caption: body.caption, edited: true };
   await writing.db.update(posts).set(change).where(eq(posts.id, post.id));
-  return { ...post, ...change };
+  const hidden = await screenText(writing, { targetType: 'post', targetId: post.id }, [
+    body.caption,
+  ]);
+  return { ...post, ...change, ...(hidden && { hidden }) };
 });
 
 /** An author can also delete a post that is hidden. */

@@ -1,5 +1,6 @@
 import { api, type Page, type VenueRef } from '@food/core';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { overseeing } from '../../domain/moderation/oversight';
 import { visibleDiner } from '../../domain/people/people';
 import { pageLimit, statement } from '../../platform/db/database';
 import { dishes, ratings, reviews, users, venues } from '../../platform/db/schema';
@@ -59,7 +60,8 @@ const reviewsOfAuthor = statement((db) =>
     .limit(pageLimit),
 );
 
-export const dinerReviews = read(api.dinerReviews, async (reading, { params, query }) => {
+export const dinerReviews = read(api.dinerReviews, async (asked, { params, query }) => {
+  const reading = await overseeing(asked, params.handle);
   const { db, viewer } = reading;
   const author = await visibleDiner(db, viewer.id, params.handle);
   const rows = await reviewsOfAuthor(db).execute({

@@ -34,5 +34,5 @@ export async function ownVote(
 
 /** Also while it is hidden, which its author is told. */
 export async function ownReview(db: Db, key: VerdictKey): Promise<ReviewRow | undefined> {
-  return (await reviewByKey(db).execute({ ...key }))[0];
+  return (await reviewByKey(db).execute({ ...key, viewerId: key.authorId }))[0];
 }

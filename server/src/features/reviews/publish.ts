@@ -12,6 +12,8 @@ import { ratings, reviews } from '../../platform/db/schema';
 import type { Writing } from '../../http/endpoint';
 import { addDishNamed } from '../../domain/dishes/add-dish';
 import { conflict, forbidden, found } from '../../http/refusal';
+import { inheritCase } from '../../domain/moderation/republishing';
+import { screenText } from '../../domain/moderation/screening';
 import { awardPoints, reversePoints } from '../../domain/points/ledger';
 import { ownReview } from './own';
 import { reviewOf, venueRefOf, type ReviewRow } from './shape';
@@ -57,16 +59,19 @@ export async function publishReview(
 
   if (earlier && (!unchanged || earlier.removed)) checkReplaceable(earlier, body);
   if (!unchanged) {
+    const fresh = newVerdict(writing, key, stars);
     await changingVerdict(writing, key, async () => {
+      if (!earlier) await inheritCase(writing, fresh);
       const ratedFirst = (await setVote(writing, key, stars)) === null;
       await db
         .insert(reviews)
-        .values({ ...newVerdict(writing, key, stars), ...content, ratedFirst })
+        .values({ ...fresh, ...content, ratedFirst })
         .onConflictDoUpdate({
           target: [reviews.authorId, reviews.venueId, reviews.dishId],
           set: { ...content, editedAt: now },
         });
     });
+    await screenText(writing, { targetType: 'review', targetId: earlier?.id ?? fresh.id }, [text]);
   }
 
   const row = found(await ownReview(db, key), 'review');

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { personColumns, personOf, type UserRow } from '../../domain/people/people';
 import type { Viewer } from '../../http/viewer';
 import { reviews, users } from '../../platform/db/schema';
-import { withdrawnPeople } from '../../platform/db/visibility';
+import { replyVisible } from '../../platform/db/visibility';
 import { dishRefColumns, dishRefOf, venueRefs } from '../../domain/cards/cards';
 import type { Reading } from '../../http/endpoint';
 import type { DishFacts, Target } from './target';
@@ -13,20 +13,20 @@ const ownColumns = {
   stars: reviews.stars,
   text: reviews.text,
   tasteTags: reviews.tasteTags,
-  // A reply is hidden with its writer.
-  ownerReply: sql<string | null>`case when reviews.owner_reply is not null and not exists (
-    select from venues answered where answered.id = reviews.venue_id
-      and answered.owner_id in (${withdrawnPeople})) then reviews.owner_reply end`,
+  ownerReply: sql<string | null>`case when reviews.owner_reply is not null
+    and ${replyVisible(sql.placeholder('viewerId'))} then reviews.owner_reply end`,
+  replyStatus: reviews.replyStatus,
   status: reviews.status,
   editedAt: reviews.editedAt,
   createdAt: reviews.createdAt,
 };
 
-/** For a select from reviews that joins their authors and, on the left, their dishes. */
+/** For a select from reviews that joins their authors and, on the left, their dishes. It needs `viewerId`. */
 export const reviewColumns = {
   ...ownColumns,
   removed: sql<boolean>`case when reviews.status = 'hidden' then exists (select from report_cases
-    where report_cases.review_id = reviews.id and report_cases.status = 'upheld') else false end`,
+    where report_cases.target_id = reviews.id and report_cases.target_type = 'review'
+      and report_cases.status = 'upheld') else false end`,
   author: { ...personColumns, taste: users.taste },
   dish: dishRefColumns,
 };
@@ -48,6 +48,7 @@ export function reviewOf(
     stars,
     text,
     ownerReply,
+    replyHidden: ownerReply !== null && row.replyStatus === 'hidden',
     author: personOf(author),
     similarity: viewer.taste && author.taste && closeness(toValues(viewer.taste), author.taste, 1),
     venueId: venue.id,

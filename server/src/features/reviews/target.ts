@@ -36,7 +36,7 @@ const targets = {
       })
       .from(dishes)
       .innerJoin(venues, eq(venues.id, dishes.venueId))
-      .where(and(eq(dishes.id, sql.placeholder('id')), shown)),
+      .where(and(eq(dishes.id, sql.placeholder('id')), eq(dishes.status, 'visible'), shown)),
   ),
 };
 

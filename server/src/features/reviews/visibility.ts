@@ -1,7 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { voteShown } from '../../domain/counters/definitions';
 import { reviews, type ratings } from '../../platform/db/schema';
-import { personVisible } from '../../platform/db/visibility';
+import { personVisible, reviewReader } from '../../platform/db/visibility';
 
 const viewerId = sql.placeholder('viewerId');
 
@@ -22,5 +22,5 @@ export function shownToViewer(
     and (select place.status = 'visible' from venues place where place.id = ${venueId})
     and ${table.authorId} is distinct from
       (select place.owner_id from venues place where place.id = ${venueId})
-    and ${personVisible(viewerId, table.authorId)}`;
+    and ${personVisible(withOwnHidden ? viewerId : reviewReader(viewerId, venueId), table.authorId)}`;
 }
