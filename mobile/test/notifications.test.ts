@@ -10,7 +10,16 @@ const venue = { id: 'v', name: 'Red Lantern' };
 test.each([
   [{ type: 'follow', subject: 'profile', actor }, 'Bruno', ['Diner', { handle: 'bruno' }]],
   [{ type: 'like', subject: 'post', actor, postId: 'p' }, 'Bruno', ['Post', { id: 'p' }]],
-  [{ type: 'comment', subject: 'comment', actor, postId: 'p' }, 'Bruno', ['Post', { id: 'p' }]],
+  [
+    { type: 'comment', subject: 'comment', actor, postId: 'p', commentId: 'c' },
+    'Bruno',
+    ['Post', { id: 'p', comment: 'c' }],
+  ],
+  [
+    { type: 'moderation', subject: 'post', postId: 'p', detail: 'hidden' },
+    'post',
+    ['Post', { id: 'p' }],
+  ],
   [
     { type: 'reply', subject: 'review', venue, dishId: 'd' },
     'Red Lantern',

@@ -3,6 +3,8 @@ import { addDays, addHours } from 'date-fns';
 import fc from 'fast-check';
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { allPages, sharedCommunity } from './support/community';
+import { addModerator } from './support/moderation';
+import { claimVenue, decideClaim } from './support/owners';
 import { addDish, addVenue, LISBON, metersNorth, PORTO } from './support/places';
 import { about, at, recommend } from './support/profiles';
 
@@ -31,6 +33,17 @@ async function dinerWith(count) {
 }
 
 describe('recommending', () => {
+  test("one's own place earns nothing, also after an Undo", async () => {
+    const owner = await community.diner();
+    const venue = await addVenue(owner);
+    await decideClaim(await addModerator(community), await claimVenue(community, owner, venue));
+    expect((await recommend(owner, venue)).earned).toBeNull();
+    await remove(owner, venue);
+    await restore(owner, venue);
+    expect(await listOf(owner)).toHaveLength(1);
+    expect((await owner.call(api.getMe)).points).toBe(0);
+  });
+
   test('earns 5 once, goes last, and keeps its place when the note changes', async () => {
     const ana = await dinerWith(1);
     expect((await recommend(ana, places[1], ' Good ')).earned).toEqual({

@@ -17,6 +17,7 @@ export const notification = z.object({
   venue: venueRef.nullable(),
   dishId: z.string().nullable().describe('Of a review'),
   postId: z.string().nullable(),
+  commentId: z.string().nullable(),
   text: z.string().nullable().describe('The comment, the reply, or what a moderator judged'),
   detail: z
     .string()

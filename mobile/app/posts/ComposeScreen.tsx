@@ -99,6 +99,7 @@ export default function ComposeScreen(): ReactElement {
           photos={photos}
           onChange={(changed) => void draft.setPhotos(changed)}
           error={photoError}
+          refused={draft.refusedPhoto}
           progress={
             publishing
               ? photos.map((_, index) => (sending ? (sending.photos[index]?.progress ?? 0) : 0))

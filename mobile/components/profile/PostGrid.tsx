@@ -2,9 +2,9 @@ import { api, type Post } from '@food/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState, Icon, PagedList, Photo, Skeleton, Touch } from '@/components/shared';
+import { EmptyState, Icon, PagedList, Photo, Skeleton, Tag, Touch } from '@/components/shared';
 import { usePages } from '@/lib/api';
-import { formatDate } from '@/lib/format';
+import { formatDate, joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { usePending, type PendingItem } from '@/lib/outbox';
@@ -25,10 +25,20 @@ function PostTile({ post }: { post: Post }): ReactElement {
   const date = formatDate(post.createdAt);
   return (
     <Touch
-      label={t('profile.grid.post', { venue: post.venue.name, date, count })}
+      label={joinFacts(
+        t('profile.grid.post', { venue: post.venue.name, date, count }),
+        post.hidden && t('posts.post.hiddenTag'),
+      )}
       onPress={() => nav.push('Post', { id: post.id })}
     >
       <Photo path={cover?.path} blurhash={cover?.blurhash} size="thumb" className="aspect-square">
+        {post.hidden && (
+          <Tag
+            tone="peach"
+            label={t('posts.post.hiddenTag')}
+            className="absolute bottom-1.5 left-1.5"
+          />
+        )}
         {count > 1 && (
           <View className="absolute right-1.5 top-1.5 h-6 w-6 items-center justify-center rounded-full bg-ink/60">
             <Icon name="copy" size={13} tone="white" />

@@ -26,16 +26,15 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
       ) : (
         <VerdictActions crowded target={{ venueId: id, name }} />
       )}
-      {(myRecommendation || !venue.ownedByMe) && (
-        <Button
-          stacked
-          variant={myRecommendation ? 'mint' : 'secondary'}
-          icon={myRecommendation ? 'check' : 'bookmark'}
-          label={t(myRecommendation ? 'match.venue.recommended' : 'match.venue.recommend')}
-          onPress={() => setRecommending(true)}
-          className="min-w-11 grow"
-        />
-      )}
+
+      <Button
+        stacked
+        variant={myRecommendation ? 'mint' : 'secondary'}
+        icon={myRecommendation ? 'check' : 'bookmark'}
+        label={t(myRecommendation ? 'match.venue.recommended' : 'match.venue.recommend')}
+        onPress={() => setRecommending(true)}
+        className="min-w-11 grow"
+      />
       <Button
         stacked
         variant="secondary"

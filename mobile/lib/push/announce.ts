@@ -3,11 +3,12 @@ import { refreshRoute } from '@/lib/api/cache';
 import { t } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
 import { pushChannel } from './channel';
-import { headlineOf, openerOf } from './subject';
+import { headlineOf, openerOf, refreshPosts } from './subject';
 
 export function announce(notification: Notification): void {
   const onPress = openerOf(notification);
   showToast(headlineOf(notification), onPress && { label: t('notifications.open'), onPress });
+  if (notification.postId) refreshPosts();
   // A decision can change the account's role or points.
   for (const route of [api.notifications, api.unreadNotifications, api.getMe]) {
     void refreshRoute(route);

@@ -1,4 +1,5 @@
-import type { Notification } from '@food/core';
+import { api, type Notification } from '@food/core';
+import { refreshRoute } from '@/lib/api/cache';
 import { t } from '@/lib/i18n';
 import { openScreen } from '@/lib/navigation';
 
@@ -15,12 +16,22 @@ export function headlineOf({ type, subject, actor, venue, detail }: Notification
   });
 }
 
-/** What opens its subject; nothing where that is hidden. */
+/** What is cached of a post is older than the news about it. */
+export function refreshPosts(): void {
+  for (const route of [api.getPost, api.postComments]) void refreshRoute(route);
+}
+
+/** What opens its subject; nothing where its author cannot see that. */
 export function openerOf(notification: Notification): (() => void) | undefined {
-  const { type, subject, actor, venue, postId, dishId, detail } = notification;
+  const { type, subject, actor, venue, postId, commentId, dishId, detail } = notification;
   const hidden = type === 'moderation' && detail !== 'restored';
-  if (hidden && subject !== 'comment') return undefined;
-  if (postId) return () => openScreen('Post', { id: postId });
+  if (postId) {
+    return () => {
+      refreshPosts();
+      openScreen('Post', { id: postId, comment: commentId ?? undefined });
+    };
+  }
+  if (hidden) return undefined;
   if (!venue) return actor ? (): void => openScreen('Diner', { handle: actor.handle }) : undefined;
   if (subject === 'review') {
     return () => openScreen('Reviews', { venueId: venue.id, dishId: dishId ?? undefined });

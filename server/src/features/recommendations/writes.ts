@@ -12,7 +12,7 @@ import { venueVisible } from '../../platform/db/visibility';
 import { recounting } from '../../domain/counters/recount';
 import { refuseSlurs } from '../../domain/moderation/screening';
 import type { Writing } from '../../http/endpoint';
-import { conflict, found, notFound } from '../../http/refusal';
+import { conflict, found } from '../../http/refusal';
 import {
   awardPoints,
   pointsEarnedToday,
@@ -54,9 +54,11 @@ export async function recommend(
   givenNote: string | undefined,
 ): Promise<Answer<typeof api.recommend>> {
   const { db, viewer, now } = writing;
-  if (!(await db.$count(venues, and(eq(venues.id, venueId), venueVisible(venues.id))))) {
-    throw notFound('place');
-  }
+  const [place] = await db
+    .select({ ownerId: venues.ownerId })
+    .from(venues)
+    .where(and(eq(venues.id, venueId), venueVisible(venues.id)));
+  const { ownerId } = found(place, 'place');
   refuseSlurs({ note: givenNote });
   const standing = await standingEntry(writing, venueId);
   const note = givenNote ?? standing?.note ?? '';
@@ -70,7 +72,8 @@ export async function recommend(
   const id = newId();
   const position = await lastPosition(db, viewer.id);
   await insertEntry(writing, { id, authorId: viewer.id, venueId, note, position, createdAt: now });
-  return { venueId, note, earned: await awardPoints(writing, 'recommendation', id) };
+  const earned = ownerId === viewer.id ? null : await awardPoints(writing, 'recommendation', id);
+  return { venueId, note, earned };
 }
 
 export async function removeRecommendation(writing: Writing, venueId: string): Promise<void> {
