@@ -164,7 +164,10 @@ export const placesRoutes = {
     path: '/map/coverage',
     summary: 'Whether the street tiles show anything at a position',
     query: exactPosition,
-    response: z.object({ streets: z.boolean() }),
+    response: z.object({
+      streets: z.boolean(),
+      madeUp: z.boolean().describe("They are the sample's"),
+    }),
   }),
   listCities: route({
     method: 'GET',

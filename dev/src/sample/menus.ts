@@ -124,14 +124,6 @@ export const VENUE_NAMES: Record<MenuCuisine, string[]> = {
   bakery: ['Padaria da Lua Cheia', 'Early Crumb', 'Massa Madrugada', 'Butter Fold'],
 };
 
-export const STREETS = [
-  'Rua Imaginária',
-  'Travessa do Faz de Conta',
-  'Largo da Fantasia',
-  'Calçada Inventada',
-  'Beco do Exemplo',
-];
-
 export const MENU_CUISINES = Object.keys(MENUS) as MenuCuisine[];
 
 export function valuesOf(digits: string): number[] {

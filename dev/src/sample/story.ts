@@ -5,10 +5,12 @@ import { venues } from '../../../server/src/platform/db/schema';
 import type { Services } from '../../../server/src/platform/services';
 import { claim, courtDiners, lookIn, raiseReports, takeOver } from './business';
 import { seededDice } from './dice';
+import { madeUpFacts } from './facts';
 import { gatherCast } from './members';
-import { MENU_CUISINES, STREETS, VENUE_NAMES } from './menus';
+import { MENU_CUISINES, VENUE_NAMES } from './menus';
 import { openPictures } from './pictures';
 import type { Place, Stage } from './stage';
+import { doorNear, drawStreets } from './streets';
 import { isVisited, picturesAt, visit } from './visits';
 
 const LISBON = { lat: 38.716, lon: -9.142, city: 'Lisbon', country: 'PT' };
@@ -26,19 +28,26 @@ async function addPlaces({ services, cast, dice }: Stage): Promise<Place[]> {
   const places: Place[] = [];
   for (const cuisine of MENU_CUISINES) {
     for (const [order, name] of VENUE_NAMES[cuisine].entries()) {
+      const kind = CAFES.includes(cuisine) ? 'cafe' : 'restaurant';
+      const door = doorNear({
+        lat: LISBON.lat + dice.fraction() * 0.025,
+        lon: LISBON.lon + (dice.fraction() - 0.5) * 0.03,
+      });
+      const facts = madeUpFacts(kind, dice.below(7) * 9 + dice.below(90));
       const { id, cityId } = await cast.diner.call(api.createVenue, {
         body: {
           ...LISBON,
           name,
-          kind: CAFES.includes(cuisine) ? 'cafe' : 'restaurant',
-          lat: LISBON.lat + dice.fraction() * 0.025,
-          lon: LISBON.lon + (dice.fraction() - 0.5) * 0.03,
-          address: `${dice.pick(STREETS)} ${1 + dice.below(90)}`,
+          kind,
+          ...door,
           cuisines: [cuisine],
           dietary: dice.pick(DIETS),
         },
       });
-      await services.db.update(venues).set({ sample: true }).where(eq(venues.id, id));
+      await services.db
+        .update(venues)
+        .set({ ...facts, sample: true })
+        .where(eq(venues.id, id));
       places.push({ id, cityId, cuisine, order, owned: name === VENUE_NAMES.chinese[0] });
     }
   }
@@ -69,6 +78,7 @@ export async function tellStory(
   goBack(FIRST_DAY);
   const cast = await gatherCast(app, services.db, dice);
   const stage = { services, cast, dice, pictures };
+  await drawStreets(services.db);
   const places = await addPlaces(stage);
   const owned = places.find((place) => place.owned);
   // The busiest places come last, so that they are the ones that trend.

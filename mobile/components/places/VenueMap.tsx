@@ -38,7 +38,7 @@ function PinnedMap({
         <CentrePin />
       </View>
       <Touch label={t('venue.pin.openMap')} onPress={onOpen} className="absolute inset-0" />
-      <MapCredit base={view.base} />
+      <MapCredit credit={scene.credit} />
     </View>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/shared';
-import { t } from '@/lib/i18n';
 import { shadows } from '@/lib/theme';
-import type { MapBase } from './view';
 
 /** A pin in the middle of the map, whatever moves beneath it. */
 export function CentrePin(): ReactElement {
@@ -17,13 +15,13 @@ export function CentrePin(): ReactElement {
   );
 }
 
-export function MapCredit({ base }: { base: MapBase }): ReactElement {
+export function MapCredit({ credit }: { credit: string }): ReactElement {
   return (
     <View
       pointerEvents="none"
       className="absolute bottom-0 right-0 rounded-tl-tag bg-card px-2 py-0.5"
     >
-      <Text variant="caption">{t(`places.map.${base}Credit`)}</Text>
+      <Text variant="caption">{credit}</Text>
     </View>
   );
 }

@@ -31,12 +31,13 @@ function withPin({ style, center }: MapView, opacity: number): MapView['style'] 
 
 interface Props extends CanvasProps {
   Canvas: ComponentType<CanvasProps>;
+  credit: string;
   /** Set while the pin is being moved: it then stays in the middle, and the map moves beneath it. */
   onPlace?: (pin: Position) => void;
 }
 
 /** A map that fills its screen, to pan and zoom. */
-export function OpenMap({ Canvas, view, onFail, onPlace }: Props): ReactElement {
+export function OpenMap({ Canvas, view, credit, onFail, onPlace }: Props): ReactElement {
   const placing = onPlace !== undefined;
   const style = useMemo(() => withPin(view, placing ? 0.4 : 1), [view, placing]);
   const [minZoom, maxZoom] = ZOOMS[view.base];
@@ -76,7 +77,7 @@ export function OpenMap({ Canvas, view, onFail, onPlace }: Props): ReactElement 
           className="bg-card"
         />
       </View>
-      <MapCredit base={view.base} />
+      <MapCredit credit={credit} />
     </View>
   );
 }

@@ -1,7 +1,15 @@
 import { eq, inArray } from 'drizzle-orm';
 import { erase, withdraw } from '../account/deletion';
 import { lockPerson } from '../../domain/people/people';
-import { posts, ratings, recommendations, reviews, users, venues } from '../../platform/db/schema';
+import {
+  posts,
+  ratings,
+  recommendations,
+  reviews,
+  streetTiles,
+  users,
+  venues,
+} from '../../platform/db/schema';
 import { transact } from '../../platform/transact';
 import type { Feature } from '../../http/feature';
 import { recounting, type Scope } from '../../domain/counters/recount';
@@ -20,6 +28,7 @@ export async function removeSample(services: Services): Promise<void> {
         await withdraw(transaction, id);
         await erase(transaction, id);
       }
+      await db.delete(streetTiles).where(eq(streetTiles.sample, true));
       const places = await db.select({ id: venues.id }).from(venues).where(eq(venues.sample, true));
       const ids = places.map(({ id }) => id);
       const tables = [ratings, reviews, posts, recommendations];

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { read } from '../../../http/endpoint';
 import { found } from '../../../http/refusal';
 import type { Services } from '../../../platform/services';
-import { gzippedTile, hasStreetsAt } from './stored-tiles';
+import { coverageAt, gzippedTile } from './stored-tiles';
 
 const DAY_SECONDS = 86_400;
 
@@ -27,9 +27,7 @@ async function glyphs(range: string): Promise<Buffer> {
   return file ? readFile(join(folder, file)) : Buffer.alloc(0);
 }
 
-export const mapCoverage = read(api.mapCoverage, async ({ db }, { query }) => ({
-  streets: await hasStreetsAt(db, query),
-}));
+export const mapCoverage = read(api.mapCoverage, ({ db }, { query }) => coverageAt(db, query));
 
 /** Both are public data, and map libraries fetch them without the diner's token. */
 export function mountMap(app: FastifyInstance, { db }: Services): void {

@@ -62,7 +62,10 @@ const tileBytes = statement((db) =>
   db.select({ gzipped: streetTiles.gzipped }).from(streetTiles).where(isTile),
 );
 const tileSquares = statement((db) =>
-  db.select({ squares: streetTiles.squares }).from(streetTiles).where(isTile),
+  db
+    .select({ squares: streetTiles.squares, sample: streetTiles.sample })
+    .from(streetTiles)
+    .where(isTile),
 );
 
 export async function gzippedTile(db: Db, x: number, y: number): Promise<Uint8Array | null> {
@@ -72,6 +75,9 @@ export async function gzippedTile(db: Db, x: number, y: number): Promise<Uint8Ar
 
 export async function storeTile(db: Db, tile: CutTile): Promise<void> {
   const { x, y, gzipped, squares } = tile;
+  await db
+    .delete(streetTiles)
+    .where(and(eq(streetTiles.x, x), eq(streetTiles.y, y), streetTiles.sample));
   let content = { gzipped, squares };
   const old = squares.length < SQUARES_ACROSS ** 2 ? await gzippedTile(db, x, y) : null;
   if (old) {
@@ -85,9 +91,13 @@ export async function storeTile(db: Db, tile: CutTile): Promise<void> {
     .onConflictDoUpdate({ target: [streetTiles.x, streetTiles.y], set: content });
 }
 
-export async function hasStreetsAt(db: Db, position: Position): Promise<boolean> {
+export async function coverageAt(
+  db: Db,
+  position: Position,
+): Promise<{ streets: boolean; madeUp: boolean }> {
   const { x, y } = streetTileAt(position);
   const [tile] = await tileSquares(db).execute({ x: Math.floor(x), y: Math.floor(y) });
   const square = squareAt(x % 1, y % 1);
-  return tile?.squares.some((built) => built === square) ?? false;
+  const streets = tile?.squares.some((built) => built === square) ?? false;
+  return { streets, madeUp: tile?.sample ?? false };
 }

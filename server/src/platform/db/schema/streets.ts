@@ -1,4 +1,5 @@
 import {
+  boolean,
   customType,
   doublePrecision,
   index,
@@ -58,6 +59,8 @@ export const streetTiles = pgTable(
     gzipped: bytea().notNull(),
     /** The squares of the tile that hold a road or a building; an extract ends inside a tile. */
     squares: smallint().array().notNull(),
+    /** Made up for the sample community. An import replaces it whole. */
+    sample: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.x, table.y] })],
 );

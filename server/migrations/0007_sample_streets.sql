@@ -1,0 +1,1 @@
+ALTER TABLE "street_tiles" ADD COLUMN "sample" boolean DEFAULT false NOT NULL;
