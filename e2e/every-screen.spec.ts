@@ -26,6 +26,7 @@ function addressesIn({ me, friend, venue, bare, own, dish, post }) {
     diner: `/diners/${friend.handle}?tab=recommendations`,
     people: `/diners/${me.handle}/people/followers`,
     post: `/posts/${post.id}`,
+    photos: `/photos?paths=${post.photoPaths.join()}`,
     compose: `/compose?venueId=${venue.id}&dishId=${dish.id}`,
     'add-place': '/add-place',
     points: '/points',

@@ -32,7 +32,8 @@ export function RecommendSheet({ venue, visible, onClose }: Props): ReactElement
     const result = await save.run({ params, body: { note } });
     if (!result.ok) return;
     finished.current = true;
-    if (!result.answer.earned) showToast(t('profile.recommend.saved'));
+    if (!result.answer.earned)
+      showToast(t(saved ? 'profile.recommend.saved' : 'profile.recommend.added'));
     onClose();
   };
   const remove = (): void => {

@@ -2,6 +2,7 @@ import type { ArtName } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { CuisineArt, Icon, OpenedPhoto, Pager, type IconName } from '@/components/shared';
+import { Enlarge } from '@/components/shared/Enlarge';
 import { t } from '@/lib/i18n';
 
 const PHOTO_HEIGHT = 208;
@@ -25,11 +26,13 @@ export function Hero({ name, photoPaths, art, icon = 'image', children }: Props)
           items={photoPaths}
           style={{ height: PHOTO_HEIGHT }}
           page={(path, frame, index) => (
-            <OpenedPhoto
+            <Enlarge
               path={path}
+              among={photoPaths}
               label={t('match.venue.photo', { number: index + 1, total: photoPaths.length, name })}
-              style={frame}
-            />
+            >
+              <OpenedPhoto path={path} style={frame} />
+            </Enlarge>
           )}
         />
       ) : art ? (
