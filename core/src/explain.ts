@@ -6,6 +6,7 @@ import {
   DISH_WEIGHT_TENTHS,
   MAX_DISTANCE,
   MIN_TAGS,
+  roundHalfUp,
   venuePercent,
 } from './match';
 import {
@@ -87,19 +88,23 @@ export function splitDimensions(dish: Tags & { tagSquares: ArrayLike<number> }):
 }
 
 /**
- * The six costs in tenths of a point. Their sum is the whole cost rounded up, so that what they
- * leave of 100 rounds as the exact match does. The largest remainders take the spare tenths.
+ * The six costs in tenths of a point. Where what they leave of 100 would round to another match
+ * than the exact one, those that were closest to rounding the other way do so.
  */
 function costTenths(values: readonly number[], { tagSums, tagCount }: Tags): number[] {
   const unit = MAX_DISTANCE * tagCount;
-  const exact = values.map((value, at) => 1000 * Math.abs(value * tagCount - (tagSums[at] ?? 0)));
-  const spare = Math.ceil(exact.reduce((total, cost) => total + (cost % unit), 0) / unit);
-  const raised = exact
-    .map((cost, at) => ({ at, remainder: cost % unit }))
-    .sort((one, other) => other.remainder - one.remainder)
-    .slice(0, spare)
-    .map(({ at }) => at);
-  return exact.map((cost, at) => Math.floor(cost / unit) + (raised.includes(at) ? 1 : 0));
+  const costs = values.map((value, at) => {
+    const exact = 1000 * Math.abs(value * tagCount - (tagSums[at] ?? 0));
+    const tenths = roundHalfUp(exact, unit);
+    return { tenths, lost: exact - tenths * unit };
+  });
+  const left = costs.reduce((rest, { tenths }) => rest - tenths, 1000);
+  const match = 10 * closeness(values, tagSums, tagCount);
+  const excess = left - Math.min(Math.max(left, match - 5), match + 4);
+  const step = Math.sign(excess);
+  const closest = [...costs].sort((one, other) => step * (other.lost - one.lost));
+  for (const cost of closest.slice(0, Math.abs(excess))) cost.tenths += step;
+  return costs.map(({ tenths }) => tenths);
 }
 
 export function explainDish(taste: TasteProfile, dish: Tags): DishWhy | null {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { usableTimeZone } from '../timeZones';
 import { ROLES } from '../kinds';
 import { TEXT_LIMITS } from '../limits';
-import { handle, line, tasteProfile } from './fields';
+import { dietary, handle, line, tasteProfile } from './fields';
 import { route } from './route';
 import { done, person } from './shapes';
 
@@ -84,7 +84,11 @@ export const authRoutes = {
     method: 'PUT',
     path: '/me/taste',
     summary: 'Save the taste profile',
-    body: tasteProfile,
+    body: tasteProfile.extend({
+      knownDietary: dietary
+        .optional()
+        .describe('The needs that the form opened with. Any added elsewhere since then are kept'),
+    }),
     response: me,
   }),
 };

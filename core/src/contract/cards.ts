@@ -3,6 +3,7 @@ import { VENUE_KINDS } from '../kinds';
 import { DIMENSIONS } from '../taste';
 import { cuisine, dietaryFlag } from './fields';
 import { goingOut } from './venue-facts';
+import { dishDietFields, venueFlagFields } from './diet';
 
 export const match = z.object({
   percent: z
@@ -25,7 +26,7 @@ export type TasteGap = z.output<typeof tasteGap>;
 export const fit = z.object({
   capped: z.boolean(),
   gap: tasteGap.nullable(),
-  unconfirmed: z.array(dietaryFlag).describe("The viewer's dietary needs that the venue lacks"),
+  unconfirmed: z.array(dietaryFlag).describe("The viewer's dietary needs that are not confirmed"),
 });
 export type Fit = z.output<typeof fit>;
 
@@ -33,7 +34,7 @@ export type Fit = z.output<typeof fit>;
 export const venueRef = z.object({ id: z.string(), name: z.string(), match, fit });
 export type VenueRef = z.output<typeof venueRef>;
 
-export const dishRef = venueRef.extend({ tagCount: z.number() });
+export const dishRef = venueRef.extend({ tagCount: z.number(), ...dishDietFields });
 export type DishRef = z.output<typeof dishRef>;
 
 const cardFacts = {
@@ -47,6 +48,7 @@ const cardFacts = {
 export const venueCard = venueRef.extend({
   ...cardFacts,
   ...goingOut,
+  ...venueFlagFields,
   kind: z.enum(VENUE_KINDS),
   cuisines: z.array(cuisine),
   city: z.string(),
@@ -56,5 +58,5 @@ export const venueCard = venueRef.extend({
 });
 export type VenueCard = z.output<typeof venueCard>;
 
-export const dishCard = dishRef.extend({ ...cardFacts, venue: venueRef });
+export const dishCard = dishRef.extend({ ...cardFacts, venue: venueRef, sample: z.boolean() });
 export type DishCard = z.output<typeof dishCard>;

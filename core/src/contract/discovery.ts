@@ -1,11 +1,9 @@
 import * as z from 'zod';
-import { DIETARY_SOURCES } from '../kinds';
 import { DIMENSIONS, mapDimensions, TASTE_MAX } from '../taste';
 import { dishCard, tasteGap, venueCard, venueRef } from './cards';
 import {
   byId,
   cuisine,
-  dietaryFlag,
   dietaryQuery,
   pageQuery,
   positionQuery,
@@ -18,6 +16,7 @@ import { offer } from './owners';
 import { route } from './route';
 import { pageOf } from './shapes';
 import { venueFacts } from './venue-facts';
+import { dishFlagFields } from './diet';
 
 const sixNumbers = z.object(mapDimensions(() => z.number()));
 
@@ -51,9 +50,7 @@ const verdictFacts = {
   ownedByMe: z.boolean(),
 };
 
-const dietaryFacts = { dietary: z.array(dietaryFlag), dietarySource: z.enum(DIETARY_SOURCES) };
-
-export const menuDish = dishCard.omit({ venue: true, distanceMeters: true }).extend({
+export const menuDish = dishCard.omit({ venue: true, distanceMeters: true, sample: true }).extend({
   viral: z.boolean(),
   taggedByMe: z.boolean(),
 });
@@ -61,7 +58,6 @@ export type MenuDish = z.output<typeof menuDish>;
 
 export const venueDetail = venueCard.extend({
   ...verdictFacts,
-  ...dietaryFacts,
   ...venueFacts,
   address: z.string(),
   timeZone: z.string(),
@@ -80,7 +76,9 @@ export const venueDetail = venueCard.extend({
   createdBy: z.string().nullable().describe('Null once the creator is no longer visible'),
   createdAt: z.string(),
   myRecommendation: z.object({ note: z.string() }).nullable(),
-  dishes: z.array(menuDish).describe("By the viewer's match, then by how many tags they have"),
+  dishes: z
+    .array(menuDish)
+    .describe("By the viewer's match, then by their tags; conflicts come last"),
   why: venueWhy.nullable(),
 });
 export type VenueDetail = z.output<typeof venueDetail>;
@@ -88,10 +86,9 @@ export type VenueDetail = z.output<typeof venueDetail>;
 export const dishDetail = dishCard.extend({
   ...menuDish.shape,
   ...verdictFacts,
-  ...dietaryFacts,
+  ...dishFlagFields,
   venueId: z.string(),
   venue: venueRef,
-  sample: z.boolean(),
   ownPhotoPath: z.string().nullable().describe('`photoPath`, unless that is from a post'),
   tasteAvg: sixNumbers.nullable().describe('Null without any tag'),
   splitOn: z.array(z.enum(DIMENSIONS)).describe('Where the tasters disagree'),

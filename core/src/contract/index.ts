@@ -2,6 +2,7 @@ import { authRoutes } from './auth';
 import { accountRoutes } from './account';
 import { placesRoutes } from './places';
 import { discoveryRoutes } from './discovery';
+import { dietRoutes } from './diet';
 import { reviewsRoutes } from './reviews';
 import { pointsRoutes } from './points';
 import { mediaRoutes } from './media';
@@ -22,6 +23,7 @@ export * from './auth';
 export * from './account';
 export * from './places';
 export * from './discovery';
+export * from './diet';
 export * from './reviews';
 export * from './points';
 export * from './media';
@@ -41,6 +43,7 @@ export const api = {
   ...accountRoutes,
   ...placesRoutes,
   ...discoveryRoutes,
+  ...dietRoutes,
   ...reviewsRoutes,
   ...pointsRoutes,
   ...mediaRoutes,

@@ -3,6 +3,7 @@ import { accountFeature } from './account';
 import { artFeature } from './art';
 import { authFeature } from './auth';
 import { backupFeature } from './backup';
+import { dietFeature } from './diet';
 import { discoveryFeature } from './discovery';
 import { upgradeFeature } from './upgrade';
 import { verifyFeature } from './verify';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   authFeature,
   backupFeature,
   discoveryFeature,
+  dietFeature,
   verifyFeature,
   mediaFeature,
   moderationFeature,

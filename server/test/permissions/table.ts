@@ -121,6 +121,15 @@ const places = {
 };
 
 const reviews = {
+  confirmVenueDiet: [OWNER, ofVenue({ dietary: ['halal'] })],
+  reportDishDiet: [
+    NOT_THE_OWNER,
+    async ({ dish }, caller) => {
+      await caller.send(api.rateDish, of(dish, { stars: 4 }));
+      return of(dish, { diet: 'vegan' });
+    },
+  ],
+  withdrawDietReport: [SIGNED_IN, ofDish()],
   rateVenue: [NOT_THE_OWNER, ofVenue({ stars: 4 })],
   rateDish: [NOT_THE_OWNER, ofDish({ stars: 4 })],
   unrateVenue: [SIGNED_IN, async ({ bystander }) => of(await addVenue(bystander))],

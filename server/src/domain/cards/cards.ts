@@ -2,9 +2,9 @@ import {
   ratingFigures,
   type DishCard,
   type Position,
-  type Tags,
   type VenueCard,
   type VenueRef,
+  type DietaryFlag,
 } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { sqlStatement } from '../../platform/db/database';
@@ -13,9 +13,10 @@ import { venueVisible } from '../../platform/db/visibility';
 import type { Reading } from '../../http/endpoint';
 import { openFacts, type Hours } from '../hours';
 import { dishCover, venueCover } from './covers';
-import { dishRefOf, venueMatches } from './matches';
+import { dishRefOf, venueMatches, type DishFacts } from './matches';
+import { dishDietFacts, venueFlagColumns } from '../diet/facts';
 
-export { dishRefOf };
+export { dishRefOf, type DishFacts };
 
 export const dishRefColumns = {
   id: dishes.id,
@@ -23,17 +24,18 @@ export const dishRefColumns = {
   name: sql<string>`case when dishes.status = 'hidden' then 'A hidden dish' else dishes.name end`,
   tagCount: dishes.tagCount,
   tagSums: dishes.tagSums,
+  dietFacts: dishDietFacts,
 };
 
-type NamedTags = Tags & { id: string; name: string };
 type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount'> & { starCounts: number[] };
 type VenueRow = Figures &
   Hours &
   Pick<VenueCard, 'cuisinesGuessed' | 'priceBand' | 'closedDown'> &
+  Pick<VenueCard, 'dietary' | 'dietarySource' | 'dietaryOnly'> &
   Pick<VenueCard, 'id' | 'name' | 'kind' | 'cuisines' | 'city' | 'cityId' | 'sample'> & {
-    best: NamedTags | null;
+    best: DishFacts | null;
   };
-type DishRow = Figures & NamedTags & { venueId: string; venueName: string };
+type DishRow = Figures & DishFacts & { venueId: string; venueName: string; sample: boolean };
 
 const viewerId = sql.placeholder('viewerId');
 
@@ -50,10 +52,12 @@ const venueRows =
     to_json(venues.cuisines) as cuisines, to_json(venues.star_counts) as "starCounts",
     venues.review_count as "reviewCount", venues.city_id as "cityId",
     cities.name as city, cities.country, cities.time_zone as "timeZone", ${goingOutColumns},
+    ${venueFlagColumns},
     coalesce(${venueCover(viewerId)}, case when dishes.photo_path is not null
       then ${dishCover(viewerId)} end) as "photoPath",
     case when dishes.id is not null then json_build_object(
-      'id', dishes.id, 'name', dishes.name, 'tagCount', dishes.tag_count, 'tagSums', dishes.tag_sums) end as best
+      'id', dishes.id, 'name', dishes.name, 'tagCount', dishes.tag_count, 'tagSums', dishes.tag_sums,
+      'dietFacts', ${dishDietFacts}) end as best
   from unnest(${ids}, ${bestIds}) with ordinality as wanted (id, best_id, place)
   join venues on venues.id = wanted.id
   join cities on cities.id = venues.city_id
@@ -65,7 +69,8 @@ const dishRows =
   sqlStatement<DishRow>(sql`select dishes.id, dishes.name, dishes.tag_count as "tagCount",
     to_json(dishes.tag_sums) as "tagSums", to_json(dishes.star_counts) as "starCounts",
     dishes.review_count as "reviewCount", ${dishCover(viewerId)} as "photoPath",
-    venues.id as "venueId", venues.name as "venueName"
+    venues.id as "venueId", venues.name as "venueName", venues.sample,
+    ${dishDietFacts} as "dietFacts"
   from unnest(${ids}) with ordinality as wanted (id, place)
   join dishes on dishes.id = wanted.id
   join venues on venues.id = dishes.venue_id
@@ -77,12 +82,12 @@ export async function venueCards(
   reading: Reading,
   venueIds: string[],
   origin: Position | null = null,
-  { hiddenToo = false } = {},
+  { hiddenToo = false, dietary }: { hiddenToo?: boolean; dietary?: DietaryFlag[] } = {},
 ): Promise<VenueCard[]> {
   if (venueIds.length === 0) return [];
   const { db, viewer } = reading;
   const distinct = [...new Set(venueIds)];
-  const matchOf = await venueMatches(reading, distinct, origin);
+  const matchOf = await venueMatches(reading, distinct, origin, dietary);
   const matches = new Map(distinct.map((id) => [id, matchOf(id)]));
   const rows = await venueRows(db, {
     ids: distinct,
@@ -92,7 +97,7 @@ export async function venueCards(
   });
   return rows.map((row) => {
     const { match, fit, distanceMeters } = matches.get(row.id) ?? matchOf(row.id);
-    const bestDish = row.best && dishRefOf(viewer, row.best, { fit });
+    const bestDish = row.best && dishRefOf(viewer, row.best);
     return Object.assign(row, ratingFigures(row.starCounts), openFacts(row, reading.now), {
       match,
       fit,
@@ -128,11 +133,12 @@ export async function dishCards(
   return rows.map((row) => {
     const { match, fit, distanceMeters } = matchOf(row.venueId);
     return {
-      ...dishRefOf(viewer, row, { fit }),
+      ...dishRefOf(viewer, row),
       ...ratingFigures(row.starCounts),
       venue: { id: row.venueId, name: row.venueName, match, fit },
       reviewCount: row.reviewCount,
       photoPath: row.photoPath,
+      sample: row.sample,
       distanceMeters,
     };
   });

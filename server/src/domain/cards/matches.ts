@@ -10,6 +10,8 @@ import {
   type Tags,
   type TasteProfile,
   type VenueRef,
+  isConfirmed,
+  type DietaryFlag,
 } from '@food/core';
 import type { Reading } from '../../http/endpoint';
 import type { Viewer } from '../../http/viewer';
@@ -21,6 +23,7 @@ import {
   type IndexedDish,
   type IndexedVenue,
 } from '../ranking';
+import { dishDiet, type NamedFacts } from '../diet/state';
 
 /** What a venue's card says that depends on the viewer. */
 export interface VenueMatch extends Pick<VenueRef, 'match' | 'fit'> {
@@ -47,20 +50,22 @@ export function bestDishFor(taste: TasteProfile, venue: IndexedVenue): IndexedDi
     .find(({ dish, at }) => confirmDish?.(dish, venue, at) !== false)?.dish;
 }
 
-/** Resolves to the viewer's match with any of these venues. */
+/** Resolves to the viewer's match with any of these venues. The best dish heeds a filter's needs too. */
 export async function venueMatches(
   reading: Reading,
   venueIds: readonly string[],
   origin: Position | null = null,
+  filteredBy: readonly DietaryFlag[] = [],
 ): Promise<(venueId: string) => VenueMatch> {
   const { taste } = reading.viewer;
+  const ordering = taste && { ...taste, dietary: [...taste.dietary, ...filteredBy] };
   const venueOf = await indexedVenues(reading, venueIds);
   return (venueId) => {
     const venue = venueOf(venueId);
     if (!venue) return GONE;
     return {
       ...matchOfVenue(taste, venue, venue.menu.dishes()),
-      bestDishId: (taste && bestDishFor(taste, venue)?.id) ?? null,
+      bestDishId: (ordering && bestDishFor(ordering, venue)?.id) ?? null,
       distanceMeters: origin && venue.pin && distanceMeters(origin, venue.pin),
     };
   };
@@ -76,18 +81,20 @@ export function venueMatcher({ services, viewer }: Reading): (venueId: string) =
   };
 }
 
-/** A dish with the viewer's match; `venue` supplies the dietary needs that are not confirmed. */
-export function dishRefOf(
-  { taste }: Pick<Viewer, 'taste'>,
-  dish: Tags & { id: string; name: string },
-  venue: Pick<VenueRef, 'fit'>,
-): DishRef {
+export type DishFacts = Tags & NamedFacts & { id: string };
+
+/** A dish with the viewer's match, and its state for each of their needs. */
+export function dishRefOf({ taste }: Pick<Viewer, 'taste'>, dish: DishFacts): DishRef {
   const gap = taste && dish.tagCount >= MIN_TAGS ? widestGap(toValues(taste), [dish]) : null;
+  const needs = taste?.dietary ?? [];
+  const states = dishDiet(needs, dish);
+  const unconfirmed = needs.filter((need) => !isConfirmed(states.diet[need]));
   return {
     id: dish.id,
     name: dish.name,
     tagCount: dish.tagCount,
     match: { percent: taste && dishPercent(taste, dish.tagSums, dish.tagCount), estimate: false },
-    fit: { capped: false, gap, unconfirmed: venue.fit.unconfirmed },
+    fit: { capped: false, gap, unconfirmed },
+    ...states,
   };
 }

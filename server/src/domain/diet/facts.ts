@@ -12,3 +12,7 @@ export const dishDietFacts = sql<DietFacts>`json_build_object(
     where diet_reports.dish_id = dishes.id and ${voteCounted}),
   'wholeVenue', (select json_build_object('diet', whole.dietary_only, 'source', whole.dietary_source)
     from venues whole where whole.id = dishes.venue_id and whole.dietary_only is not null))`;
+
+/** For a select from `venues`: the options that it lists, and who says so. */
+export const venueFlagColumns = sql`to_json(venues.dietary) as dietary,
+  venues.dietary_source as "dietarySource", venues.dietary_only as "dietaryOnly"`;

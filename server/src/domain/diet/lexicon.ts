@@ -107,7 +107,8 @@ function endOf(entry: Entry, name: string, start: number): number | undefined {
   return ending === undefined ? undefined : end + ending.length;
 }
 
-/** The entries in a name as `spelling` writes it, in order, less those inside a longer one. */
+/** The entries in a name as `spelling` writes it, in order, less those inside a longer one.
+ * A base hides nothing: the peanut of a peanut sauce is still a nut. */
 export function hitsIn(name: string): Hit[] {
   const entries = lexicon();
   const hits: (Hit & { length: number })[] = [];
@@ -124,6 +125,7 @@ export function hitsIn(name: string): Hit[] {
     ({ start, length }) =>
       !hits.some(
         (other) =>
+          other.role !== 'bases' &&
           other.length > length &&
           other.start <= start &&
           other.start + other.length >= start + length,

@@ -11,34 +11,42 @@ export interface Reading {
 interface Part {
   name: string;
   hits: Hit[];
-  /** It holds a claim or a denial and no other word, as "(vegan)" does. */
-  aside: boolean;
+  start: number;
+  end: number;
 }
 
 const FLESH = EXCLUDED_BY.vegetarian;
 const HOLDING: readonly Role[] = ['ingredients', 'foods', 'forms'];
-const BREAKS = /[,;:()[\]&+|/、，（）【】＆]|\s[-–—]\s/u;
+const BREAKS = /[,;:()[\]|、，（）【】]|\s[-–—]\s/u;
+const JOINING_SIGNS = /[&+/＆＋／]/gu;
 
-function partsOf(written: string): Part[] {
-  return written.split(BREAKS).flatMap((piece) => {
+/** True for a claim or a denial with no other word, such as "vegan" or "no egg". */
+function namesNoFood(part: Part): boolean {
+  const remarks = part.hits.filter((hit) => !HOLDING.includes(hit.role) || isDenied(part, hit));
+  for (let place = part.start; place < part.end; place += 1) {
+    const covered = remarks.some(({ start, end }) => start <= place && place < end);
+    if (!covered && part.name[place] !== ' ') return false;
+  }
+  return true;
+}
+
+/** A part is `general` where it leads the name with a food, or stands aside: "(vegan)". */
+function partsOf(written: string): (Part & { general: boolean })[] {
+  const pieces = written.replace(JOINING_SIGNS, ' and ').split(BREAKS);
+  return pieces.flatMap((piece, order) => {
     const name = spelling(piece);
     const hits = hitsIn(name);
+    const aside = namesNoFood({ name, hits, start: 0, end: name.length });
     const joiners = hits.filter(({ role }) => role === 'joiners');
-    return [0, ...joiners.map(({ end }) => end)].flatMap((from, at) => {
-      const to = joiners[at]?.start ?? name.length;
-      if (name.slice(from, to).trim() === '') return [];
-      const own = hits.filter(({ start, end }) => start >= from && end <= to);
-      const part = { name, hits: own, aside: false };
-      const spoken = (place: number): boolean =>
-        name[place] === ' ' ||
-        own.some(
-          (hit) =>
-            hit.start <= place &&
-            place < hit.end &&
-            (!HOLDING.includes(hit.role) || isDenied(part, hit)),
-        );
-      part.aside = Array.from({ length: to - from }, (_, step) => from + step).every(spoken);
-      return [part];
+    return [0, ...joiners.map(({ end }) => end)].map((start, at) => {
+      const end = joiners[at]?.start ?? name.length;
+      const part = {
+        name,
+        start,
+        end,
+        hits: hits.filter((hit) => hit.start >= start && hit.end <= end),
+      };
+      return { ...part, general: aside || (order === 0 && at === 0 && !namesNoFood(part)) };
     });
   });
 }
@@ -76,12 +84,13 @@ function denialsOf(part: Part): { always: Ingredient[]; implied: Ingredient[] } 
     role === 'vegan' || role === 'vegetarian' ? EXCLUDED_BY[role] : [],
   );
   const implied = part.hits.flatMap((hit) => {
-    if (hit.role === 'lacks')
-      return hit.ingredients.includes('meat') ? (['meat', 'pork'] as const) : hit.ingredients;
-    if (hit.role !== 'ingredients' || !isDenied(part, hit)) return [];
+    const denied = hit.role !== 'foods' && HOLDING.includes(hit.role) && isDenied(part, hit);
+    if (!denied && hit.role !== 'lacks') return [];
     // Without its bacon, a burger is still meat.
     if (hit.ingredients.includes('pork')) return ['pork'] as const;
-    return hit.ingredients.includes('meat') ? (['meat', 'pork'] as const) : hit.ingredients;
+    return hit.ingredients.includes('meat')
+      ? [...hit.ingredients, 'pork' as const]
+      : hit.ingredients;
   });
   return { always, implied };
 }
@@ -92,7 +101,7 @@ function denialsOf(part: Part): { always: Ingredient[]; implied: Ingredient[] } 
  */
 export function readName(name: string): Reading {
   const parts = partsOf(name).map((part) => ({ ...part, ...denialsOf(part) }));
-  const general = parts.filter(({ aside }, at) => aside || at === 0);
+  const general = parts.filter((part) => part.general);
   const always = general.flatMap((part) => part.always);
   const implied = general.flatMap((part) => part.implied);
   const found = new Set<Ingredient>();

@@ -50,7 +50,10 @@ const signOut = write(api.signOut, async ({ db, viewer }) => {
 const getMe = read(api.getMe, (reading) => loadMe(reading, reading.viewer.id));
 
 const saveTaste = write(api.saveTaste, async (writing, { body }) => {
-  const { cuisines, dietary } = body;
+  const { cuisines, knownDietary } = body;
+  const stored = writing.viewer.taste?.dietary ?? [];
+  const addedElsewhere = knownDietary ? stored.filter((need) => !knownDietary.includes(need)) : [];
+  const dietary = [...new Set([...body.dietary, ...addedElsewhere])];
   await writing.db
     .update(users)
     .set({ taste: toValues(body), cuisines, dietary, tasteUpdatedAt: writing.now })

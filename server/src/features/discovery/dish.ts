@@ -1,4 +1,11 @@
-import { api, explainDish, mapDimensions, splitDimensions, type DishDetail } from '@food/core';
+import {
+  api,
+  explainDish,
+  mapDimensions,
+  splitDimensions,
+  type DishDetail,
+  MEATLESS_DIETS,
+} from '@food/core';
 import { sql } from 'drizzle-orm';
 import { sqlStatement } from '../../platform/db/database';
 import { venueVisible } from '../../platform/db/visibility';
@@ -8,15 +15,18 @@ import { viralDishes } from '../trending/viral';
 import { venueMatches } from '../../domain/cards/matches';
 import { menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
 import { originOf } from '../../domain/ranking';
+import { dishDiet } from '../../domain/diet/state';
 
 type DishRow = MenuRow &
   Pick<
     DishDetail,
-    'venueId' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'sample'
+    'venueId' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'myDietReport' | 'sample'
   > & { venueName: string; tagSquares: number[]; storedPath: string | null };
 
 const dishRow = sqlStatement<DishRow>(sql`select ${menuColumns}, dishes.tag_squares as "tagSquares",
-    dishes.photo_path as "storedPath",
+    dishes.photo_path as "storedPath", dishes.dietary, dishes.dietary_source as "dietarySource",
+    (select diet from diet_reports
+      where dish_id = dishes.id and author_id = ${sql.placeholder('viewerId')}) as "myDietReport",
     venues.id as "venueId", venues.name as "venueName", ${verdictColumns(sql`dish_id = dishes.id`)}
   from dishes join venues on venues.id = dishes.venue_id
   where dishes.id = ${sql.placeholder('id')} and dishes.status = 'visible'
@@ -30,13 +40,17 @@ export const getDish = read(api.getDish, async (reading, { params, query }) => {
   const { venueId, tagSums, tagCount } = dish;
   const matchOf = await venueMatches(reading, [venueId], origin);
   const { match, fit, distanceMeters } = matchOf(venueId);
+  const { diet } = dishDiet(MEATLESS_DIETS, dish);
   return {
     ...dish,
-    ...menuDishOf(viewer, dish, { fit }, viralDishes(reading, venueId).has(dish.id)),
+    ...menuDishOf(viewer, dish, viralDishes(reading, venueId).has(dish.id)),
     venue: { id: venueId, name: dish.venueName, match, fit },
     distanceMeters,
     ownPhotoPath: dish.photoPath === dish.storedPath ? dish.photoPath : null,
     tasteAvg: tagCount === 0 ? null : mapDimensions((_, at) => (tagSums[at] ?? 0) / tagCount),
+    reportable: MEATLESS_DIETS.filter(
+      (each) => diet[each] === 'unknown' || diet[each] === 'reported',
+    ),
     splitOn: splitDimensions(dish),
     why: viewer.taste && explainDish(viewer.taste, dish),
   };

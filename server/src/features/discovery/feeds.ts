@@ -31,7 +31,8 @@ export const forYou = read(api.forYou, async (reading, { query }) => {
   const { items, nextCursor } = pageOfIds(query, (window) =>
     rankVenues(rankingIndex(services), { scope, scorer, filter, ...window }),
   );
-  return { items: await venueCards(reading, items, scope.origin), nextCursor };
+  const cards = await venueCards(reading, items, scope.origin, { dietary: query.dietary });
+  return { items: cards, nextCursor };
 });
 
 export const dishesForYou = read(api.dishesForYou, async (reading, { query }) => {

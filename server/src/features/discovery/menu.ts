@@ -1,14 +1,13 @@
-import { ratingFigures, type MenuDish, type Tags, type VenueRef } from '@food/core';
+import { ratingFigures, type MenuDish, hasConflict } from '@food/core';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../http/viewer';
 import { dishCover } from '../../domain/cards/covers';
-import { dishRefOf } from '../../domain/cards/matches';
+import { dishRefOf, type DishFacts } from '../../domain/cards/matches';
+import { dishDietFacts } from '../../domain/diet/facts';
 
 const viewerId = sql.placeholder('viewerId');
 
-export interface MenuRow extends Tags {
-  id: string;
-  name: string;
+export interface MenuRow extends DishFacts {
   photoPath: string | null;
   starCounts: number[];
   reviewCount: number;
@@ -18,7 +17,7 @@ export interface MenuRow extends Tags {
 /** A `MenuRow` for a select from `dishes`. */
 export const menuColumns = sql`dishes.id, dishes.name, ${dishCover(viewerId)} as "photoPath",
   dishes.star_counts as "starCounts", dishes.review_count as "reviewCount",
-  dishes.tag_count as "tagCount", dishes.tag_sums as "tagSums",
+  dishes.tag_count as "tagCount", dishes.tag_sums as "tagSums", ${dishDietFacts} as "dietFacts",
   exists (select from reviews mine where mine.author_id = ${viewerId} and mine.venue_id = dishes.venue_id
     and mine.dish_id = dishes.id and mine.taste_tags is not null) as "taggedByMe"`;
 
@@ -26,20 +25,19 @@ export const menuColumns = sql`dishes.id, dishes.name, ${dishCover(viewerId)} as
 export function verdictColumns(onTarget: SQL): SQL {
   const mine = sql`where author_id = ${viewerId} and venue_id = venues.id and ${onTarget}`;
   return sql`(select stars from ratings ${mine}) as "myRating",
-    venues.owner_id is not distinct from ${viewerId} as "ownedByMe",
-    venues.dietary, venues.dietary_source as "dietarySource", venues.sample`;
+    venues.owner_id is not distinct from ${viewerId} as "ownedByMe", venues.sample`;
 }
 
 export function menuDishOf(
   viewer: Viewer,
   row: MenuRow,
-  venue: Pick<VenueRef, 'fit'>,
+
   viral: boolean,
 ): MenuDish {
   const { photoPath, reviewCount, taggedByMe } = row;
   const figures = ratingFigures(row.starCounts);
   return {
-    ...dishRefOf(viewer, row, venue),
+    ...dishRefOf(viewer, row),
     ...figures,
     photoPath,
     reviewCount,
@@ -48,8 +46,9 @@ export function menuDishOf(
   };
 }
 
-/** Best match first, ties by id as on cards; then those closest to having enough tags. */
+/** Best match first, ties by id as on cards; then those closest to enough tags; conflicts last. */
 export function inOrderOfMatch(one: MenuDish, other: MenuDish): number {
   const merit = ({ match, tagCount }: MenuDish): number => match.percent ?? -1 / (tagCount + 1);
-  return merit(other) - merit(one) || (one.id < other.id ? -1 : 1);
+  const byDiet = Number(hasConflict(one)) - Number(hasConflict(other));
+  return byDiet || merit(other) - merit(one) || (one.id < other.id ? -1 : 1);
 }

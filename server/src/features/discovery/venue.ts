@@ -6,6 +6,7 @@ import {
   positionOf,
   ratingFigures,
   type VenueDetail,
+  hasConflict,
 } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { sqlStatement } from '../../platform/db/database';
@@ -21,6 +22,7 @@ import { venuePhotos } from '../../domain/cards/covers';
 import { viralDishes } from '../trending/viral';
 import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
 import { originOf } from '../../domain/ranking';
+import { venueFlagColumns } from '../../domain/diet/facts';
 
 const GALLERY_POSTS = 6;
 const viewerId = sql.placeholder('viewerId');
@@ -29,7 +31,7 @@ const viewerId = sql.placeholder('viewerId');
 type VenueRow = Pick<VenueDetail,
   | 'id' | 'name' | 'kind' | 'lat' | 'lon' | 'address' | 'cityId' | 'city' | 'country' | 'timeZone'
   | 'geoSourceId' | 'cuisines' | 'photoPaths' | 'ownerId' | 'createdBy' | 'starCounts'
-  | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource'
+  | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'dietaryOnly'
   | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending' | 'hidden'
   | 'hours' | 'phone' | 'website' | 'wheelchair' | 'outdoorSeating' | 'nearAddress' | 'pinRough'
   | 'cuisinesGuessed' | 'priceBand' | 'closedDown' | 'factSources' | 'myPriceBand' | 'mayEdit'
@@ -43,7 +45,7 @@ const venueRow =
     case when ${personVisible(viewerId, sql`venues.created_by`)} then venues.created_by end as "createdBy",
     venues.owner_id is not null as claimed, to_json(venues.created_at) as "createdAt",
     venues.star_counts as "starCounts", venues.review_count as "reviewCount",
-    ${verdictColumns(sql`dish_id is null`)},
+    ${verdictColumns(sql`dish_id is null`)}, ${venueFlagColumns},
     (select json_build_object('note', note) from recommendations
       where author_id = ${viewerId} and venue_id = venues.id) as "myRecommendation",
     exists (select from claims where venue_id = venues.id and user_id = ${viewerId}
@@ -75,9 +77,9 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
   const { match, fit } = matchOfVenue(taste, venue, venue.menu);
   const viral = viralDishes(reading, venue.id);
   const dishes = venue.menu
-    .map((dish) => menuDishOf(viewer, dish, { fit }, viral.has(dish.id)))
+    .map((dish) => menuDishOf(viewer, dish, viral.has(dish.id)))
     .sort(inOrderOfMatch);
-  const bestDish = dishes.find((dish) => dish.match.percent !== null) ?? null;
+  const bestDish = dishes.find((dish) => dish.match.percent !== null && !hasConflict(dish)) ?? null;
   const photos = [...new Set([...venue.photoPaths, ...venue.postPhotos])];
   const gallery = photos.length === 0 && bestDish?.photoPath ? [bestDish.photoPath] : photos;
   const pin = positionOf(venue);

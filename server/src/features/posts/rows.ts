@@ -63,7 +63,7 @@ async function postsOf(reading: Reading, rows: PostRow[]): Promise<Post[]> {
       id,
       author: personOf(author),
       venue,
-      dish: dish && dishRefOf(reading.viewer, dish, venue),
+      dish: dish && dishRefOf(reading.viewer, dish),
       caption,
       photoPaths,
       photos: post.photoLooks.map((look, index) => ({ path: photoPaths[index] ?? '', ...look })),

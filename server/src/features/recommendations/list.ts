@@ -1,4 +1,11 @@
-import type { Answer, api, Page, Recommendation, RecommendationsQuery } from '@food/core';
+import {
+  hasConflict,
+  type Answer,
+  type api,
+  type Page,
+  type Recommendation,
+  type RecommendationsQuery,
+} from '@food/core';
 import { and, asc, count, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { sqlStatement, statement } from '../../platform/db/database';
@@ -95,14 +102,14 @@ export async function listRecommendations(
     const venue = cards.find(({ id }) => id === entry.venueId);
     if (!venue) return [];
     const here = votes.filter(({ venueId }) => venueId === venue.id);
-    const best = here.find(({ dish, stars }) => dish !== null && stars >= TIP_STARS);
+    const tips = here.flatMap(({ dish, stars }) =>
+      dish && stars >= TIP_STARS ? { ...dishRefOf(reading.viewer, dish), stars } : [],
+    );
     return {
       ...entry,
       venue,
       stars: here.find(({ dish }) => dish === null)?.stars ?? null,
-      topDish: best?.dish
-        ? { ...dishRefOf(reading.viewer, best.dish, venue), stars: best.stars }
-        : null,
+      topDish: tips.find((dish) => !hasConflict(dish)) ?? null,
     };
   });
   return { items, nextCursor };

@@ -106,7 +106,7 @@ export const ownRatings = read(api.ownRatings, async (reading, { query }) => {
   return placedPage(reading, rows, query.limit, (row, venue) => ({
     ...row,
     venue,
-    dish: row.dish && dishRefOf(viewer, row.dish, venue),
+    dish: row.dish && dishRefOf(viewer, row.dish),
     createdAt: row.createdAt.toISOString(),
   }));
 });

@@ -4,9 +4,9 @@ import { personColumns, personOf, type UserRow } from '../../domain/people/peopl
 import type { Viewer } from '../../http/viewer';
 import { reviews, users } from '../../platform/db/schema';
 import { replyVisible } from '../../platform/db/visibility';
-import { dishRefColumns, dishRefOf, venueRefs } from '../../domain/cards/cards';
+import { dishRefColumns, dishRefOf, venueRefs, type DishFacts } from '../../domain/cards/cards';
 import type { Reading } from '../../http/endpoint';
-import type { DishFacts, Target } from './target';
+import type { Target } from './target';
 
 const ownColumns = {
   id: reviews.id,
@@ -52,7 +52,7 @@ export function reviewOf(
     author: personOf(author),
     similarity: viewer.taste && author.taste && closeness(toValues(viewer.taste), author.taste, 1),
     venueId: venue.id,
-    dish: dish && dishRefOf(viewer, dish, venue),
+    dish: dish && dishRefOf(viewer, dish),
     tasteTags: row.tasteTags && fromValues(row.tasteTags),
     edited: row.editedAt !== null,
     hidden: row.status === 'hidden',

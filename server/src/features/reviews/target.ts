@@ -1,12 +1,10 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { statement, type Db } from '../../platform/db/database';
 import { dishes, venues, type ratings, type reviews } from '../../platform/db/schema';
-import { dishRefColumns } from '../../domain/cards/cards';
+import { dishRefColumns, type DishFacts } from '../../domain/cards/cards';
 import { found, notFound, Refusal } from '../../http/refusal';
 
 export type TargetKind = 'venue' | 'dish';
-
-export type DishFacts = Pick<typeof dishes.$inferSelect, keyof typeof dishRefColumns>;
 
 /** What is rated or reviewed, with its own figures: a dish, or without one the venue itself. */
 export interface Target {

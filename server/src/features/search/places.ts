@@ -98,7 +98,7 @@ export const searchPlaces = read(api.search, async (reading, { query }) => {
   const venueIds = type === 'dish' ? [] : ids.filter((each) => index.get(each));
   const dishIds = ids.filter((each) => !venueIds.includes(each));
   const [venues, dishes] = await Promise.all([
-    venueCards(reading, venueIds, scope.origin),
+    venueCards(reading, venueIds, scope.origin, { dietary: query.dietary }),
     dishCards(reading, dishIds, scope.origin),
   ]);
   const isFar = (venueId: string): boolean => {

@@ -51,7 +51,7 @@ export const dutch: Language = {
     alcohol: 'alcoholvrij*',
   },
   harmless:
-    '*kokosnoot, *kokosnoten*, *vleestoma*, *vruchtvlees*, *vleesvervanger*, *pepernoten*, *kruidnoten*, *clever, sharing',
+    '*oesterzwam*, *kokosnoot, *kokosnoten*, *vleestoma*, *vruchtvlees*, *vleesvervanger*, *pepernoten*, *kruidnoten*, *clever, sharing',
   without: 'zonder',
   joiners: 'met, en',
   linkers: 'van',

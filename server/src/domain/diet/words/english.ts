@@ -73,7 +73,7 @@ export const english: Language = {
       phyllo, dumpling, wonton, potsticker, sub, hoagie, soy sauce, onion ring, mince pie, macaroni`,
     nuts: 'almond flour, praline, nougat, frangipane, waldorf, bakewell, snickers',
     'gluten alcohol': 'beer, ale, lager, stout, guinness, ipa',
-    alcohol: `wine, cider, gin, cocktail, martini, negroni, spritz, daiquiri, mimosa, bloody mary, old
+    alcohol: `wine, cider, gin, cocktail, martini, negroni, spritz, daiquiri, bloody mary, old
       fashioned cocktail, hot toddy, mead, shandy`,
     'alcohol dairy': 'irish coffee',
   },
@@ -89,7 +89,7 @@ export const english: Language = {
     'dairy egg gluten': 'cake, pancake',
   },
   bases: {
-    meat: `veggie, vegetable, tofu, tempeh, soy, soya, bean, lentil, chickpea, falafel, mushroom,
+    meat: `veg, veggie, vegetable, tofu, tempeh, soy, soya, bean, lentil, chickpea, falafel, mushroom,
       portobello, cauliflower, cabbage, celeriac, aubergine, eggplant, beet, beetroot, jackfruit, quinoa,
       halloumi, paneer, seitan, potato, spinach, quorn, beyond, impossible, garden, nut, corn`,
     dairy: `coconut, soy, soya, oat, rice, almond, cashew, hazelnut, peanut, nut, hemp, plant, cocoa,
@@ -99,7 +99,7 @@ export const english: Language = {
   },
   claims: {
     vegan: 'vegan, plant based, plantbased',
-    vegetarian: `vegetarian, veg, meatless, meat free, meatfree, mock, fishless, veggie chicken,
+    vegetarian: `vegetarian, meatless, meat free, meatfree, fishless, veggie chicken,
       veggie bacon, veggie meat, veggie mince`,
   },
   lacks: {
@@ -116,14 +116,15 @@ export const english: Language = {
     water chestnut, chestnut mushroom, tiger nut, kola nut, palm nut, coco nut, cream soda, cream of
     tartar, ginger beer, ginger ale, root beer, wine vinegar, cider vinegar, sherry vinegar, fruit
     cocktail, cocktail sauce, coconut meat, soy meat, soya meat, soy mince, soya mince, beyond meat,
+    soy chorizo, jackfruit pulled pork, carrot lox,
     tempeh bacon, coconut bacon, tofu bacon, mushroom bacon, honey dew, honey melon, egg plant, garden egg,
     flax egg, rice cake, corn cake, yam cake, turnip cake, radish cake, potato cake, bean cake, cassava cake,
     steak fries, bean curd,
     coconut flour, rice flour cake, zucchini noodle, courgette noodle, honey mushroom,
     steak cut, chop suey, chop chop, pasta sauce, bread fruit, free range, extra virgin,
     aubergine caviar, eggplant caviar, cowboy caviar, rice paper wrap, rice dumpling, tiger milk, tigers
-    milk, tiger s milk, mixed veg, seasonal veg, roast veg, roasted veg, two veg, and veg, with veg`,
-  without: 'without',
+    milk, tiger s milk, tomato carpaccio, pineapple carpaccio, zucchini carpaccio, watermelon steak`,
+  without: 'without, mock',
   free: 'free',
   joiners: 'with, and, or, in, on, plus, over, topped, stuffed',
   linkers: 'of',

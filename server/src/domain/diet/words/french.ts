@@ -60,9 +60,10 @@ export const french: Language = {
     gluten: 'riz, sarrasin, maïs',
   },
   claims: {
-    vegan: 'végane, végan, végétalien, végétalienne, végétal, végétale',
+    vegan: 'végane, végan, végétalien, végétalienne',
     vegetarian: 'végétarien, végétarienne, végé',
   },
+  lacks: { 'meat dairy': 'végétal, végétale' },
   harmless: `noix de coco, noix de muscade, noix de veau, blé noir, cœur de bœuf, caviar d aubergine,
     vinaigre de vin, pommes noisette, à cheval, sucre glace, pied de mouton,
     pieds de mouton`,

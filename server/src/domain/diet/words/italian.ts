@@ -63,7 +63,7 @@ export const italian: Language = {
     dairy: 'cocco, soia, mandorla, mandorle, arachidi',
     gluten: 'riso, ceci',
   },
-  claims: { vegan: 'vegani, vegane, vegetale', vegetarian: 'vegetariani, vegetariane' },
+  claims: { vegan: 'vegani, vegane', vegetarian: 'vegetariani, vegetariane' },
   harmless: `noce moscata, noce di cocco, cuore di bue, cime di rape, rape rosse, grano saraceno, sole mio,
     al sole, del sole, aceto di vino, aam panna, sale di mare`,
   without: 'senza',

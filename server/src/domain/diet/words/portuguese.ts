@@ -68,10 +68,11 @@ export const portuguese: Language = {
     gluten: 'arroz, milho, mandioca',
   },
   claims: {
-    vegan: 'vegano, vegana, vegetal',
+    vegan: 'vegano, vegana',
     vegetarian: 'vegetariano, vegetariana',
   },
-  harmless: `noz moscada, coração de boi, carne de soja, carne de jaca, leite de tigre, vinagre de vinho,
+  lacks: { 'meat dairy': 'vegetal' },
+  harmless: `carne vegetal, noz moscada, coração de boi, carne de soja, carne de jaca, leite de tigre, vinagre de vinho,
     mel de cana, maria mole, trigo sarraceno, cogumelo ostra, cogumelos ostra, chá gelado, café gelado,
     batata dourada, batatas douradas, óleo vegetal, ovo de páscoa`,
   without: 'sem',
