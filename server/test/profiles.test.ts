@@ -107,7 +107,6 @@ describe('a profile', () => {
           people.slice(2, 4).map(({ id }) => ({ blockerId: viewer.id, blockedId: id, createdAt })),
         );
       await db.update(venues).set({ status: 'hidden' }).where(eq(venues.id, hidden.id));
-      transaction.changedVenues.add(hidden.id);
     });
     expect(await countsAndLengths(viewer, diner)).toMatchObject({
       followerCount: 246,
@@ -129,7 +128,6 @@ describe('a profile', () => {
         transaction.db.update(posts).set({ status: 'hidden' }).where(which),
       );
       await transaction.db.update(venues).set({ status: 'hidden' }).where(eq(venues.id, hidden.id));
-      transaction.changedVenues.add(hidden.id);
     });
     expect(await countsAndLengths(viewer, diner)).toMatchObject({
       postCount: 1,

@@ -4,8 +4,6 @@ import { sqlFault, sqlStatement } from './db/database';
 import { lockAll, LocksBusy, type Locks } from './db/locks';
 
 export interface Transaction extends Context {
-  /** Venues whose ranking may differ now. Every process reloads them after the commit. */
-  changedVenues: Set<string>;
   /** Work that must come last, such as hiding what the answer describes. */
   beforeCommit: (() => Promise<void>)[];
   /** Work that must wait for the commit, such as removing files. */
@@ -49,7 +47,7 @@ export async function transact<Result>(
   const bounded = !patient && services.settings.databaseUrl !== null;
   let first: Locks = new Map();
   for (let attempt = 1; ; attempt += 1) {
-    const pending: Pending = { changedVenues: new Set(), beforeCommit: [], afterCommit: [] };
+    const pending: Pending = { beforeCommit: [], afterCommit: [] };
     try {
       const { result, changed } = await services.db.transaction(async (db) => {
         if (bounded) await db.execute(TIMEOUTS);

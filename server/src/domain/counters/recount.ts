@@ -2,15 +2,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { CasingCache } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { rowsOf, type Db } from '../../platform/db/database';
-import {
-  comments,
-  dishes,
-  follows,
-  likes,
-  ratings,
-  reviews,
-  venues,
-} from '../../platform/db/schema';
+import { comments, follows, likes, ratings, reviews } from '../../platform/db/schema';
 import { beforeLocking, byLockOrder } from '../../platform/db/locks';
 import type { Transaction } from '../../platform/transact';
 import { perServices } from '../../platform/services';
@@ -88,26 +80,18 @@ function differences(before: RowCounts[], after: RowCounts[]): RowCounts[] {
 
 /** Adds differences to one counter's columns, on any number of rows, in one statement. */
 async function move(
-  { db, changedVenues }: Transaction,
-  { source, target, columns }: Counter,
+  { db }: Transaction,
+  { target, columns }: Counter,
   counts: RowCounts[],
 ): Promise<void> {
   const changes = assignments(
     columns,
     (current, index) => sql`${current} + moved.values[${sql.raw(String(index + 1))}]`,
   );
-  // Matches follow a dish's tags, its diet follows its votes, and Trending follows every review.
-  const venueId = target === dishes ? dishes.venueId : venues.id;
-  const followed = target === dishes || (source === reviews && target === venues);
-  const changed = await rowsOf<{ id: string }>(
-    db,
-    sql`update ${target} set ${changes}
-      from json_to_recordset(${JSON.stringify(counts)}::text::json) moved(key uuid, "values" int[])
-      where ${target.id} = moved.key
-        and ${target.id} = any(${sql.param(counts.map(({ key }) => key))}::uuid[])
-      ${followed ? sql`returning ${venueId} as id` : sql``}`,
-  );
-  for (const { id } of changed) changedVenues.add(id);
+  await db.execute(sql`update ${target} set ${changes}
+    from json_to_recordset(${JSON.stringify(counts)}::text::json) moved(key uuid, "values" int[])
+    where ${target.id} = moved.key
+      and ${target.id} = any(${sql.param(counts.map(({ key }) => key))}::uuid[])`);
 }
 
 const targets = [...new Set(counters.map(({ target }) => target))].sort(byLockOrder);

@@ -8,7 +8,6 @@ import { lockRows } from '../../platform/db/locks';
 import { dishes, venues } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
 import { screenAtCommit } from '../moderation/screening';
-import { indexNames } from '../name-index/entries';
 import { dishAwaitsModerator } from '../moderation/hidden-dishes';
 
 type StoredDish = Pick<typeof dishes.$inferSelect, 'id' | 'status'>;
@@ -91,7 +90,5 @@ export async function addDishNamed(
       .returning({ id: dishes.id }),
   );
   screenAtCommit(writing, { targetType: 'dish', targetId: id }, [name]);
-  await indexNames(db, [venueId]);
-  writing.changedVenues.add(venueId);
   return { id, added: true };
 }

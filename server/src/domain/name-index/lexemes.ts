@@ -1,27 +1,12 @@
 import { hash } from 'node:crypto';
-import { nameKey, type Cuisine } from '@food/core';
+import { nameKey } from '@food/core';
 import { termsOf, termsOfName } from './terms';
 
-// How names are written into a `tsvector`, and typed text into a `tsquery`. What is not a term
+// How people's names are written into a `tsvector`, and typed text into a `tsquery`. What is not a term
 // starts with punctuation, which folding removes from text, so no prefix of a term reaches it.
 
-export const PLACE_KINDS = ['venue', 'dish'] as const;
-export type PlaceKind = (typeof PLACE_KINDS)[number];
-
-/**
- * Each entry is filed under its kind, once for the world and once for its city, so that a search
- * in a city never reads another city's entries.
- */
-export function folderOf(kind: PlaceKind, cityId: string | null): string {
-  return `${kind.charAt(0)}${cityId ?? ''}:`;
-}
-
-export function lexeme(key: string, folder = ''): string {
-  return `'${(folder + key).replace(/['\\]/g, '$&$&')}'`;
-}
-
-export function cuisineKey(cuisine: Cuisine): string {
-  return `#${cuisine}`;
+export function lexeme(key: string): string {
+  return `'${key.replace(/['\\]/g, '$&$&')}'`;
 }
 
 export function spellingKey(spelling: string): string {
@@ -45,12 +30,11 @@ export function keysOfName(name: string): string[] {
 export function groupQueries(
   typed: string,
   typoKeys: (term: string) => string[],
-  folder = '',
 ): (string | null)[] {
-  const whole = lexeme(wholeNameKey(typed), folder);
+  const whole = lexeme(wholeNameKey(typed));
   const words = termsOf(typed).map((term) => ({
-    start: `${lexeme(term, folder)}:*`,
-    typos: typoKeys(term).map((key) => lexeme(key, folder)),
+    start: `${lexeme(term)}:*`,
+    typos: typoKeys(term).map((key) => lexeme(key)),
   }));
   const starts = words.map(({ start }) => start).join(' & ');
   const forgiving = words.map(({ start, typos }) => `(${[start, ...typos].join(' | ')})`);

@@ -4,7 +4,6 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { lockRows } from '../../platform/db/locks';
 import { venueFills, venues } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
-import { indexNames } from '../name-index/entries';
 
 const AS_BEFORE: Record<FillableFact, PgUpdateSetSource<typeof venues>> = {
   cuisines: {
@@ -16,10 +15,7 @@ const AS_BEFORE: Record<FillableFact, PgUpdateSetSource<typeof venues>> = {
 };
 
 /** Takes away the facts that a diner filled in, except those that someone has stated since. */
-export async function withdrawFills(
-  { db, changedVenues }: Transaction,
-  userId: string,
-): Promise<void> {
+export async function withdrawFills({ db }: Transaction, userId: string): Promise<void> {
   const fills = await db.delete(venueFills).where(eq(venueFills.authorId, userId)).returning();
   const ids = [...new Set(fills.map(({ venueId }) => venueId))];
   if (ids.length === 0) return;
@@ -33,6 +29,4 @@ export async function withdrawFills(
         and(inArray(venues.id, filled), sql`${venues.factSources} ->> ${fact}::text = 'diner'`),
       );
   }
-  await indexNames(db, ids);
-  for (const id of ids) changedVenues.add(id);
 }

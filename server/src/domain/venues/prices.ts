@@ -5,10 +5,7 @@ import { notByOwner, personVisible } from '../../platform/db/visibility';
 import type { Transaction } from '../../platform/transact';
 
 /** Gives these venues their diners' median (the lower of two), unless a band has been stated. */
-export async function settlePrices(
-  { db, changedVenues }: Transaction,
-  venueIds: string[],
-): Promise<void> {
+export async function settlePrices({ db }: Transaction, venueIds: string[]): Promise<void> {
   if (venueIds.length === 0) return;
   await lockRows(db, venues, venueIds);
   await db.execute(sql`update venues set (price_band, fact_sources) = (
@@ -19,7 +16,6 @@ export async function settlePrices(
         and ${personVisible(null, venuePrices.authorId)} and ${notByOwner(venuePrices)})
     where id = any(${sql.param(venueIds)}::uuid[])
       and coalesce(fact_sources ->> 'priceBand', 'diner') = 'diner'`);
-  for (const id of venueIds) changedVenues.add(id);
 }
 
 /** After a person is withdrawn or brought back. */

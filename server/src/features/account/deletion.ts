@@ -39,7 +39,7 @@ export const requestDeletion = write(api.requestDeletion, async (writing) => {
 
 /** Their venues stay, unclaimed, without what they said as the owner. */
 async function releaseVenues(transaction: Transaction, ownerId: string): Promise<void> {
-  const { db, changedVenues } = transaction;
+  const { db } = transaction;
   const released = await db
     .update(venues)
     .set({ ownerId: null, dietarySource: 'diner' })
@@ -56,7 +56,6 @@ async function releaseVenues(transaction: Transaction, ownerId: string): Promise
     .update(reviews)
     .set({ ownerReply: null, repliedAt: null, replyStatus: 'visible' })
     .where(and(theirs, isNotNull(reviews.ownerReply)));
-  for (const id of ids) changedVenues.add(id);
 }
 
 /** An answer that is kept for someone else's repeat may name the person, their files or their items. */

@@ -6,7 +6,7 @@ import { attachMedia } from '../../domain/media/attach';
 import { screenAtCommit } from '../../domain/moderation/screening';
 import { chooseCity, keepCities } from './city-choice';
 import { pinOf } from './pin';
-import { announce, savedVenue } from './stored-venue';
+import { savedVenue } from './stored-venue';
 import { refuseTwin } from './twins';
 import { reportedFlags } from '../../domain/diet/venue-flags';
 
@@ -33,7 +33,6 @@ export const addVenue = preparedWrite(
     await keepCities(db, [city]);
     const venue = only(await db.insert(venues).values(draft).returning());
     await attachMedia(writing, { venueId: venue.id }, venue.photoPaths, 'photoPaths');
-    await announce(writing, venue.id);
     screenAtCommit(writing, { targetType: 'venue', targetId: venue.id }, [body.name, body.address]);
     return savedVenue(writing, venue.id);
   },

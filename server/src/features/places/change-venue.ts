@@ -8,7 +8,7 @@ import type { Db } from '../../platform/db/database';
 import { venues } from '../../platform/db/schema';
 import { chooseCity, inReach, keepCities, type CityRow } from './city-choice';
 import { pinOf } from './pin';
-import { announce, cityOfVenue, type VenueRow } from './stored-venue';
+import { cityOfVenue, type VenueRow } from './stored-venue';
 
 /** The venue's city after these changes. A pin that stays must lie in the city that was typed. */
 export async function cityAfter(db: Db, venue: VenueRow, asked: VenueChanges): Promise<CityRow> {
@@ -97,5 +97,4 @@ export async function changeVenue(
     })
     .where(eq(venues.id, venue.id));
   if (asked.priceBand === null) await settlePrices(writing, [venue.id]);
-  await announce(writing, venue.id);
 }

@@ -12,7 +12,7 @@ import { conflict, forbidden, found, invalid } from '../../http/refusal';
 import { attachMedia } from '../../domain/media/attach';
 import { removeDishes } from '../../domain/moderation/remove-dishes';
 import { screenAtCommit } from '../../domain/moderation/screening';
-import { announce, assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
+import { assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
 import { editDishFlags } from '../../domain/diet/dish-flags';
 
 /** Holding its venue keeps a vote on the dish from arriving meanwhile. */
@@ -76,7 +76,6 @@ export const dishEndpoints = [
       await attachMedia(writing, { dishId: id }, photoPath ? [photoPath] : [], 'photoPath');
       await db.update(dishes).set({ photoPath }).where(eq(dishes.id, id));
     }
-    await announce(writing, venue.id);
     return only(await dishCards(writing, [id]));
   }),
 

@@ -8,7 +8,7 @@ import { conflict, forbidden, invalid } from '../../http/refusal';
 import { rowsOf } from '../../platform/db/database';
 import { lockRows } from '../../platform/db/locks';
 import * as schema from '../../platform/db/schema';
-import { announce, lockVenue, type VenueRow } from './stored-venue';
+import { lockVenue, type VenueRow } from './stored-venue';
 
 const { venues, dishes, ratings, reviews, posts, users } = schema;
 
@@ -66,7 +66,6 @@ async function moveEverything(writing: Writing, twinId: string, intoId: string):
   await db.execute(sql`update notifications set venue_id = ${intoId} where venue_id = ${twinId}`);
   await db.execute(sql`update report_cases moved set venue_id = ${intoId}
     where venue_id = ${twinId} and target_type <> 'venue'`);
-  await db.execute(sql`delete from search_entries where venue_id = ${twinId}`);
 }
 
 async function lockWhatMoves({ db }: Writing, twinId: string): Promise<void> {
@@ -118,7 +117,5 @@ export const mergeVenue = write(api.mergeVenue, async (writing, { params, body }
     .set({ mergedInto: into.id, status: 'hidden', editedAt: now })
     .where(or(eq(venues.id, twin.id), eq(venues.mergedInto, twin.id)));
   await settlePrices(writing, [into.id]);
-  await announce(writing, into.id);
-  writing.changedVenues.add(twin.id);
   return { id: into.id };
 });

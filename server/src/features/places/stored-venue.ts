@@ -8,7 +8,6 @@ import { venueCards } from '../../domain/cards/cards';
 import { venuePhotos } from '../../domain/cards/covers';
 import type { Writing } from '../../http/endpoint';
 import { forbidden, found } from '../../http/refusal';
-import { indexNames } from '../../domain/name-index/entries';
 import type { CityRow } from './city-choice';
 
 export type VenueRow = typeof venues.$inferSelect;
@@ -32,12 +31,6 @@ export function assertMayEdit({ viewer }: Writing, venue: VenueRow): void {
 
 export async function cityOfVenue(db: Db, { cityId }: VenueRow): Promise<CityRow> {
   return only(await db.select().from(cities).where(eq(cities.id, cityId)));
-}
-
-/** Tells search and the ranking that a venue or its menu changed. */
-export async function announce(writing: Writing, venueId: string): Promise<void> {
-  await indexNames(writing.db, [venueId]);
-  writing.changedVenues.add(venueId);
 }
 
 export async function shownPhotos(db: Db, id: string): Promise<string[]> {

@@ -87,7 +87,7 @@ export async function importOsm(services: Services, path: string, print: Print):
     },
     { patient: true },
   );
-  await services.db.execute(sql`analyze venues, streets, house_numbers, search_entries`);
+  await services.db.execute(sql`analyze venues, streets, house_numbers`);
 
   const { added, updated, unchanged, kept, closedDown } = saved;
   [

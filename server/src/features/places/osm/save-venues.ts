@@ -1,6 +1,5 @@
 import { inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { indexNames } from '../../../domain/name-index/entries';
 import { newId } from '../../../platform/db/columns';
 import type { Db } from '../../../platform/db/database';
 import { lockRows } from '../../../platform/db/locks';
@@ -38,13 +37,13 @@ function readVenues(db: Db, ids: string[]): Promise<VenueRow[]> {
   return db.select().from(venues).where(inArray(venues.id, ids));
 }
 
-/** Brings stored venues up to date, and resolves to the ids of those that changed. */
+/** Brings stored venues up to date. */
 async function refresh(
   db: Db,
   ids: string[],
   { known }: Recognised,
   counts: VenueCounts,
-): Promise<string[]> {
+): Promise<void> {
   const change = (venue: VenueRow): VenueRow | null =>
     changedRow(venue, known.get(venue.id) ?? null);
   const changing: string[] = [];
@@ -55,7 +54,7 @@ async function refresh(
     else if (!venue.imported || isKept(venue)) counts.kept += 1;
     else counts[changes ? 'updated' : 'unchanged'] += 1;
   }
-  if (changing.length === 0) return [];
+  if (changing.length === 0) return;
   // Only these are locked, and read again, since a running server may have changed them.
   await lockRows(db, venues, changing);
   const rows = (await readVenues(db, changing)).flatMap((venue) => change(venue) ?? []);
@@ -65,11 +64,10 @@ async function refresh(
       .join(', '),
   );
   await db.execute(sql`update venues set ${values} from ${given(rows)} where venues.id = given.id`);
-  return changing;
 }
 
 export async function saveVenues(
-  { db, now, changedVenues }: Transaction,
+  { db, now }: Transaction,
   { entries, former }: VenueCollector,
   onProgress: (share: number) => void,
 ): Promise<VenueCounts> {
@@ -77,22 +75,18 @@ export async function saveVenues(
   const { fresh, known } = recognised;
   const counts = { added: fresh.length, updated: 0, unchanged: 0, kept: 0, closedDown: 0 };
   let done = 0;
-  const announce = async (ids: string[], handled: number): Promise<void> => {
-    for (const id of ids) changedVenues.add(id);
-    await indexNames(db, ids);
+  const advance = (handled: number): void => {
     onProgress((done += handled) / (fresh.length + known.size));
   };
   for (const batch of batches(fresh, ROWS_PER_WRITE)) {
     const rows = batch.map((entry) => ({ ...newRow(entry), id: newId() }));
     await db.execute(sql`insert into venues (${columns}, created_at)
       select ${columns}, ${now.toISOString()}::timestamptz from ${given(rows)}`);
-    await announce(
-      rows.map(({ id }) => id),
-      batch.length,
-    );
+    advance(batch.length);
   }
   for (const ids of batches([...known.keys()].sort(), ROWS_PER_WRITE)) {
-    await announce(await refresh(db, ids, recognised, counts), ids.length);
+    await refresh(db, ids, recognised, counts);
+    advance(ids.length);
   }
   return counts;
 }
