@@ -8,15 +8,7 @@ import { usePinQuestion } from '@/components/places/usePinQuestion';
 import { useVenueChanges } from '@/components/places/useVenueChanges';
 import { VenueFields } from '@/components/places/VenueFields';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
-import {
-  Button,
-  Card,
-  FormProblem,
-  LeaveGuard,
-  leaveSaved,
-  Notice,
-  Screen,
-} from '@/components/shared';
+import { Button, Card, FormProblem, LeaveGuard, leaveSaved, Screen } from '@/components/shared';
 import { useEditForm } from '@/components/shared/Form';
 import { useWrite } from '@/lib/api';
 import { t } from '@/lib/i18n';
@@ -24,6 +16,7 @@ import { useNav, useParams } from '@/lib/navigation';
 import { useUploads } from '@/lib/useUploads';
 import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
+import { VenueDietCard } from '@/components/diet/VenueDietCard';
 
 function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
   const nav = useNav();
@@ -79,10 +72,11 @@ function VenueForm({ venue }: { venue: VenueDetail }): ReactElement {
           progress={uploads.progress}
         />
       </Card>
-      <VenueFields form={edit.details} />
+      <VenueFields form={edit.details} flags={!venue.ownedByMe} />
+      {venue.ownedByMe && <VenueDietCard venue={venue} />}
       <FactFields form={edit.facts} contacts={keeps} priceIn={keeps ? venue.country : undefined} />
       {question}
-      {venue.ownedByMe && <Notice icon="info">{t('owners.edit.confirms')}</Notice>}
+
       <LeaveGuard when={edit.dirty || album.dirty} />
     </Screen>
   );

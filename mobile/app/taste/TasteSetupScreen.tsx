@@ -1,4 +1,4 @@
-import { api, DIMENSIONS, mapDimensions, type TasteProfile } from '@food/core';
+import { api, DIMENSIONS } from '@food/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import {
   Button,
@@ -19,20 +19,20 @@ import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
-
-const FIRST_GUESS: TasteProfile = { ...mapDimensions(() => 3), cuisines: [], dietary: [] };
+import { useTasteDraft } from '@/components/taste/useTasteDraft';
 
 export default function TasteSetupScreen(): ReactElement {
   const nav = useNav();
-  const [saved] = useState(useMe().taste);
-  const [taste, setTaste] = useState(saved ?? FIRST_GUESS);
+  const stored = useMe().taste;
+  const [saved] = useState(stored !== null);
+  const { taste, change, changed } = useTasteDraft(stored);
   const save = useWrite(api.saveTaste, { errors: 'form' });
-  const change = (part: Partial<TasteProfile>): void => setTaste((old) => ({ ...old, ...part }));
+
   // On iOS a swipe from anywhere goes back, which a slider's drag would set off.
   useEffect(() => nav.setOptions({ fullScreenGestureEnabled: false }), [nav]);
 
   const submit = async (): Promise<void> => {
-    const { ok } = await save.run({ body: taste });
+    const { ok } = await save.run({ body: { ...taste, knownDietary: stored?.dietary ?? [] } });
     if (!ok || !saved) return;
     showToast(t('match.setup.saved'));
     leaveSaved(nav);
@@ -75,7 +75,7 @@ export default function TasteSetupScreen(): ReactElement {
         {t('match.setup.privacy')}
       </Notice>
       {saved ? (
-        <LeaveGuard when={JSON.stringify(taste) !== JSON.stringify(saved)} />
+        <LeaveGuard when={changed} />
       ) : (
         <LinkButton label={t('common.menu.signOut')} tone="ink-muted" onPress={askToSignOut} />
       )}

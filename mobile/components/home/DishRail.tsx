@@ -2,7 +2,7 @@ import type { DishCard } from '@food/core';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { DISH_ICON } from '@/components/match/DishRow';
-import { FitNote, hasFitNote } from '@/components/match/FitNote';
+import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
 import { distanceWords, starWords } from '@/components/match/words';
 import { Card, Photo, SectionTitle, Skeleton, Text, Touch } from '@/components/shared';
@@ -23,16 +23,13 @@ function DishTile({ dish }: { dish: DishCard }): ReactElement {
           <Text variant="caption" numberOfLines={1}>
             {dish.venue.name}
           </Text>
-          {hasFitNote(dish) ? (
-            <FitNote item={dish} />
-          ) : (
-            <Text variant="caption" numberOfLines={1}>
-              {joinFacts(distanceWords(dish), starWords(dish))}
-            </Text>
-          )}
+          <Text variant="caption">
+            {joinFacts(distanceWords(dish), starWords(dish), dish.sample && t('common.sample'))}
+          </Text>
+          <FitNote item={dish} />
         </View>
       </Touch>
-      <MatchBadge dish={dish} className="absolute left-2 top-0" />
+      <MatchBadge onPicture dish={dish} className="absolute left-2 top-0" />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { Card, Photo, StarShape, Text, Touch } from '@/components/shared';
 import { formatAverage, formatCount, joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
+import { OrderLine } from '@/components/match/DietNotes';
 
 function Rating({ venue: { avgRating, ratingCount } }: { venue: VenueCard }): ReactElement {
   if (avgRating === null) return <Text variant="caption">{t('match.facts.noRatings')}</Text>;
@@ -46,15 +47,11 @@ export function VenueTile({ venue }: { venue: VenueCard }): ReactElement {
           </View>
           <Text variant="caption">{facts}</Text>
           <OpenLine venue={venue} />
-          {venue.bestDish && (
-            <Text variant="tag" tone="brand" numberOfLines={1}>
-              {t('match.facts.order', { dish: venue.bestDish.name })}
-            </Text>
-          )}
+          {venue.bestDish && <OrderLine dish={venue.bestDish} />}
           <FitNote item={venue} />
         </View>
       </Touch>
-      <MatchBadge long venue={venue} className="absolute left-3 top-0.5" />
+      <MatchBadge long onPicture venue={venue} className="absolute left-3 top-0.5" />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { DishDetail } from '@food/core';
+import { DIMENSIONS, hasConflict, type DishDetail } from '@food/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider, Notice, Text } from '@/components/shared';
@@ -6,7 +6,9 @@ import { t } from '@/lib/i18n';
 import { TagProgress } from './TagProgress';
 import { TasteBars, TasteLegend } from './TasteBars';
 import { WhyLine } from './WhyLine';
-import { dishSummary, unconfirmedWords } from './words';
+import { dishSummary } from './words';
+import { DishDietNote } from './DietNotes';
+import { formatAverage } from '@/lib/format';
 
 export function DishReasons({
   dish,
@@ -17,12 +19,13 @@ export function DishReasons({
 }): ReactElement {
   const { why, tasteAvg, fit } = dish;
   if (!why || !tasteAvg) return <TagProgress dish={dish} onReview={onReview} />;
+  const left = DIMENSIONS.reduce((rest, dimension) => rest - why.costs[dimension], 100);
   return (
     <>
       <Notice tone={fit.gap?.wide ? 'peach' : 'mint'}>{dishSummary(dish)}</Notice>
-      {fit.unconfirmed.length > 0 && (
-        <Notice tone="peach" icon="alert-circle">
-          {unconfirmedWords(fit.unconfirmed)}
+      {Object.keys(dish.diet).length > 0 && (
+        <Notice tone={hasConflict(dish) ? 'peach' : 'grey'} icon="info">
+          <DishDietNote dish={dish} />
         </Notice>
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -33,7 +36,7 @@ export function DishReasons({
       <Divider />
       <WhyLine
         title={t('match.why.total')}
-        detail={t('match.why.dishTotal')}
+        detail={t('match.why.dishTotal', { left: formatAverage(Math.abs(left)) })}
         figure={t('match.badge.percent', { percent: dish.match.percent })}
       />
     </>

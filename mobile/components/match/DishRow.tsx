@@ -23,7 +23,15 @@ export function DishRow({ dish, viral, detail, leading, onPress }: Props): React
         item={dish}
         photoPath={dish.photoPath}
         icon={DISH_ICON}
-        detail={detail ?? joinFacts(dish.venue.name, distanceWords(dish), starWords(dish))}
+        detail={
+          detail ??
+          joinFacts(
+            dish.venue.name,
+            distanceWords(dish),
+            starWords(dish),
+            dish.sample && t('common.sample'),
+          )
+        }
         leading={leading}
         onPress={onPress ?? (() => nav.push('Dish', { id: dish.id }))}
         badge={!onPress && <MatchBadge dish={dish} />}

@@ -1,11 +1,11 @@
-import { GOOD_MATCH, type DishRef, type VenueRef } from '@food/core';
+import { GOOD_MATCH, type DishRef, type VenueRef, hasConflict, type DishDiet } from '@food/core';
 import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touch } from '@/components/shared';
 import { t } from '@/lib/i18n';
-import { colors } from '@/lib/theme';
+import { colors, shadows } from '@/lib/theme';
 import { WhySheet, type WhyTarget } from './WhySheet';
 import { matchWords } from './words';
 
@@ -13,11 +13,11 @@ const GREAT_MATCH = 85;
 const FAIR_MATCH = 50;
 
 const LOOKS = {
-  great: { ground: 'border-transparent bg-brand-deep', ink: 'white' },
-  good: { ground: 'border-transparent bg-mint', ink: 'brand-deep' },
-  fair: { ground: 'border-transparent bg-peach', ink: 'ember-deep' },
-  faint: { ground: 'border-transparent bg-field', ink: 'ink-muted' },
-  estimate: { ground: 'border-dashed border-ink-muted bg-card', ink: 'ink-body' },
+  great: { ground: 'bg-brand-deep', ink: 'white' },
+  good: { ground: 'bg-mint', ink: 'brand-deep' },
+  fair: { ground: 'bg-peach', ink: 'ember-deep' },
+  faint: { ground: 'bg-field', ink: 'ink-muted' },
+  estimate: { ground: 'border border-dashed border-ink-muted bg-card', ink: 'ink-body' },
 } as const;
 
 function lookOf({ percent, estimate }: VenueRef['match']): keyof typeof LOOKS {
@@ -33,6 +33,8 @@ interface Wording {
   long?: boolean;
   /** For a detail screen, where it also invites the question. */
   large?: boolean;
+  /** Rings it, so that it stands out from a picture of its own colour. */
+  onPicture?: boolean;
 }
 
 /** The badge's look alone, for use inside something that can be pressed. */
@@ -40,18 +42,20 @@ export function MatchLabel({
   item,
   long = false,
   large = false,
-}: Wording & { item: Pick<VenueRef, 'match' | 'fit'> }): ReactElement {
-  const look = lookOf(item.match);
+  onPicture = large,
+}: Wording & { item: Pick<VenueRef, 'match' | 'fit'> & Partial<DishDiet> }): ReactElement {
+  const look = hasConflict({ diet: item.diet ?? {} }) ? 'faint' : lookOf(item.match);
   const words = matchWords(item, long || large);
   const invites = large && item.match.percent !== null;
   return (
     <View
       className={clsx(
         'max-w-full overflow-hidden rounded-full',
-        look === 'estimate' && 'border',
+        look !== 'estimate' && onPicture && 'border-2 border-card',
         large ? 'px-4 py-2' : 'px-2.5 py-1',
         LOOKS[look].ground,
       )}
+      style={onPicture && shadows.card}
     >
       {look === 'great' && (
         <LinearGradient

@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { CuisineArt, Photo, Text, Touch, type IconName } from '@/components/shared';
 import { useCramped } from '@/lib/useCramped';
-import { BadgeLine, FitNote } from './FitNote';
+import { useListedNeeds } from './DietNotes';
+import { BadgeLine, FitNote, type Fitted } from './FitNote';
 import { MatchLabel } from './MatchBadge';
 
 /** What the callers of a venue's or a dish's row may set. */
@@ -17,7 +18,7 @@ export interface RowOptions {
 }
 
 interface Props extends RowOptions {
-  item: VenueRef;
+  item: VenueRef & Fitted;
   photoPath: string | null;
   /** Stands in where there is no photo: a venue's art, or else an icon. */
   art?: ArtName;
@@ -41,8 +42,10 @@ export function MatchRow({
   children,
 }: Props): ReactElement {
   const cramped = useCramped();
-  // Beside a badge there is room for a few words, and dietary needs take more.
-  const noteBelow = cramped || item.fit.unconfirmed.length > 0;
+  // Beside a badge there is room for a few words, and a venue's dietary options take more.
+  const listed = useListedNeeds('diet' in item ? {} : item);
+  const noteBelow =
+    cramped || (!('diet' in item) && item.fit.unconfirmed.length + listed.length > 0);
   return (
     <View>
       <View className="flex-row items-center gap-2">

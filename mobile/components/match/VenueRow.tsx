@@ -9,6 +9,7 @@ import { MatchRow, type RowOptions } from './MatchRow';
 import { OpenLine } from './OpenLine';
 import { priceSigns } from './price';
 import { cuisineWords, distanceWords, starWords } from './words';
+import { OrderLine } from './DietNotes';
 
 export function VenueRow({
   venue,
@@ -37,9 +38,7 @@ export function VenueRow({
       >
         {(!onPress || venue.closedDown) && <OpenLine venue={venue} />}
         {venue.bestDish && !onPress && !venue.closedDown ? (
-          <Text variant="tag" tone="brand" numberOfLines={1}>
-            {t('match.facts.order', { dish: venue.bestDish.name })}
-          </Text>
+          <OrderLine dish={venue.bestDish} />
         ) : (
           !detail &&
           venue.avgRating === null && <Text variant="caption">{t('match.facts.noRatings')}</Text>

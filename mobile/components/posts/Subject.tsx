@@ -13,8 +13,7 @@ type Props = { venue: VenueRef; dish?: undefined } | { dish: DishRef; venue?: un
 /** The venue or dish that a post is about, with the viewer's match. */
 export function Subject(subject: Props): ReactElement {
   const nav = useNav();
-  // A dish stands under its venue, which has already named the unconfirmed needs.
-  const item = subject.venue ?? { ...subject.dish, fit: { ...subject.dish.fit, unconfirmed: [] } };
+  const item = subject.venue ?? subject.dish;
   const cramped = useCramped();
   return (
     <View>

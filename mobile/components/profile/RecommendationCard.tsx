@@ -1,7 +1,8 @@
 import { NEARBY_METERS, type Recommendation } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { FitNote } from '@/components/match/FitNote';
+import { DishDietNote } from '@/components/match/DietNotes';
+import { FitNote, useHasFitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
 import { cuisineWords, distanceWords } from '@/components/match/words';
 import { Card, Photo, Stars, StarShape, Text, Touch } from '@/components/shared';
@@ -65,7 +66,7 @@ export function RecommendationCard({
   const { venue, stars, topDish } = item;
   const { fontScale } = useWindowDimensions();
   const roomy = !useCramped();
-  const remarked = topDish !== null || venue.fit.gap !== null || venue.fit.unconfirmed.length > 0;
+  const remarked = useHasFitNote(venue) || topDish !== null;
   const badge = (
     <View style={roomy && { maxWidth: BADGE_WIDTH * fontScale }}>
       <MatchBadge venue={venue} />
@@ -106,7 +107,12 @@ export function RecommendationCard({
         <View className="-mt-1 flex-row items-center gap-2 px-3 pb-2.5">
           {!roomy && badge}
           <View className="flex-1 flex-row flex-wrap gap-x-3">
-            {topDish && <TopDish dish={topDish} />}
+            {topDish && (
+              <View className="max-w-full">
+                <TopDish dish={topDish} />
+                <DishDietNote dish={topDish} />
+              </View>
+            )}
             <View className="max-w-full">
               <FitNote item={venue} />
             </View>

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { MatchLabel } from '@/components/match/MatchBadge';
-import { capitalised, distanceWords, gapWords, unconfirmedWords } from '@/components/match/words';
+import { capitalised, distanceWords, gapWords } from '@/components/match/words';
 import { Photo, Text } from '@/components/shared';
 import { useRead } from '@/lib/api';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useScope } from '@/lib/scope';
+import { DishDietNote } from '@/components/match/DietNotes';
 
 /** Follows the sliders and needs. Without a dish or a connection it draws nothing. */
 export function BestMatchPreview({ taste }: { taste: TasteProfile }): ReactElement | null {
@@ -23,9 +24,10 @@ export function BestMatchPreview({ taste }: { taste: TasteProfile }): ReactEleme
     { query },
     { keepPrevious: true, enabled: scope.ready },
   );
-  if (!data?.dish) return null;
+  // An answer for other needs, kept while the new one loads, may be a dish that these rule out.
+  if (!data?.dish || taste.dietary.some((need) => !data.dish?.diet[need])) return null;
   const { dish, inReach } = data;
-  const { gap, unconfirmed } = dish.fit;
+  const { gap } = dish.fit;
   return (
     <View accessible role="status" className="flex-row items-center gap-3 pb-1">
       <Photo
@@ -42,13 +44,11 @@ export function BestMatchPreview({ taste }: { taste: TasteProfile }): ReactEleme
           {dish.name}
         </Text>
         <Text variant="caption" tone={gap?.wide ? 'ember' : 'ink-muted'} numberOfLines={1}>
-          {gap?.wide ? capitalised(gapWords(gap)) : joinFacts(dish.venue.name, distanceWords(dish))}
+          {gap?.wide
+            ? capitalised(gapWords(gap))
+            : joinFacts(dish.sample && t('common.sample'), dish.venue.name, distanceWords(dish))}
         </Text>
-        {unconfirmed.length > 0 && (
-          <Text variant="caption" tone="ember">
-            {unconfirmedWords(unconfirmed)}
-          </Text>
-        )}
+        <DishDietNote dish={dish} />
       </View>
       <MatchLabel item={dish} />
     </View>

@@ -1,11 +1,11 @@
-import type { MenuDish, VenueDetail } from '@food/core';
+import { hasConflict, type MenuDish, type VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { DishPicker } from '@/components/match/DishPicker';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { MatchBadge } from '@/components/match/MatchBadge';
 import { MatchRow } from '@/components/match/MatchRow';
 import { starWords, tagProgressWords } from '@/components/match/words';
-import { afterOverlays, Card, LinkButton, SectionTitle, Text } from '@/components/shared';
+import { afterOverlays, Card, Divider, LinkButton, SectionTitle, Text } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
@@ -27,23 +27,34 @@ export function WhatToOrder({ venue }: { venue: VenueDetail }): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   const total = venue.dishes.length;
   const shown = showsAll ? venue.dishes : venue.dishes.slice(0, SHOWN_AT_FIRST);
+  const unfit = shown.filter(hasConflict);
+  const rowOf = (dish: MenuDish): ReactElement => (
+    <MatchRow
+      key={dish.id}
+      item={dish}
+      photoPath={dish.photoPath}
+      icon={DISH_ICON}
+      detail={factsOf(dish, venue.ownedByMe)}
+      onPress={() => nav.push('Dish', { id: dish.id })}
+      badge={<MatchBadge dish={dish} />}
+    />
+  );
   return (
     <Card className="gap-3">
       <SectionTitle title={t('match.venue.menu')} className="-my-2">
         <LinkButton label={t('match.venue.addDish')} onPress={() => setAdding(true)} />
       </SectionTitle>
       {total === 0 && <Text tone="ink-muted">{t('match.venue.noDishes')}</Text>}
-      {shown.map((dish) => (
-        <MatchRow
-          key={dish.id}
-          item={dish}
-          photoPath={dish.photoPath}
-          icon={DISH_ICON}
-          detail={factsOf(dish, venue.ownedByMe)}
-          onPress={() => nav.push('Dish', { id: dish.id })}
-          badge={<MatchBadge dish={dish} />}
-        />
-      ))}
+      {shown.filter((dish) => !hasConflict(dish)).map(rowOf)}
+      {unfit.length > 0 && (
+        <>
+          {unfit.length < shown.length && <Divider />}
+          <Text variant="label" role="heading">
+            {t('diet.dish.unfit')}
+          </Text>
+          {unfit.map(rowOf)}
+        </>
+      )}
       {shown.length < total && (
         <LinkButton
           label={t('match.venue.allDishes', { total })}

@@ -32,10 +32,19 @@ export function venueCard(given = {}) {
     cuisinesGuessed: false,
     priceBand: null,
     closedDown: false,
+    dietary: [],
+    dietarySource: 'diner',
+    dietaryOnly: null,
     bestDish: null,
     sample: false,
     ...given,
   };
+}
+
+export const NO_NEEDS = { diet: {}, dietSources: {}, conflicts: [] };
+
+export function dishCard(given = {}) {
+  return { ...venueCard(), tagCount: 3, venue: venueCard(), ...NO_NEEDS, ...given };
 }
 
 export const pageOf = (...items) => ({ items, nextCursor: null });

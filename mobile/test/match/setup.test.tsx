@@ -6,13 +6,14 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import TasteSetupScreen from '@/app/taste/TasteSetupScreen';
 import { account, fakeServer, signInAs, TestApi } from '@/test/api';
 import { renderScreen } from '@/test/support/screen';
-import { TASTE, venueCard } from './fixtures';
+import { dishCard, TASTE } from './fixtures';
+import { updateMe } from '@/stores/session';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 
 async function openSetup(taste) {
   const server = fakeServer();
-  const dish = venueCard({ name: 'Mapo tofu', venue: venueCard() });
+  const dish = dishCard({ name: 'Mapo tofu' });
   server.on(api.previewTaste, () => ({ dish, inReach: true }));
   await signInAs({ taste });
   const view = renderScreen(<TasteSetupScreen />, { wrapper: TestApi });
@@ -65,11 +66,11 @@ test('a native gesture holds a drag across a slider, and leaves a scroll to the 
 
 test('the preview follows a need as soon as it is chosen', async () => {
   const { server } = await openSetup(null);
-  const fit = { capped: false, gap: null, unconfirmed: ['halal'] };
-  const dish = venueCard({ name: 'Ribs', venue: venueCard(), fit });
+  const dish = dishCard({ name: 'Ribs', diet: { halal: 'unknown' } });
   server.on(api.previewTaste, () => ({ dish, inReach: true }));
   fireEvent.press(screen.getByText('Halal'));
-  expect(await screen.findByText('Halal not confirmed')).toBeTruthy();
+  expect(screen.queryByText('Mapo tofu')).toBeNull();
+  expect(await screen.findByText('Not confirmed halal')).toBeTruthy();
   expect(server.requests(api.previewTaste).at(-1).query.dietary).toBe('halal');
 });
 
@@ -95,5 +96,20 @@ test('a refused save is shown and keeps the choices; the next one leaves', async
   server.on(api.saveTaste, () => account({ taste }));
   fireEvent.press(save());
   await waitFor(() => expect(view.visited()).toEqual({ name: 'Before' }));
-  expect(server.requests(api.saveTaste).at(-1).body).toEqual(taste);
+  expect(server.requests(api.saveTaste).at(-1).body).toEqual({ ...taste, knownDietary: [] });
+});
+
+test('a need that another device added joins the form, beside what was changed here', async () => {
+  const { server } = await openSetup(TASTE);
+  fireEvent.press(screen.getByText('Halal'));
+  act(() => updateMe(account({ taste: { ...TASTE, sour: 5, dietary: ['nut-free'] } })));
+  expect(screen.getByRole('checkbox', { name: 'Nut-free' })).toBeChecked();
+  server.on(api.saveTaste, () => account());
+  fireEvent.press(save());
+  await waitFor(() => expect(server.requests(api.saveTaste)).toHaveLength(1));
+  expect(server.requests(api.saveTaste)[0].body).toMatchObject({
+    sour: 5,
+    dietary: ['halal', 'nut-free'],
+    knownDietary: ['nut-free'],
+  });
 });

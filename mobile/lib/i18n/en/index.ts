@@ -1,5 +1,6 @@
 import account from './account.json';
 import common from './common.json';
+import diet from './diet.json';
 import filters from './filters.json';
 import match from './match.json';
 import moderation from './moderation.json';
@@ -20,6 +21,7 @@ import welcome from './welcome.json';
 export const en = {
   account,
   common,
+  diet,
   filters,
   match,
   moderation,
