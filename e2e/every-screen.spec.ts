@@ -16,6 +16,8 @@ function addressesIn({ me, friend, venue, bare, own, dish, post }) {
     'trending-people': '/trending?tab=people',
     venue: `/venues/${venue.id}`,
     'venue-bare': `/venues/${bare.id}`,
+    'venue-map': `/venues/${own.id}/map?move=1`,
+    suggest: `/venues/${venue.id}/suggest`,
     dish: `/dishes/${dish.id}`,
     reviews: `/venues/${venue.id}/reviews`,
     'write-review': `/review?venueId=${venue.id}&dishId=${dish.id}`,
@@ -47,6 +49,7 @@ function addressesIn({ me, friend, venue, bare, own, dish, post }) {
     'edit-dish': `/venues/${own.id}/edit/dish`,
     reports: '/moderation',
     claims: '/moderation?tab=claims',
+    suggestions: '/moderation?tab=suggestions',
     suspended: '/moderation?tab=suspended',
   };
 }
