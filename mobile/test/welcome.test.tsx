@@ -2,9 +2,11 @@ import { api } from '@food/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import WelcomeScreen from '@/app/welcome/WelcomeScreen';
 import { queryClient } from '@/lib/api/cache';
+import { call } from '@/lib/api/client';
+import { signOut } from '@/lib/session/account';
 import { useSession } from '@/stores/session';
 import { fill, SERVICE } from '@/test/account/support';
-import { account, fakeServer, TestApi } from '@/test/api';
+import { account, fakeServer, NO_ANSWER, signInAs, TestApi } from '@/test/api';
 import { renderScreen } from '@/test/support/screen';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Tokyo' }] }));
@@ -74,4 +76,26 @@ test('terms and other sign-ins that did not load are not taken to be absent', as
   server.on(api.getService, SERVICE);
   fireEvent.press(retry);
   await waitFor(() => expect(screen.queryByText(/didn't load/)).toBeNull());
+});
+
+test('a sign-up whose answer was lost ends signed in, not at "taken"', async () => {
+  server.on(api.signUp, NO_ANSWER);
+  press('Create an account');
+  fill({ ...CREDENTIALS, Name: 'Ana', Handle: 'ana' });
+  press('Create account');
+  await screen.findByText(/may or may not have gone through/);
+  server.refuse(api.signUp, 409, { fields: { handle: 'That handle is taken.' } });
+  server.on(api.signIn, { token: 'new', user: account() });
+  press('Create account');
+  await waitFor(() => expect(useSession.getState().token).toBe('new'));
+});
+
+test('says so when the server ended the sign-in, and not when the diner did', async () => {
+  await signInAs();
+  server.refuse(api.notifications, 401);
+  await act(() => call(api.notifications, {}).catch(() => undefined));
+  expect(screen.getByText(/^You were signed out/)).toBeOnTheScreen();
+  await signInAs();
+  await act(async () => signOut());
+  expect(screen.queryByText(/^You were signed out/)).toBeNull();
 });

@@ -1,14 +1,15 @@
 import { api } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, FormProblem, LinkButton, Text, useForm } from '@/components/shared';
+import { asUncertain, useUnanswered } from '@/components/account/useUnanswered';
+import { Button, FormProblem, LinkButton, Notice, Text, useForm } from '@/components/shared';
 import { AccountFields, BLANK_ACCOUNT } from '@/components/welcome/AccountFields';
 import { ProviderButtons } from '@/components/welcome/ProviderButtons';
 import { TermsNote } from '@/components/welcome/TermsNote';
 import { useSignIn } from '@/components/welcome/useSignIn';
 import { WelcomeFrame } from '@/components/welcome/WelcomeFrame';
 import { useRead, useWrite } from '@/lib/api';
-import { startSession } from '@/lib/session/account';
+import { startSession, useSignInLost } from '@/lib/session/account';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { deviceTimeZone } from '@/lib/timeZone';
@@ -25,17 +26,24 @@ export default function WelcomeScreen(): ReactElement {
   const signIn = useSignIn(api.signIn);
   const signUp = useWrite(api.signUp, { errors: 'form' });
   const attempt = creating ? signUp : signIn;
+  const pending = signUp.pending || signIn.pending;
   // One form serves both ways in, so that switching keeps what was typed.
-  const form = useForm(BLANK_ACCOUNT, attempt.error);
+  const form = useForm(BLANK_ACCOUNT, creating ? asUncertain(signUp.error) : signIn.error);
+  const mayBeRepeat = useUnanswered();
+  const wasSignedOut = useSignInLost();
   const mode = creating ? 'signUp' : 'signIn';
 
   const submit = async (): Promise<void> => {
-    if (attempt.pending) return;
+    if (pending) return;
+    const { email, password } = form.values;
     if (creating) {
       const result = await signUp.run({ body: { ...form.values, timeZone: deviceTimeZone() } });
       if (result.ok) await startSession(result.answer);
+      else if (mayBeRepeat(email, result) && result.error.status === 409) {
+        await signIn.run({ email, password });
+      }
     } else {
-      await signIn.run({ email: form.values.email, password: form.values.password });
+      await signIn.run({ email, password });
     }
   };
 
@@ -45,6 +53,7 @@ export default function WelcomeScreen(): ReactElement {
       lead={t(`welcome.${mode}.lead`)}
       compact={creating || (providers.length > 0 && height < TALL_SCREEN)}
     >
+      {wasSignedOut && !creating && <Notice icon="info">{t('account.signInLost')}</Notice>}
       <AccountFields form={form} creating={creating} onSubmit={() => void submit()} />
       {!creating && (
         <LinkButton
@@ -57,7 +66,7 @@ export default function WelcomeScreen(): ReactElement {
       {creating && <TermsNote />}
       <Button
         label={t(`welcome.${mode}.submit`)}
-        busy={attempt.pending}
+        busy={pending}
         onPress={() => void submit()}
         className="mt-1"
       />
@@ -73,7 +82,7 @@ export default function WelcomeScreen(): ReactElement {
         <Text tone="ink-muted">{t(`welcome.${mode}.switchLead`)}</Text>
         <LinkButton
           label={t(`welcome.${mode}.switch`)}
-          disabled={attempt.pending}
+          disabled={pending}
           onPress={() => {
             attempt.reset();
             setCreating(!creating);
