@@ -33,8 +33,8 @@ const PROGRAM = `
 
   async function shrink() {
     const bytes = Buffer.alloc(job.length);
-    let filled = 0;
-    for await (const chunk of process.stdin) filled += chunk.copy(bytes, filled);
+    for (let filled = 0, more = 1; more > 0 && filled < job.length; filled += more)
+      more = require('node:fs').readSync(0, bytes, filled, job.length - filled, null);
     const options = { autoOrient: true, failOn: job.failOn };
     return (job.isHeic ? await openHeic(bytes) : sharp(bytes, options))
       .resize(job.edge, job.edge, { fit: 'inside', withoutEnlargement: true })

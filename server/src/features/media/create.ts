@@ -16,6 +16,9 @@ import { uploadsOf } from './upload-store';
 
 type UploadRow = typeof uploads.$inferSelect;
 
+/** The heavy lane's files take turns in this, so that none is left waiting for the collector. */
+const heavyRoom = Buffer.alloc(maxUploadBytes('photo'));
+
 async function ownUpload({ db, viewer, now }: Reading, id: string): Promise<UploadRow> {
   const [row] = await db
     .select()
@@ -27,15 +30,17 @@ async function ownUpload({ db, viewer, now }: Reading, id: string): Promise<Uplo
 async function bytesOf(
   { services }: Reading,
   { id, parts, size }: UploadRow,
+  room = Buffer.alloc(size),
 ): Promise<Buffer | null> {
-  const bytes = Buffer.alloc(size);
+  const bytes = room.subarray(0, size);
   let filled = 0;
   for (const part of parts) {
     const stream = await services.media.read(partKey(id, part));
     if (!stream) return null;
     for await (const chunk of stream as AsyncIterable<Buffer>) filled += chunk.copy(bytes, filled);
   }
-  return bytes;
+  // What an earlier file left in the room must not become part of this one.
+  return bytes.fill(0, filled);
 }
 
 async function contentOf(
@@ -66,7 +71,7 @@ async function saveUpload(
     return bytes && (await memoryFor(bytes)) > LIGHT_BYTES ? null : save(bytes);
   };
   const path = upload.size > LIGHT_BYTES ? null : await lightLane(saveIfLight);
-  return path ?? heavyLane(async () => save(await bytesOf(reading, upload)));
+  return path ?? heavyLane(async () => save(await bytesOf(reading, upload, heavyRoom)));
 }
 
 async function convert(reading: Reading, id: string, purpose: MediaPurpose): Promise<string> {
