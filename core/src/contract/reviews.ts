@@ -104,7 +104,7 @@ const venueReviewBody = dishReviewBody
   })
   .refine(({ tasteTags, dishName }) => !tasteTags || dishName !== undefined, {
     path: ['tasteTags'],
-    message: 'Taste tags describe a dish. Choose one, or clear the tags.',
+    error: 'Taste tags describe a dish. Choose one, or clear the tags.',
   });
 export type ReviewBody = z.output<typeof venueReviewBody>;
 

@@ -45,7 +45,10 @@ function Choices({ venueId, onPick, onNew }: Omit<Props, 'visible' | 'onClose'>)
     const problem = checkBody(api.addDish, { name });
     setInvalid(problem);
     if (problem || add.pending) return;
-    if (onNew) return onNew(name);
+    if (onNew) {
+      onNew(name);
+      return;
+    }
     const added = await add.run({ params: { id: venueId }, body: { name } });
     if (added.ok) onPick(added.answer);
   };

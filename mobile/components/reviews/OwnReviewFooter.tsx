@@ -28,8 +28,8 @@ export function OwnReviewFooter({ review, venueName }: Props): ReactElement {
     setAsking(false);
     const title = review.dish?.name ?? venueName;
     const outcome = await publish(api.deleteReview, { params: { id: review.id } }, { title });
-    if (outcome.status === 'refused') return showToast(outcome.error.message);
-    discardDraft(accountId, draftKeyOf(target));
+    if (outcome.status === 'refused') showToast(outcome.error.message);
+    else discardDraft(accountId, draftKeyOf(target));
     if (outcome.status === 'sent') showToast(t('reviews.remove.done'));
   };
   const edit: SheetAction = {

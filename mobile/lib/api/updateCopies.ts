@@ -4,7 +4,17 @@ import { cachedReads, keyOf } from './cache';
 import { mapObjects, objectsIn } from './objects';
 
 /** What is true of a venue or a dish for the viewer, whichever answer says it. Not its distance. */
-const SHARED_FIELDS = ['name', 'match', 'fit', 'diet', 'tagCount', 'avgRating', 'ratingCount'];
+const SHARED_FIELDS = [
+  'name',
+  'match',
+  'fit',
+  'diet',
+  'dietSources',
+  'conflicts',
+  'tagCount',
+  'avgRating',
+  'ratingCount',
+];
 
 /** These answer for a taste other than the viewer's saved one. */
 const OTHER_TASTES: string[] = [api.previewTaste.path];

@@ -20,7 +20,13 @@ const ref = (id, name, percent) => ({
   fit: { capped: false, gap: null, unconfirmed: [] },
 });
 const VENUE = ref('venue-1', 'Red Lantern', 80);
-const DISH = { ...ref('dish-1', 'Mapo tofu', 60), tagCount: 3 };
+const DISH = {
+  ...ref('dish-1', 'Mapo tofu', 60),
+  tagCount: 3,
+  diet: {},
+  dietSources: {},
+  conflicts: [],
+};
 const TEXT = 'Proper numbing heat and the tofu holds its shape.';
 const BEN = {
   id: 'ben',
@@ -57,6 +63,7 @@ const review = (changes) => ({
   text: TEXT,
   tasteTags: null,
   ownerReply: null,
+  replyHidden: false,
   edited: false,
   hidden: false,
   removed: false,

@@ -1,4 +1,4 @@
-import { api } from '@food/core';
+import { api, DISH_LIMITS } from '@food/core';
 import { Paths } from 'expo-file-system';
 import Constants from 'expo-constants';
 import * as Network from 'expo-network';
@@ -35,16 +35,19 @@ beforeAll(async () => {
 }, 120_000);
 afterAll(() => standIn.stop());
 
+let cafeCount = 0;
+function addCafe() {
+  const place = { kind: 'cafe', address: 'Rua 1', city: 'Lisbon', country: 'PT' };
+  const name = `Café ${++cafeCount}`;
+  const body = { ...place, name, cuisines: ['coffee'], dietary: [] };
+  return ask(api.createVenue, { body });
+}
+
 beforeEach(async () => {
   const handle = `diner_${++dinerCount}`;
   const account = { handle, displayName: 'Ana', email: `${handle}@example.com`, timeZone: 'UTC' };
   session = await standIn.call(api.signUp, { body: { ...account, password: 'a long secret' } });
-  const place = { kind: 'cafe', address: 'Rua 1', city: 'Lisbon', country: 'PT' };
-  venues = [];
-  for (const n of [1, 2, 3]) {
-    const body = { ...place, name: `Café ${handle} ${n}`, cuisines: ['coffee'], dietary: [] };
-    venues.push(await ask(api.createVenue, { body }));
-  }
+  venues = [await addCafe(), await addCafe(), await addCafe()];
   phone = createPhone();
   await phone.start();
   await phone.app.startSession(session);
@@ -176,6 +179,7 @@ test(`${ACTIONS} queued actions pass through faults and restarts, and each takes
   const upload = ['POST /uploads', 'PATCH /uploads/:id', 'POST /media', 'POST /posts'];
   const [captions, reviewed, stars] = [[], new Map(), new Map()];
 
+  let kitchen;
   const actions = {
     async post(text) {
       captions.push(text);
@@ -183,7 +187,8 @@ test(`${ACTIONS} queued actions pass through faults and restarts, and each takes
       return pick(upload);
     },
     async review(text) {
-      const dish = await ask(api.addDish, { params: { id: venues[0].id }, body: { name: text } });
+      if (reviewed.size % DISH_LIMITS.dailyPerVenue === 0) kitchen = await addCafe();
+      const dish = await ask(api.addDish, { params: { id: kitchen.id }, body: { name: text } });
       reviewed.set(dish.id, text);
       const input = { params: { id: dish.id }, body: { stars: 4, text } };
       await phone.app.publish(api.reviewDish, input, { title: text });
