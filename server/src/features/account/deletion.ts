@@ -22,6 +22,7 @@ import { forgetMediaOf } from '../../domain/media/attach';
 import { endOffersOf } from '../owners/offers';
 import type { Services } from '../../platform/services';
 import { forgetIdentitiesOf } from './identities';
+import { forgetOwnersFlags } from '../../domain/diet/venue-flags';
 
 /** Takes a person, whose row is locked, out of every list and figure. */
 export async function withdraw(transaction: Transaction, userId: string): Promise<void> {
@@ -42,10 +43,11 @@ async function releaseVenues(transaction: Transaction, ownerId: string): Promise
   const { db } = transaction;
   const released = await db
     .update(venues)
-    .set({ ownerId: null, dietarySource: 'diner' })
+    .set({ ownerId: null })
     .where(eq(venues.ownerId, ownerId))
     .returning({ id: venues.id });
   const ids = released.map(({ id }) => id);
+  await forgetOwnersFlags(transaction, ids);
   await endOffersOf(transaction, ids);
   const theirs = inArray(reviews.venueId, ids);
   // The answer to a reviewer's edit, kept for its repeat, quotes the reply as it was then.
