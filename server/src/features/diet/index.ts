@@ -14,7 +14,6 @@ const confirmVenueDiet = write(api.confirmVenueDiet, async (writing, { params, b
   }
   const flags = confirmedFlags(body.dietary, body.dietaryOnly);
   await writing.db.update(venues).set(flags).where(eq(venues.id, venue.id));
-  writing.changedVenues.add(venue.id);
   return flags;
 });
 
@@ -24,9 +23,7 @@ async function lockVenueOfDish(writing: Writing, dishId: string): Promise<VenueR
     .select({ venueId: dishes.venueId })
     .from(dishes)
     .where(and(eq(dishes.id, dishId), eq(dishes.status, 'visible')));
-  const venue = await lockVenue(writing, found(dish, 'dish').venueId);
-  writing.changedVenues.add(venue.id);
-  return venue;
+  return lockVenue(writing, found(dish, 'dish').venueId);
 }
 
 const reportDishDiet = write(api.reportDishDiet, async (writing, { params, body: { diet } }) => {
