@@ -31,7 +31,9 @@ function priorityOf(read: Query): number {
 }
 
 function snapshot(): SavedCache {
-  const all = dehydrate(queryClient, { shouldDehydrateQuery: (read) => priorityOf(read) > 0 });
+  const all = dehydrate(queryClient, {
+    shouldDehydrateQuery: (read) => read.state.data !== undefined && priorityOf(read) > 0,
+  });
   const counts = new Map<string, number>();
   let room = MAX_CHARACTERS;
   const queries = cachedReads()
