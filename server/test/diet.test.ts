@@ -89,7 +89,7 @@ describe("a dish's state", () => {
 
   test("follows a rater's report for as long as their vote counts", async () => {
     const rater = await community.diner();
-    const dish = await addDish(rater, await addVenue(rater), 'Couscous');
+    const dish = await addDish(vegan, await addVenue(vegan), 'Couscous');
     const report = (diet) => rater.send(api.reportDishDiet, of(dish, { diet }));
     const kept = async () => {
       const query = { ...LISBON, type: 'dish', q: 'couscous', dietary: 'vegan' };
