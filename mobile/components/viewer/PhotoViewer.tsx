@@ -134,7 +134,7 @@ export function PhotoViewer({ paths, start, onClose }: Props): ReactElement {
       </GestureDetector>
       <View
         pointerEvents="box-none"
-        className="absolute inset-x-4 flex-row justify-between"
+        className="absolute inset-x-4 flex-row items-center justify-between"
         style={{ top: insets.top + 8 }}
       >
         <IconButton
@@ -143,6 +143,11 @@ export function PhotoViewer({ paths, start, onClose }: Props): ReactElement {
           label={t(magnified ? 'posts.viewer.zoomOut' : 'posts.viewer.zoomIn')}
           onPress={toggleZoom}
         />
+        <View className="rounded-full bg-black/60 px-4 py-2">
+          <Text variant="section" level={1} tone="white" maxFontSizeMultiplier={1.4}>
+            {t('posts.compose.photos')}
+          </Text>
+        </View>
         <IconButton {...CONTROL} icon="x" label={t('common.close')} onPress={onClose} />
       </View>
       {count > 1 && (

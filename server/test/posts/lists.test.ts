@@ -105,6 +105,37 @@ test('Following is the visible posts of the followed, newest first, at any page 
   await fc.assert(property, { seed: 7, numRuns: 60 });
 });
 
+test("a hidden post stays within its author's reach, marked and counted, and nobody else's", async () => {
+  const [author] = authors;
+  const [hidden, shown] = await arrange([0], [{ status: 'hidden', minute: 1 }, {}]);
+  const own = await allPages(author, api.userPosts, { params: author });
+  expect(own.map(({ id, hidden }) => [id, hidden])).toEqual([
+    [hidden.id, true],
+    [shown.id, undefined],
+  ]);
+  expect((await author.call(api.getProfile, { params: author })).postCount).toBe(2);
+  expect(await author.call(api.getPost, { params: hidden })).toMatchObject({ hidden: true });
+  const edit = { params: hidden, body: { caption: 'Reworded' } };
+  expect((await author.send(api.editCaption, edit)).status).toBe(403);
+
+  expect(await grid(20)).toEqual([shown.id]);
+  expect((await reader.call(api.getProfile, { params: author })).postCount).toBe(1);
+  expect((await reader.send(api.getPost, { params: hidden })).status).toBe(404);
+});
+
+test('an empty Following says whether anyone is followed', async () => {
+  const followsAnyone = async () => (await reader.call(api.followingFeed)).followsAnyone;
+  await arrange([], []);
+  expect(await followsAnyone()).toBe(false);
+  await arrange([0], []);
+  expect(await followsAnyone()).toBe(true);
+  await community.db
+    .update(users)
+    .set({ deletionRequestedAt: new Date() })
+    .where(eq(users.id, authors[0].id));
+  expect(await followsAnyone()).toBe(false);
+});
+
 test('Following leaves out those who are blocked or being deleted', async () => {
   const [kept] = await arrange([0, 1, 2], [{ author: 0, minute: 9 }, { author: 1 }, { author: 2 }]);
   const createdAt = new Date();

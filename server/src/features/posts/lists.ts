@@ -6,12 +6,19 @@ import { pageLimit } from '../../platform/db/database';
 import { follows, posts, userFigures, users } from '../../platform/db/schema';
 import { personVisible } from '../../platform/db/visibility';
 import { read } from '../../http/endpoint';
-import { afterCursor, newestFirst, pagedPosts, postVisible, viewerId } from './rows';
+import {
+  afterCursor,
+  newestFirst,
+  pagedPosts,
+  postVisible,
+  postVisibleOrOwn,
+  viewerId,
+} from './rows';
 
 const postsOfHandle = pagedPosts(
   sql`select ${posts.id} from ${posts}
     where ${posts.authorId} = (select ${users.id} from ${users} where ${hasHandle(sql.placeholder('handle'))})
-      and ${afterCursor} and ${postVisible}
+      and ${afterCursor} and ${postVisibleOrOwn}
     ${newestFirst} limit ${pageLimit}`,
 );
 

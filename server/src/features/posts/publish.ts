@@ -49,6 +49,7 @@ export const createPost = write(api.createPost, async (writing, { body }) => {
 export const editCaption = write(api.editCaption, async (writing, { params, body }) => {
   const post = await visiblePost(writing, params.id);
   if (post.author.id !== writing.viewer.id) throw forbidden('Only its author can edit a post.');
+  if (post.hidden) throw forbidden("A hidden post can't be edited.");
   if (post.caption === body.caption) return post;
   const change = { caption: body.caption, edited: true };
   await writing.db.update(posts).set(change).where(eq(posts.id, post.id));

@@ -3,7 +3,7 @@ import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { personColumns, personOf } from '../../domain/people/people';
 import { statement, type Db } from '../../platform/db/database';
 import { dishes, likes, posts, users, venues } from '../../platform/db/schema';
-import { itemVisible } from '../../platform/db/visibility';
+import { itemVisible, venueVisible } from '../../platform/db/visibility';
 import { dishRefColumns, dishRefOf, venueRefs } from '../../domain/cards/cards';
 import type { Reading } from '../../http/endpoint';
 import { cutPage, timeCursor, timeKeyOf } from '../../http/paging';
@@ -12,6 +12,9 @@ import { shownCommentCount } from './shown-comments';
 
 export const viewerId = sql.placeholder('viewerId');
 export const postVisible = itemVisible(viewerId, posts);
+/** An author still sees a post that is hidden from others. */
+export const postVisibleOrOwn = sql`(${postVisible}
+  or (${posts.authorId} = ${viewerId} and ${venueVisible(posts.venueId)}))`;
 
 export const newestFirst = sql`order by ${posts.createdAt} desc, ${posts.id} desc`;
 export const afterCursor = sql`(${posts.createdAt}, ${posts.id})
@@ -71,13 +74,14 @@ async function postsOf(reading: Reading, rows: PostRow[]): Promise<Post[]> {
       commentCount,
       liked: liked === true,
       edited,
+      ...(post.status === 'hidden' && { hidden: true as const }),
       createdAt: post.createdAt.toISOString(),
     };
   });
 }
 
 const byId = statement((db) =>
-  selectPosts(db, sql`${posts.id} = ${sql.placeholder('id')} and ${postVisible}`),
+  selectPosts(db, sql`${posts.id} = ${sql.placeholder('id')} and ${postVisibleOrOwn}`),
 );
 
 /** The post, or 404 where the viewer may not see it. */

@@ -49,6 +49,11 @@ function itemCount(
   return lessUnseen(stored, rows, table.venueId, hiddenVenues);
 }
 
+/** An author's grid keeps what is hidden from others. */
+const ownHiddenPosts = sql`case when ${users.id} = ${viewerId} then (select count(*) from ${posts}
+  where ${posts.authorId} = ${users.id} and ${posts.status} = 'hidden'
+    and ${posts.venueId} not in (${hiddenVenues})) else 0 end`;
+
 const profileByHandle = statement((db) =>
   db
     .select({
@@ -61,7 +66,8 @@ const profileByHandle = statement((db) =>
         follows.followerId,
         follows.followeeId,
       ),
-      postCount: itemCount(userFigures.postCount, posts, eq(posts.status, 'visible')),
+      postCount: sql`${itemCount(userFigures.postCount, posts, eq(posts.status, 'visible'))}
+        + ${ownHiddenPosts}`.mapWith(Number),
       reviewCount: itemCount(userFigures.reviewCount, reviews, reviewCounted),
       recommendationCount: itemCount(userFigures.recommendationCount, recommendations),
     })
