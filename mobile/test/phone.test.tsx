@@ -55,10 +55,14 @@ jest.mock('@/app/gestureScreens', () => ({
   },
   __esModule: true,
 }));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
-  __esModule: true,
-  default: { open: jest.fn() },
-}));
+// The date picker's own code runs, down to Android's four dialogs.
+const mockDateDialog = { open: jest.fn() };
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const actual = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const dialog = { open: (options) => mockDateDialog.open(options) };
+  const getEnforcing = (name) => (/^RNC.*Picker$/.test(name) ? dialog : actual.getEnforcing(name));
+  return { ...actual, getEnforcing };
+});
 
 Constants.executionEnvironment = 'bare';
 
@@ -255,9 +259,7 @@ test('the document picker gives a proof; cancelling, a huge file and a failure g
 test("the date picker's instant becomes the day that the phone showed", async () => {
   const onChange = jest.fn();
   const timestamp = new Date(2027, 0, 20, 23, 30).getTime();
-  const dialog =
-    require('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker').default;
-  dialog.open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp, utcOffset: 0 });
+  mockDateDialog.open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp, utcOffset: 0 });
   renderScreen(<DayField label="Last day" day="2027-01-18" onChange={onChange} />);
   await press(/^Last day/);
   if (Platform.OS === 'ios') {
