@@ -17,8 +17,8 @@ describe.skipIf(!dataDir)('real extracts', () => {
 
   test.each([
     { file: 'porto', city: 'Porto', count: 776 },
-    { file: 'helsinki', city: 'Helsinki', count: 0 },
-    { file: 'new-york', city: 'New York City', count: 0 },
+    { file: 'helsinki', city: 'Helsinki', count: 410 },
+    { file: 'new-york', city: 'New York City', count: 187 },
   ])('$city imports once, as one city, and pages in order', async ({ file, city, count }) => {
     const report = await load(file);
     expect(report).toContain(`Cities: ${city} ${count}.`);

@@ -22,6 +22,7 @@ export function cheapest<Item>(items: Iterable<Item>, cost: (item: Item) => numb
 
 /** What `cache` holds under `key`, which is made on first use. */
 export function remembered<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value): Value {
-  if (!cache.has(key)) cache.set(key, make());
-  return cache.get(key) as Value;
+  let value = cache.get(key);
+  if (value === undefined) cache.set(key, (value = make()));
+  return value;
 }

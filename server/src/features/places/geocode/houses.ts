@@ -19,6 +19,7 @@ export interface FoundHouse {
 
 /** What may follow a number and still be part of it: "21 A", "12 bis", "17 к2", "12 1/2". */
 const SUFFIX = /^(?:\p{L}|bis|ter|(?:к|корп|с|стр) ?\d*|1 2)$/u;
+const POSTCODE = /^(?:\d{5,}|\d{4,5}-\d{3,4})$/;
 const MAX_CHUNKS = 4;
 const WIDEST_RANGE = 50;
 /** Two numbers further apart than this are not on one stretch of street. */
@@ -50,8 +51,9 @@ function typedNumber(before: Chunk[], after: Chunk[]): Chunk[] {
     .find((chunks) => chunks.at(-1) === before.at(-1));
   if (leading) return leading;
   const [first, next] = after;
-  const digits = /^\d+$/.exec(first?.text ?? '')?.[0].length ?? 0;
-  const isPostcode = digits > 4 || (digits === 4 && !!first?.part && first.part === next?.part);
+  const text = first?.text ?? '';
+  const opensTown = !!first?.part && first.part === next?.part;
+  const isPostcode = POSTCODE.test(text) || (opensTown && /^\d{4}$/.test(text));
   return isPostcode ? [] : numberAtStart(after);
 }
 

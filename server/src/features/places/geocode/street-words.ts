@@ -31,7 +31,6 @@ const COMPOUND =
   /^(\p{L}{3,}?)(strasse|str|platz|gasse|weg|allee|straat|laan|plein|gatan|gata|gade|vagen|vej|veien|katu|tie)$/u;
 const NUMBER_SIGN =
   /(?<![\p{L}\d])(?:n ?\.? ?[º°]|n[or]|n(?=\.)|n[uú]m(?:ero)?|№|#|д|дом)\.? ?(?=\d+(?!\d|st|nd|rd|th))/giu;
-const LONG_POSTCODE = /\b\d{4,5}-\d{3,4}\b/g;
 
 const SPELLINGS = new Map<string, string[]>();
 for (const group of [...STREET_TYPES, ...DIRECTIONS, ...TITLES]) {
@@ -90,7 +89,6 @@ function wordsIn(chunk: Chunk): Word[] {
 /** The words of a street's name or of a typed address. */
 export function wordsOf(text: string): Word[] {
   return text
-    .replace(LONG_POSTCODE, ' ')
     .replace(NUMBER_SIGN, ' ')
     .replace(/(\p{L}{3}\.?)(?=\d)/gu, '$1 ')
     .split(/[,，、،]/)

@@ -1,7 +1,9 @@
 import {
   DIETARY_FLAGS,
+  dialable,
   fold,
   venueDietary,
+  webAddress,
   WHEELCHAIR_ACCESS,
   type DietaryFlag,
   type MeatlessDiet,
@@ -36,7 +38,7 @@ const FORMER_KEYS = ['disused', 'abandoned', 'was', 'closed', 'demolished', 'rem
 const CLOSED_IN_NAME =
   /(?:[([（]|\s[-–]\s)\s*(?:permanently |now |dauerhaft |définitivement )?(?:closed(?: down| permanently)?|geschlossen|ferm[ée]e?|cerrad[oa]|fechad[oa]|encerrad[oa]|chius[oa]|gesloten|zamknięt[eay]|suljettu|stängt|закрыто?|閉店|已关闭|폐업)\s*(?:[)\]）]|$)/iu;
 const MAX_FACT_LENGTH = 255;
-const PHONE = /^\+?[\d ()./-]{5,30}$/;
+const MAX_PHONE_LENGTH = 40;
 
 /** A tag's values, which mappers part with semicolons. */
 export function valuesOf(tag?: string): string[] {
@@ -110,13 +112,8 @@ export interface TaggedFacts {
   outdoorSeating: boolean | null;
 }
 
-/** Mappers often leave out the scheme. Any other than http(s) is no website. */
 function websiteOf(text: string): string | null {
-  const address = /^[a-z][a-z\d+-]*:/i.test(text) ? text : `https://${text}`;
-  if (text.length > MAX_FACT_LENGTH || /[\s\p{C}]/u.test(text) || !URL.canParse(address))
-    return null;
-  const { protocol, hostname, username } = new URL(address);
-  return /^https?:$/.test(protocol) && hostname.includes('.') && !username ? address : null;
+  return text.length <= MAX_FACT_LENGTH && !/\p{C}/u.test(text) ? webAddress(text) : null;
 }
 
 export function factsOf(tags: Tags): TaggedFacts {
@@ -129,7 +126,7 @@ export function factsOf(tags: Tags): TaggedFacts {
   const seating = tags.outdoor_seating && fold(tags.outdoor_seating);
   return {
     hours: hours && hours.length <= MAX_FACT_LENGTH ? hours : null,
-    phone: phones.find((phone) => PHONE.test(phone) && /\d\d/.test(phone)) ?? null,
+    phone: phones.find((phone) => phone.length <= MAX_PHONE_LENGTH && dialable(phone)) ?? null,
     website: all('website', 'contact:website', 'url').map(websiteOf).find(Boolean) ?? null,
     wheelchair: WHEELCHAIR_ACCESS.find((value) => value === access) ?? null,
     // Besides `yes`, it may say where: `terrace`, `garden`, `sidewalk`.
