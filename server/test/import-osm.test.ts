@@ -198,6 +198,11 @@ describe('what the tags say', () => {
       'Rua Nova 9',
       null,
     ]);
+    const { id } = await addVenue(ana, { name: 'D', ...PORTO, ...north(20), address: '' });
+    const near = async () => (await ana.call(api.getVenue, { params: { id } })).nearAddress;
+    expect(await near()).toBe('Rua Nova 1');
+    await ana.call(api.editVenue, { params: { id }, body: north(120) });
+    expect(await near()).toBe('Rua Nova 9');
   });
 });
 

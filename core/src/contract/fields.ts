@@ -17,11 +17,11 @@ const UNSTORABLE = /\0|\p{Cs}/u;
 const MOST_KEY_BYTES = 2000;
 
 function textProblem(value: string, { min, max }: TextLimit): string | null {
-  const tooLong = `Use at most ${max.toLocaleString('en')} characters.`;
-  if (value.length > max * UNITS_PER_GRAPHEME) return tooLong;
+  const tooLong = (): string => `Use at most ${max.toLocaleString('en')} characters.`;
+  if (value.length > max * UNITS_PER_GRAPHEME) return tooLong();
   if (UNSTORABLE.test(value)) return 'Remove the hidden character that came with pasted text.';
   const length = textLength(value);
-  if (length > max) return tooLong;
+  if (length > max) return tooLong();
   if (length >= min) return null;
   return min === 1 ? 'Fill this in.' : `Write at least ${min} characters.`;
 }

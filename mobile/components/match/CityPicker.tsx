@@ -11,8 +11,15 @@ import { useSettled } from '@/lib/useSettled';
 export function CityRow({ city, onPress }: { city: City; onPress: () => void }): ReactElement {
   const country = [city.region, city.countryName].filter(Boolean).join(', ');
   const places = city.venueCount > 0 && t('match.city.places', { count: city.venueCount });
+  const otherName = city.otherName && t('places.city.otherName', { name: city.otherName });
+  const district = city.district && t('places.city.district', { name: city.district });
   return (
-    <ListRow icon="map" title={city.name} hint={joinFacts(country, places)} onPress={onPress} />
+    <ListRow
+      icon="map"
+      title={city.name}
+      hint={joinFacts(otherName, district, country, places)}
+      onPress={onPress}
+    />
   );
 }
 

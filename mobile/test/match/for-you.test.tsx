@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { isTomorrow } from 'date-fns/isTomorrow';
 import * as Location from 'expo-location';
 import { ForYou } from '@/components/home/ForYou';
+import { CityRow } from '@/components/match/CityPicker';
 import { HomeCityRow } from '@/components/settings/HomeCityRow';
 import { refreshPosition } from '@/lib/position';
 import { setBrowsing } from '@/stores/browsing';
@@ -158,4 +159,13 @@ test('the sheet sends each filter and the order', async () => {
     cuisine: 'greek',
   });
   expect(isTomorrow(new Date(query.openAt))).toBe(true);
+});
+
+test.each([
+  [{ district: 'Porto' }, 'Includes Porto · Italy'],
+  [{ otherName: 'Napoli' }, 'Also called Napoli · Italy'],
+])('a city that was found by %j says so', async (found, hint) => {
+  const city = { name: 'Naples', region: null, countryName: 'Italy', venueCount: 0, ...found };
+  renderScreen(<CityRow city={city} onPress={() => undefined} />);
+  expect(await screen.findByText(hint)).toBeOnTheScreen();
 });

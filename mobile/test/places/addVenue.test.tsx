@@ -92,3 +92,10 @@ test.each([
     expect(screen.queryByText('Pinned on the map')).toBeNull();
   },
 );
+
+test('each result of the search says whether its pin is exact', async () => {
+  await open();
+  fireEvent.changeText(screen.getByLabelText('Location'), 'porto');
+  expect(await screen.findByText('Exact address', {}, { timeout: 5000 })).toBeOnTheScreen();
+  expect(screen.getByText('Town only, with no pin')).toBeOnTheScreen();
+});

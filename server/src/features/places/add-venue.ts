@@ -5,6 +5,7 @@ import { preparedWrite } from '../../http/endpoint';
 import { attachMedia } from '../../domain/media/attach';
 import { screenAtCommit } from '../../domain/moderation/screening';
 import { chooseCity, keepCities } from './city-choice';
+import { nearAddress } from './geocode/near-address';
 import { pinOf } from './pin';
 import { savedVenue } from './stored-venue';
 import { refuseTwin } from './twins';
@@ -22,6 +23,7 @@ export const addVenue = preparedWrite(
       ...pinOf(body),
       pinRough: pinOf(body) !== null && body.pinRough === true,
       address: body.address,
+      nearAddress: body.address ? null : await nearAddress(db, pinOf(body)),
       cityId: city.id,
       cuisines: body.cuisines,
       ...reportedFlags(body.dietary ?? [], viewer.id),

@@ -7,6 +7,7 @@ import { invalid } from '../../http/refusal';
 import type { Db } from '../../platform/db/database';
 import { venues } from '../../platform/db/schema';
 import { chooseCity, inReach, keepCities, type CityRow } from './city-choice';
+import { nearAddress } from './geocode/near-address';
 import { pinOf } from './pin';
 import { cityOfVenue, type VenueRow } from './stored-venue';
 
@@ -66,7 +67,7 @@ function factColumns(venue: VenueRow, asked: VenueChanges, source: FactSource): 
     ...facts,
     ...(cuisines && { cuisinesGuessed: false }),
     ...(moves
-      ? { lat, lon, pinRough: lat !== null && asked.pinRough === true, nearAddress: null }
+      ? { lat, lon, pinRough: lat !== null && asked.pinRough === true }
       : { pinRough: asked.pinRough }),
     factSources,
   };
@@ -84,6 +85,9 @@ export async function changeVenue(
   refuseUnreadable(asked.hours, city.country, now);
   if (city.id !== venue.cityId) await keepCities(db, [city]);
   const { name, kind, address } = asked;
+  const relocated = asked.lat !== undefined || address !== undefined;
+  const unaddressed =
+    (address ?? venue.address) ? null : pinOf(asked.lat === undefined ? venue : asked);
   await db
     .update(venues)
     .set({
@@ -92,6 +96,7 @@ export async function changeVenue(
       kind,
       address,
       cityId: city.id,
+      ...(relocated && { nearAddress: await nearAddress(db, unaddressed) }),
       ...factColumns(venue, asked, source),
       ...(source !== 'diner' && { editedAt: now }),
     })

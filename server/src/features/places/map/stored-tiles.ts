@@ -85,10 +85,11 @@ export async function storeTile(db: Db, tile: CutTile): Promise<void> {
     const merged = overlay(decode(gunzipSync(gzipped)), new Set(squares), decode(gunzipSync(old)));
     content = { gzipped: gzipSync(merged), squares: [...builtSquares(decode(merged))] };
   }
-  await db
-    .insert(streetTiles)
-    .values({ x, y, ...content })
-    .onConflictDoUpdate({ target: [streetTiles.x, streetTiles.y], set: content });
+  // As base64, since the embedded database takes seconds to spell out a city's tiles in hexadecimal.
+  await db.execute(sql`insert into street_tiles (x, y, gzipped, squares)
+    values (${x}, ${y}, decode(${Buffer.from(content.gzipped).toString('base64')}, 'base64'),
+      ${sql.param(content.squares)}::smallint[])
+    on conflict (x, y) do update set gzipped = excluded.gzipped, squares = excluded.squares`);
 }
 
 export async function coverageAt(

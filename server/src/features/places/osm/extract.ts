@@ -103,6 +103,7 @@ async function gather(
   await file.read(withWays, (content) => {
     new ElementBlock(content).visit({
       way: (way) => {
+        if (!way.tags && !memberWays.has(way.id)) return;
         const path = way.points ?? way.refs.map((ref) => nodes.find(ref));
         if (memberWays.has(way.id)) memberWays.set(way.id, pack(path));
         gatherer.place(way, () => centreOf(path));

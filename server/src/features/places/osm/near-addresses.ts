@@ -5,7 +5,8 @@ import { degreesAround } from '../pin';
 import type { Street, StreetPoint } from './streets';
 import type { VenueEntry } from './venue-entries';
 
-const CELLS_PER_DEGREE = 300;
+const CELLS_PER_DEGREE = 400;
+const METERS_PER_DEGREE = 111_000;
 /** A house number says more than a street's name, so it wins from this much further away. */
 const HOUSE_ADVANTAGE_METERS = 60;
 
@@ -39,6 +40,7 @@ export function findNearAddresses(entries: VenueEntry[], streets: Iterable<Stree
   for (const street of streets) {
     for (const point of street.points()) {
       for (const search of byCell.get(cellKey(cell(point.lat), cell(point.lon))) ?? []) {
+        if (Math.abs(search.entry.lat - point.lat) * METERS_PER_DEGREE > search.cost) continue;
         const meters = distanceMeters(search.entry, point);
         const cost = meters + (point.number ? 0 : HOUSE_ADVANTAGE_METERS);
         if (meters > NEAR_ADDRESS_METERS || cost >= search.cost) continue;

@@ -27,10 +27,11 @@ class Page {
 
   find(id: number): Point | null {
     if (!this.sorted) this.sort();
-    let high = this.length / WIDTH - 1;
-    // A way's nodes were mostly drawn one after the other, so the first try is the next one.
-    let middle = Math.min(this.latest + 1, high);
-    for (let low = 0; low <= high; middle = (low + high) >>> 1) {
+    // A way's nodes have ids close together, and a node is no further on than its id is higher.
+    const step = id - this.at(this.latest * WIDTH);
+    let middle = Math.max(0, Math.min(this.latest + step, this.length / WIDTH - 1));
+    let [low, high] = [Math.min(this.latest, middle), Math.max(this.latest, middle)];
+    for (; low <= high; middle = (low + high) >>> 1) {
       const start = middle * WIDTH;
       if (this.at(start) < id) low = middle + 1;
       else if (this.at(start) > id) high = middle - 1;

@@ -27,9 +27,12 @@ const columns = sql.raw(STORED_NAMES.join(', '));
 
 /** Rows travel as one JSON value, which costs a fraction of a parameter for each column. */
 function given(rows: (ImportedRow & { id: string })[]): ReturnType<typeof sql> {
-  const records = rows.map((row) =>
-    Object.fromEntries(COLUMNS.map((key, at) => [STORED_NAMES[at] ?? key, row[key]])),
-  );
+  const records = rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    // A key that is left out reads as null.
+    COLUMNS.forEach((key, at) => (record[STORED_NAMES[at] ?? key] = row[key] ?? undefined));
+    return record;
+  });
   return sql`json_populate_recordset(null::venues, ${JSON.stringify(records)}::text::json) given`;
 }
 
@@ -79,7 +82,7 @@ export async function saveVenues(
     onProgress((done += handled) / (fresh.length + known.size));
   };
   for (const batch of batches(fresh, ROWS_PER_WRITE)) {
-    const rows = batch.map((entry) => ({ ...newRow(entry), id: newId() }));
+    const rows = batch.map((entry) => Object.assign(newRow(entry), { id: newId() }));
     await db.execute(sql`insert into venues (${columns}, created_at)
       select ${columns}, ${now.toISOString()}::timestamptz from ${given(rows)}`);
     advance(batch.length);
