@@ -66,7 +66,7 @@ export async function importOsm(services: Services, path: string, print: Print):
     knownSourceIds: await knownSourceIds(services.db),
     onProgress: progress(print, 'Reading'),
   });
-  findNearAddresses(venues.entries, streets.streets.values());
+  findNearAddresses(venues.entries, streets);
 
   const saved = await transact(
     services,
@@ -75,7 +75,7 @@ export async function importOsm(services: Services, path: string, print: Print):
       // Two imports take turns, so that neither adds what the other is adding.
       await db.execute(sql`select pg_advisory_xact_lock(hashtextextended('import-osm', 1))`);
       await keepCities(db, [...cities.values()].map(cityRowOf));
-      const addresses = await saveStreets(db, streets.streets, progress(print, 'Saving streets'));
+      const addresses = await saveStreets(db, streets, progress(print, 'Saving streets'));
       const tilesSaved = progress(print, 'Saving the map');
       for (const [index, tile] of tiles.entries()) {
         await storeTile(db, tile);

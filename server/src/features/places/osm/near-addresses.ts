@@ -2,7 +2,7 @@ import { distanceMeters, line, TEXT_LIMITS, type Position } from '@food/core';
 import { NEAR_ADDRESS_METERS, streetAddress } from '../address';
 import { append } from '../collections';
 import { degreesAround } from '../pin';
-import type { Street, StreetPoint } from './streets';
+import type { Street } from './streets';
 import type { VenueEntry } from './venue-entries';
 
 const CELLS_PER_DEGREE = 400;
@@ -15,7 +15,8 @@ const addressRule = line(TEXT_LIMITS.address);
 interface Search {
   entry: VenueEntry;
   cost: number;
-  best?: { point: StreetPoint; country: string };
+  /** Not yet checked. */
+  address: string;
 }
 
 const cell = (degrees: number): number => Math.floor(degrees * CELLS_PER_DEGREE);
@@ -33,26 +34,24 @@ function* cellsAround({ lat, lon }: Position): Generator<number> {
 export function findNearAddresses(entries: VenueEntry[], streets: Iterable<Street>): void {
   const searches = entries
     .filter(({ address }) => !address)
-    .map((entry): Search => ({ entry, cost: Infinity }));
+    .map((entry): Search => ({ entry, cost: Infinity, address: '' }));
   const byCell = new Map<number, Search[]>();
   for (const search of searches)
     for (const key of cellsAround(search.entry)) append(byCell, key, search);
   for (const street of streets) {
-    for (const point of street.points()) {
+    for (const point of street.points) {
       for (const search of byCell.get(cellKey(cell(point.lat), cell(point.lon))) ?? []) {
         if (Math.abs(search.entry.lat - point.lat) * METERS_PER_DEGREE > search.cost) continue;
         const meters = distanceMeters(search.entry, point);
         const cost = meters + (point.number ? 0 : HOUSE_ADVANTAGE_METERS);
         if (meters > NEAR_ADDRESS_METERS || cost >= search.cost) continue;
         search.cost = cost;
-        search.best = { point, country: street.city.country };
+        const [number = ''] = point.number.split(/[;,]/);
+        search.address = streetAddress(point.street, number, street.city.country);
       }
     }
   }
-  for (const { entry, best } of searches) {
-    if (!best) continue;
-    const [number = ''] = best.point.number.split(/[;,]/);
-    entry.nearAddress =
-      addressRule.safeParse(streetAddress(best.point.street, number, best.country)).data ?? null;
+  for (const { entry, address } of searches) {
+    if (address) entry.nearAddress = addressRule.safeParse(address).data ?? null;
   }
 }

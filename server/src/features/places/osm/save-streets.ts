@@ -6,14 +6,14 @@ import type { houseNumbers, streets } from '../../../platform/db/schema';
 import { cheapest } from '../collections';
 import { streetTerms } from '../geocode/street-terms';
 import { middleOf } from './shapes';
-import type { Street, StreetPoint } from './streets';
+import type { Street, StreetCollector, StreetPoint } from './streets';
 
 interface Rows {
   streets: (typeof streets.$inferInsert)[];
   houses: (typeof houseNumbers.$inferInsert)[];
 }
 
-const ROWS_PER_INSERT = 5000;
+const ROWS_PER_INSERT = 2000;
 const NUMBER = /^[^\p{C}]{1,20}$/u;
 
 const nameRule = line(TEXT_LIMITS.name);
@@ -33,8 +33,7 @@ function housesOf(streetId: string, points: StreetPoint[]): Rows['houses'] {
   return [...houses.values()];
 }
 
-function addRows(rows: Rows, key: string, street: Street): void {
-  const points = street.points();
+function addRows(rows: Rows, { key, city, points }: Street): void {
   const onRoad = points.filter(({ number }) => number === '');
   const centre = middleOf(points.map(({ lat, lon }) => [lon, lat]));
   const middle = cheapest(onRoad.length > 0 ? onRoad : points, (point) =>
@@ -44,7 +43,6 @@ function addRows(rows: Rows, key: string, street: Street): void {
   if (!middle || !name) return;
   // The id follows from the street itself, so importing again finds the same row.
   const id = hash('sha256', key).slice(0, 32);
-  const { city } = street;
   const { lat, lon } = middle;
   rows.streets.push({ id, cityId: city.id, name, terms: streetTerms(name, city.name), lat, lon });
   for (const house of housesOf(id, points)) rows.houses.push(house);
@@ -68,14 +66,14 @@ async function insert(db: Db, rows: Rows): Promise<void> {
 
 export async function saveStreets(
   db: Db,
-  all: Map<string, Street>,
+  all: StreetCollector,
   onProgress: (share: number) => void,
 ): Promise<{ streets: number; houses: number }> {
   const saved = { streets: 0, houses: 0 };
   let rows: Rows = { streets: [], houses: [] };
   let done = 0;
-  for (const [key, street] of all) {
-    addRows(rows, key, street);
+  for (const street of all) {
+    addRows(rows, street);
     if (++done < all.size && rows.streets.length + rows.houses.length < ROWS_PER_INSERT) continue;
     await insert(db, rows);
     saved.streets += rows.streets.length;

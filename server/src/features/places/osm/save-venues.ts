@@ -20,7 +20,7 @@ export interface VenueCounts {
   closedDown: number;
 }
 
-const ROWS_PER_WRITE = 1000;
+const ROWS_PER_WRITE = 400;
 const COLUMNS = ['id', ...IMPORTED_COLUMNS] as const;
 const STORED_NAMES = COLUMNS.map(toSnakeCase);
 const columns = sql.raw(STORED_NAMES.join(', '));

@@ -1,4 +1,5 @@
 import { nameKey, type Position } from '@food/core';
+import Pbf from 'pbf';
 import { remembered } from '../collections';
 import type { Town } from '../gazetteer';
 import type { CityAt } from './venue-entries';
@@ -9,27 +10,12 @@ export interface StreetPoint extends Position {
   number: string;
 }
 
-/** The points of one street name in one district, as two plain lists, since a city has millions. */
-export class Street {
-  private readonly texts: string[] = [];
-  private readonly degrees: number[] = [];
-
-  constructor(readonly city: Town) {}
-
-  add(street: string, number: string, { lat, lon }: Position): void {
-    this.texts.push(street, number);
-    this.degrees.push(lat, lon);
-  }
-
-  points(): StreetPoint[] {
-    const { texts, degrees } = this;
-    const points: StreetPoint[] = [];
-    for (let at = 0; at < texts.length; at += 2) {
-      const [lat, lon] = [degrees[at] ?? 0, degrees[at + 1] ?? 0];
-      points.push({ street: texts[at] ?? '', number: texts[at + 1] ?? '', lat, lon });
-    }
-    return points;
-  }
+/** One street name in one district. */
+export interface Street {
+  /** Its city, district and folded name. */
+  key: string;
+  city: Town;
+  points: StreetPoint[];
 }
 
 /** Streets of one name are told apart by districts of about 5 km. */
@@ -37,28 +23,70 @@ const DISTRICTS_PER_DEGREE = 20;
 /** Addresses within about 100 m share one look-up of their city. */
 const BLOCKS_PER_DEGREE = 1000;
 
-function cellOf({ lat, lon }: Position, perDegree: number): string {
-  return `${Math.floor(lat * perDegree)} ${Math.floor(lon * perDegree)}`;
+interface District {
+  city: Town;
+  /** By folded name, where the street's latest point lies in the log. */
+  latest: Map<string, number>;
 }
 
-/** Sorts an extract's house numbers and named roads into streets. */
+/**
+ * Sorts an extract's house numbers and named roads into streets. A city has millions, so they are
+ * kept as bytes, in a log where each point says where its street's previous one lies.
+ */
 export class StreetCollector {
-  /** By city, district and folded name. */
-  readonly streets = new Map<string, Street>();
-  private readonly blocks = new Map<string, Town>();
-  private readonly names = new Map<string, { name: string; key: string }>();
+  size = 0;
+  private readonly log = new Pbf();
+  private readonly districts = new Map<string, District>();
+  private readonly blocks = new Map<number, Town>();
+  private readonly spellings: string[] = [];
+  private readonly names = new Map<string, { index: number; key: string }>();
 
   constructor(private readonly cityAt: CityAt) {}
 
   add(street: string, number: string, position: Position): void {
-    const city = remembered(this.blocks, cellOf(position, BLOCKS_PER_DEGREE), () =>
-      this.cityAt(position),
-    );
-    const { name, key } = remembered(this.names, street, () => ({
-      name: street,
+    const { lat, lon } = position;
+    const block =
+      Math.floor(lat * BLOCKS_PER_DEGREE) * 400 * BLOCKS_PER_DEGREE +
+      Math.floor(lon * BLOCKS_PER_DEGREE);
+    const city = remembered(this.blocks, block, () => this.cityAt(position));
+    const district = `${city.id} ${Math.floor(lat * DISTRICTS_PER_DEGREE)} ${Math.floor(lon * DISTRICTS_PER_DEGREE)}`;
+    const { latest } = remembered(this.districts, district, (): District => ({
+      city,
+      latest: new Map(),
+    }));
+    const { index, key } = remembered(this.names, street, () => ({
+      index: this.spellings.push(street) - 1,
       key: nameKey(street),
     }));
-    const place = `${city.id} ${cellOf(position, DISTRICTS_PER_DEGREE)} ${key}`;
-    remembered(this.streets, place, () => new Street(city)).add(name, number, position);
+    const previous = latest.get(key) ?? -1;
+    if (previous < 0) this.size += 1;
+    const { log } = this;
+    latest.set(key, log.pos);
+    log.writeSVarint(previous);
+    log.writeVarint(index);
+    log.writeString(number);
+    log.writeDouble(lat);
+    log.writeDouble(lon);
+  }
+
+  *[Symbol.iterator](): Generator<Street> {
+    const log = new Pbf(this.log.buf);
+    for (const [district, { city, latest }] of this.districts) {
+      for (const [key, last] of latest) {
+        const points: StreetPoint[] = [];
+        for (let at = last; at >= 0;) {
+          log.pos = at;
+          at = log.readSVarint();
+          const street = this.spellings[log.readVarint()] ?? '';
+          points.push({
+            street,
+            number: log.readString(),
+            lat: log.readDouble(),
+            lon: log.readDouble(),
+          });
+        }
+        yield { key: `${district} ${key}`, city, points: points.reverse() };
+      }
+    }
   }
 }

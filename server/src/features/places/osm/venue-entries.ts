@@ -69,6 +69,9 @@ const addressRule = line(TEXT_LIMITS.address);
 const BUSINESS_KEYS = ['amenity', 'shop', 'office', 'craft', 'healthcare'];
 
 const sourceIdOf = ({ type, id }: OsmElement): string => `${type.charAt(0)}${id}`;
+const NONE: never[] = [];
+/** Most lists are empty, and a large city has enough venues for one shared list to matter. */
+const lean = <Item>(items: Item[]): Item[] => (items.length > 0 ? items : NONE);
 const union = <Item>(one: Item[], other: Item[]): Item[] => [...new Set([...one, ...other])];
 
 function entryOf(
@@ -78,7 +81,7 @@ function entryOf(
   kind: VenueKind,
   city: Town,
 ): VenueEntry {
-  const otherNames = otherNamesOf(tags, name);
+  const otherNames = lean(otherNamesOf(tags, name));
   const guess = guessFood(name, tags, city.country);
   const { hours, phone, website, wheelchair, outdoorSeating } = factsOf(tags);
   const { geoSourceId, lat, lon } = mapped;
@@ -90,10 +93,10 @@ function entryOf(
     address: addressRule.safeParse(addressOf(tags, city.country)).data ?? '',
     nearAddress: null,
     cityId: city.id,
-    cuisines: cuisinesOf(cuisineValues(tags.cuisine), city.country),
-    cuisineGuess: guess.cuisines,
-    foods: guess.foods,
-    dietary: dietaryOf(tags),
+    cuisines: lean(cuisinesOf(cuisineValues(tags.cuisine), city.country)),
+    cuisineGuess: lean(guess.cuisines),
+    foods: lean(guess.foods),
+    dietary: lean(dietaryOf(tags)),
     dietaryOnly: dietaryOnlyOf(tags),
   };
 }
