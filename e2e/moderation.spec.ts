@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { api } from '@food/core';
 import { report } from '../server/test/support/moderation';
-import { claimVenue, PROOF_PDF } from '../server/test/support/owners';
-import { addVenue } from '../server/test/support/places';
+import { claimVenue, ownedVenue, PROOF_PDF } from '../server/test/support/owners';
+import { addDish, addVenue } from '../server/test/support/places';
 import { plainJpeg } from '../server/test/support/posts';
 import { follow } from '../server/test/support/profiles';
+import { review } from '../server/test/support/reviews';
 import { expect, expectAccessible, screenshot, test } from './support';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -69,10 +70,9 @@ test('a third report hides a post, and a moderator restores it from the queue', 
   await button(page, 'Report').click();
   await page.getByRole('radio', { name: 'Offensive content' }).click();
   await button(page, 'Send report').click();
-  await expect(
-    page.getByText('A moderator read your report and let this post stand.'),
-  ).toBeVisible();
-  await screenshot(page, 'report-refused');
+  await expect(page.getByText('Thank you. A moderator will look at it.')).toBeVisible();
+  await openAs(staff, '/moderation');
+  await expect(page.getByText('1 report · 1 does not count toward hiding')).toBeVisible();
 });
 
 test('a moderator reads proofs, suspends an author and reinstates them', async ({
@@ -117,6 +117,54 @@ test('a moderator reads proofs, suspends an author and reinstates them', async (
     postCount: 0,
     points: 0,
   });
+});
+
+test("a diner reports a reply and a dish, and a moderator dismisses all of that diner's reports", async ({
+  page,
+  diner,
+  moderator,
+  openAs,
+}) => {
+  const [ben, staff] = [await diner(), await moderator()];
+  const { owner, venue } = await ownedVenue({ diner }, staff, { name: 'Red Lantern' });
+  const dish = await addDish(owner, venue, 'Rat stew');
+  const params = { id: (await review(ben, dish)).id };
+  const reply = (text) => owner.call(api.replyToReview, { params, body: { text } });
+  await reply('You know nothing about food.');
+  const send = async (cause) => {
+    await page.getByRole('radio', { name: cause }).click();
+    await button(page, 'Send report').click();
+    await expect(button(page, 'Send report')).toBeHidden();
+  };
+
+  await openAs(ben, `/dishes/${dish.id}`);
+  await button(page, "Report the owner's reply").scrollIntoViewIfNeeded();
+  await screenshot(page, 'reply-flag');
+  await button(page, "Report the owner's reply").click();
+  await send('Harassment or hate');
+  await button(page, 'More options').click();
+  await button(page, 'Report').click();
+  await send('Not served here');
+  await reply('Thank you for coming.');
+
+  await openAs(staff, '/moderation');
+  await expect(page.getByText('You know nothing about food.')).toBeVisible();
+  await expect(page.getByText('Thank you for coming.')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'queue-reply');
+  await button(page, 'Dismiss all 2 reports by this reporter').first().click();
+  await button(page, 'Dismiss all').click();
+  await expect(page.getByText('No open reports')).toBeVisible();
+
+  await owner.call(api.editVenue, { params: { id: venue.id }, body: { name: 'No ragheads' } });
+  await openAs(owner, '/notifications');
+  await expect(page.getByText(/is held for a moderator/)).toBeVisible();
+  await openAs(owner, `/dashboard/${venue.id}`);
+  await expect(page.getByText(/This place is hidden from everyone else/)).toBeVisible();
+  await screenshot(page, 'manage-hidden');
+  await openAs(owner, `/venues/${venue.id}`);
+  await expect(page.getByText(/This place is hidden from everyone else/)).toBeVisible();
+  await screenshot(page, 'venue-hidden');
 });
 
 test('a block empties the feed, and is lifted from Settings', async ({ page, diner, openAs }) => {

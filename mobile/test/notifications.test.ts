@@ -25,6 +25,16 @@ test.each([
     'Red Lantern',
     ['Reviews', { venueId: 'v', dishId: 'd' }],
   ],
+  [
+    { type: 'moderation', subject: 'dish', venue, detail: 'dish_removed' },
+    'taken off the menu of Red Lantern',
+    ['Venue', { id: 'v' }],
+  ],
+  [
+    { type: 'moderation', subject: 'reply', venue, detail: 'held' },
+    'Your reply is held',
+    ['Reviews', { venueId: 'v' }],
+  ],
   [{ type: 'offer', subject: 'venue', venue }, 'Red Lantern', ['Venue', { id: 'v' }]],
   [
     { type: 'claim', subject: 'venue', venue, detail: 'approved' },

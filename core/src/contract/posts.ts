@@ -32,6 +32,7 @@ export const postComment = z.object({
   postId: z.string(),
   author: person,
   text: z.string(),
+  hidden: z.boolean().describe('From all but its author'),
   createdAt: z.string(),
 });
 export type PostComment = z.output<typeof postComment>;

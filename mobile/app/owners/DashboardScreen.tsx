@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import type { ReactElement } from 'react';
 import { starWords } from '@/components/match/words';
-import { ClaimList, isCurrent } from '@/components/owners/ClaimList';
+import { ClaimList, currentClaims } from '@/components/owners/ClaimList';
 import {
   Button,
   Card,
@@ -23,7 +23,7 @@ export default function DashboardScreen(): ReactElement {
   const nav = useNav();
   const venues = usePages(api.ownVenues, {});
   const claims = usePages(api.ownClaims, {});
-  const current = claims.items.filter(isCurrent);
+  const current = currentClaims(claims.items);
   const refresh = (): Promise<unknown> => Promise.all([venues.refresh(), claims.refresh()]);
   const both = {
     ...venues,
@@ -59,6 +59,7 @@ export default function DashboardScreen(): ReactElement {
                 <ListRow
                   title={venue.name}
                   hint={joinFacts(
+                    venue.hidden && t('moderation.hidden.tag'),
                     venue.city,
                     starWords(venue),
                     t('owners.manage.reviewCount', { count: venue.reviewCount }),

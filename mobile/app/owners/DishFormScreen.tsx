@@ -1,7 +1,7 @@
 import { api, type DishDetail } from '@food/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { DishRemoval } from '@/components/owners/DishRemoval';
-import { Editing } from '@/components/owners/Editing';
+import { Editing, useVenue } from '@/components/owners/Editing';
 import { storedPhoto } from '@/components/owners/storedPhoto';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
 import {
@@ -93,7 +93,14 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): Re
 export default function DishFormScreen(): ReactElement {
   const { venueId, dishId } = useParams('DishForm');
   const read = useRead(api.getDish, { params: { id: dishId ?? '' } }, { enabled: !!dishId });
-  if (!dishId) return <DishForm venueId={venueId} />;
+  const venue = useVenue(dishId ? undefined : venueId);
+  if (!dishId) {
+    return (
+      <Editing title={t('owners.dishes.add')} read={venue}>
+        {() => <DishForm venueId={venueId} />}
+      </Editing>
+    );
+  }
   return (
     <Editing title={t('owners.dishes.edit')} read={read}>
       {(dish) => <DishForm venueId={venueId} dish={dish} />}

@@ -1,9 +1,10 @@
 import { api, MAX_LIVE_OFFERS, type VenueDetail } from '@food/core';
 import type { ReactElement } from 'react';
+import { HiddenVenue } from '@/components/moderation/HiddenVenue';
 import { DishesRow } from '@/components/owners/DishesRow';
 import { NotYours, useVenue } from '@/components/owners/Editing';
 import { ManagedOffer } from '@/components/owners/ManagedOffer';
-import { StatisticsCard, StatisticsSkeleton } from '@/components/owners/StatisticsCard';
+import { ActivityFigures, ActivitySkeleton } from '@/components/owners/ActivityFigures';
 import {
   Button,
   Card,
@@ -75,7 +76,8 @@ export default function ManageVenueScreen(): ReactElement {
         />
       }
       footer={
-        head.data && (
+        head.data &&
+        !head.data.place.hidden && (
           <Button
             icon="gift"
             label={t('owners.offers.new')}
@@ -88,7 +90,7 @@ export default function ManageVenueScreen(): ReactElement {
         read={head}
         skeleton={
           <>
-            <StatisticsSkeleton />
+            <ActivitySkeleton />
             <SkeletonRows count={2} />
           </>
         }
@@ -101,8 +103,9 @@ export default function ManageVenueScreen(): ReactElement {
             skeleton={<SkeletonRows count={1} />}
             header={
               <>
-                <StatisticsCard statistics={figures} />
-                <Chores venue={place} />
+                {place.hidden && <HiddenVenue />}
+                <ActivityFigures statistics={figures} />
+                {!place.hidden && <Chores venue={place} />}
                 <SectionTitle title={t('owners.offers.title')} className="pt-2" />
               </>
             }

@@ -137,7 +137,15 @@ function OfferForm({ venueId, offer }: { venueId: string; offer?: Offer }): Reac
 export default function OfferFormScreen(): ReactElement {
   const { venueId, offerId } = useParams('OfferForm');
   const read = useRead(api.getOffer, { params: { id: offerId ?? '' } }, { enabled: !!offerId });
-  if (!offerId) return <OfferForm venueId={venueId} />;
+  // Only the owner is given a venue's statistics, which the screen before has usually read.
+  const owned = useRead(api.venueStatistics, { params: { id: venueId } }, { enabled: !offerId });
+  if (!offerId) {
+    return (
+      <Editing title={t('owners.offers.new')} read={owned}>
+        {() => <OfferForm venueId={venueId} />}
+      </Editing>
+    );
+  }
   return (
     <Editing title={t('owners.offers.edit')} read={read}>
       {(offer) => <OfferForm venueId={venueId} offer={offer} />}

@@ -1,6 +1,7 @@
 import { api, dishCard, menuDish } from '@food/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { VerdictActions } from '@/components/reviews/VerdictActions';
 import { Loaded, MoreMenu, Screen } from '@/components/shared';
@@ -21,6 +22,7 @@ export default function DishScreen(): ReactElement {
   const read = useRead(api.getDish, { params: { id }, query: { ...usePosition() } });
   const card = usePreview(dishCard, { id });
   const menuRow = usePreview(menuDish, { id });
+  const [reporting, setReporting] = useState(false);
   const dish = read.data;
   const head = dish ?? (read.error?.status === 404 ? undefined : (card ?? menuRow));
 
@@ -39,6 +41,7 @@ export default function DishScreen(): ReactElement {
           onPress: () =>
             void shareLink(joinFacts(dish.name, dish.venue.name), linkTo('Dish', { id })),
         },
+        { icon: 'flag', label: t('common.report'), onPress: () => setReporting(true) },
       ]}
     />
   );
@@ -65,6 +68,12 @@ export default function DishScreen(): ReactElement {
         )}
       </Loaded>
       {!read.error && <ReviewsSection target={{ dishId: id }} />}
+      <ReportSheet
+        targetType="dish"
+        targetId={id}
+        visible={reporting}
+        onClose={() => setReporting(false)}
+      />
     </Screen>
   );
 }

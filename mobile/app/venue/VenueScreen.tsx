@@ -1,5 +1,6 @@
 import { api, venueCard } from '@food/core';
 import { useEffect, type ReactElement } from 'react';
+import { HiddenVenue } from '@/components/moderation/HiddenVenue';
 import { ClaimInvite } from '@/components/owners/ClaimInvite';
 import { OfferPanels } from '@/components/owners/OfferPanels';
 import { useVisit } from '@/components/owners/useVisit';
@@ -7,7 +8,7 @@ import { CuisineGuess } from '@/components/places/CuisineGuess';
 import { VenueGaps } from '@/components/places/VenueGaps';
 import { VenueMap } from '@/components/places/VenueMap';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
-import { Loaded, Screen, Text } from '@/components/shared';
+import { Card, Loaded, Screen, Text } from '@/components/shared';
 import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
 import { DietFacts } from '@/components/venue/DietFacts';
 import { GoodToKnow } from '@/components/venue/GoodToKnow';
@@ -16,6 +17,7 @@ import { VenueHead } from '@/components/venue/VenueHead';
 import { VenueMenu } from '@/components/venue/VenueMenu';
 import { WhatToOrder } from '@/components/venue/WhatToOrder';
 import { usePreview, useRead } from '@/lib/api';
+import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
 import { usePosition } from '@/lib/position';
@@ -25,7 +27,7 @@ export default function VenueScreen(): ReactElement {
   const read = useRead(api.getVenue, { params: { id }, query: { ...usePosition() } });
   const card = usePreview(venueCard, { id });
   const venue = read.data;
-  useVisit(venue);
+  useVisit(venue?.hidden ? undefined : venue);
   // A merged venue answers with the one that stayed.
   const nav = useNav();
   const shownId = venue?.id ?? id;
@@ -33,6 +35,17 @@ export default function VenueScreen(): ReactElement {
     if (shownId.toLowerCase() !== id.toLowerCase()) nav.setParams({ id: shownId });
   }, [id, shownId, nav]);
   const head = venue ?? (read.error?.status === 404 ? undefined : card);
+  if (venue?.hidden) {
+    return (
+      <Screen title={t('match.venue.title')} onRefresh={read.refresh} refreshing={read.refreshing}>
+        <HiddenVenue />
+        <Card className="gap-1">
+          <Text variant="name">{venue.name}</Text>
+          <Text tone="ink-muted">{joinFacts(venue.address, venue.city)}</Text>
+        </Card>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('match.venue.title')}

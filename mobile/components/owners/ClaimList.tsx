@@ -9,9 +9,16 @@ import { useNav } from '@/lib/navigation';
 const REJECTION_SHOWN_DAYS = 30;
 
 /** An approved claim shows as its venue instead. */
-export function isCurrent({ status, decidedAt }: Claim): boolean {
+function isCurrent({ status, decidedAt }: Claim): boolean {
   if (decidedAt === null) return true;
   return status === 'rejected' && differenceInDays(new Date(), decidedAt) < REJECTION_SHOWN_DAYS;
+}
+
+/** Of claims that come newest first, each venue's last one, while it is news. */
+export function currentClaims(claims: Claim[]): Claim[] {
+  const isLast = (claim: Claim): boolean =>
+    claim === claims.find(({ venue }) => venue.id === claim.venue.id);
+  return claims.filter((claim) => isLast(claim) && isCurrent(claim));
 }
 
 interface Props {

@@ -22,9 +22,10 @@ export function ReplyFooter({ review }: { review: Review }): ReactElement {
   const save = useWrite(api.replyToReview, { errors: 'form' });
 
   const publish = async (text: string): Promise<boolean> => {
-    const { ok } = await save.run({ params: { id }, body: { text } });
-    if (ok) showToast(t('owners.reply.published'));
-    return ok;
+    const result = await save.run({ params: { id }, body: { text } });
+    if (!result.ok) return false;
+    showToast(t(result.answer.replyHidden ? 'moderation.hidden.reply' : 'owners.reply.published'));
+    return true;
   };
   const actions: SheetAction[] = [
     {

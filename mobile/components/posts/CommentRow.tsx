@@ -2,7 +2,7 @@ import { api, type PostComment } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
-import { Card, ConfirmDialog, MoreMenu, Text } from '@/components/shared';
+import { Card, ConfirmDialog, MoreMenu, Tag, Text } from '@/components/shared';
 import { write } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useMe } from '@/stores/session';
@@ -49,6 +49,11 @@ export function CommentRow({
       <Text selectable className="pr-3">
         {comment.text}
       </Text>
+      {comment.hidden && (
+        <View className="pt-2">
+          <Tag tone="peach" icon="eye-off" label={t('moderation.hidden.tag')} />
+        </View>
+      )}
       <ReportSheet
         targetType="comment"
         targetId={comment.id}

@@ -1,18 +1,9 @@
 import { DIMENSIONS, type Review, type Taste } from '@food/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { ReplyFooter } from '@/components/owners/ReplyFooter';
-import {
-  Card,
-  IconButton,
-  LinkButton,
-  Notice,
-  Skeleton,
-  Stars,
-  Tag,
-  Text,
-} from '@/components/shared';
+import { Card, LinkButton, Notice, Skeleton, Stars, Tag, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
@@ -31,28 +22,6 @@ export function TasteTags({ tags }: { tags: Taste }): ReactElement {
         />
       ))}
     </View>
-  );
-}
-
-function ReportButton({ reviewId }: { reviewId: string }): ReactElement {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <IconButton
-        plain
-        icon="flag"
-        tone="ink-muted"
-        label={t('owners.reportReview')}
-        onPress={() => setOpen(true)}
-        className="-my-3 -mr-3 ml-auto"
-      />
-      <ReportSheet
-        targetType="review"
-        targetId={reviewId}
-        visible={open}
-        onClose={() => setOpen(false)}
-      />
-    </>
   );
 }
 
@@ -96,14 +65,22 @@ export function ReviewEntry({
               className="-my-3 shrink py-3"
             />
           )}
-          {!own && <ReportButton reviewId={review.id} />}
+          {!own && <ReportButton targetType="review" reviewId={review.id} />}
         </View>
         <FoldedText text={review.text} />
         {tasteTags && <TasteTags tags={tasteTags} />}
         {ownerReply !== null && (
           <View className="gap-0.5 rounded-control bg-field p-3">
-            <Text variant="label">{t('reviews.ownerReply')}</Text>
+            <View className="flex-row items-center">
+              <Text variant="label" className="shrink">
+                {t('reviews.ownerReply')}
+              </Text>
+              {!canReply && <ReportButton targetType="reply" reviewId={review.id} />}
+            </View>
             <FoldedText text={ownerReply} />
+            {review.replyHidden && (
+              <Tag tone="peach" icon="eye-off" label={t('moderation.hidden.tag')} />
+            )}
           </View>
         )}
       </View>

@@ -77,8 +77,9 @@ interface Props {
 export function ReviewOutcome({ review, onNextDish }: Props): ReactElement {
   const nav = useNav();
   const [picking, setPicking] = useState(false);
-  const { dish, earned } = review;
-  const heading = t(earned ? 'reviews.published.title' : 'reviews.write.updated');
+  const { dish, earned, hidden } = review;
+  const saved = earned ? 'reviews.published.title' : 'reviews.write.updated';
+  const heading = t(hidden ? 'moderation.hidden.review' : saved);
   useAnnouncement(heading);
   return (
     <Screen
@@ -95,19 +96,19 @@ export function ReviewOutcome({ review, onNextDish }: Props): ReactElement {
       }
     >
       <View className="items-center gap-2 px-4 pb-4 pt-8">
-        <IconTile icon="check" size={64} />
+        <IconTile icon={hidden ? 'eye-off' : 'check'} size={64} />
         <Text variant="title" className="pt-2 text-center">
           {heading}
         </Text>
         <Stars value={review.stars} size={22} />
         <Text tone="ink-muted" className="text-center">
-          {t('reviews.published.thanks')}
+          {t(hidden ? 'reviews.hidden' : 'reviews.published.thanks')}
         </Text>
         {earned !== null && earned.points > 0 && (
           <Tag icon="award" label={t('points.gained', { count: earned.points })} />
         )}
       </View>
-      {dish && <MatchNews review={review} dish={dish} />}
+      {dish && !hidden && <MatchNews review={review} dish={dish} />}
       <DishPicker
         venueId={review.venueId}
         visible={picking}

@@ -3,6 +3,8 @@ import { refreshRoute } from '@/lib/api/cache';
 import { t } from '@/lib/i18n';
 import { openScreen } from '@/lib/navigation';
 
+const DECISIONS = ['held', 'removed', 'restored', 'dish_removed'] as const;
+
 export function headlineOf({ type, subject, actor, venue, detail }: Notification): string {
   const names = { name: actor?.displayName, venue: venue?.name };
   if (type === 'claim') {
@@ -10,8 +12,9 @@ export function headlineOf({ type, subject, actor, venue, detail }: Notification
   }
   if (type !== 'moderation') return t(`notifications.${type}`, names);
   if (subject === 'profile') return t('notifications.moderation.profile');
-  const decision = detail === 'removed' || detail === 'restored' ? detail : 'hidden';
+  const decision = DECISIONS.find((known) => known === detail) ?? 'hidden';
   return t(`notifications.moderation.${decision}`, {
+    ...names,
     item: t(`notifications.item.${subject}`, names),
   });
 }
@@ -31,9 +34,10 @@ export function openerOf(notification: Notification): (() => void) | undefined {
       openScreen('Post', { id: postId, comment: commentId ?? undefined });
     };
   }
-  if (hidden) return undefined;
+  // The place of a dish or a reply is still there, and a hidden place is for its author.
+  if (hidden && subject === 'review') return undefined;
   if (!venue) return actor ? (): void => openScreen('Diner', { handle: actor.handle }) : undefined;
-  if (subject === 'review') {
+  if (subject === 'review' || subject === 'reply') {
     return () => openScreen('Reviews', { venueId: venue.id, dishId: dishId ?? undefined });
   }
   const owned = type === 'claim' && detail === 'approved';

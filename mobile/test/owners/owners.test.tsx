@@ -3,11 +3,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform, TurboModuleRegistry } from 'react-native';
 import ClaimScreen from '@/app/owners/ClaimScreen';
+import DashboardScreen from '@/app/owners/DashboardScreen';
+import DishFormScreen from '@/app/owners/DishFormScreen';
 import OfferFormScreen from '@/app/owners/OfferFormScreen';
 import { OfferPanels } from '@/components/owners/OfferPanels';
 import { ReplyFooter } from '@/components/owners/ReplyFooter';
 import { refreshReads } from '@/lib/api/cache';
 import { uploadFile } from '@/lib/api/upload';
+import { t } from '@/lib/i18n';
 import { fakeServer, signInAs, TestApi } from '@/test/api';
 import { venueCard } from '@/test/match/fixtures';
 import { press } from '@/test/support/press';
@@ -139,4 +142,27 @@ test('removing a reply can be undone', async () => {
   await waitFor(() =>
     expect(server.requests(api.replyToReview)).toMatchObject([{ body: { text: 'Thanks' } }]),
   );
+});
+
+test.each([
+  ['offer', OfferFormScreen],
+  ['dish', DishFormScreen],
+])('a link to the form for a new %s shows a non-owner no form', async (_, Form) => {
+  await open(<Form />, { venueId: venue.id }, (server) => {
+    server.on(api.getVenue, { ...venue, ownedByMe: false });
+    server.refuse(api.venueStatistics, 403, { message: 'Not yours.' });
+  });
+  await screen.findByText(t('owners.manage.notYours'));
+  expect(screen.queryByLabelText(/^(Title|Name)/)).toBeNull();
+});
+
+test('the dashboard drops a rejection that a later claim replaced, and marks a hidden place', async () => {
+  const now = new Date().toISOString();
+  const claim = (status) => ({ id: status, venue, status, createdAt: now, decidedAt: now });
+  await open(<DashboardScreen />, undefined, (server) => {
+    server.on(api.ownClaims, { items: [claim('approved'), claim('rejected')], nextCursor: null });
+    server.on(api.ownVenues, { items: [{ ...venue, hidden: true }], nextCursor: null });
+  });
+  await screen.findByText(/^Hidden from others/);
+  expect(screen.queryByText('Not approved')).toBeNull();
 });

@@ -37,7 +37,7 @@ function ViewsChart({ days }: Pick<VenueStatistics, 'days'>): ReactElement {
   );
 }
 
-export function StatisticsCard({ statistics }: { statistics: VenueStatistics }): ReactElement {
+export function ActivityFigures({ statistics }: { statistics: VenueStatistics }): ReactElement {
   const { averageMatch: percent, viewers, days } = statistics;
   return (
     <Card className="gap-3">
@@ -69,7 +69,7 @@ export function StatisticsCard({ statistics }: { statistics: VenueStatistics }):
   );
 }
 
-export function StatisticsSkeleton(): ReactElement {
+export function ActivitySkeleton(): ReactElement {
   return (
     <Card className="gap-3">
       <Skeleton className="h-6 w-2/5" />
