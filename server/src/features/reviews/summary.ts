@@ -59,7 +59,9 @@ const mostReviewedDishes = statement((db) =>
   db
     .select({ ...dishRefColumns, reviewCount: dishes.reviewCount })
     .from(dishes)
-    .where(and(eq(dishes.venueId, given('id')), gt(dishes.reviewCount, 0)))
+    .where(
+      and(eq(dishes.venueId, given('id')), eq(dishes.status, 'visible'), gt(dishes.reviewCount, 0)),
+    )
     .orderBy(desc(dishes.reviewCount), dishes.nameKey)
     .limit(MAX_FILTER_DISHES),
 );

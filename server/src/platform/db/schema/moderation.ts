@@ -13,8 +13,6 @@ import {
 import { CASCADE, moment, primaryId } from '../columns';
 import { users } from './accounts';
 import { venues } from './places';
-import { comments, posts } from './posts';
-import { reviews } from './reviews';
 import { personReference } from './references';
 
 export const blocks = pgTable(
@@ -53,12 +51,8 @@ export const reportCases = pgTable(
     dishId: uuid(),
     /** Oldest first. */
     wordings: jsonb().$type<Wording[]>().notNull().default([]),
-    postId: uuid().references(() => posts.id, CASCADE),
-    reviewId: uuid().references(() => reviews.id, CASCADE),
-    commentId: uuid().references(() => comments.id, CASCADE),
     /** The place that it is, or is about. */
     venueId: uuid().references(() => venues.id, CASCADE),
-    profileId: uuid().references(() => users.id, CASCADE),
     status: text({ enum: REPORT_STATUSES }).notNull().default('open'),
     /** Three reports count, or it is held. Either hides the item. */
     urgent: boolean().notNull().default(false),
@@ -77,12 +71,9 @@ export const reportCases = pgTable(
       .where(sql`${table.status} = 'open'`),
     index().on(table.targetId),
     index().on(table.authorId, table.venueId),
-    ...[table.postId, table.reviewId, table.commentId, table.venueId, table.profileId].map(
-      (target) =>
-        index()
-          .on(target)
-          .where(sql`${target} is not null`),
-    ),
+    index()
+      .on(table.venueId)
+      .where(sql`${table.venueId} is not null`),
   ],
 );
 

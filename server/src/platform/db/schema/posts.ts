@@ -1,4 +1,5 @@
 import type { Photo } from '@food/core';
+import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, counter, itemStatus, moment, primaryId, SET_NULL } from '../columns';
 import { dishes } from './places';
@@ -46,5 +47,11 @@ export const likes = pgTable('likes', reaction, (table) => [
 export const comments = pgTable(
   'comments',
   { id: primaryId(), ...reaction, text: text().notNull(), status: itemStatus() },
-  (table) => [index().on(table.postId, table.createdAt, table.id), index().on(table.authorId)],
+  (table) => [
+    index().on(table.postId, table.createdAt, table.id),
+    index().on(table.authorId),
+    index('comments_hidden')
+      .on(table.authorId)
+      .where(sql`${table.status} = 'hidden'`),
+  ],
 );
