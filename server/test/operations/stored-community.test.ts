@@ -52,6 +52,8 @@ test("the first release's data opens, with its sign-ins, matches, figures and ph
   const claims = await diner.call(api.ownClaims);
   const blocked = await diner.call(api.blockedPeople);
   const history = await diner.call(api.pointEvents);
+  await community.admin('grant-moderator', params.handle);
+  const queue = await diner.call(api.reportedItems);
   await app.close();
 
   expect(feed.items.map(({ match }) => match.percent)).toEqual([79, 79, 49]);
@@ -59,6 +61,7 @@ test("the first release's data opens, with its sign-ins, matches, figures and ph
   expect(venues.flatMap(({ offers }) => offers)).toMatchObject([{ title: 'Free iced tea' }]);
   expect(claims.items).toMatchObject([{ status: 'pending' }]);
   expect(history.items.map(({ venueName }) => venueName)).not.toContain(null);
+  expect(queue.items).toMatchObject([{ text: 'Rua Augusta 1', deleted: false, countedReports: 1 }]);
   expect(blocked.items).toHaveLength(1);
   expect(posts.items).toHaveLength(3);
   for (const { photoPaths } of posts.items) {
