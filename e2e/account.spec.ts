@@ -146,7 +146,7 @@ configured(
 );
 
 configured(
-  'a mailed code sets a new password, which Settings changes again',
+  'a mailed code sets a new password, and Settings changes it and the address',
   async ({ page, diner, openAs, mail, stranger }) => {
     const ana = await diner({ handle: 'ana' });
     await openAs(null, '/settings');
@@ -180,6 +180,27 @@ configured(
     await page.getByLabel('Current password').fill('a new secret');
     await newPassword.press('Enter');
     await expectSettings(page);
-    await stranger.call(api.signIn, { body: { email: ana.email, password: 'yet another one' } });
+
+    const email = 'ana.costa@example.com';
+    await page.getByRole('button', { name: /^Email address.*Not confirmed/ }).click();
+    await page.getByRole('textbox', { name: 'Email' }).fill(email);
+    await page.getByLabel('Current password').fill('yet another one');
+    await screenshot(page, 'email-ask');
+    await button(page, 'Send code').click();
+    await expect(page.getByText(/^We sent a code/)).toBeVisible();
+    await page.getByLabel('Code', { exact: true }).fill(mail.codesFor(email)[0]);
+    await expectAccessible(page);
+    await screenshot(page, 'email-code');
+    await button(page, 'Confirm address').click();
+    await expect(page.getByText(`${email} · Confirmed`)).toBeVisible();
+
+    const { token } = await stranger.call(api.signIn, {
+      body: { email, password: 'yet another one' },
+    });
+    const body = { currentPassword: 'yet another one', newPassword: PASSWORD };
+    await stranger.call(api.changePassword, { body }, { authorization: `Bearer ${token}` });
+    await page.reload();
+    await expect(page.getByText(/^You were signed out, perhaps/)).toBeVisible();
+    await screenshot(page, 'signed-out');
   },
 );

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
 import { allTables } from '../src/features/backup/tables';
 import { rowsOf } from '../src/platform/db/database';
-import { passwordResets, socialIdentities } from '../src/platform/db/schema';
+import { emailCodes, passwordResets, socialIdentities } from '../src/platform/db/schema';
 import { sharedCommunity } from './support/community';
 import { addModerator, block, decideReport, report, reportByAll } from './support/moderation';
 import { addOffer, claimVenue, decideClaim } from './support/owners';
@@ -49,6 +49,12 @@ async function tablesHolding(texts) {
 async function liveAsADiner() {
   const photo = () => upload(community, leaver);
   await leaver.call(api.changeProfile, { body: { bio: SAID, avatarPath: await photo() } });
+  for (const handle of [`${leaver.handle}_2`, leaver.handle]) {
+    await leaver.call(api.changeProfile, { body: { handle } });
+  }
+  await community.db
+    .insert(emailCodes)
+    .values({ userId: leaver.id, email: leaver.email, codeHash: 'x', createdAt: new Date() });
   await leaver.call(api.saveHomeCity, { body: { cityId: LISBON.id } });
   await leaver.call(api.switchNotifications, { body: { offer: true } });
   await photo();

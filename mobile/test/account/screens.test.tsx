@@ -7,6 +7,7 @@ import { Linking } from 'react-native';
 import ChangePasswordScreen from '@/app/account/ChangePasswordScreen';
 import EmailScreen from '@/app/account/EmailScreen';
 import ResetPasswordScreen from '@/app/account/ResetPasswordScreen';
+import ProfileScreen from '@/app/profile/ProfileScreen';
 import SettingsScreen from '@/app/settings/SettingsScreen';
 import { t } from '@/lib/i18n';
 import { useSession } from '@/stores/session';
@@ -161,6 +162,12 @@ test('a new address needs the password and then its code', async () => {
   await press('Confirm address');
   await waitFor(() => expect(useSession.getState().me.email).toBe('new@example.com'));
   expect(server.requests(api.requestEmailCode)[0].body.password).toBe('the old one');
+});
+
+test('the Profile tab finds its diner by id, since a handle can pass to another', async () => {
+  const { id } = await signInAs();
+  renderScreen(<ProfileScreen />, { wrapper: TestApi });
+  await screen.findByText(`No handler for /users/${id}.`);
 });
 
 test('a name leaves its sentence reading left to right', () => {

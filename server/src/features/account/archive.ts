@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { DATA_ARCHIVE_PATH } from '@food/core';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
@@ -16,7 +16,7 @@ async function archiveOf(reading: Reading): Promise<Readable> {
   const data = JSON.stringify(await dataOf(reading), null, 2);
   const files = await db.select().from(media).where(eq(media.ownerId, viewer.id));
   const zip = new ZipFile();
-  const output = zip.outputStream as Readable;
+  const output = zip.outputStream.pipe(new PassThrough());
   // A download that breaks off is seen to have failed.
   const fail = (error: Error): void => void output.destroy(error);
   zip.on('error', fail);

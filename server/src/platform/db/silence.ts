@@ -1,8 +1,10 @@
-import type { Socket } from 'node:net';
+import { Socket } from 'node:net';
 import type pg from 'pg';
 
 function socketOf(client: pg.PoolClient): Socket {
-  return client.connection.stream as Socket;
+  const { stream } = client.connection;
+  if (!(stream instanceof Socket)) throw new Error('The connection has no socket');
+  return stream;
 }
 
 /**
