@@ -1,10 +1,12 @@
 import { defineConfig } from 'vitest/config';
+import { workers } from './scripts/workers';
 
 const TESTS = '{core,server,dev}/test/**';
 
 /** `*.data.test.ts` need the files in TEST_DATA_DIR; `*.system.test.ts` start built servers. */
 export default defineConfig({
   test: {
+    maxWorkers: workers,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     globalSetup: ['scripts/build-towns.ts', 'server/test/support/migrate-once.ts'],

@@ -1,6 +1,8 @@
 # The programs that the tests need, installed where they are missing.
 
-seaweed_home=${XDG_CACHE_HOME:-$HOME/.cache}/food-discovery/seaweedfs
+programs=${XDG_CACHE_HOME:-$HOME/.cache}/food-discovery
+seaweed_home=$programs/seaweedfs
+lts_node_home=$programs/node
 
 weed_path() { command -v weed || echo "$seaweed_home/bin/weed"; }
 
@@ -13,6 +15,7 @@ install_system_packages() {
   local missing=()
   command -v chromium || missing+=(chromium)
   command -v openssl || missing+=(openssl)
+  command -v pgbouncer || missing+=(pgbouncer)
   postgres_bin || missing+=(postgresql)
   if ((${#missing[@]} > 0)); then
     apt-get update -q
@@ -20,6 +23,9 @@ install_system_packages() {
   fi
   if [[ ! -x $(weed_path) ]]; then
     micromamba create -qy -p "$seaweed_home" --override-channels -c conda-forge seaweedfs
+  fi
+  if [[ ! -x $lts_node_home/bin/node ]]; then
+    micromamba create -qy -p "$lts_node_home" --override-channels -c conda-forge nodejs=24
   fi
 }
 

@@ -1,31 +1,45 @@
-# Runs steps side by side. Each prints its output in one piece when it ends.
+# Runs steps side by side, within the machine's cores. Each prints its output in one piece when it ends.
 
-# Steps also wait for servers and browsers, so one more than there are cores keeps those busy.
-slots=$(($(nproc) + 1))
+cores=$(nproc)
+declare -A cores_of pid_of
 
-# start NAME COMMAND...
+cores_in_use() {
+  local pid sum=0
+  for pid in $1; do sum=$((sum + cores_of[$pid])); done
+  echo "$sum"
+}
+
+# start CORES NAME COMMAND...: the step is told its cores in TEST_WORKERS.
 start() {
-  local name=$1
-  shift
-  while (($(jobs -rp | wc -l) >= slots)); do sleep 1; done
+  local wanted=$(($1 < cores ? $1 : cores)) name=$2
+  shift 2
+  until jobs -rp >"$work/running" && (($(cores_in_use "$(<"$work/running")") + wanted <= cores)); do
+    sleep 0.5
+  done
   (
     set +e
     began=$SECONDS
     (
       set -e
+      export TEST_WORKERS=$wanted
       "$@"
     ) >"$work/$name.log" 2>&1 </dev/null
     status=$?
-    verdict=passed
+    result=passed
     if ((status != 0)); then
-      verdict=FAILED
+      result=FAILED
       echo "$name" >>"$work/failed"
     fi
     flock 9
-    echo "== $name $verdict in $((SECONDS - began)) s"
+    echo "== $name $result in $((SECONDS - began)) s"
     cat "$work/$name.log"
   ) 9>>"$work/printing" &
+  cores_of[$!]=$wanted
+  pid_of[$name]=$!
 }
+
+# after NAME: waits for that step.
+after() { wait "${pid_of[$1]}"; }
 
 # Waits for the steps that were started, and ends the run if any failed.
 finish() {

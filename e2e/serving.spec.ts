@@ -1,6 +1,8 @@
 import { api } from '@food/core';
 import { expect, test } from './support';
 
+test.use({ sharesServer: true });
+
 test('the server opens the app at any address, and keeps /v1 for the API', async ({
   page,
   request,

@@ -11,13 +11,20 @@ const UNCOMPILED = [
   '@bugsnag',
 ];
 
-/** Every test runs once as each phone. */
+/** It runs the queue against a real server that fails, and waits out the retries. */
+const SOAK = '<rootDir>/test/standin/';
+
+const PROJECTS = [
+  { displayName: 'ios', preset: 'jest-expo/ios', testPathIgnorePatterns: [SOAK] },
+  { displayName: 'android', preset: 'jest-expo/android' },
+];
+
 module.exports = {
+  maxWorkers: process.env.TEST_WORKERS ?? '100%',
   // With an empty cache, the first test of a file also compiles much of React Native.
   testTimeout: 120_000,
-  projects: ['ios', 'android'].map((platform) => ({
-    preset: `jest-expo/${platform}`,
-    displayName: platform,
+  projects: PROJECTS.map((project) => ({
+    ...project,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,5 +1,4 @@
 import { test as base, expect } from '@playwright/test';
-import { postgresUrl } from '../../server/test/support/database';
 import { httpClient, signUpAt } from '../../server/test/support/http-client';
 import { storeSignIn, watchForFaults } from './app';
 import { createTemplate, serveAlone } from './servers';
@@ -8,32 +7,38 @@ export { expect };
 export { expectAccessible, screenshot } from './app';
 export { PASSWORD } from '../../server/test/support/sign-up';
 
-/** Every test gets a real server with data of its own. */
+/** Every test gets a real server, with data of its own unless it says that it can share. */
 export const test = base.extend({
   /** Whether the server holds the sample community. */
   sample: [false, { option: true }],
+  /** For tests that read no list of everyone's things, and take no handle that another does. */
+  sharesServer: [false, { option: true }],
   /** More environment variables for the server. */
   serverSettings: [{}, { option: true }],
   /** Origins that the app may reach besides its server, such as a test's identity provider. */
   otherOrigins: async ({ server }, provide) => provide(new Set([server.url])),
 
-  templates: [
+  /** Makes a thing once for a worker, and removes it at the worker's end. */
+  once: [
     async ({}, provide) => {
-      const templates = new Map();
-      await provide(templates);
-      for (const template of templates.values()) await template.remove();
+      const made = new Map();
+      await provide(async (name, make) => {
+        if (!made.has(name)) made.set(name, await make());
+        return made.get(name);
+      });
+      for (const thing of made.values()) await thing.remove();
     },
     { scope: 'worker' },
   ],
 
   server: [
-    async ({ templates, sample, serverSettings }, provide, testInfo) => {
-      if (!postgresUrl && !templates.has(sample))
-        templates.set(sample, await createTemplate(sample));
-      const server = await serveAlone({ template: templates.get(sample), sample, serverSettings });
+    async ({ once, sample, sharesServer, serverSettings }, provide, testInfo) => {
+      const template = await once(`template ${sample}`, () => createTemplate(sample));
+      const serve = () => serveAlone({ template, sample, serverSettings });
+      const server = await (sharesServer ? once(`server ${sample}`, serve) : serve());
       await provide(server);
       if (testInfo.status !== testInfo.expectedStatus) console.log(server.output().slice(-4000));
-      await server.remove();
+      if (!sharesServer) await server.remove();
     },
     { timeout: 300_000 },
   ],

@@ -1,12 +1,11 @@
-import { cp } from 'node:fs/promises';
 import { runAdmin, startServer, WITH_SAMPLE } from '../../server/test/support/executable';
 import { createData } from '../../server/test/support/server-data';
 
 const executable = (sample: boolean) => (sample ? WITH_SAMPLE : undefined);
 
-/** An embedded database after its first start, which is quicker to copy than to make again. */
+/** A server's data after its first start, which is quicker to copy than to make again. */
 export async function createTemplate(sample: boolean) {
-  const data = await createData(false);
+  const data = await createData();
   const first = await startServer(data.settings, executable(sample));
   await first.stop();
   return data;
@@ -14,8 +13,7 @@ export async function createTemplate(sample: boolean) {
 
 /** The built server on data of its own. */
 export async function serveAlone({ template, sample, serverSettings }) {
-  const data = await createData();
-  if (template) await cp(template.settings.DATA_DIR, data.settings.DATA_DIR, { recursive: true });
+  const data = await createData(undefined, template);
   const settings = { ...data.settings, ...serverSettings };
   let running = await startServer(settings, executable(sample));
   const { url, port } = running;
