@@ -346,17 +346,15 @@ describe('dishes', () => {
       await addVenue(diner),
     ];
     const stock = (venue, length, createdBy) =>
-      community.db
-        .insert(dishes)
-        .values(
-          Array.from({ length }, () => crypto.randomUUID()).map((name) => ({
-            venueId: venue.id,
-            name,
-            nameKey: name,
-            createdBy,
-            createdAt: new Date(),
-          })),
-        );
+      community.db.insert(dishes).values(
+        Array.from({ length }, () => crypto.randomUUID()).map((name) => ({
+          venueId: venue.id,
+          name,
+          nameKey: name,
+          createdBy,
+          createdAt: new Date(),
+        })),
+      );
     const add = (who, venue, name) => statusOf(who, api.addDish, venue, { name });
     await stock(first, 19, busy.id);
     expect([
@@ -377,6 +375,8 @@ describe('dishes', () => {
     const [own, used] = [await addDish(other, venue, 'Typo'), await addDish(other, venue, 'Soup')];
     await rate(other, own, 3);
     await rate(diner, used, 3);
+    const removable = async (dish) => (await call(other, api.getDish, dish)).mayRemove;
+    expect([await removable(own), await removable(used)]).toEqual([true, false]);
     expect(await statusOf(diner, api.deleteDish, own)).toBe(403);
     expect(await statusOf(other, api.deleteDish, used)).toBe(403);
     expect(await statusOf(other, api.deleteDish, own)).toBe(200);
@@ -433,12 +433,13 @@ describe('twins', () => {
     await review(diner, soup, { stars: 5, tags: [1, 1, 1, 1, 1, 1] });
     await review(diner, sameSoup, { stars: 1, tags: [5, 5, 5, 5, 5, 5] });
     await review(other, sameSoup, { stars: 4, tags: [3, 3, 3, 3, 3, 3] });
+    await rate(other, kept, 5);
     await review(other, twin, { stars: 2 });
     await recommend(other, twin, 'Go');
     const post = await addPost(community, other, twin.id, { dishId: sameSoup.id });
 
     await call(moderator, api.mergeVenue, twin, { intoId: kept.id });
-    const merged = await shown(kept, other);
+    const merged = await shown(twin, other);
     expect(merged).toMatchObject({
       id: kept.id,
       avgRating: 2,

@@ -89,6 +89,7 @@ export const dishDetail = dishCard.extend({
   ...dishFlagFields,
   venueId: z.string(),
   venue: venueRef,
+  mayRemove: z.boolean().describe('The viewer added it, and nobody else has used it'),
   ownPhotoPath: z.string().nullable().describe('`photoPath`, unless that is from a post'),
   tasteAvg: sixNumbers.nullable().describe('Null without any tag'),
   splitOn: z.array(z.enum(DIMENSIONS)).describe('Where the tasters disagree'),

@@ -6,6 +6,7 @@ import { addDish, addVenue, LISBON, venueBody } from '../support/places';
 import { addPost, plainJpeg, sendBytes, upload } from '../support/posts';
 import { about, at, recommend } from '../support/profiles';
 import { review, REVIEW_TEXT } from '../support/reviews';
+import { makeOwner } from '../support/standing';
 
 // A row is the status for each of ROLES, and what makes the request from the cast and the caller.
 // A stranger's request is made for the diner. Whatever a request uses up, it makes anew.
@@ -99,6 +100,29 @@ const places = {
     SIGNED_IN,
     async ({ bystander }) =>
       of(await addVenue(bystander, { cuisines: [] }), { cuisines: ['thai'] }),
+  ],
+  givePrice: [NOT_THE_OWNER, ofVenue({ priceBand: 2 })],
+  withdrawPrice: [SIGNED_IN, ofVenue()],
+  suggestChange: [SIGNED_IN, ofVenue({ closedDown: true })],
+  openSuggestions: [MODERATOR],
+  decideSuggestion: [
+    MODERATOR,
+    async ({ bystander, venue }) =>
+      of(await bystander.call(api.suggestChange, of(venue, { note: 'Moved' })), {
+        decision: 'reject',
+      }),
+  ],
+  mergeVenue: [
+    MODERATOR,
+    async ({ bystander, venue }) => of(await addVenue(bystander), { intoId: venue.id }),
+  ],
+  clearAddedDishes: [
+    OWNER_OR_MODERATOR,
+    async ({ community, owner }) => {
+      const venue = await addVenue(owner);
+      await makeOwner(community, owner, venue);
+      return of(venue);
+    },
   ],
   addDish: [SIGNED_IN, ofVenue({ name: 'Pad thai' })],
   getDish: [SIGNED_IN, ofDish()],

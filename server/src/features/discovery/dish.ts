@@ -15,18 +15,27 @@ import { viralDishes } from '../trending/viral';
 import { venueMatches } from '../../domain/cards/matches';
 import { menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
 import { originOf } from '../../domain/ranking';
+import { creatorMayRemove } from '../../domain/venues/rights';
 import { dishDiet } from '../../domain/diet/state';
 
 type DishRow = MenuRow &
   Pick<
     DishDetail,
-    'venueId' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'myDietReport' | 'sample'
+    | 'venueId'
+    | 'myRating'
+    | 'ownedByMe'
+    | 'dietary'
+    | 'dietarySource'
+    | 'myDietReport'
+    | 'mayRemove'
+    | 'sample'
   > & { venueName: string; tagSquares: number[]; storedPath: string | null };
 
 const dishRow = sqlStatement<DishRow>(sql`select ${menuColumns}, dishes.tag_squares as "tagSquares",
     dishes.photo_path as "storedPath", dishes.dietary, dishes.dietary_source as "dietarySource",
     (select diet from diet_reports
       where dish_id = dishes.id and author_id = ${sql.placeholder('viewerId')}) as "myDietReport",
+    ${creatorMayRemove(sql.placeholder('viewerId'))} as "mayRemove",
     venues.id as "venueId", venues.name as "venueName", ${verdictColumns(sql`dish_id = dishes.id`)}
   from dishes join venues on venues.id = dishes.venue_id
   where dishes.id = ${sql.placeholder('id')} and dishes.status = 'visible'

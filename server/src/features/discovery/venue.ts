@@ -63,8 +63,8 @@ const venueRow =
       from (select ${menuColumns} from dishes
         where dishes.venue_id = venues.id and dishes.status = 'visible') dish) as menu
   from venues join cities c on c.id = venues.city_id
-  where venues.id = ${sql.placeholder('id')} and (venues.status = 'visible'
-    or (venues.merged_into is null and coalesce(venues.owner_id, venues.created_by) = ${viewerId}))`);
+  where venues.id = (select coalesce(merged_into, id) from venues where id = ${sql.placeholder('id')})
+    and (venues.status = 'visible' or coalesce(venues.owner_id, venues.created_by) = ${viewerId})`);
 
 /** One statement reads the venue and its dishes, so its match always agrees with its menu. */
 export const getVenue = read(api.getVenue, async (reading, { params, query }) => {

@@ -1,5 +1,5 @@
 import { api } from '@food/core';
-import { eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { recounting } from '../../domain/counters/recount';
 import { settlePrices } from '../../domain/venues/prices';
@@ -27,7 +27,10 @@ function dishAfter(intoId: string): SQL {
     where own.id = moved.dish_id), moved.dish_id)`;
 }
 
-/** A diner who judged both keeps what they said of the one that stays; the other rests with the twin. */
+/**
+ * A diner counts once. Of two verdicts the one on the venue that stays wins, unless it is stars alone
+ * against a review. The other rests, unseen, with the twin.
+ */
 async function moveVerdicts(writing: Writing, twinId: string, intoId: string): Promise<void> {
   const { db } = writing;
   const dishId = dishAfter(intoId);
@@ -39,6 +42,10 @@ async function moveVerdicts(writing: Writing, twinId: string, intoId: string): P
     inArray(table.venueId, [twinId, intoId]),
   ]);
   await recounting(writing, scope, async () => {
+    await db.execute(sql`delete from ratings bare using reviews moved
+      where moved.venue_id = ${twinId} and bare.venue_id = ${intoId}
+        and bare.author_id = moved.author_id and bare.dish_id is not distinct from ${dishId}
+        and not ${judged(reviews)}`);
     // Reviews first: each has a vote, and the votes say who has judged both.
     for (const table of [reviews, ratings]) {
       await db.execute(sql`update ${table} moved set venue_id = ${intoId}, dish_id = ${dishId}
@@ -105,6 +112,10 @@ export const mergeVenue = write(api.mergeVenue, async (writing, { params, body }
       'claimed',
       `${twin.name} has an owner, so it stays. Merge the other place into it.`,
     );
+  }
+  const { claims } = schema;
+  if (await db.$count(claims, and(eq(claims.venueId, twin.id), eq(claims.status, 'pending')))) {
+    throw conflict('claim_pending', `Decide the claim to ${twin.name} first.`);
   }
   if (into.ownerId === viewer.id) throw forbidden('Another moderator must merge into your place.');
   if (twin.sample !== into.sample)
