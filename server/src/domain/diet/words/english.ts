@@ -80,6 +80,7 @@ export const english: Language = {
   forms: {
     meat: `steak, meatball, meatloaf, cutlet, chop, ribs, shank, tenderloin, loin, nugget, kebab, kabob`,
     fish: 'poke',
+    shellfish: 'summer roll',
     pork: 'sausage, sparerib, spare rib, chipolata, frankfurter',
     'meat gluten': 'burger, hamburger, slider',
     'meat dairy gluten': 'cheeseburger',
