@@ -114,8 +114,12 @@ test('in imported Porto, an address is found and streets lie under its pin', asy
   await server.admin('import-osm', porto);
   const ana = await diner();
   await openAs(ana, '/add-place?name=Tasca%20Nova');
+  await field(page, 'Location').fill('Santa Catarina 779');
+  const rough = /Rua de Santa Catarina 779, Porto.*Rough pin/;
+  await expect(page.getByRole('button', { name: rough })).toBeVisible();
   await field(page, 'Location').fill('Mouzinho da Silveira 249');
-  const result = button(page, 'Rua de Mouzinho da Silveira 249, Porto');
+  const exact = /Rua de Mouzinho da Silveira 249, Porto.*Exact address/;
+  const result = page.getByRole('button', { name: exact });
   await expect(result).toBeVisible({ timeout: 20_000 });
   await screenshot(page, 'add-venue-search');
   await result.click();

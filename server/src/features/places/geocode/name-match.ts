@@ -80,7 +80,10 @@ function matchRun(
       typos += Number(price === COST.typo);
     }
   }
-  if (used.size === 0 || typos > 1 || (!telling && missing.size > 0)) return null;
+  // "Rua" alone fits every such street, but "Rua Nova" does not.
+  const fits =
+    telling || missing.size === 0 || typed.every((word) => used.has(word) || isParticle(word.text));
+  if (used.size === 0 || typos > 1 || !fits) return null;
   const whole = cost === 0;
   let [first, last] = [Math.min(...places()), Math.max(...places())];
   const isLooseParticle = (word?: Word): boolean =>

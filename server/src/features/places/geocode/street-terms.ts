@@ -58,7 +58,8 @@ export function streetQuery(typed: Word[]): StreetQuery | null {
   const any = words.filter(isTelling).map((word) => matching(word, 'A', true));
   // "West Street" and "Avenue A" have no telling word.
   const opening = names.slice(0, 2);
-  if (opening.length === 2 && !opening.some(isTelling)) {
+  const letters = Buffer.byteLength(opening.map(({ text }) => text).join(' '));
+  if (letters >= MIN_PREFIX_BYTES && !opening.some(isTelling)) {
     any.push(`(${opening.map((word) => matching(word, 'A', true)).join(' & ')})`);
   }
   const each = words.flatMap((word) => [matching(word, 'AD', true), matching(word, 'AD', false)]);

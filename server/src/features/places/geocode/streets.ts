@@ -66,6 +66,10 @@ function readStreets(
   );
 }
 
+function mayHaveNumber({ match }: MatchedStreet): boolean {
+  return match.before.length + match.after.length > 0;
+}
+
 function matchStreets(
   rows: StreetRow[],
   { typed, preferredCityIds }: StreetSearch,
@@ -80,13 +84,11 @@ function matchStreets(
       return match ? [{ rows: [first, ...rest], match }] : [];
     })
     .sort((one, other) => doubt(one) - doubt(other))
-    .slice(0, STREETS_WITH_HOUSES);
+    .filter((street, rank) => rank < STREETS_WITH_HOUSES || !mayHaveNumber(street));
 }
 
 async function readHouses(db: Db, streets: MatchedStreet[]): Promise<Map<string, House[]>> {
-  const ids = streets
-    .filter(({ match }) => match.before.length + match.after.length > 0)
-    .flatMap(({ rows }) => rows.map(({ id }) => id));
+  const ids = streets.filter(mayHaveNumber).flatMap(({ rows }) => rows.map(({ id }) => id));
   if (ids.length === 0) return new Map();
   const rows = await rowsOf<{ id: string; houses: House[] }>(
     db,
