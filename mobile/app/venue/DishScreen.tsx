@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
-import { VerdictActions } from '@/components/reviews/VerdictActions';
+import { RateAndReviewButtons } from '@/components/reviews/RateAndReviewButtons';
 import { Loaded, MoreMenu, Screen } from '@/components/shared';
 import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
 import { DietFacts } from '@/components/venue/DietFacts';
@@ -47,7 +47,7 @@ export default function DishScreen(): ReactElement {
   );
   const footer = head && !dish?.ownedByMe && (
     <View className="flex-row gap-2">
-      <VerdictActions target={{ venueId: dish?.venueId, dishId: id, name: head.name }} />
+      <RateAndReviewButtons target={{ venueId: dish?.venueId, dishId: id, name: head.name }} />
     </View>
   );
   return (

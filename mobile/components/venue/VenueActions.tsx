@@ -2,7 +2,7 @@ import type { VenueCard, VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RecommendSheet } from '@/components/profile/RecommendSheet';
-import { VerdictActions } from '@/components/reviews/VerdictActions';
+import { RateAndReviewButtons } from '@/components/reviews/RateAndReviewButtons';
 import { Button } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
@@ -24,7 +24,7 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
           className="grow-[3]"
         />
       ) : (
-        <VerdictActions crowded target={{ venueId: id, name }} />
+        <RateAndReviewButtons crowded target={{ venueId: id, name }} />
       )}
 
       <Button

@@ -2,11 +2,11 @@ import { eq } from 'drizzle-orm';
 import { lockPerson } from '../../src/domain/people/people';
 import { reviews, users, venues } from '../../src/platform/db/schema';
 import { transact } from '../../src/platform/transact';
-import { recounting, recountingPerson, verdictScope } from '../../src/domain/counters/recount';
+import { recounting, recountingPerson, voteScope } from '../../src/domain/counters/recount';
 
 // The changes of standing that move figures, without the reports and claims that lead to them.
 
-function changingVerdicts(community, authorId, scope, change) {
+function changingVotes(community, authorId, scope, change) {
   return transact(community.services, async (transaction) => {
     await lockPerson(transaction.db, authorId);
     await recounting(transaction, scope, () => change(transaction.db));
@@ -14,14 +14,14 @@ function changingVerdicts(community, authorId, scope, change) {
 }
 
 export function hideReview(community, { id, author, venueId, dish }, status = 'hidden') {
-  const scope = verdictScope(author.id, venueId, dish?.id ?? null);
-  return changingVerdicts(community, author.id, scope, (db) =>
+  const scope = voteScope(author.id, venueId, dish?.id ?? null);
+  return changingVotes(community, author.id, scope, (db) =>
     db.update(reviews).set({ status }).where(eq(reviews.id, id)),
   );
 }
 
 export function makeOwner(community, diner, venue) {
-  return changingVerdicts(community, diner.id, verdictScope(diner.id, venue.id), (db) =>
+  return changingVotes(community, diner.id, voteScope(diner.id, venue.id), (db) =>
     db.update(venues).set({ ownerId: diner.id }).where(eq(venues.id, venue.id)),
   );
 }

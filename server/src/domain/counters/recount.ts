@@ -136,7 +136,7 @@ export async function recounting<Result>(
 }
 
 /** One diner's vote and review on a target; with `dishId` left out, on the venue and all its dishes. */
-export function verdictScope(authorId: string, venueId: string, dishId?: string | null): Scope {
+export function voteScope(authorId: string, venueId: string, dishId?: string | null): Scope {
   return [ratings, reviews].map((table) => {
     const onDish = dishId ? eq(table.dishId, dishId) : isNull(table.dishId);
     const onVenue = and(eq(table.authorId, authorId), eq(table.venueId, venueId));

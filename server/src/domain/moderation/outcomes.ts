@@ -3,7 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { only } from '../../platform/db/database';
 import { comments, dishes, posts, reviews, users, venues } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
-import { recounting, verdictScope } from '../counters/recount';
+import { recounting, voteScope } from '../counters/recount';
 import { settleDishes } from './hidden-dishes';
 import { removeDishes } from './remove-dishes';
 import { detachMedia } from '../media/attach';
@@ -39,7 +39,7 @@ const OUTCOMES: Record<ReportTarget, Outcomes> = {
       const { db } = transaction;
       const its = eq(reviews.id, id);
       const { authorId, venueId, dishId } = only(await db.select().from(reviews).where(its));
-      await recounting(transaction, verdictScope(authorId, venueId, dishId), () =>
+      await recounting(transaction, voteScope(authorId, venueId, dishId), () =>
         db.update(reviews).set({ status }).where(its),
       );
     },

@@ -3,7 +3,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { lockPerson } from '../../domain/people/people';
 import { claims, users, venues } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
-import { recounting, verdictScope } from '../../domain/counters/recount';
+import { recounting, voteScope } from '../../domain/counters/recount';
 import { write } from '../../http/endpoint';
 import { conflict, forbidden } from '../../http/refusal';
 import { attachMedia } from '../../domain/media/attach';
@@ -54,7 +54,7 @@ async function settle(
 /** What the new owner said of the venue and its dishes leaves the figures. Hold their lock. */
 async function handOver(transaction: Transaction, venueId: string, ownerId: string): Promise<void> {
   const { db } = transaction;
-  await recounting(transaction, verdictScope(ownerId, venueId), () =>
+  await recounting(transaction, voteScope(ownerId, venueId), () =>
     db.update(venues).set({ ownerId }).where(eq(venues.id, venueId)),
   );
   await db

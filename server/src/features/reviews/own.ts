@@ -2,7 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { statement, type Db } from '../../platform/db/database';
 import { dishes, ratings, reviews, users } from '../../platform/db/schema';
 import { reviewColumns, type ReviewRow } from './shape';
-import type { VerdictKey } from './target';
+import type { VoteKey } from './target';
 
 function hasGivenKey(table: typeof ratings | typeof reviews): SQL | undefined {
   return and(
@@ -27,12 +27,12 @@ const reviewByKey = statement((db) =>
 
 export async function ownVote(
   db: Db,
-  key: VerdictKey,
+  key: VoteKey,
 ): Promise<{ id: string; stars: number } | undefined> {
   return (await voteByKey(db).execute({ ...key }))[0];
 }
 
 /** Also while it is hidden, which its author is told. */
-export async function ownReview(db: Db, key: VerdictKey): Promise<ReviewRow | undefined> {
+export async function ownReview(db: Db, key: VoteKey): Promise<ReviewRow | undefined> {
   return (await reviewByKey(db).execute({ ...key, viewerId: key.authorId }))[0];
 }

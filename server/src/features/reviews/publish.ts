@@ -17,8 +17,8 @@ import { screenText } from '../../domain/moderation/screening';
 import { awardPoints, reversePoints } from '../../domain/points/ledger';
 import { ownReview } from './own';
 import { reviewOf, venueRefOf, type ReviewRow } from './shape';
-import { hasKey, verdictKey, type TargetKind } from './target';
-import { changingVerdict, newVerdict, openTarget, setVote } from './votes';
+import { hasKey, voteKey, type TargetKind } from './target';
+import { changingVote, newVote, openTarget, setVote } from './votes';
 import { searchWords } from './words';
 
 /** Refuses to write over a review that was removed, or that is not the one the client showed. */
@@ -48,7 +48,7 @@ export async function publishReview(
   const { db, viewer, now } = writing;
   const { stars, text, tasteTags: tags } = body;
   const target = await openTarget(writing, kind, id);
-  const key = verdictKey(viewer.id, target);
+  const key = voteKey(viewer.id, target);
   const earlier = await ownReview(db, key);
   const tasteTags = tags ? toValues(tags) : null;
   const content = { stars, text, tasteTags, words: searchWords(text) };
@@ -59,8 +59,8 @@ export async function publishReview(
 
   if (earlier && (!unchanged || earlier.removed)) checkReplaceable(earlier, body);
   if (!unchanged) {
-    const fresh = newVerdict(writing, key, stars);
-    await changingVerdict(writing, key, async () => {
+    const fresh = newVote(writing, key, stars);
+    await changingVote(writing, key, async () => {
       if (!earlier) await inheritCase(writing, fresh);
       const ratedFirst = (await setVote(writing, key, stars)) === null;
       await db
@@ -87,7 +87,7 @@ export async function deleteReview(writing: Writing, id: string): Promise<void> 
   const { db, viewer } = writing;
   const review = found((await db.select().from(reviews).where(eq(reviews.id, id)))[0], 'review');
   if (review.authorId !== viewer.id) throw forbidden('Only its author can delete a review.');
-  await changingVerdict(writing, review, async () => {
+  await changingVote(writing, review, async () => {
     await db.delete(reviews).where(eq(reviews.id, id));
     if (!review.ratedFirst) await db.delete(ratings).where(hasKey(ratings, review));
   });

@@ -13,7 +13,7 @@ import { codeDistance, tasteCode } from '../../domain/counters/taste-code';
 import type { Reading } from '../../http/endpoint';
 import { ownReview, ownVote } from './own';
 import { reviewOf, venueRefOf } from './shape';
-import { findTarget, verdictKey, type Target, type TargetKind } from './target';
+import { findTarget, voteKey, type Target, type TargetKind } from './target';
 import { shownToViewer } from './visibility';
 
 const given = sql.placeholder;
@@ -47,7 +47,7 @@ async function alikeAverage(
   target: Target,
 ): Promise<ReviewSummary['alike']> {
   const rows = await (target.dish ? alikeOnDish : alikeOnVenue)(db, {
-    ...verdictKey(viewer.id, target),
+    ...voteKey(viewer.id, target),
     viewerId: viewer.id,
     tasteCode: viewer.taste && tasteCode(viewer.taste),
   });
@@ -92,7 +92,7 @@ export async function summarize(
 ): Promise<ReviewSummary> {
   const { db, viewer } = reading;
   const target = await findTarget(db, kind, id);
-  const key = verdictKey(viewer.id, target);
+  const key = voteKey(viewer.id, target);
   const ownVenue = target.venue.ownerId === viewer.id;
   const [venue, alike, ofDishes, vote, menu] = await Promise.all([
     venueRefOf(reading, target),

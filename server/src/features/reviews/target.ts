@@ -6,7 +6,7 @@ import { found, notFound, Refusal } from '../../http/refusal';
 
 export type TargetKind = 'venue' | 'dish';
 
-/** What is rated or reviewed, with its own figures: a dish, or without one the venue itself. */
+/** What is rated or reviewed, with its own counts: a dish, or without one the venue itself. */
 export interface Target {
   venue: { id: string; name: string; ownerId: string | null };
   dish: DishFacts | null;
@@ -51,17 +51,17 @@ export async function findTarget(db: Db, kind: TargetKind, id: string): Promise<
 }
 
 /** Names one diner's vote and review on one target. */
-export interface VerdictKey {
+export interface VoteKey {
   authorId: string;
   venueId: string;
   dishId: string | null;
 }
 
-export function verdictKey(authorId: string, { venue, dish }: Target): VerdictKey {
+export function voteKey(authorId: string, { venue, dish }: Target): VoteKey {
   return { authorId, venueId: venue.id, dishId: dish?.id ?? null };
 }
 
-export function hasKey(table: typeof ratings | typeof reviews, key: VerdictKey): SQL | undefined {
+export function hasKey(table: typeof ratings | typeof reviews, key: VoteKey): SQL | undefined {
   return and(
     eq(table.authorId, key.authorId),
     eq(table.venueId, key.venueId),

@@ -3,20 +3,13 @@ import { and, ne } from 'drizzle-orm';
 import { newId } from '../../platform/db/columns';
 import { ratings, reviews, venues } from '../../platform/db/schema';
 import { lockRows } from '../../platform/db/locks';
-import { recounting, verdictScope } from '../../domain/counters/recount';
+import { recounting, voteScope } from '../../domain/counters/recount';
 import { tasteCode } from '../../domain/counters/taste-code';
 import type { Writing } from '../../http/endpoint';
 import { conflict, forbidden } from '../../http/refusal';
 import { awardPoints, reversePoints } from '../../domain/points/ledger';
 import { ownReview, ownVote } from './own';
-import {
-  findTarget,
-  hasKey,
-  verdictKey,
-  type Target,
-  type TargetKind,
-  type VerdictKey,
-} from './target';
+import { findTarget, hasKey, voteKey, type Target, type TargetKind, type VoteKey } from './target';
 
 /** The target, where the viewer may rate and review it. */
 export async function openTarget(writing: Writing, kind: TargetKind, id: string): Promise<Target> {
@@ -27,20 +20,20 @@ export async function openTarget(writing: Writing, kind: TargetKind, id: string)
   return target;
 }
 
-/** Runs a change to one vote and review, and moves the figures with it. */
-export async function changingVerdict<Result>(
+/** Runs a change to one vote and review, and updates the counters with it. */
+export async function changingVote<Result>(
   writing: Writing,
-  { authorId, venueId, dishId }: VerdictKey,
+  { authorId, venueId, dishId }: VoteKey,
   change: () => Promise<Result>,
 ): Promise<Result> {
   await lockRows(writing.db, venues, [venueId]);
-  return recounting(writing, verdictScope(authorId, venueId, dishId), change);
+  return recounting(writing, voteScope(authorId, venueId, dishId), change);
 }
 
 /** The columns that a new vote and a new review share. */
-export function newVerdict(
+export function newVote(
   { viewer, now }: Writing,
-  key: VerdictKey,
+  key: VoteKey,
   stars: number,
 ): typeof ratings.$inferSelect {
   const code = viewer.taste && tasteCode(viewer.taste);
@@ -50,10 +43,10 @@ export function newVerdict(
 /** Casts the vote or changes its stars. Resolves to its id if it is new. */
 export async function setVote(
   writing: Writing,
-  key: VerdictKey,
+  key: VoteKey,
   stars: number,
 ): Promise<string | null> {
-  const vote = newVerdict(writing, key, stars);
+  const vote = newVote(writing, key, stars);
   const [stored] = await writing.db
     .insert(ratings)
     .values(vote)
@@ -72,8 +65,8 @@ export async function rate(
   stars: number,
 ): Promise<Answer<Api['rateVenue']>> {
   const { db, viewer, now } = writing;
-  const key = verdictKey(viewer.id, await openTarget(writing, kind, id));
-  const newVoteId = await changingVerdict(writing, key, async () => {
+  const key = voteKey(viewer.id, await openTarget(writing, kind, id));
+  const newVoteId = await changingVote(writing, key, async () => {
     await db
       .update(reviews)
       .set({ stars, editedAt: now })
@@ -90,13 +83,13 @@ export async function unrate(
   id: string,
 ): Promise<Answer<Api['unrateVenue']>> {
   const { db, viewer } = writing;
-  const key = verdictKey(viewer.id, await findTarget(db, kind, id));
+  const key = voteKey(viewer.id, await findTarget(db, kind, id));
   if (await ownReview(db, key)) {
     throw conflict('reviewed', 'These stars belong to your review. Delete the review first.');
   }
   const vote = await ownVote(db, key);
   if (vote) {
-    await changingVerdict(writing, key, () => db.delete(ratings).where(hasKey(ratings, key)));
+    await changingVote(writing, key, () => db.delete(ratings).where(hasKey(ratings, key)));
     await reversePoints(writing, viewer.id, vote.id);
   }
   return ratingFigures((await findTarget(db, kind, id)).starCounts);

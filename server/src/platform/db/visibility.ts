@@ -19,7 +19,7 @@ export function unseenPeople(viewerId: ViewerId): SQL {
     union all select blocker_id from blocks where blocked_id = ${viewerId}`;
 }
 
-/** With no viewer, what holds for everyone: the form that figures and photos use. */
+/** With no viewer, what holds for everyone: the form that counters and photos use. */
 export function personVisible(viewerId: ViewerId | null, personId: SQLWrapper): SQL {
   return sql`${personId} not in (${viewerId === null ? withdrawnPeople : unseenPeople(viewerId)})`;
 }
@@ -40,9 +40,9 @@ export function itemVisible(
 }
 
 /** False for what a venue's owner said of it before their claim was approved. */
-export function notByOwner(verdict: { authorId: SQLWrapper; venueId: SQLWrapper }): SQL {
+export function notByOwner(vote: { authorId: SQLWrapper; venueId: SQLWrapper }): SQL {
   return sql`not exists (select from venues owned
-    where owned.id = ${verdict.venueId} and owned.owner_id = ${verdict.authorId})`;
+    where owned.id = ${vote.venueId} and owned.owner_id = ${vote.authorId})`;
 }
 
 /** For a select from `comments`: false where its author and the post's have a block between them. */

@@ -16,7 +16,7 @@ import { dishes } from './places';
 import { personReference, venueReference } from './references';
 
 /** What ratings and reviews share. Without a dish, the target is the venue itself. */
-const verdict = {
+const voteColumns = {
   id: primaryId(),
   authorId: personReference(),
   venueId: venueReference(),
@@ -28,7 +28,7 @@ const verdict = {
 };
 
 /** A diner's one vote on a target. Every review has one, with the same stars. */
-export const ratings = pgTable('ratings', verdict, (table) => [
+export const ratings = pgTable('ratings', voteColumns, (table) => [
   unique().on(table.authorId, table.venueId, table.dishId).nullsNotDistinct(),
   index('ratings_of_author').on(table.authorId, table.createdAt, table.id),
   // With the last three columns, an average by taste reads the index alone.
@@ -45,7 +45,7 @@ export const ratings = pgTable('ratings', verdict, (table) => [
 export const reviews = pgTable(
   'reviews',
   {
-    ...verdict,
+    ...voteColumns,
     text: text().notNull(),
     /** The text as a search within reviews reads it. */
     words: text().notNull().default(''),

@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Review and Rate, as two children of a row. A venue's owner gets neither. */
-export function VerdictActions({ target, crowded }: Props): ReactElement | null {
+export function RateAndReviewButtons({ target, crowded }: Props): ReactElement | null {
   const nav = useNav();
   const summary = useSummary(target).data;
   const stars = useOwnStars(target, summary?.myRating);
