@@ -120,7 +120,9 @@ test('a proof comes from the document picker, is refused when too large, and tra
   server.on(api.claimVenue, {});
   await press('Send for review');
   await waitFor(() => expect(visited()).toEqual({ name: 'Before' }));
-  expect(uploadFile.mock.calls).toMatchObject([[{ uri: lease.uri }, 'proof', expect.anything()]]);
+  expect(uploadFile.mock.calls).toMatchObject([
+    [{ uri: lease.uri }, 'proof', expect.anything(), expect.anything()],
+  ]);
   expect(server.requests(api.claimVenue)[1].body).toEqual({ proofPath: 'proofs/a.pdf' });
 });
 
