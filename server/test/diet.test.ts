@@ -52,11 +52,10 @@ describe("a venue's flags", () => {
     };
     await moderator.call(api.suspend, named(reporter));
     await moderator.call(api.suspend, named(reporter));
-    expect(await card()).toMatchObject({ dietary: [], match: { percent: 50 } });
+    expect(await card()).toMatchObject({ dietOptions: { flags: [] }, match: { percent: 50 } });
     await moderator.call(api.reinstate, named(reporter));
     expect(await card()).toMatchObject({
-      dietary: ['nut-free'],
-      dietarySource: 'diner',
+      dietOptions: { flags: ['nut-free'], source: 'diner' },
       match: { percent: 100 },
     });
 

@@ -3,7 +3,7 @@ import { VENUE_KINDS } from '../kinds';
 import { DIMENSIONS } from '../taste';
 import { cuisine, dietaryFlag } from './fields';
 import { goingOut } from './venue-facts';
-import { dishDietFields, venueFlagFields } from './diet';
+import { dietOptions, dishDietFields } from './diet';
 
 export const match = z.object({
   percent: z
@@ -48,7 +48,7 @@ const cardFacts = {
 export const venueCard = venueRef.extend({
   ...cardFacts,
   ...goingOut,
-  ...venueFlagFields,
+  dietOptions,
   kind: z.enum(VENUE_KINDS),
   cuisines: z.array(cuisine),
   city: z.string(),

@@ -27,8 +27,13 @@ export const dishFlagFields = {
 };
 
 /** On every venue card. */
+export const dietOptions = z
+  .object({ flags: z.array(dietaryFlag), source: z.enum(DIETARY_SOURCES) })
+  .describe('The options that the venue lists, and who says so. They describe no dish');
+
+/** On a venue's own page. */
 export const venueFlagFields = {
-  dietary: z.array(dietaryFlag).describe('The options that it lists. They describe no dish'),
+  dietary: z.array(dietaryFlag),
   dietarySource: z.enum(DIETARY_SOURCES),
   dietaryOnly: meatlessDiet.nullable().describe('Set where it serves nothing else'),
 };

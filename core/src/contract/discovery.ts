@@ -16,7 +16,7 @@ import { offer } from './owners';
 import { route } from './route';
 import { pageOf } from './shapes';
 import { venueFacts } from './venue-facts';
-import { dishFlagFields } from './diet';
+import { dishFlagFields, venueFlagFields } from './diet';
 
 const sixNumbers = z.object(mapDimensions(() => z.number()));
 
@@ -57,6 +57,7 @@ export const menuDish = dishCard.omit({ venue: true, distanceMeters: true, sampl
 export type MenuDish = z.output<typeof menuDish>;
 
 export const venueDetail = venueCard.extend({
+  ...venueFlagFields,
   ...verdictFacts,
   ...venueFacts,
   address: z.string(),

@@ -18,7 +18,7 @@ export function VenueDietCard({ venue }: { venue: VenueDetail }): ReactElement |
       <SectionTitle title={t('diet.title')} />
       {dietaryOnly && <Text>{t('diet.venue.only', { diet: flagName(dietaryOnly), from })}</Text>}
       {options.length > 0 && (
-        <Text>{optionWords('lists', { dietary: options, dietarySource })}</Text>
+        <Text>{optionWords('lists', { flags: options, source: dietarySource })}</Text>
       )}
       {fit.unconfirmed.length > 0 && (
         <Text tone="ember-deep">

@@ -25,16 +25,15 @@ export function DishDietNote({ dish }: { dish: DishDiet }): ReactElement {
 }
 
 /** The viewer's needs that a venue has options for. */
-export function useListedNeeds({ dietary = [] }: Partial<VenueFlags>): DietaryFlag[] {
+export function useListedNeeds({ dietOptions }: Partial<VenueFlags>): DietaryFlag[] {
   const needs = useSession(({ me }) => me?.taste?.dietary);
-  return dietary.filter((flag) => needs?.includes(flag));
+  return dietOptions?.flags.filter((flag) => needs?.includes(flag)) ?? [];
 }
 
 export function VenueOptionsNote({ venue }: { venue: Partial<VenueFlags> }): ReactElement | null {
-  const dietary = useListedNeeds(venue);
-  const { dietarySource } = venue;
-  if (dietary.length === 0 || !dietarySource) return null;
-  return <Text variant="caption">{optionWords('short', { dietary, dietarySource })}</Text>;
+  const flags = useListedNeeds(venue);
+  if (flags.length === 0 || !venue.dietOptions) return null;
+  return <Text variant="caption">{optionWords('short', { ...venue.dietOptions, flags })}</Text>;
 }
 
 /** The dish that a venue's card suggests. Its state is never cut off. */

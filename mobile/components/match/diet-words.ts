@@ -10,7 +10,7 @@ import {
 import { t } from '@/lib/i18n';
 import { capitalised, listed } from './words';
 
-export type VenueFlags = Pick<VenueCard, 'dietary' | 'dietarySource'>;
+export type VenueFlags = Pick<VenueCard, 'dietOptions'>;
 
 export interface DietLine {
   kind: 'conflict' | 'unknown' | 'confirmed';
@@ -52,7 +52,7 @@ export function dietLines({ diet, dietSources, conflicts }: DishDiet): DietLine[
   return lines;
 }
 
-export function optionWords(length: 'short' | 'lists', venue: VenueFlags): string {
-  const flags = listed(venue.dietary.map(flagName));
-  return t(`diet.venue.${length}`, { flags, from: t(`diet.from.${venue.dietarySource}`) });
+export function optionWords(length: 'short' | 'lists', options: VenueCard['dietOptions']): string {
+  const flags = listed(options.flags.map(flagName));
+  return t(`diet.venue.${length}`, { flags, from: t(`diet.from.${options.source}`) });
 }

@@ -145,7 +145,7 @@ const places = {
 };
 
 const reviews = {
-  confirmVenueDiet: [OWNER, ofVenue({ dietary: ['halal'] })],
+  confirmVenueDiet: [OWNER, ofVenue({ dietary: [] })],
   reportDishDiet: [
     NOT_THE_OWNER,
     async ({ dish }, caller) => {

@@ -14,7 +14,7 @@ import type { Reading } from '../../http/endpoint';
 import { openFacts, type Hours } from '../hours';
 import { dishCover, venueCover } from './covers';
 import { dishRefOf, venueMatches, type DishFacts } from './matches';
-import { dishDietFacts, venueFlagColumns } from '../diet/facts';
+import { dishDietFacts, dietOptionsColumn } from '../diet/facts';
 
 export { dishRefOf, type DishFacts };
 
@@ -31,7 +31,7 @@ type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount'> & { starCounts: numb
 type VenueRow = Figures &
   Hours &
   Pick<VenueCard, 'cuisinesGuessed' | 'priceBand' | 'closedDown'> &
-  Pick<VenueCard, 'dietary' | 'dietarySource' | 'dietaryOnly'> &
+  Pick<VenueCard, 'dietOptions'> &
   Pick<VenueCard, 'id' | 'name' | 'kind' | 'cuisines' | 'city' | 'cityId' | 'sample'> & {
     best: DishFacts | null;
   };
@@ -52,7 +52,7 @@ const venueRows =
     to_json(venues.cuisines) as cuisines, to_json(venues.star_counts) as "starCounts",
     venues.review_count as "reviewCount", venues.city_id as "cityId",
     cities.name as city, cities.country, cities.time_zone as "timeZone", ${goingOutColumns},
-    ${venueFlagColumns},
+    ${dietOptionsColumn},
     coalesce(${venueCover(viewerId)}, case when dishes.photo_path is not null
       then ${dishCover(viewerId)} end) as "photoPath",
     case when dishes.id is not null then json_build_object(

@@ -14,5 +14,5 @@ export const dishDietFacts = sql<DietFacts>`json_build_object(
     from venues whole where whole.id = dishes.venue_id and whole.dietary_only is not null))`;
 
 /** For a select from `venues`: the options that it lists, and who says so. */
-export const venueFlagColumns = sql`to_json(venues.dietary) as dietary,
-  venues.dietary_source as "dietarySource", venues.dietary_only as "dietaryOnly"`;
+export const dietOptionsColumn = sql`json_build_object(
+  'flags', venues.dietary, 'source', venues.dietary_source) as "dietOptions"`;

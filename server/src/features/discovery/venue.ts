@@ -22,7 +22,7 @@ import { venuePhotos } from '../../domain/cards/covers';
 import { viralDishes } from '../trending/viral';
 import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
 import { originOf } from '../../domain/ranking';
-import { venueFlagColumns } from '../../domain/diet/facts';
+import { dietOptionsColumn } from '../../domain/diet/facts';
 
 const GALLERY_POSTS = 6;
 const viewerId = sql.placeholder('viewerId');
@@ -31,7 +31,7 @@ const viewerId = sql.placeholder('viewerId');
 type VenueRow = Pick<VenueDetail,
   | 'id' | 'name' | 'kind' | 'lat' | 'lon' | 'address' | 'cityId' | 'city' | 'country' | 'timeZone'
   | 'geoSourceId' | 'cuisines' | 'photoPaths' | 'ownerId' | 'createdBy' | 'starCounts'
-  | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'dietaryOnly'
+  | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'dietaryOnly' | 'dietOptions'
   | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending' | 'hidden'
   | 'hours' | 'phone' | 'website' | 'wheelchair' | 'outdoorSeating' | 'nearAddress' | 'pinRough'
   | 'cuisinesGuessed' | 'priceBand' | 'closedDown' | 'factSources' | 'myPriceBand' | 'mayEdit'
@@ -45,7 +45,8 @@ const venueRow =
     case when ${personVisible(viewerId, sql`venues.created_by`)} then venues.created_by end as "createdBy",
     venues.owner_id is not null as claimed, to_json(venues.created_at) as "createdAt",
     venues.star_counts as "starCounts", venues.review_count as "reviewCount",
-    ${verdictColumns(sql`dish_id is null`)}, ${venueFlagColumns},
+    ${verdictColumns(sql`dish_id is null`)}, ${dietOptionsColumn}, venues.dietary,
+    venues.dietary_source as "dietarySource", venues.dietary_only as "dietaryOnly",
     (select json_build_object('note', note) from recommendations
       where author_id = ${viewerId} and venue_id = venues.id) as "myRecommendation",
     exists (select from claims where venue_id = venues.id and user_id = ${viewerId}
