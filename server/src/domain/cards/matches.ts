@@ -42,12 +42,11 @@ export function bestDishFor(taste: TasteProfile, venue: IndexedVenue): IndexedDi
   const { menu } = venue;
   const values = toValues(taste);
   const { confirmDish } = withoutConflicts(taste.dietary);
-  return menu
-    .dishes()
-    .slice(0, menu.tastedCount)
-    .map((dish, at) => ({ dish, at, percent: menu.percent(at, values) }))
-    .sort((one, other) => other.percent - one.percent)
-    .find(({ dish, at }) => confirmDish?.(dish, venue, at) !== false)?.dish;
+  const best = menu
+    .tasted()
+    .sort((one, other) => menu.percent(other, values) - menu.percent(one, values))
+    .find((at) => confirmDish?.(venue, at) !== false);
+  return best === undefined ? undefined : menu.dish(best);
 }
 
 /** Resolves to the viewer's match with any of these venues. The best dish heeds a filter's needs too. */
@@ -64,7 +63,11 @@ export async function venueMatches(
     const venue = venueOf(venueId);
     if (!venue) return GONE;
     return {
-      ...matchOfVenue(taste, venue, venue.menu.dishes()),
+      ...matchOfVenue(
+        taste,
+        venue,
+        venue.menu.tasted().map((at) => venue.menu.tags(at)),
+      ),
       bestDishId: (ordering && bestDishFor(ordering, venue)?.id) ?? null,
       distanceMeters: origin && venue.pin && distanceMeters(origin, venue.pin),
     };

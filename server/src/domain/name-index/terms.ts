@@ -50,19 +50,12 @@ export function wordsIn(text: string): string[] {
   return text.match(/(?<= )(?!=\S)\S+/g) ?? [];
 }
 
-/** One letter changed, dropped or added, or two neighbours swapped. */
-export function isOneTypoFrom(typed: string, word: string): boolean {
-  if (typed.length < MIN_TYPO_LENGTH || Math.abs(typed.length - word.length) > 1) return false;
-  let at = 0;
-  while (at < typed.length && typed[at] === word[at]) at += 1;
-  const endsAlike = (inTyped: number, inWord: number): boolean =>
-    typed.length - inTyped === word.length - inWord && typed.endsWith(word.slice(at + inWord));
-  const swapped = typed[at] === word[at + 1] && typed[at + 1] === word[at];
-  return endsAlike(1, 1) || endsAlike(1, 0) || endsAlike(0, 1) || (swapped && endsAlike(2, 2));
+export function wholeNamesIn(text: string): string[] {
+  return text.match(/(?<= )=\S+/g) ?? [];
 }
 
 /** Stands for any one letter. Folding removes it from text, so no term holds it. */
-const ANY_LETTER = '?';
+export const ANY_LETTER = '?';
 
 /**
  * The forms under which a word can be found despite a typo: itself, and itself with each letter

@@ -28,7 +28,9 @@ const visitedBy = sqlStatement<{ id: string }>(
 
 /** Leaves out the dishes that conflict with any of these needs. */
 export function withoutConflicts(needs: readonly DietaryFlag[]): Filter {
-  return needs.length === 0 ? {} : { confirmDish: (dish) => !hasConflict(dishDiet(needs, dish)) };
+  return needs.length === 0
+    ? {}
+    : { confirmDish: ({ menu }, at) => !hasConflict(dishDiet(needs, menu.dish(at))) };
 }
 
 /** What a list that suggests may hold. */
@@ -43,7 +45,8 @@ function meeting(needs: readonly DietaryFlag[]): Filters {
     venues: { venue: ({ dietary }) => needs.every((need) => dietary.includes(need)) },
     dishes: {
       venue: ({ menu }) => menu.hasDietFacts,
-      confirmDish: (dish) => Object.values(dishDiet(needs, dish).diet).every(isConfirmed),
+      confirmDish: ({ menu }, at) =>
+        Object.values(dishDiet(needs, menu.dish(at)).diet).every(isConfirmed),
     },
   };
 }

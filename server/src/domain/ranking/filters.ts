@@ -1,5 +1,5 @@
 import type { Mood, TasteProfile } from '@food/core';
-import type { IndexedDish, Menu } from './menu';
+import type { Menu } from './menu';
 import { byMatch } from './scorers';
 import type { IndexedVenue } from './venue-index';
 
@@ -11,7 +11,7 @@ export interface Filter {
   venue?: (venue: IndexedVenue) => boolean;
   dish?: (menu: Menu, at: number) => boolean;
   confirmVenue?: (venue: IndexedVenue) => boolean;
-  confirmDish?: (dish: IndexedDish, venue: IndexedVenue, at: number) => boolean;
+  confirmDish?: (venue: IndexedVenue, at: number) => boolean;
 }
 
 /** A condition as it applies to a ranking of venues, and to one of dishes. */
@@ -50,24 +50,16 @@ export function matchAtLeast(taste: TasteProfile | null, least: number): Filters
   const scorers = byMatch(taste);
   return {
     venues: { venue: (venue) => scorers.venue(venue, least) >= least },
-    dishes: { dish: (menu, at) => scorers.dish(menu, at) >= least },
+    dishes: { dish: (menu, at) => scorers.dish(menu, at, least) >= least },
   };
 }
 
 /** The dishes whose tags fit the mood, and the places that serve one that `dishes` also keeps. */
 export function inMood(mood: Mood, dishes: Filter): Filters {
-  const anyFits = ({ menu }: IndexedVenue): boolean => {
-    for (let at = 0; at < menu.tastedCount; at += 1) if (menu.fitsMood(at, mood)) return true;
-    return false;
-  };
   const servesOne = (venue: IndexedVenue): boolean =>
-    anyFits(venue) &&
     venue.menu
-      .dishes()
-      .some(
-        (dish, at) =>
-          venue.menu.fitsMood(at, mood) && dishes.confirmDish?.(dish, venue, at) !== false,
-      );
+      .tasted()
+      .some((at) => venue.menu.fitsMood(at, mood) && dishes.confirmDish?.(venue, at) !== false);
   return {
     venues: { confirmVenue: servesOne },
     dishes: { dish: (menu, at) => menu.fitsMood(at, mood) },

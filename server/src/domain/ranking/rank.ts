@@ -2,7 +2,6 @@ import { distanceMeters, id, type Page, type Position } from '@food/core';
 import { z } from 'zod';
 import { cutPage, readCursor } from '../../http/paging';
 import type { Filter } from './filters';
-import type { IndexedDish } from './menu';
 import { inScope, mayReach, type Scope } from './scope';
 import type { DishScorer, VenueScorer } from './scorers';
 import { Shortlist, type Rank } from './shortlist';
@@ -23,8 +22,8 @@ interface Selection {
 }
 
 export interface Ranking<Scorer> extends Selection, Window {
-  /** Only these venues, such as a list's. Each id once. */
-  among?: Iterable<string> | null;
+  /** Only these venues, such as a list's. Each once. */
+  among?: Iterable<IndexedVenue> | null;
   scorer: Scorer;
 }
 
@@ -37,11 +36,11 @@ function eachVenue(
   { scope, among, filter }: Ranking<unknown>,
   visit: (venue: IndexedVenue) => void,
 ): void {
-  const consider = (venue: IndexedVenue | undefined): void => {
-    if (venue && !venue.hidden && filter.venue?.(venue) !== false) visit(venue);
+  const consider = (venue: IndexedVenue): void => {
+    if (!venue.hidden && filter.venue?.(venue) !== false) visit(venue);
   };
   if (among) {
-    for (const venueId of among) consider(index.get(venueId));
+    for (const venue of among) consider(venue);
     return;
   }
   for (const city of index.cities.values()) {
@@ -64,11 +63,11 @@ export function keeps(
   const venue = index.get(venueId);
   if (!venue || venue.hidden || filter.venue?.(venue) === false) return false;
   if (!confirms(selection, venue)) return false;
-  const keepsDish = (dish: IndexedDish, at: number): boolean =>
-    dish.id === dishId &&
-    filter.dish?.(venue.menu, at) !== false &&
-    filter.confirmDish?.(dish, venue, at) !== false;
-  return dishId === null || venue.menu.dishes().some(keepsDish);
+  if (dishId === null) return true;
+  const at = venue.menu.find(dishId);
+  return (
+    at >= 0 && filter.dish?.(venue.menu, at) !== false && filter.confirmDish?.(venue, at) !== false
+  );
 }
 
 /** The exact best visible venues after a cursor. */
@@ -93,18 +92,16 @@ export function rankDishes(index: VenueIndex, ranking: Ranking<DishScorer>): Ran
   eachVenue(index, ranking, (venue) => {
     const { menu } = venue;
     let meters: number | undefined;
-    let dishes: IndexedDish[] | undefined;
+    let confirmed: boolean | undefined;
     for (let at = 0; at < menu.size; at += 1) {
-      const score = scorer(menu, at);
+      const score = scorer(menu, at, list.floor);
       if (!list.mayScore(score) || filter.dish?.(menu, at) === false) continue;
       meters ??= metersTo(venue, scope.origin);
       if (!list.mayTake(score, meters)) continue;
-      if (!dishes && !confirms(ranking, venue)) return;
-      dishes ??= menu.dishes();
-      const dish = dishes[at];
-      if (dish && filter.confirmDish?.(dish, venue, at) !== false) {
-        list.offer({ score, meters, id: dish.id });
-      }
+      confirmed ??= confirms(ranking, venue);
+      if (!confirmed) return;
+      if (filter.confirmDish?.(venue, at) !== false)
+        list.offer({ score, meters, id: menu.dish(at).id });
     }
   });
   return list.entries;

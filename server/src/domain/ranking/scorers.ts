@@ -4,7 +4,7 @@ import type { IndexedVenue } from './venue-index';
 
 /** Higher comes first. Once it is sure to stay below `floor`, it may return any number that is. */
 export type VenueScorer = (venue: IndexedVenue, floor: number) => number;
-export type DishScorer = (menu: Menu, at: number) => number;
+export type DishScorer = (menu: Menu, at: number, floor: number) => number;
 
 export interface Scorers {
   venue: VenueScorer;
@@ -25,14 +25,20 @@ export function byMatch(taste: TasteProfile | null): Scorers {
     venue: ({ cuisines, dietary, menu }, floor) => {
       const liked = cuisines.some((cuisine) => likes.has(cuisine));
       const capped = taste.dietary.some((need) => !dietary.includes(need));
-      // One perfect dish is the best that any tasted menu can do, and an estimate is no better.
-      const ceiling = venuePercent(100, 1, liked, capped);
-      if (ceiling < floor) return ceiling;
-      let sum = 0;
-      for (let at = 0; at < menu.tastedCount; at += 1) sum += menu.percent(at, values);
-      return venuePercent(sum, menu.tastedCount, liked, capped);
+      // Dishes count as perfect until they are scored, so most venues drop out after one or two.
+      const count = menu.tastedCount;
+      let sum = 100 * count;
+      let percent = venuePercent(sum, count, liked, capped);
+      for (let at = 0; at < count && percent >= floor; at += 1) {
+        sum -= 100 - menu.percent(at, values);
+        percent = venuePercent(sum, count, liked, capped);
+      }
+      return percent;
     },
-    dish: (menu, at) => menu.percent(at, values),
+    dish: (menu, at, floor) =>
+      at >= menu.tastedCount || menu.staysBelow(at, values, floor)
+        ? NO_MATCH
+        : menu.percent(at, values),
   };
 }
 

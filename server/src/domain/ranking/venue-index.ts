@@ -60,20 +60,15 @@ export interface IndexedVenue extends VenueFacts {
 
 const NO_DISHES = new Menu([]);
 
-function allWords(venue: IndexedVenue | undefined): string {
-  return venue ? `${venue.words}${venue.topics}${venue.menu.words}` : '';
-}
-
 /** Every venue, in memory and by city. */
 export class VenueIndex {
   readonly cities = new Map<string, IndexedCity>();
-  readonly words = new WordIndex();
+  /** Venues by the words of their names and topics, and by those of their dishes. */
+  readonly venueWords = new WordIndex<IndexedVenue>();
+  readonly dishWords = new WordIndex<IndexedVenue>();
   private readonly venues = new Map<string, IndexedVenue>();
-  /** Venues of one kind with the same cuisines, diets and foods share one copy of them. */
-  private readonly traits = new Map<
-    string,
-    Pick<IndexedVenue, 'kind' | 'cuisines' | 'dietary' | 'foods' | 'topics'>
-  >();
+  /** Equal values share one copy, which a scan then finds in the processor's cache. */
+  private readonly copies = new Map<string, unknown>();
 
   get(venueId: string): IndexedVenue | undefined {
     return this.venues.get(venueId);
@@ -85,43 +80,46 @@ export class VenueIndex {
 
   /** Adds a venue or replaces what was known of it, touching no other. */
   put(record: VenueRecord): void {
-    const { id, pin, kind, cuisines, dietary, foods } = record;
-    const key = JSON.stringify([kind, cuisines, dietary, foods]);
-    const traits = this.traits.get(key) ?? {
-      kind,
-      cuisines,
-      dietary,
-      foods,
-      topics: topicText(record),
-    };
-    this.traits.set(key, traits);
-    const venue: IndexedVenue = {
+    const { id, pin } = record;
+    const fresh: IndexedVenue = {
       id,
       pin,
       city: this.cityFor(record),
       hidden: record.hidden,
       closedDown: record.closedDown,
-      kind: traits.kind,
-      cuisines: traits.cuisines,
-      dietary: traits.dietary,
-      foods: traits.foods,
-      topics: traits.topics,
-      hours: record.hours,
+      kind: this.shared(record.kind),
+      cuisines: this.shared(record.cuisines.map((cuisine) => this.shared(cuisine))),
+      dietary: this.shared(record.dietary.map((flag) => this.shared(flag))),
+      foods: this.shared(record.foods),
+      topics: this.shared(topicText(record)),
+      hours: this.shared(record.hours),
       priceBand: record.priceBand,
       rating: ratingScore(record.starCounts),
       menu: record.dishes.length > 0 ? new Menu(record.dishes) : NO_DISHES,
       words: record.names.map(searchText).join(''),
     };
-    const old = this.venues.get(id);
-    if (old?.city !== venue.city) old?.city.venues.delete(id);
-    venue.city.venues.set(id, venue);
+    // A venue stays one object, which the indexes of words refer to.
+    const venue = this.venues.get(id) ?? fresh;
+    const old = venue === fresh ? undefined : venue;
+    this.venueWords.add(venue, fresh.words + fresh.topics, old && old.words + old.topics);
+    this.dishWords.add(venue, fresh.menu.words(), old?.menu.words());
+    if (venue.city !== fresh.city) venue.city.venues.delete(id);
+    fresh.city.venues.set(id, Object.assign(venue, fresh));
     this.venues.set(id, venue);
-    this.words.add(id, allWords(venue), allWords(old));
   }
 
   remove(venueId: string): void {
-    this.venues.get(venueId)?.city.venues.delete(venueId);
+    const venue = this.venues.get(venueId);
+    if (!venue) return;
+    venue.hidden = true;
+    venue.city.venues.delete(venueId);
     this.venues.delete(venueId);
+  }
+
+  private shared<Value>(value: Value): Value {
+    const key = JSON.stringify(value);
+    if (!this.copies.has(key)) this.copies.set(key, value);
+    return this.copies.get(key) as Value;
   }
 
   private cityFor({ city: record, pin }: VenueRecord): IndexedCity {

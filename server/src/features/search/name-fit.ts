@@ -1,101 +1,111 @@
-import { nameKey } from '@food/core';
 import { wholeName } from '../../domain/name-index/terms';
-import type { Filters, IndexedVenue, VenueIndex } from '../../domain/ranking';
-import { typedWords, type TypedWord } from './typed-words';
+import type { WordIndex } from '../../domain/name-index/word-index';
+import type { Filter, IndexedVenue, VenueIndex } from '../../domain/ranking';
+import { typedWords, type Leniency, type TypedWord } from './typed-words';
 
-/** With more venues than this to look up, reading a whole city is quicker. */
-const MOST_CANDIDATES = 10_000;
+/** With more venues than this to look at, reading a whole city in order is quicker. */
+const MOST_CANDIDATES = 8000;
 
 /** The `searchText`s that a venue or a dish is found by. */
 interface Texts {
   name: string;
   topics: string;
   /** A venue's menu, or a dish's venue. Like the city, it narrows a search but finds nothing alone. */
-  context: string;
+  context: () => string;
   city: string;
 }
 
-type Fit = (texts: Texts) => boolean;
+type Lists = (readonly IndexedVenue[])[];
 
-function loosely(words: TypedWord[], way: 'related' | 'forgiving'): Fit {
-  return ({ name, topics, context, city }) => {
-    let found = false;
-    for (const { [way]: pattern, filler } of words) {
-      if (pattern.test(name) || pattern.test(topics)) found = true;
-      else if (!filler && !pattern.test(context) && !pattern.test(city)) return false;
-    }
-    return found;
+/** One way in which a name can fit what was typed. */
+interface Fit {
+  test: (texts: Texts) => boolean;
+  /** Lists that hold every venue that passes, from the indexes of `name` and of `context`. */
+  lists: (own: WordIndex<IndexedVenue>, context: WordIndex<IndexedVenue>) => Lists;
+}
+
+/** The venues or the dishes that fit in one way. With null `candidates`, any venue may. */
+export type Group = (kind: 'venues' | 'dishes') => {
+  filter: Filter;
+  candidates: Set<IndexedVenue> | null;
+};
+
+const countOf = (lists: Lists): number => lists.reduce((total, { length }) => total + length, 0);
+
+function shortest(choices: Lists[]): Lists {
+  return choices.toSorted((one, other) => countOf(one) - countOf(other))[0] ?? [];
+}
+
+function listsOf(word: TypedWord, way: Leniency, index: WordIndex<IndexedVenue>): Lists {
+  return word[way].clues.map((clue) => index.withWord(clue));
+}
+
+function byWholeName(typed: string): Fit {
+  const whole = wholeName(typed);
+  return { test: ({ name }) => name.includes(` ${whole} `), lists: (own) => [own.withName(whole)] };
+}
+
+function byStarts(words: TypedWord[]): Fit {
+  return {
+    test: ({ name }) => words.length > 0 && words.every(({ starts }) => starts.pattern.test(name)),
+    lists: (own) => shortest(words.map((word) => listsOf(word, 'starts', own))),
+  };
+}
+
+function loosely(words: TypedWord[], way: Leniency, cityWords: string): Fit {
+  const needed = words.filter((word) => !word.filler && !word[way].pattern.test(cityWords));
+  return {
+    test: ({ name, topics, context, city }) => {
+      const isOwn = (word: TypedWord): boolean =>
+        word[way].pattern.test(name) || word[way].pattern.test(topics);
+      const isAround = (word: TypedWord): boolean =>
+        word[way].pattern.test(city) || word[way].pattern.test(context());
+      return (
+        words.some(isOwn) && words.every((word) => word.filler || isOwn(word) || isAround(word))
+      );
+    },
+    lists: (own, context) =>
+      shortest([
+        words.flatMap((word) => listsOf(word, way, own)),
+        ...needed.map((word) => [...listsOf(word, way, own), ...listsOf(word, way, context)]),
+      ]),
   };
 }
 
 function venueTexts({ words, topics, menu, city }: IndexedVenue): Texts {
-  return { name: words, topics, context: menu.words, city: city.words };
+  return { name: words, topics, context: () => menu.words(), city: city.words };
 }
 
 /** A venue's diets never describe a dish, so a dish has no topics. */
-function dishTexts(name: string, { words, city }: IndexedVenue): Texts {
-  return { name, topics: '', context: words, city: city.words };
+function dishTexts({ words, menu, city }: IndexedVenue, at: number): Texts {
+  return { name: menu.words(at), topics: '', context: () => words, city: city.words };
 }
 
-/** Keeps what `fits` and is not `taken` by an earlier group. */
-function filtersOf(fits: Fit, taken: Fit = () => false): Filters {
-  return {
-    venues: {
-      venue: (venue) => fits(venueTexts(venue)),
-      confirmVenue: (venue) => !taken(venueTexts(venue)),
-    },
-    dishes: {
-      // Where one dish fits, the names of the whole menu together do.
-      venue: (venue) => fits(dishTexts(venue.menu.words, venue)),
-      confirmDish: (_, venue, at) => {
-        const texts = dishTexts(venue.menu.words.split('\n')[at] ?? '', venue);
-        return fits(texts) && !taken(texts);
-      },
-    },
+function groupOf({ venueWords, dishWords }: VenueIndex, fits: Fit[], earlier: Fit[]): Group {
+  const belongs = (texts: Texts): boolean =>
+    fits.some(({ test }) => test(texts)) && !earlier.some(({ test }) => test(texts));
+  return (kind) => {
+    const lists = fits.flatMap((fit) =>
+      kind === 'venues' ? fit.lists(venueWords, dishWords) : fit.lists(dishWords, venueWords),
+    );
+    const filter: Filter =
+      kind === 'venues'
+        ? { confirmVenue: (venue) => belongs(venueTexts(venue)) }
+        : { confirmDish: (venue, at) => belongs(dishTexts(venue, at)) };
+    return { filter, candidates: countOf(lists) > MOST_CANDIDATES ? null : new Set(lists.flat()) };
   };
 }
 
-/** The venues with the rarest word that must be there, or null where that is no help. */
-function candidatesFor(index: VenueIndex, typed: string, words: TypedWord[]): Set<string> | null {
-  const cities = [...index.cities.values()];
-  const [rarest] = words
-    .filter(
-      ({ filler, forgiving }) => !filler && !cities.some((city) => forgiving.test(city.words)),
-    )
-    .map(({ clues }) => [...clues, nameKey(typed)].map((word) => index.words.venuesWith(word)))
-    .map((lists) => ({ lists, count: lists.reduce((total, ids) => total + ids.length, 0) }))
-    .sort((one, other) => one.count - other.count);
-  return rarest && rarest.count <= MOST_CANDIDATES ? new Set(rarest.lists.flat()) : null;
-}
-
-export interface NameFit {
-  /** The very name; its words; related words, cuisines, foods and diets; a typo. None is in two. */
-  groups: Filters[];
-  /** All the groups as one. */
-  any: Filters;
-  /** No other venue, nor a dish of one, fits. */
-  candidates: Set<string> | null;
-}
-
-export function nameFit(index: VenueIndex, typed: string): NameFit {
-  const words = typedWords(typed, index.words);
-  const whole = `${wholeName(typed)} `;
-  const isWhole: Fit = ({ name }) => name.includes(whole);
-  const starts: Fit = ({ name }) =>
-    words.length > 0 && words.every((word) => word.starts.test(name));
-  const [related, forgiving] = [loosely(words, 'related'), loosely(words, 'forgiving')];
-  const orWhole =
-    (fits: Fit): Fit =>
-    (texts) =>
-      fits(texts) || isWhole(texts);
-  return {
-    groups: [
-      filtersOf(isWhole),
-      filtersOf(starts, isWhole),
-      filtersOf(related, orWhole(starts)),
-      filtersOf(forgiving, orWhole(related)),
-    ],
-    any: filtersOf(orWhole(forgiving)),
-    candidates: candidatesFor(index, typed, words),
-  };
+/**
+ * The very name; its words; related words, cuisines, foods and diets; a typo. None is in two
+ * groups. `merged` gives them all as one, for an order that the diner chose.
+ */
+export function groupsByFit(index: VenueIndex, typed: string, merged: boolean): Group[] {
+  const words = typedWords(typed, [index.venueWords, index.dishWords]);
+  const cityWords = [...index.cities.values()].map((city) => city.words).join('');
+  const whole = byWholeName(typed);
+  const forgiving = loosely(words, 'forgiving', cityWords);
+  if (merged) return [groupOf(index, [whole, forgiving], [])];
+  const fits = [whole, byStarts(words), loosely(words, 'related', cityWords), forgiving];
+  return fits.map((fit, at) => groupOf(index, [fit], fits.slice(0, at)));
 }

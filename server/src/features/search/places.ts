@@ -22,10 +22,13 @@ import {
 } from '../../domain/ranking';
 import { read, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
-import { nameFit } from './name-fit';
+import { groupsByFit, type Group } from './name-fit';
 
 /** Results come in sections: those in reach and then the others, each by how well the name fits. */
 type Section = (window: Window) => Rank[];
+
+const EVERY_NAME: Group = () => ({ filter: {}, candidates: null });
+const KIND_OF = { venue: 'venues', dish: 'dishes' } as const;
 
 const resultKey = z
   .tuple([z.int().min(0), z.number(), z.int(), id])
@@ -35,7 +38,7 @@ type Result = z.output<typeof resultKey>;
 /** Browsing stays in reach, and so does a search in a given city unless it asks for more. */
 function regionsOf(scope: Scope, query: SearchQuery): { scope: Scope; filter?: Filter }[] {
   const goesBeyond = query.q && scope.reach && (query.everywhere || !query.cityId);
-  const outOfReach: Filter = { confirmVenue: (venue) => !inScope(scope, venue) };
+  const outOfReach: Filter = { venue: (venue) => !inScope(scope, venue) };
   return [
     { scope },
     ...(goesBeyond ? [{ scope: everywhere(scope.origin), filter: outOfReach }] : []),
@@ -55,20 +58,19 @@ async function sectionsOf(reading: Reading, query: SearchQuery, scope: Scope): P
     minMatch ? matchAtLeast(taste, minMatch) : null,
     mood && inMood(mood, suggested),
   ];
-  const fit = q ? nameFit(index, q) : null;
-  const groups = fit && !sort ? fit.groups : [fit?.any];
+  const groups = q ? groupsByFit(index, q, sort !== undefined) : [EVERY_NAME];
+  const kinds = type ? [KIND_OF[type]] : Object.values(KIND_OF);
   return regionsOf(scope, query).flatMap((region) =>
     groups.map((group): Section => (window) => {
-      const ranking = { ...window, scope: region.scope, among: fit?.candidates };
-      const filterOf = (kind: 'venues' | 'dishes'): Filter =>
-        allOf(region.filter, ...[...conditions, group].map((each) => each?.[kind]));
-      const venues = (): Rank[] =>
-        rankVenues(index, { ...ranking, scorer: scorers.venue, filter: filterOf('venues') });
-      const dishes = (): Rank[] =>
-        rankDishes(index, { ...ranking, scorer: scorers.dish, filter: filterOf('dishes') });
-      return [...(type === 'dish' ? [] : venues()), ...(type === 'venue' ? [] : dishes())]
-        .sort(compareRanks)
-        .slice(0, window.size);
+      const ranks = kinds.flatMap((kind) => {
+        const { filter: fits, candidates: among } = group(kind);
+        const filter = allOf(region.filter, fits, ...conditions.map((each) => each?.[kind]));
+        const ranking = { ...window, scope: region.scope, among, filter };
+        return kind === 'venues'
+          ? rankVenues(index, { ...ranking, scorer: scorers.venue })
+          : rankDishes(index, { ...ranking, scorer: scorers.dish });
+      });
+      return ranks.sort(compareRanks).slice(0, window.size);
     }),
   );
 }

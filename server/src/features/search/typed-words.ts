@@ -1,4 +1,4 @@
-import { isOneTypoFrom, termsOf } from '../../domain/name-index/terms';
+import { ANY_LETTER, readingsOf, termsOf } from '../../domain/name-index/terms';
 import type { WordIndex } from '../../domain/name-index/word-index';
 
 /** Words that people add or leave out when they name a place: kinds of place, and particles. */
@@ -21,50 +21,56 @@ const SHORTEST_TAIL = 4;
 const SHORTEST_HEAD = 3;
 const SHORTEST_FORM = 3;
 
-/** How a typed word is compared with a `searchText`. Each way takes in the one before it. */
-export interface TypedWord {
-  /** It starts a word, or the name without its spaces. */
-  starts: RegExp;
-  /** Or it is there in the singular, the plural or a compound: "burger" in "cheeseburger". */
-  related: RegExp;
-  /** Or it is one typo from a word. */
-  forgiving: RegExp;
-  filler: boolean;
-  /** Every text that it fits has one of these words. */
+/**
+ * How a typed word is compared with a `searchText`, each way taking in the one before: it starts a
+ * word or the name without its spaces; it is there in the singular, the plural or a compound
+ * ("burger" in "cheeseburger"); it is one typo from a word.
+ */
+export type Leniency = 'starts' | 'related' | 'forgiving';
+
+interface Sought {
+  pattern: RegExp;
+  /** Every text that fits the pattern has one of these words. */
   clues: string[];
 }
 
-function patternOf(term: string, words: string[]): RegExp {
-  const escaped = (word: string): string => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+export type TypedWord = Record<Leniency, Sought> & { filler: boolean };
+
+const escaped = (word: string): string => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
+function sought(term: string, starts: string[], words: string[]): Sought {
   const whole = words.length > 0 ? `| (?:${words.map(escaped).join('|')}) ` : '';
-  return new RegExp(`[ =]${escaped(term)}${whole}`);
+  return { pattern: new RegExp(`[ =]${escaped(term)}${whole}`), clues: [...starts, ...words] };
 }
 
-function typedWord(term: string, known: WordIndex): TypedWord {
-  const related = ENDINGS.filter(([ending]) => term.endsWith(ending))
+function typedWord(term: string, known: WordIndex<unknown>[]): TypedWord {
+  const wordsLike = (patterns: string[]): string[] => [
+    ...new Set(known.flatMap((index) => index.wordsLike(patterns))),
+  ];
+  const forms = ENDINGS.filter(([ending]) => term.endsWith(ending))
     .map(([ending, other]) => term.slice(0, -ending.length) + other)
     .filter((form) => form.length >= SHORTEST_FORM);
-  const tails = term.length >= SHORTEST_TAIL ? [term, `${term}s`, ...related] : [];
-  const typos: string[] = [];
-  const starts: string[] = [];
-  for (const word of known.all()) {
-    const mayBeCompound = word.length >= term.length + SHORTEST_HEAD;
-    if (word.startsWith(term)) starts.push(word);
-    else if (mayBeCompound && tails.some((tail) => word.endsWith(tail))) related.push(word);
-    else if (isOneTypoFrom(term, word)) typos.push(word);
-  }
+  const tails = term.length >= SHORTEST_TAIL ? [term, `${term}s`, ...forms].map(escaped) : [];
+  const compounds = tails.length > 0 ? [`\\S{${SHORTEST_HEAD},}(?:${tails.join('|')})`] : [];
+  const related = [...forms, ...wordsLike(compounds)];
+  const typos = wordsLike(
+    readingsOf(term).map((reading) => reading.split(ANY_LETTER).map(escaped).join('\\S')),
+  );
   // "phoduc" fits Phở Đức, whose first word starts it.
   const firstWords = Array.from({ length: term.length - 1 }, (_, at) => term.slice(0, at + 1));
+  const starts = [...firstWords, ...wordsLike([`${escaped(term)}\\S*`])];
   return {
-    starts: patternOf(term, []),
-    related: patternOf(term, related),
-    forgiving: patternOf(term, [...related, ...typos]),
+    starts: sought(term, starts, []),
+    related: sought(term, starts, related),
+    forgiving: sought(term, starts, [
+      ...related,
+      ...typos.filter((word) => !word.startsWith(term)),
+    ]),
     filler: FILLERS.has(term),
-    clues: [...starts, ...related, ...typos, ...firstWords],
   };
 }
 
-export function typedWords(typed: string, known: WordIndex): TypedWord[] {
+export function typedWords(typed: string, known: WordIndex<unknown>[]): TypedWord[] {
   const words = termsOf(typed).map((term) => typedWord(term, known));
   return words.every(({ filler }) => filler)
     ? words.map((word) => ({ ...word, filler: false }))

@@ -16,14 +16,14 @@ import {
 } from '../../domain/ranking';
 import { read, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
-import { chartOf, type Charted, type Position } from './chart';
+import { chartOf, type Charted, type ChartKey } from './chart';
 import { viralDishes } from './viral';
-import { weekOf, type Chart, type Contender } from './week';
+import { weekOf, type Chart } from './week';
 
 /** Weights fade as time passes, so every page is ranked as of the first. */
 const pageKey = z
   .tuple([z.int(), z.int(), id])
-  .transform(([now, score, lastId]): { now: number; after: Position | null } => ({
+  .transform(([now, score, lastId]): { now: number; after: ChartKey | null } => ({
     now,
     after: { score, id: lastId },
   }));
@@ -46,7 +46,7 @@ function admission(
   scope: Scope,
   chart: Chart,
   matchMyTaste: boolean,
-): (contender: Contender) => boolean {
+): (entry: Charted) => boolean {
   const suits = matchAtLeast(viewer.taste, GOOD_MATCH)[chart === 'places' ? 'venues' : 'dishes'];
   const filter = allOf(suggestable(viewer), matchMyTaste && suits);
   return ({ id, venueId }) =>
@@ -64,9 +64,7 @@ async function pageOfChart(
   const peers = following ? await peersOf(reading) : null;
   const week = weekOf(reading.services);
   const charted = chartOf(
-    peers
-      ? [week.reviewedBy(peers, chart)]
-      : citiesIn(reading, scope).flatMap((city) => week.inCity(city.id, chart)),
+    citiesIn(reading, scope).flatMap((city) => week.inCity(city.id, chart)),
     {
       now,
       after,

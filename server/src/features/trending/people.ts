@@ -10,14 +10,14 @@ import { read, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
 import { listedColumns, listedPersonOf } from '../../domain/people/listed';
 import { perServices, type Context } from '../../platform/services';
-import { precedes, type Position } from './chart';
+import { precedes, type ChartKey } from './chart';
 import { firstLocals } from './locals';
 
 /** How soon another process's follows show. This process's own show at once. */
 const SHARED_FOR_MS = 1000;
 
 /** The score is the number of followers gained. */
-interface Riser extends Position {
+interface Riser extends ChartKey {
   taste: number[] | null;
 }
 
@@ -78,7 +78,7 @@ const pageKey = z.tuple([z.int(), id]).transform(([score, lastId]) => ({ score, 
 
 export const trendingPeople = read(api.trendingPeople, async (reading, { query }) => {
   const { db, viewer } = reading;
-  const after = readCursor<Position | null>(query.cursor, pageKey, null);
+  const after = readCursor<ChartKey | null>(query.cursor, pageKey, null);
   const [risers, hidden] = await Promise.all([
     query.following ? peersRisers(reading) : everyonesRisers(reading),
     unseen(db).execute({ viewerId: viewer.id }),

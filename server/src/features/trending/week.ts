@@ -1,123 +1,80 @@
-import { TRENDING_WINDOW_MS, type Tags } from '@food/core';
+import { TRENDING_WINDOW_MS } from '@food/core';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { sql, type SQL } from 'drizzle-orm';
+import { reviewCounted } from '../../domain/counters/definitions';
 import { rowsOf, sqlStatement } from '../../platform/db/database';
 import { Reloads } from '../../platform/db/reloads';
-import { reviews } from '../../platform/db/schema';
-import { venueVisible } from '../../platform/db/visibility';
-import { reviewCounted } from '../../domain/counters/definitions';
 import { perServices, type Services } from '../../platform/services';
 
 /** Kept past the window, so that a list's later pages can be ranked as of its first. */
 const KEPT_MS = TRENDING_WINDOW_MS + hoursToMilliseconds(24);
-const PRUNE_EVERY_MS = hoursToMilliseconds(1);
 
-/** A place or a dish with its recent reviews: the newest of each author, newest first. */
-export interface Contender {
+/** A place or a dish, with each recent reviewer and the time of their newest review. */
+export interface Reviewed {
   id: string;
   venueId: string;
-  /** Of a dish. */
-  tags: Tags | null;
   authors: string[];
   times: number[];
 }
 
 export type Chart = 'places' | 'dishes';
 
-/** Contenders of which none has more than `mostReviews`. */
-export interface Group {
-  mostReviews: number;
-  contenders: Set<Contender>;
-}
-
-/** The groups are for 1 review, 2, up to 4, up to 8 and so on. */
-type CityWeek = Record<Chart, Group[]>;
-
-interface VenueWeek {
-  city: CityWeek;
-  place: Contender;
-  dishes: Map<string, Contender>;
-}
-
-interface RecentReview {
-  venueId: string;
+interface Row extends Reviewed {
   cityId: string;
-  authorId: string;
-  time: number;
-  dish: (Tags & { id: string }) | null;
 }
 
-function recentReviews(condition: SQL): SQL {
-  return sql`select reviews.venue_id as "venueId", venues.city_id as "cityId",
-      reviews.author_id as "authorId", (extract(epoch from reviews.created_at) * 1000)::float8 as time,
-      (select json_build_object('id', id, 'tagCount', tag_count, 'tagSums', tag_sums)
-        from dishes where id = reviews.dish_id) as dish
-    from reviews join venues on venues.id = reviews.venue_id
-    where ${condition} and ${reviewCounted} and ${venueVisible(reviews.venueId)}
-    order by reviews.created_at desc`;
+function recentlyReviewed(condition: SQL): SQL {
+  return sql`select id, venue_id as "venueId", city_id as "cityId",
+      json_agg(author_id) as authors, json_agg(time) as times
+    from (select target.id, reviews.venue_id, venues.city_id, reviews.author_id,
+        (extract(epoch from max(reviews.created_at)) * 1000)::float8 as time
+      from reviews join venues on venues.id = reviews.venue_id,
+        lateral (select reviews.venue_id as id
+          union all select id from dishes where id = reviews.dish_id and status = 'visible') target
+      where ${condition} and ${reviewCounted} and venues.status = 'visible'
+      group by 1, 2, 3, 4) newest
+    group by 1, 2, 3`;
 }
 
-const recentOfVenues = sqlStatement<RecentReview>(
-  recentReviews(sql`reviews.venue_id = any(${sql.placeholder('ids')}::uuid[])
+const ofVenues = sqlStatement<Row>(
+  recentlyReviewed(sql`reviews.venue_id = any(${sql.placeholder('ids')}::uuid[])
     and reviews.created_at > ${sql.placeholder('since')}`),
 );
 
-function contender(id: string, venueId: string, tags: Tags | null): Contender {
-  return { id, venueId, tags, authors: [], times: [] };
-}
-
-function chartFor({ tags }: Contender): Chart {
-  return tags ? 'dishes' : 'places';
-}
-
-function groupOf(city: CityWeek, target: Contender): Group {
-  const groups = city[chartFor(target)];
-  const mostReviews = 2 ** Math.ceil(Math.log2(target.times.length));
-  const known = groups.find((group) => group.mostReviews === mostReviews);
-  const group = known ?? { mostReviews, contenders: new Set() };
-  if (!known) groups.push(group);
-  return group;
-}
-
-/** The last week's visible reviews, by city. A change reloads only its own venue. */
+/** A cache of one query: what was reviewed last week. A change reloads only its own venue. */
 export class Week {
   readonly loads = new Reloads(async (ids) => {
-    this.replace(ids, await recentOfVenues(this.services.db, { ids, since: this.since() }));
+    const rows = await ofVenues(this.services.db, { ids, since: this.since() });
+    for (const venues of this.cities.values()) for (const id of ids) venues.delete(id);
+    this.add(rows);
   });
   private readonly services: Services;
-  private readonly cities = new Map<string, CityWeek>();
-  private readonly venues = new Map<string, VenueWeek>();
-  /** What each author has reviewed. */
-  private readonly authors = new Map<string, Set<Contender>>();
-  private prunedAt = 0;
+  /** By city and venue. What has aged out weighs nothing, and goes when its venue next changes. */
+  private readonly cities = new Map<string, Map<string, Reviewed[]>>();
 
   constructor(services: Services) {
     this.services = services;
   }
 
-  inCity(cityId: string, chart: Chart): Group[] {
-    this.prune();
-    return this.cities.get(cityId)?.[chart] ?? [];
+  inCity(cityId: string, chart: Chart): Reviewed[] {
+    const found: Reviewed[] = [];
+    for (const ofVenue of this.cities.get(cityId)?.values() ?? []) {
+      for (const each of ofVenue) if (chartFor(each) === chart) found.push(each);
+    }
+    return found;
   }
 
-  /** The contenders, in any city, that at least one of these people reviewed. */
-  reviewedBy(authorIds: Iterable<string>, chart: Chart): Group {
-    this.prune();
-    const all = [...authorIds].flatMap((id) => [...(this.authors.get(id) ?? [])]);
-    const contenders = new Set(all.filter((each) => chartFor(each) === chart));
-    return { mostReviews: Infinity, contenders };
-  }
-
-  /** A venue's dishes, and all the dishes of its city. */
-  dishesAround(venueId: string): { own: Contender[]; rivals: Group[] } {
-    const venue = this.venues.get(venueId);
-    return { own: [...(venue?.dishes.values() ?? [])], rivals: venue?.city.dishes ?? [] };
+  dishesAt(cityId: string, venueId: string): Reviewed[] {
+    const ofVenue = this.cities.get(cityId)?.get(venueId) ?? [];
+    return ofVenue.filter((each) => chartFor(each) === 'dishes');
   }
 
   loadAll(): Promise<void> {
     return this.loads.inTurn(async () => {
-      const all = recentReviews(sql`reviews.created_at > ${this.since()}`);
-      this.replace([...this.venues.keys()], await rowsOf(this.services.db, all));
+      const all = recentlyReviewed(sql`reviews.created_at > ${this.since()}`);
+      const rows = await rowsOf<Row>(this.services.db, all);
+      this.cities.clear();
+      this.add(rows);
     });
   }
 
@@ -125,68 +82,17 @@ export class Week {
     return new Date(this.services.clock().getTime() - KEPT_MS).toISOString();
   }
 
-  private replace(venueIds: string[], newestFirst: RecentReview[]): void {
-    for (const id of venueIds) this.drop(id);
-    const counted = new Set<string>();
-    const count = (target: Contender, { authorId, time }: RecentReview): void => {
-      if (counted.has(target.id + authorId)) return;
-      counted.add(target.id + authorId);
-      target.authors.push(authorId);
-      target.times.push(time);
-    };
-    for (const review of newestFirst) {
-      const venue = this.venues.get(review.venueId) ?? this.add(review);
-      count(venue.place, review);
-      if (!review.dish) continue;
-      const { id, ...tags } = review.dish;
-      const dish = venue.dishes.get(id) ?? contender(id, review.venueId, tags);
-      venue.dishes.set(id, dish);
-      count(dish, review);
-    }
-    for (const id of new Set(newestFirst.map(({ venueId }) => venueId))) this.enter(id);
-  }
-
-  private add({ venueId, cityId }: RecentReview): VenueWeek {
-    const city = this.cities.get(cityId) ?? { places: [], dishes: [] };
-    const venue: VenueWeek = { city, place: contender(venueId, venueId, null), dishes: new Map() };
-    this.cities.set(cityId, city);
-    this.venues.set(venueId, venue);
-    return venue;
-  }
-
-  private enter(venueId: string): void {
-    const venue = this.venues.get(venueId);
-    if (!venue) return;
-    for (const target of [venue.place, ...venue.dishes.values()]) {
-      groupOf(venue.city, target).contenders.add(target);
-      for (const id of target.authors) {
-        this.authors.set(id, (this.authors.get(id) ?? new Set<Contender>()).add(target));
-      }
+  private add(rows: Row[]): void {
+    for (const { cityId, ...reviewed } of rows) {
+      const venues = this.cities.get(cityId) ?? new Map<string, Reviewed[]>();
+      venues.set(reviewed.venueId, [...(venues.get(reviewed.venueId) ?? []), reviewed]);
+      this.cities.set(cityId, venues);
     }
   }
+}
 
-  private drop(venueId: string): void {
-    const venue = this.venues.get(venueId);
-    if (!venue) return;
-    this.venues.delete(venueId);
-    for (const target of [venue.place, ...venue.dishes.values()]) {
-      groupOf(venue.city, target).contenders.delete(target);
-      for (const authorId of target.authors) {
-        const reviewed = this.authors.get(authorId);
-        if (reviewed?.delete(target) && reviewed.size === 0) this.authors.delete(authorId);
-      }
-    }
-  }
-
-  /** Forgets the venues whose newest review has aged out. */
-  private prune(): void {
-    const now = this.services.clock().getTime();
-    if (now - this.prunedAt < PRUNE_EVERY_MS) return;
-    this.prunedAt = now;
-    for (const [id, { place }] of this.venues) {
-      if ((place.times[0] ?? 0) <= now - KEPT_MS) this.drop(id);
-    }
-  }
+function chartFor({ id, venueId }: Reviewed): Chart {
+  return id === venueId ? 'places' : 'dishes';
 }
 
 export const weekOf = perServices((services) => new Week(services));
