@@ -91,7 +91,7 @@ test("a diner's suggestion shows once a moderator approves it", async ({
   const { lat, lon, city } = PORTO;
   const { id } = await addVenue(await diner(), { name: 'Taberna do Cais', lat, lon, city });
   await openAs(await diner(), `/venues/${id}`);
-  await button(page, 'More').click();
+  await button(page, 'More options').click();
   await button(page, 'Suggest a change').click();
   await button(page, 'Set the hours for each day').click();
   await page.getByRole('switch', { name: 'Monday' }).click();

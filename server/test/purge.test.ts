@@ -68,6 +68,9 @@ async function liveAsADiner() {
   await recommend(leaver, others.unclaimed, SAID);
   await leaver.call(api.removeRecommendation, at(others.unclaimed));
   await leaver.call(api.recordView, of(others.venue));
+  await leaver.call(api.givePrice, of(others.venue, { priceBand: 2 }));
+  await leaver.call(api.suggestChange, of(others.venue, { note: SAID }));
+  await leaver.call(api.fillVenueGaps, of(others.unclaimed, { hours: '24/7' }));
 
   const post = await addPost(community, leaver, others.venue.id, { caption: SAID });
   await friend.call(api.likePost, of(post));

@@ -1,4 +1,5 @@
 import type { ArtName, VenueRef } from '@food/core';
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { CuisineArt, Photo, Text, Touch, type IconName } from '@/components/shared';
@@ -26,6 +27,8 @@ interface Props extends RowOptions {
   onPress: () => void;
   /** A control beside the row. Left out, the match is shown as part of the row. */
   badge?: ReactNode;
+  /** The badge stands beside `children` alone, and leaves the name and the facts the whole width. */
+  badgeLow?: boolean;
   children?: ReactNode;
 }
 
@@ -39,6 +42,7 @@ export function MatchRow({
   leading,
   onPress,
   badge,
+  badgeLow,
   children,
 }: Props): ReactElement {
   const cramped = useCramped();
@@ -46,6 +50,8 @@ export function MatchRow({
   const listed = useListedNeeds('diet' in item ? {} : item);
   const noteBelow =
     cramped || (!('diet' in item) && item.fit.unconfirmed.length + listed.length > 0);
+  const low = badgeLow && !cramped;
+  const wordy = item.match.estimate || item.fit.capped;
   return (
     <View>
       <View className="flex-row items-center gap-2">
@@ -70,8 +76,15 @@ export function MatchRow({
                 {detail}
               </Text>
             )}
-            {children}
-            {!noteBelow && <FitNote item={item} />}
+            <View
+              className={clsx(
+                'justify-center gap-0.5',
+                low && ['min-h-8', wordy ? 'pr-32' : 'pr-16'],
+              )}
+            >
+              {children}
+              {!noteBelow && <FitNote item={item} />}
+            </View>
           </View>
           {!badge && !cramped && (
             <View className="max-w-[38%]">
@@ -79,7 +92,11 @@ export function MatchRow({
             </View>
           )}
         </Touch>
-        {badge && !cramped && <View className="max-w-[38%]">{badge}</View>}
+        {badge && !cramped && (
+          <View className={low ? 'absolute -bottom-1.5 right-0 max-w-32' : 'max-w-[38%]'}>
+            {badge}
+          </View>
+        )}
       </View>
       {cramped ? (
         <BadgeLine item={item}>{badge || <MatchLabel item={item} />}</BadgeLine>

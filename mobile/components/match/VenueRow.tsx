@@ -35,6 +35,7 @@ export function VenueRow({
         leading={leading}
         onPress={onPress ?? (() => nav.push('Venue', { id: venue.id }))}
         badge={!onPress && <MatchBadge venue={venue} />}
+        badgeLow={!onPress}
       >
         {(!onPress || venue.closedDown) && <OpenLine venue={venue} />}
         {venue.bestDish && !onPress && !venue.closedDown ? (

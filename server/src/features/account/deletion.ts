@@ -43,7 +43,11 @@ async function releaseVenues(transaction: Transaction, ownerId: string): Promise
   const { db } = transaction;
   const released = await db
     .update(venues)
-    .set({ ownerId: null })
+    // What they stated stays, as a diner's word.
+    .set({
+      ownerId: null,
+      factSources: sql`replace(${venues.factSources}::text, '"owner"', '"diner"')::jsonb`,
+    })
     .where(eq(venues.ownerId, ownerId))
     .returning({ id: venues.id });
   const ids = released.map(({ id }) => id);
