@@ -2,6 +2,7 @@ import { api, dishCard, menuDish } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { DishRemoval } from '@/components/owners/DishRemoval';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { RateAndReviewButtons } from '@/components/reviews/RateAndReviewButtons';
 import { Loaded, MoreMenu, Screen } from '@/components/shared';
@@ -68,6 +69,7 @@ export default function DishScreen(): ReactElement {
         )}
       </Loaded>
       {!read.error && <ReviewsSection target={{ dishId: id }} />}
+      {dish?.mayRemove && !dish.ownedByMe && <DishRemoval dish={dish} />}
       <ReportSheet
         targetType="dish"
         targetId={id}
