@@ -19,6 +19,7 @@ import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
 import { useUploads } from '@/lib/useUploads';
 import { showToast } from '@/stores/toast';
+import { DishDietCard } from '@/components/diet/DishDietCard';
 
 function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): ReactElement {
   const nav = useNav();
@@ -84,6 +85,7 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): Re
           error={uploads.error}
         />
       </Card>
+      {dish && <DishDietCard dish={dish} />}
       {dish && <DishRemoval dish={dish} />}
       <LeaveGuard when={form.dirty || album.dirty} />
     </Screen>

@@ -10,6 +10,7 @@ import { useMe } from '@/stores/session';
 import { Byline } from './Byline';
 import { OwnReviewFooter } from './OwnReviewFooter';
 import { FoldedText } from '@/components/shared/FoldedText';
+import { DishDietNote } from '@/components/match/DietNotes';
 
 export function TasteTags({ tags }: { tags: Taste }): ReactElement {
   return (
@@ -67,6 +68,7 @@ export function ReviewEntry({
           )}
           {!own && <ReportButton targetType="review" reviewId={review.id} />}
         </View>
+        {namesDish && dish && <DishDietNote dish={dish} />}
         <FoldedText text={review.text} />
         {tasteTags && <TasteTags tags={tasteTags} />}
         {ownerReply !== null && (
