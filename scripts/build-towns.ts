@@ -14,10 +14,15 @@ import {
 } from '../server/src/features/places/gazetteer/files';
 import { buildIfStale } from './stale';
 
-type Town = ReturnType<typeof parseTown>;
+interface Town
+  extends
+    Record<'id' | 'lat' | 'lon' | 'population' | 'cell', number>,
+    Record<(typeof TEXT_COLUMNS)[number], string> {
+  namesByKey: Map<string, string>;
+}
 
 /** A line of GeoNames' `cities500.txt`. */
-function parseTown(line: string) {
+function parseTown(line: string): Town {
   const fields = line.split('\t');
   const [id, name = '', ascii = '', others = '', lat, lon, , feature = '', country = ''] = fields;
   const namesByKey = new Map<string, string>();

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { FactSources, VenueFact } from '@food/core';
+import { VENUE_FACTS, type FactSources, type VenueFact } from '@food/core';
 import type { VenueRow } from '../stored-venue';
 import type { VenueEntry } from './venue-entries';
 
@@ -71,9 +71,8 @@ function refreshed(venue: VenueRow, entry: VenueEntry): VenueRow {
   }
   if (venue.factSources.closedDown === 'osm') takeFact('closedDown', 'closedDown');
   // As it will be stored, without the sources that became undefined.
-  row.factSources = Object.fromEntries(
-    Object.entries(row.factSources).filter(([, source]) => source),
-  );
+  const named = VENUE_FACTS.filter((fact) => row.factSources[fact]);
+  row.factSources = Object.fromEntries(named.map((fact) => [fact, row.factSources[fact]]));
   return row;
 }
 
