@@ -62,6 +62,10 @@ async function liveAsADiner() {
 
   await rate(leaver, others.venue, 1);
   const verdict = await review(leaver, others.dish, { text: SAID, tags: [5, 5, 5, 5, 5, 5] });
+  await leaver.call(api.reportDishDiet, {
+    params: { id: others.dish.id },
+    body: { diet: 'vegan' },
+  });
   await friend.call(api.replyToReview, of(verdict, { text: 'Thank you' }));
   await recommend(leaver, others.venue, SAID);
   await addOffer(friend, others.venue);
@@ -96,7 +100,7 @@ async function liveAsADiner() {
 
 async function liveAsAnOwner() {
   const photo = () => upload(community, leaver);
-  const venue = await addVenue(leaver, { photoPaths: [await photo()] });
+  const venue = await addVenue(leaver, { dietary: ['halal'], photoPaths: [await photo()] });
   const dish = await addDish(leaver, venue);
   await decideClaim(moderator, await claimVenue(community, leaver, venue));
   await decideClaim(moderator, await claimVenue(community, leaver, others.unclaimed), 'reject');
