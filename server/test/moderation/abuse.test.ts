@@ -284,7 +284,9 @@ describe('the filter', () => {
       `Spotted dick|Cock-a-leekie|Shiitake with cumin|Arroz negro|Negroni|Pasta e fagioli
       |Fagottini|Faggots and peas|Pork faggots|Kaffir lime|Chinkali|Kikerter|Nigiri|Pakistani karahi
       |Gukbap|Gokarna|Bangers|Prawn crackers|Pissaladière|Rapeseed|Phuket|Scunthorpe|Dyke Road
-      |Nigerian suya|Niger seed|Spicy|en retard|Bloody good, fucking delicious`.split('|');
+      |Longganisa|Ayam panggang|Crema de mangga|Nigerian suya|Niger seed|Spicy|en retard|Bloody good, fucking delicious`.split(
+        '|',
+      );
     expect(innocent.filter(hasSlur)).toEqual([]);
   });
 

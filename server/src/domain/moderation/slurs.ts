@@ -7,13 +7,14 @@ import {
 } from 'obscenity';
 
 /** Of the library's words, the slurs. Swearing passes, and so do cumin, shiitake and spotted dick. */
-const SLURS = ['abeed', 'africoon', 'arabush', 'boonga', 'chingchong', 'nigger', 'tranny'];
+const SLURS = ['abeed', 'africoon', 'arabush', 'boonga', 'chingchong', 'tranny'];
 
 /**
  * In its pattern syntax, where `|` bounds a word. Some it lacks, and some it finds inside others:
- * fagioli, chinkali, kikerter. "Negro" and "retard" are left out, for arroz negro and "en retard".
+ * fagioli, chinkali, longganisa. "Negro" and "retard" are left out, for arroz negro and "en retard".
  */
-const WHOLE_WORDS = [
+const PATTERNS = [
+  ...['nigger', 'nigga[s]|', 'niggaz|', '|nigs|'],
   ...['|fag[s]|', '|fag[g]ot[s]|', '|chink[s]|', '|kikes|', '|dyke[s]|', '|retards|'],
   ...['|gook[s]|', '|pakis|', '|wetback[s]|', '|raghead[s]|', '|towelhead[s]|'],
 ];
@@ -26,14 +27,14 @@ const INNOCENT = [
     `${kind} faggots`,
   ]),
   ...['van dyke', 'dyke road', 'dyke street', 'dyke lane', "offa's dyke", "devil's dyke"],
-  'niggard',
+  'snigger',
 ];
 
 const words = new DataSet<{ originalWord: string }>()
   .addAll(englishDataset)
   .removePhrasesIf(({ metadata }) => !SLURS.includes(metadata?.originalWord ?? ''))
   .addPhrase((phrase) => {
-    for (const word of WHOLE_WORDS) phrase.addPattern(parseRawPattern(word));
+    for (const word of PATTERNS) phrase.addPattern(parseRawPattern(word));
     for (const term of INNOCENT) phrase.addWhitelistedTerm(term);
     return phrase;
   });
