@@ -10,7 +10,7 @@ type Gap = keyof typeof SHEETS;
 
 function gapsOf(venue: VenueDetail): { gap: Gap; icon: IconName; title: string; hint: string }[] {
   const { claimed, myPriceBand } = venue;
-  const priceStated = venue.priceBand !== null && venue.factSources?.priceBand !== 'diner';
+  const priceStated = venue.priceBand !== null && venue.factSources.priceBand !== 'diner';
   const priceHint = myPriceBand
     ? t('venue.gaps.priceMine', { band: priceWords(myPriceBand, venue.country) })
     : t('venue.gaps.priceHint');

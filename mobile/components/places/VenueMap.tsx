@@ -62,7 +62,7 @@ export function VenueMap({ venue }: { venue: VenueDetail }): ReactElement {
           title={street || city}
           hint={joinFacts(
             street && city,
-            pinned && venue.factSources?.pin === 'diner' && t('venue.pin.diner'),
+            pinned && venue.factSources.pin === 'diner' && t('venue.pin.diner'),
           )}
           trailing={
             <IconButton

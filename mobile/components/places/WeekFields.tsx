@@ -1,8 +1,8 @@
 import { clockTime, type Shift } from '@food/core';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { weekdayName } from '@/components/match/OpenLine';
-import { Field, FieldNote, IconButton, LinkButton, ToggleRow } from '@/components/shared';
+import { Field, FieldNote, IconButton, LinkButton, Text, ToggleRow } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import type { TypedWeek } from './week-form';
 
@@ -23,18 +23,20 @@ function Shifts({ day, shifts, onChange }: ShiftsProps): ReactElement[] {
     return (
       <View key={index} className="flex-row items-center gap-2">
         {(['from', 'to'] as const).map((end) => (
-          <Field
-            key={end}
-            hideLabel
-            label={t(index === 0 ? `venue.week.${end}` : `venue.week.${end}Again`, { day })}
-            placeholder={EXAMPLE[end]}
-            keyboardType="numbers-and-punctuation"
-            autoCorrect={false}
-            value={shift[end]}
-            onChangeText={(time) => set(end, time)}
-            onBlur={() => set(end, clockTime(shift[end]) ?? shift[end])}
-            className="flex-1"
-          />
+          <Fragment key={end}>
+            {end === 'to' && <Text aria-hidden>{t('venue.week.until')}</Text>}
+            <Field
+              hideLabel
+              label={t(index === 0 ? `venue.week.${end}` : `venue.week.${end}Again`, { day })}
+              placeholder={EXAMPLE[end]}
+              keyboardType="numbers-and-punctuation"
+              autoCorrect={false}
+              value={shift[end]}
+              onChangeText={(time) => set(end, time)}
+              onBlur={() => set(end, clockTime(shift[end]) ?? shift[end])}
+              className="flex-1"
+            />
+          </Fragment>
         ))}
         {shifts.length > 1 && (
           <IconButton

@@ -33,7 +33,10 @@ export function Segments<Value extends string>({
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className={clsx('min-h-11 p-1', cramped ? 'max-w-full grow' : 'flex-1')}
+            className={clsx(
+              'min-h-11 p-1',
+              cramped || options.length > 3 ? 'max-w-full grow' : 'flex-1',
+            )}
           >
             <View
               className={clsx(

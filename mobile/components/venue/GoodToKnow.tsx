@@ -21,7 +21,7 @@ export function GoodToKnow({ venue }: { venue: VenueDetail }): ReactElement | nu
     ],
     ['phone', 'phone', venue.phone],
     ['website', 'globe', venue.website?.replace(/^https?:\/\/(www\.)?|\/$/g, '') ?? null],
-    ['cuisines', 'tag', venue.factSources?.cuisines === 'diner' && cuisineNames(venue.cuisines)],
+    ['cuisines', 'tag', venue.factSources.cuisines === 'diner' && cuisineNames(venue.cuisines)],
   ];
   const known = facts.filter(([, , words]) => words);
   if (known.length === 0) return null;

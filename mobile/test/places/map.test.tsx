@@ -12,7 +12,14 @@ jest.mock('@maplibre/maplibre-react-native', () => {
   return { Map: (props) => <View testID="map" {...props} />, Camera: View };
 });
 
-const venue = { name: 'Tasca', lat: 41.144, lon: -8.612, address: 'Rua Nova 5', city: 'Porto' };
+const venue = {
+  name: 'Tasca',
+  lat: 41.144,
+  lon: -8.612,
+  address: 'Rua Nova 5',
+  city: 'Porto',
+  factSources: {},
+};
 
 async function show(given, { engine = true, online = true } = {}) {
   hasMapEngine.mockReturnValue(engine);
