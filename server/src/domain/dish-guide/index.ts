@@ -1,0 +1,2 @@
+export { guideDishes, type GuideDish } from './entries';
+export { lookUpDish, type GuideMatch } from './lookup';
