@@ -131,7 +131,7 @@ describe('a venue', () => {
       fit: { capped: true, unconfirmed: ['nut-free'] },
       why: { uncapped: 100 },
     });
-    expect((await getDish(ana, dish)).fit.unconfirmed).toEqual(['nut-free']);
+    expect((await getDish(ana, dish)).fit.unconfirmed).toEqual(['vegetarian', 'nut-free']);
   });
 
   test('borrows a photo from a post for those who may see the post', async () => {
@@ -149,10 +149,10 @@ describe('a venue', () => {
   });
 
   test('that is hidden leaves every list, with its dishes', async () => {
-    const ana = await community.diner();
+    const [ana, creator] = [await community.diner(), await community.diner()];
     const { position, place } = newTown();
-    const venue = await addVenue(ana, place);
-    const dish = await tastedDish(ana, venue, 'Soup', all(3));
+    const venue = await addVenue(creator, place);
+    const dish = await tastedDish(creator, venue, 'Soup', all(3));
     await transact(community.services, async ({ db }) => {
       await db.update(venues).set({ status: 'hidden' }).where(eq(venues.id, venue.id));
     });
@@ -260,7 +260,7 @@ test('the preview prefers a place that lists the unsaved needs, and else names t
   };
 
   expect(await preview(undefined)).toEqual(['Ribs', []]);
-  expect(await preview('vegetarian')).toEqual(['Dal', []]);
+  expect(await preview('vegetarian')).toEqual(['Dal', ['vegetarian']]);
   expect(await preview('halal')).toEqual(['Ribs', ['halal']]);
 });
 

@@ -76,14 +76,15 @@ function venueTexts({ words, topics, menu, city }: IndexedVenue): Texts {
   return { name: words, topics, context: () => menu.words(), city: city.words };
 }
 
-/** A venue's diets never describe a dish, so a dish has no topics. */
-function dishTexts({ words, menu, city }: IndexedVenue, at: number): Texts {
+/** A venue's diets never describe a dish, so a dish has no topics. Without `at`, the whole menu. */
+function dishTexts({ words, menu, city }: IndexedVenue, at?: number): Texts {
   return { name: menu.words(at), topics: '', context: () => words, city: city.words };
 }
 
 function groupOf({ venueWords, dishWords }: VenueIndex, fits: Fit[], earlier: Fit[]): Group {
+  const fitsAny = (texts: Texts): boolean => fits.some(({ test }) => test(texts));
   const belongs = (texts: Texts): boolean =>
-    fits.some(({ test }) => test(texts)) && !earlier.some(({ test }) => test(texts));
+    fitsAny(texts) && !earlier.some(({ test }) => test(texts));
   return (kind) => {
     const lists = fits.flatMap((fit) =>
       kind === 'venues' ? fit.lists(venueWords, dishWords) : fit.lists(dishWords, venueWords),
@@ -91,7 +92,11 @@ function groupOf({ venueWords, dishWords }: VenueIndex, fits: Fit[], earlier: Fi
     const filter: Filter =
       kind === 'venues'
         ? { confirmVenue: (venue) => belongs(venueTexts(venue)) }
-        : { confirmDish: (venue, at) => belongs(dishTexts(venue, at)) };
+        : {
+            // Where one dish fits, the names of the whole menu together do.
+            confirmVenue: (venue) => fitsAny(dishTexts(venue)),
+            confirmDish: (venue, at) => belongs(dishTexts(venue, at)),
+          };
     return { filter, candidates: countOf(lists) > MOST_CANDIDATES ? null : new Set(lists.flat()) };
   };
 }
