@@ -4,6 +4,8 @@ export interface ReviewsParams {
   Reviews: { venueId: string; dishId?: string; stars?: string; sort?: string };
   WriteReview:
     { venueId?: string; dishId?: string; dishName?: string; reviewId?: string } | undefined;
+  /** `dishes` is ids with commas: those that an invitation asks about. */
+  Meal: { venueId?: string; dishes?: string } | undefined;
   DinerReviews: { handle: string };
   Points: undefined;
 }
@@ -11,6 +13,7 @@ export interface ReviewsParams {
 export const reviewsRoutes: Routes<ReviewsParams> = {
   Reviews: { path: 'venues/:venueId/reviews', load: () => import('./ReviewsScreen') },
   WriteReview: { path: 'review', load: () => import('./WriteReviewScreen') },
+  Meal: { path: 'meal', load: () => import('./MealScreen') },
   DinerReviews: { path: 'diners/:handle/reviews', load: () => import('./DinerReviewsScreen') },
   Points: { path: 'points', load: () => import('./PointsScreen') },
 };

@@ -6,7 +6,7 @@ import { invalid } from '../../http/refusal';
 import type { Writing } from '../../http/write';
 import { isCarried, sweepMedia, sweepUploads } from './sweep';
 
-type HolderColumn = Exclude<keyof typeof mediaUses.$inferSelect, 'path'>;
+type HolderColumn = Exclude<keyof typeof mediaUses.$inferSelect, 'path' | 'picturedDishId'>;
 
 /** The record that carries media, such as `{ postId }` or `{ avatarOf: userId }`. */
 export type Holder = { [Column in HolderColumn]: Record<Column, string> }[HolderColumn];

@@ -35,7 +35,7 @@ export function newVote(
   { viewer, now }: Writing,
   key: VoteKey,
   stars: number,
-): typeof ratings.$inferSelect {
+): Omit<typeof ratings.$inferSelect, 'tasteTags'> {
   const code = viewer.taste && tasteCode(viewer.taste);
   return { ...key, id: newId(), stars, tasteCode: code, createdAt: now };
 }

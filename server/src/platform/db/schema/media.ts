@@ -6,6 +6,7 @@ import { users } from './accounts';
 import { claims } from './owners';
 import { dishes, venues } from './places';
 import { posts } from './posts';
+import { reviews } from './reviews';
 
 // A row is written before its files and deleted after them, so no crash leaves a file untracked.
 // That is why an owner is set to null and not cascaded: a row without one waits for the sweep.
@@ -50,14 +51,25 @@ export const mediaUses = pgTable(
       .notNull()
       .references(() => media.path, CASCADE),
     postId: uuid().references(() => posts.id, CASCADE),
+    reviewId: uuid().references(() => reviews.id, CASCADE),
     venueId: uuid().references(() => venues.id, CASCADE),
     dishId: uuid().references(() => dishes.id, CASCADE),
     avatarOf: uuid().references(() => users.id, CASCADE),
     claimId: uuid().references(() => claims.id, CASCADE),
+    /** Beside `postId`: the dish that this photo of a meal shows. */
+    picturedDishId: uuid().references(() => dishes.id, SET_NULL),
   },
   (table) => [
     index().on(table.path),
-    ...[table.postId, table.venueId, table.dishId, table.avatarOf, table.claimId].map((holder) =>
+    ...[
+      table.postId,
+      table.reviewId,
+      table.venueId,
+      table.dishId,
+      table.avatarOf,
+      table.claimId,
+      table.picturedDishId,
+    ].map((holder) =>
       index()
         .on(holder)
         .where(sql`${holder} is not null`),

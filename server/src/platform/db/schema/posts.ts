@@ -1,6 +1,15 @@
 import type { Photo } from '@food/core';
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { CASCADE, counter, itemStatus, moment, primaryId, SET_NULL } from '../columns';
 import { dishes } from './places';
 import { personReference, venueReference } from './references';
@@ -16,6 +25,8 @@ export const posts = pgTable(
     photoPaths: text().array().notNull(),
     /** In the order of `photoPaths`. A copy of what `media` holds, so that lists need no join. */
     photoLooks: jsonb().$type<Omit<Photo, 'path'>[]>().notNull().default([]),
+    /** For the place, as its author chose to publish them with a meal. */
+    stars: smallint(),
     edited: boolean().notNull().default(false),
     likeCount: counter(),
     commentCount: counter(),

@@ -22,6 +22,8 @@ const voteColumns = {
   venueId: venueReference(),
   dishId: uuid().references(() => dishes.id, CASCADE),
   stars: smallint().notNull(),
+  /** A vote's are the ones that count. A review has the same, or none. */
+  tasteTags: smallint().array(),
   /** The author's current taste, copied here so that comparing tastes needs no join. */
   tasteCode: integer(),
   createdAt: moment().notNull(),
@@ -49,7 +51,7 @@ export const reviews = pgTable(
     text: text().notNull(),
     /** The text as a search within reviews reads it. */
     words: text().notNull().default(''),
-    tasteTags: smallint().array(),
+    photoPaths: text().array().notNull().default([]),
     /** The vote came before the review, and so outlives it. */
     ratedFirst: boolean().notNull().default(false),
     ownerReply: text(),
@@ -75,6 +77,11 @@ export const reviews = pgTable(
           index(`reviews_${name}_lowest`).on(key, sql`(-${stars})`, createdAt, id),
           index(`reviews_${name}_similar`).on(key, tasteCode, createdAt, id, authorId, status),
         ].map((order) => order.where(sql`${key} is not null`)),
+      ),
+      ...Object.entries({ venue: venueId, dish: dishId }).map(([name, key]) =>
+        index(`reviews_${name}_pictured`)
+          .on(key, createdAt, id)
+          .where(sql`${table.photoPaths} <> '{}'`),
       ),
     ];
   },
