@@ -21,6 +21,9 @@ export const PARTS: Record<string, PgColumn> = {
   likes: schema.likes.authorId,
   recommendations: schema.recommendations.authorId,
   removedRecommendations: schema.removedRecommendations.authorId,
+  lists: schema.lists.authorId,
+  listEntries: schema.listEntries.authorId,
+  listLinks: schema.listLinks.authorId,
   following: schema.follows.followerId,
   followers: schema.follows.followeeId,
   followedBefore: schema.endedFollows.followerId,
@@ -45,6 +48,8 @@ export const PARTS: Record<string, PgColumn> = {
 const UNTOLD = new Set<PgColumn>([
   schema.socialIdentities.revocableToken,
   schema.sessions.tokenHash,
+  schema.listEntries.importKey,
+  schema.listLinks.token,
   schema.ratings.tasteCode,
   reviews.tasteCode,
   reviews.words,
@@ -89,10 +94,11 @@ async function addNames({ db, viewer }: Reading, rows: Row[]): Promise<void> {
   const namings: Naming[] = [
     { fields: ['venueId'], id: venues.id, name: venues.name },
     { fields: ['dishId'], id: dishes.id, name: dishes.name },
+    { fields: ['listId'], id: schema.lists.id, name: schema.lists.name },
     { fields: ['caseId'], id: reportCases.id, name: reportCases.targetType },
     { fields: ['blockedId'], ...person, shown: personVisible(null, users.id) },
     {
-      fields: ['followerId', 'followeeId', 'actorId'],
+      fields: ['followerId', 'followeeId', 'actorId', 'sourceId'],
       ...person,
       shown: personVisible(viewer.id, users.id),
     },

@@ -4,6 +4,7 @@ export * from './credentials';
 export * from './diet';
 export * from './discovery';
 export * from './jobs';
+export * from './lists';
 export * from './media';
 export * from './moderation';
 export * from './notifications';
