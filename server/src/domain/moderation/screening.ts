@@ -52,5 +52,7 @@ export function screenAtCommit(
   target: Target,
   texts: (string | undefined)[],
 ): void {
-  writing.beforeCommit.push(async () => void (await screenText(writing, target, texts)));
+  writing.beforeCommit.push(async () => {
+    await screenText(writing, target, texts);
+  });
 }
