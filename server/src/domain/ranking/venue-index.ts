@@ -66,6 +66,8 @@ export class VenueIndex {
   /** Venues by the words of their names and topics, and by those of their dishes. */
   readonly venueWords = new WordIndex<IndexedVenue>();
   readonly dishWords = new WordIndex<IndexedVenue>();
+  /** Every food that some venue has listed. */
+  readonly foods = new Set<string>();
   private readonly venues = new Map<string, IndexedVenue>();
   /** Equal values share one copy, which a scan then finds in the processor's cache. */
   private readonly copies = new Map<string, unknown>();
@@ -81,6 +83,7 @@ export class VenueIndex {
   /** Adds a venue or replaces what was known of it, touching no other. */
   put(record: VenueRecord): void {
     const { id, pin } = record;
+    for (const food of record.foods) this.foods.add(food);
     const fresh: IndexedVenue = {
       id,
       pin,

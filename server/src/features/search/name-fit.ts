@@ -102,15 +102,25 @@ function groupOf({ venueWords, dishWords }: VenueIndex, fits: Fit[], earlier: Fi
 }
 
 /**
- * The very name; its words; related words, cuisines, foods and diets; a typo. None is in two
- * groups. `merged` gives them all as one, for an order that the diner chose.
+ * The very name; its words; related words, cuisines, foods and diets; a typo; the words less any
+ * food. None is in two groups. `merged` gives them all as one, for an order that the diner chose.
  */
 export function groupsByFit(index: VenueIndex, typed: string, merged: boolean): Group[] {
   const words = typedWords(typed, [index.venueWords, index.dishWords]);
   const cityWords = [...index.cities.values()].map((city) => city.words).join('');
   const whole = byWholeName(typed);
   const forgiving = loosely(words, 'forgiving', cityWords);
-  if (merged) return [groupOf(index, [whole, forgiving], [])];
-  const fits = [whole, byStarts(words), loosely(words, 'related', cityWords), forgiving];
+  // A place may be known for a food that it does not list: "francesinha santiago".
+  const named = words.filter(({ filler }) => !filler);
+  const besidesFoods = named.filter(({ term }) => !index.foods.has(term));
+  const lastResort = besidesFoods.length < named.length ? [byStarts(besidesFoods)] : [];
+  if (merged) return [groupOf(index, [whole, forgiving, ...lastResort], [])];
+  const fits = [
+    whole,
+    byStarts(words),
+    loosely(words, 'related', cityWords),
+    forgiving,
+    ...lastResort,
+  ];
   return fits.map((fit, at) => groupOf(index, [fit], fits.slice(0, at)));
 }

@@ -34,7 +34,7 @@ interface Sought {
   clues: string[];
 }
 
-export type TypedWord = Record<Leniency, Sought> & { filler: boolean };
+export type TypedWord = Record<Leniency, Sought> & { term: string; filler: boolean };
 
 const escaped = (word: string): string => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
@@ -66,6 +66,7 @@ function typedWord(term: string, known: WordIndex<unknown>[]): TypedWord {
       ...related,
       ...typos.filter((word) => !word.startsWith(term)),
     ]),
+    term,
     filler: FILLERS.has(term),
   };
 }
