@@ -40,7 +40,7 @@ const permissionPlugins: ExpoConfig['plugins'] = [
 const config: ExpoConfig = {
   name: 'Food Discovery',
   slug: 'food-discovery',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'fooddiscovery',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
