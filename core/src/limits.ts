@@ -28,5 +28,7 @@ export const UNITS_PER_GRAPHEME = 20;
 
 export const MAX_CUISINES = 10;
 export const MAX_PHOTOS = 6;
+export const MAX_REVIEW_PHOTOS = 4;
+export const MAX_MEAL_DISHES = 20;
 export const PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 50;

@@ -4,6 +4,7 @@ import { placesRoutes } from './places';
 import { discoveryRoutes } from './discovery';
 import { dietRoutes } from './diet';
 import { reviewsRoutes } from './reviews';
+import { mealsRoutes } from './meals';
 import { pointsRoutes } from './points';
 import { mediaRoutes } from './media';
 import { postsRoutes } from './posts';
@@ -25,6 +26,7 @@ export * from './places';
 export * from './discovery';
 export * from './diet';
 export * from './reviews';
+export * from './meals';
 export * from './points';
 export * from './media';
 export * from './posts';
@@ -45,6 +47,7 @@ export const api = {
   ...discoveryRoutes,
   ...dietRoutes,
   ...reviewsRoutes,
+  ...mealsRoutes,
   ...pointsRoutes,
   ...mediaRoutes,
   ...postsRoutes,

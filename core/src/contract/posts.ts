@@ -15,6 +15,10 @@ export const post = z.object({
   caption: z.string(),
   photoPaths: z.array(z.string()),
   photos: z.array(photo).describe('In the order of `photoPaths`'),
+  stars: z
+    .number()
+    .optional()
+    .describe('For the place, where its author published them with a meal'),
   likeCount: z.number(),
   commentCount: z.number(),
   liked: z.boolean().describe('By the viewer'),
@@ -40,6 +44,13 @@ export type PostComment = z.output<typeof postComment>;
 const caption = prose(TEXT_LIMITS.caption);
 const NEEDS_PHOTO = 'Add at least one photo.';
 
+export function photoList(max: number): z.ZodArray<typeof mediaPath> {
+  return z
+    .array(mediaPath, NEEDS_PHOTO)
+    .max(max, `Add at most ${max} photos.`)
+    .refine((paths) => new Set(paths).size === paths.length, 'Add each photo once.');
+}
+
 export const newPost = z.object({
   venueId: z.guid('Choose the place.').toLowerCase(),
   dishId: id.nullish(),
@@ -47,11 +58,7 @@ export const newPost = z.object({
     .nullish()
     .describe("Without `dishId`: the venue's dish of this name, which is added if it is new"),
   caption: caption.default(''),
-  photoPaths: z
-    .array(mediaPath, NEEDS_PHOTO)
-    .min(1, NEEDS_PHOTO)
-    .max(MAX_PHOTOS, `Add at most ${MAX_PHOTOS} photos.`)
-    .refine((paths) => new Set(paths).size === paths.length, 'Add each photo once.'),
+  photoPaths: photoList(MAX_PHOTOS).min(1, NEEDS_PHOTO),
 });
 export type NewPost = z.output<typeof newPost>;
 

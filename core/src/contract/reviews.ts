@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { TEXT_LIMITS } from '../limits';
+import { MAX_REVIEW_PHOTOS, TEXT_LIMITS } from '../limits';
 import { DIMENSIONS } from '../taste';
 import { dishRef, venueRef } from './cards';
 import {
@@ -14,6 +14,7 @@ import {
   stars,
   tasteValues,
 } from './fields';
+import { photoList } from './posts';
 import { route } from './route';
 import { done, earned, pageOf, person } from './shapes';
 
@@ -29,6 +30,7 @@ export const review = z.object({
   stars: z.number(),
   text: z.string(),
   tasteTags: tasteValues.nullable(),
+  photoPaths: z.array(z.string()).describe('Not served while the review is hidden'),
   ownerReply: z.string().nullable(),
   replyHidden: z.boolean().describe('After reports; only the owner still sees it'),
   edited: z.boolean(),
@@ -67,6 +69,7 @@ export const reviewSummary = average.extend({
   dishes: average.describe("Of the votes on all of a venue's dishes"),
   reviewedDishes: z.array(dishRef.extend({ reviewCount: z.number() })).describe('Of a venue'),
   myRating: z.number().nullable(),
+  myTags: tasteValues.nullable().describe('With a review, or with stars alone'),
   myReview: review.nullable(),
   ownVenue: z.boolean().describe('Its owner replies, and cannot rate or review'),
 });
@@ -74,7 +77,7 @@ export type ReviewSummary = z.output<typeof reviewSummary>;
 
 const reviewText = prose(TEXT_LIMITS.review);
 
-const reviewContent = z.object({ text: z.string(), tasteTags: tasteValues.nullish() });
+export const reviewContent = z.object({ text: z.string(), tasteTags: tasteValues.nullish() });
 export type ReviewContent = z.output<typeof reviewContent>;
 
 /** Stars are no part of it, since rating again changes them and loses nothing. */
@@ -85,10 +88,21 @@ export function sameContent(one: ReviewContent | null, other: ReviewContent | nu
   );
 }
 
+const dishRatingBody = z.object({
+  stars,
+  tasteTags: tasteValues.nullish().describe('Left out, earlier tags stay. Null removes them.'),
+});
+export type RatingBody = z.output<typeof dishRatingBody>;
+
 const dishReviewBody = z.object({
   stars,
   text: reviewText,
-  tasteTags: tasteValues.nullish(),
+  tasteTags: tasteValues
+    .nullish()
+    .describe("Left out, an earlier review's go, and those sent with stars alone stay"),
+  photoPaths: photoList(MAX_REVIEW_PHOTOS)
+    .optional()
+    .describe('Left out, an edit keeps its photos'),
   replaces: reviewContent
     .nullish()
     .describe(
@@ -125,7 +139,6 @@ export type ReviewsQuery = z.output<typeof venueReviewsQuery>;
 const rating = {
   method: 'PUT',
   params: byId,
-  body: z.object({ stars }),
   response: average.extend({ stars: z.number(), earned }),
 } as const;
 const unrating = { method: 'DELETE', params: byId, response: average } as const;
@@ -140,8 +153,18 @@ const diaryQuery = pageQuery.extend({
 });
 
 export const reviewsRoutes = {
-  rateVenue: route({ ...rating, path: '/venues/:id/rating', summary: 'Rate a venue, or re-rate' }),
-  rateDish: route({ ...rating, path: '/dishes/:id/rating', summary: 'Rate a dish, or re-rate' }),
+  rateVenue: route({
+    ...rating,
+    path: '/venues/:id/rating',
+    summary: 'Rate a venue, or re-rate',
+    body: z.object({ stars, tasteTags: z.null('Taste tags describe a dish.').optional() }),
+  }),
+  rateDish: route({
+    ...rating,
+    path: '/dishes/:id/rating',
+    summary: 'Rate a dish, or re-rate, with or without taste tags',
+    body: dishRatingBody,
+  }),
   unrateVenue: route({
     ...unrating,
     path: '/venues/:id/rating',

@@ -7,6 +7,7 @@ import { dietFeature } from './diet';
 import { discoveryFeature } from './discovery';
 import { upgradeFeature } from './upgrade';
 import { verifyFeature } from './verify';
+import { mealsFeature } from './meals';
 import { mediaFeature } from './media';
 import { moderationFeature } from './moderation';
 import { notificationsFeature } from './notifications';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   discoveryFeature,
   dietFeature,
   verifyFeature,
+  mealsFeature,
   mediaFeature,
   moderationFeature,
   notificationsFeature,

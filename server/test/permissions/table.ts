@@ -174,6 +174,11 @@ const posts = {
     UPLOADER(200),
     async (cast) => ({ body: { uploadId: await newUpload(cast), purpose: 'photo' } }),
   ],
+  logMeal: [
+    NOT_THE_OWNER,
+    ({ venue, dish }) => ({ body: { venueId: venue.id, dishes: [{ dishId: dish.id, stars: 4 }] } }),
+  ],
+  ownVotes: [SIGNED_IN, ({ venue }) => of(venue)],
   createPost: [
     SIGNED_IN,
     async ({ community, venue }, caller) => ({

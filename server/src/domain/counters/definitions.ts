@@ -84,19 +84,19 @@ export const counters: Counter[] = [
     counted: voteCounted,
     key: ratings.dishId,
     target: dishes,
-    columns: [histogram(dishes.starCounts)],
+    columns: [
+      histogram(dishes.starCounts),
+      { column: dishes.tagCount, terms: [sql`count(${ratings.tasteTags})`] },
+      tagPowers(dishes.tagSums, (tag) => tag),
+      tagPowers(dishes.tagSquares, (tag) => `${tag} * ${tag}`),
+    ],
   },
   {
     source: reviews,
     counted: reviewCounted,
     key: reviews.dishId,
     target: dishes,
-    columns: [
-      count(dishes.reviewCount),
-      { column: dishes.tagCount, terms: [sql`count(${reviews.tasteTags})`] },
-      tagPowers(dishes.tagSums, (tag) => tag),
-      tagPowers(dishes.tagSquares, (tag) => `${tag} * ${tag}`),
-    ],
+    columns: [count(dishes.reviewCount)],
   },
   {
     source: likes,

@@ -73,9 +73,15 @@ export const KINDS: Record<ReportTarget, Kind> = {
     holder: reviews.authorId,
     visible: reviewVisible,
     status: reviews.status,
-    content: [reviews.text, reviews.stars, reviews.tasteTags],
+    // Joined to the text, so that a review without photos keeps the hash that its case holds.
+    content: [
+      sql`${reviews.text} || array_to_string(${reviews.photoPaths}, ' ')`,
+      reviews.stars,
+      reviews.tasteTags,
+    ],
     text: reviews.text,
     stars: reviews.stars,
+    photoPaths: reviews.photoPaths,
     context: reviews.ownerReply,
   },
   reply: {

@@ -18,7 +18,7 @@ export interface MenuRow extends DishFacts {
 export const menuColumns = sql`dishes.id, dishes.name, ${dishCover(viewerId)} as "photoPath",
   dishes.star_counts as "starCounts", dishes.review_count as "reviewCount",
   dishes.tag_count as "tagCount", dishes.tag_sums as "tagSums", ${dishDietFacts} as "dietFacts",
-  exists (select from reviews mine where mine.author_id = ${viewerId} and mine.venue_id = dishes.venue_id
+  exists (select from ratings mine where mine.author_id = ${viewerId} and mine.venue_id = dishes.venue_id
     and mine.dish_id = dishes.id and mine.taste_tags is not null) as "taggedByMe"`;
 
 /** What the viewer said of the venue, or of the dish that the condition on `dish_id` names. */

@@ -18,13 +18,14 @@ import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers'
 import { goingOutColumns } from '../../domain/cards/cards';
 import { comingWeek, openFacts } from '../../domain/hours';
 import { creatorMayCorrect } from '../../domain/venues/rights';
-import { venuePhotos } from '../../domain/cards/covers';
+import { reviewPhotos, venuePhotos } from '../../domain/cards/covers';
 import { viralDishes } from '../trending/viral';
 import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
 import { originOf } from '../../domain/ranking';
 import { dietOptionsColumn } from '../../domain/diet/facts';
 
 const GALLERY_POSTS = 6;
+const GALLERY_REVIEWS = 6;
 const viewerId = sql.placeholder('viewerId');
 
 // prettier-ignore
@@ -35,7 +36,7 @@ type VenueRow = Pick<VenueDetail,
   | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending' | 'hidden'
   | 'hours' | 'phone' | 'website' | 'wheelchair' | 'outdoorSeating' | 'nearAddress' | 'pinRough'
   | 'cuisinesGuessed' | 'priceBand' | 'closedDown' | 'factSources' | 'myPriceBand' | 'mayEdit'
-> & { postPhotos: string[]; menu: MenuRow[]; nearOffers: OfferJson[] | null };
+> & { postPhotos: string[]; reviewPhotos: string[]; menu: MenuRow[]; nearOffers: OfferJson[] | null };
 
 const venueRow =
   sqlStatement<VenueRow>(sql`select venues.id, venues.name, venues.kind, venues.lat, venues.lon, venues.address,
@@ -60,6 +61,8 @@ const venueRow =
     array(select photo_paths[1] from posts
       where posts.venue_id = venues.id and ${itemVisible(viewerId, posts)}
       order by posts.created_at desc limit ${sql.raw(String(GALLERY_POSTS))}) as "postPhotos",
+    array(select unnest(photo_paths) from (${reviewPhotos(viewerId, sql`reviews.venue_id = venues.id`)}
+      limit ${sql.raw(String(GALLERY_REVIEWS))}) latest) as "reviewPhotos",
     (select coalesce(json_agg(dish order by dish.id), '[]')
       from (select ${menuColumns} from dishes
         where dishes.venue_id = venues.id and dishes.status = 'visible') dish) as menu
@@ -81,7 +84,7 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
     .map((dish) => menuDishOf(viewer, dish, viral.has(dish.id)))
     .sort(inOrderOfMatch);
   const bestDish = dishes.find((dish) => dish.match.percent !== null && !hasConflict(dish)) ?? null;
-  const photos = [...new Set([...venue.photoPaths, ...venue.postPhotos])];
+  const photos = [...new Set([...venue.photoPaths, ...venue.postPhotos, ...venue.reviewPhotos])];
   const gallery = photos.length === 0 && bestDish?.photoPath ? [bestDish.photoPath] : photos;
   const pin = positionOf(venue);
   return {

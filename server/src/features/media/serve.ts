@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../../http/viewer';
 import { sqlStatement } from '../../platform/db/database';
-import { dishes, media, mediaUses, posts } from '../../platform/db/schema';
+import { dishes, media, mediaUses, posts, reviews } from '../../platform/db/schema';
 import { itemVisible, personVisible, venueVisible } from '../../platform/db/visibility';
 import { found, invalid, notFound } from '../../http/refusal';
 import { contextOf, type Context, type Services } from '../../platform/services';
@@ -21,9 +21,11 @@ interface Standing {
 
 const onVisibleRecord = sql`exists (select from ${mediaUses}
   left join ${posts} on ${posts.id} = ${mediaUses.postId}
+  left join ${reviews} on ${reviews.id} = ${mediaUses.reviewId}
   left join ${dishes} on ${dishes.id} = ${mediaUses.dishId}
   where ${mediaUses.path} = ${media.path} and case
     when ${posts.id} is not null then ${itemVisible(null, posts)}
+    when ${reviews.id} is not null then ${itemVisible(null, reviews)}
     when ${dishes.id} is not null then ${dishes.status} = 'visible' and ${venueVisible(dishes.venueId)}
     when ${mediaUses.venueId} is not null then ${venueVisible(mediaUses.venueId)}
     else true end)`;

@@ -62,6 +62,9 @@ async function moveEverything(writing: Writing, twinId: string, intoId: string):
   await moveVerdicts(writing, twinId, intoId);
   await db.execute(sql`update posts moved set venue_id = ${intoId}, dish_id = ${dishAfter(intoId)}
     where venue_id = ${twinId}`);
+  await db.execute(sql`update media_uses set pictured_dish_id = ${dishAfter(intoId)}
+    from (select id as dish_id from dishes where venue_id = ${twinId}) moved
+    where pictured_dish_id = moved.dish_id`);
   const tables: [PgTable, string[]][] = [[dishes, ['name_key']], ...ONE_EACH];
   for (const [table, key] of tables) {
     const same = key.map(

@@ -14,18 +14,26 @@ async function settled(writing: Writing, id: string): Promise<{ priceBand: numbe
   );
 }
 
+export async function givePrice(
+  writing: Writing,
+  venueId: string,
+  band: number,
+): Promise<{ priceBand: number | null }> {
+  const { db, viewer, now } = writing;
+  const { id, ownerId } = await lockVenue(writing, venueId);
+  if (ownerId === viewer.id) throw forbidden("Set your own place's price in Edit place.");
+  const given = { band, createdAt: now };
+  await db
+    .insert(venuePrices)
+    .values({ venueId: id, authorId: viewer.id, ...given })
+    .onConflictDoUpdate({ target: [venuePrices.venueId, venuePrices.authorId], set: given });
+  return settled(writing, id);
+}
+
 export const priceEndpoints = [
-  write(api.givePrice, async (writing, { params, body }) => {
-    const { db, viewer, now } = writing;
-    const { id, ownerId } = await lockVenue(writing, params.id);
-    if (ownerId === viewer.id) throw forbidden("Set your own place's price in Edit place.");
-    const given = { band: body.priceBand, createdAt: now };
-    await db
-      .insert(venuePrices)
-      .values({ venueId: id, authorId: viewer.id, ...given })
-      .onConflictDoUpdate({ target: [venuePrices.venueId, venuePrices.authorId], set: given });
-    return settled(writing, id);
-  }),
+  write(api.givePrice, (writing, { params, body }) =>
+    givePrice(writing, params.id, body.priceBand),
+  ),
 
   write(api.withdrawPrice, async (writing, { params }) => {
     const { id } = await lockVenue(writing, params.id);

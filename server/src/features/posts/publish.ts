@@ -1,4 +1,4 @@
-import { api, type NewPost } from '@food/core';
+import { api, type Answer, type Api, type NewPost } from '@food/core';
 import { and, eq } from 'drizzle-orm';
 import { newId } from '../../platform/db/columns';
 import { comments, dishes, posts, venues } from '../../platform/db/schema';
@@ -28,7 +28,10 @@ async function checkSubject({ db }: Writing, { venueId, dishId }: NewPost): Prom
   }
 }
 
-export const createPost = write(api.createPost, async (writing, { body }) => {
+export async function publishPost(
+  writing: Writing,
+  body: NewPost & { stars?: number },
+): Promise<Answer<Api['createPost']>> {
   const { db, viewer, now } = writing;
   await checkSubject(writing, body);
   const { venueId, dishName } = body;
@@ -44,7 +47,9 @@ export const createPost = write(api.createPost, async (writing, { body }) => {
   const post = await visiblePost(writing, id);
   const hidden = await screenText(writing, { targetType: 'post', targetId: id }, [body.caption]);
   return { ...post, ...(hidden && { hidden }), earned };
-});
+}
+
+export const createPost = write(api.createPost, (writing, { body }) => publishPost(writing, body));
 
 export const editCaption = write(api.editCaption, async (writing, { params, body }) => {
   const post = await visiblePost(writing, params.id);

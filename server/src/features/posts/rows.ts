@@ -24,6 +24,7 @@ interface PostRow {
   post: typeof posts.$inferSelect;
   author: Parameters<typeof personOf>[0];
   venueName: string;
+  ownerId: string | null;
   dish: Parameters<typeof dishRefOf>[1] | null;
   liked: true | null;
   commentCount: number;
@@ -40,6 +41,7 @@ function selectPosts(db: Db, condition: SQL): PostQuery {
       post: posts,
       author: personColumns,
       venueName: venues.name,
+      ownerId: venues.ownerId,
       dish: dishRefColumns,
       commentCount: shownCommentCount,
       // As a value and not as `exists`, which PostgreSQL may answer by hashing all of one's likes.
@@ -59,7 +61,7 @@ async function postsOf(reading: Reading, rows: PostRow[]): Promise<Post[]> {
     reading,
     rows.map(({ post }) => post.venueId),
   );
-  return rows.map(({ post, author, venueName, dish, liked, commentCount }) => {
+  return rows.map(({ post, author, venueName, ownerId, dish, liked, commentCount }) => {
     const { id, caption, photoPaths, likeCount, edited } = post;
     const venue = refOf({ id: post.venueId, name: venueName });
     return {
@@ -70,6 +72,8 @@ async function postsOf(reading: Reading, rows: PostRow[]): Promise<Post[]> {
       caption,
       photoPaths,
       photos: post.photoLooks.map((look, index) => ({ path: photoPaths[index] ?? '', ...look })),
+      // An owner's stars from before their claim no longer count anywhere.
+      ...(post.stars !== null && post.authorId !== ownerId && { stars: post.stars }),
       likeCount,
       commentCount,
       liked: liked === true,

@@ -9,12 +9,8 @@ import { rate, unrate } from './votes';
 
 export const reviewsFeature: Feature = {
   endpoints: [
-    write(api.rateVenue, (writing, { params, body }) =>
-      rate(writing, 'venue', params.id, body.stars),
-    ),
-    write(api.rateDish, (writing, { params, body }) =>
-      rate(writing, 'dish', params.id, body.stars),
-    ),
+    write(api.rateVenue, (writing, { params, body }) => rate(writing, 'venue', params.id, body)),
+    write(api.rateDish, (writing, { params, body }) => rate(writing, 'dish', params.id, body)),
     write(api.unrateVenue, (writing, { params }) => unrate(writing, 'venue', params.id)),
     write(api.unrateDish, (writing, { params }) => unrate(writing, 'dish', params.id)),
     write(api.reviewVenue, (writing, { params, body }) =>

@@ -13,7 +13,10 @@ function hasGivenKey(table: typeof ratings | typeof reviews): SQL | undefined {
 }
 
 const voteByKey = statement((db) =>
-  db.select({ id: ratings.id, stars: ratings.stars }).from(ratings).where(hasGivenKey(ratings)),
+  db
+    .select({ id: ratings.id, stars: ratings.stars, tasteTags: ratings.tasteTags })
+    .from(ratings)
+    .where(hasGivenKey(ratings)),
 );
 
 const reviewByKey = statement((db) =>
@@ -28,7 +31,7 @@ const reviewByKey = statement((db) =>
 export async function ownVote(
   db: Db,
   key: VoteKey,
-): Promise<{ id: string; stars: number } | undefined> {
+): Promise<{ id: string; stars: number; tasteTags: number[] | null } | undefined> {
   return (await voteByKey(db).execute({ ...key }))[0];
 }
 

@@ -12,6 +12,7 @@ import { ratings, reviews } from '../../platform/db/schema';
 import type { Writing } from '../../http/endpoint';
 import { addDishNamed } from '../../domain/dishes/add-dish';
 import { conflict, forbidden, found } from '../../http/refusal';
+import { attachMedia, detachMedia } from '../../domain/media/attach';
 import { inheritCase } from '../../domain/moderation/republishing';
 import { screenText } from '../../domain/moderation/screening';
 import { awardPoints, reversePoints } from '../../domain/points/ledger';
@@ -51,18 +52,22 @@ export async function publishReview(
   const key = voteKey(viewer.id, target);
   const earlier = await ownReview(db, key);
   const tasteTags = tags ? toValues(tags) : null;
-  const content = { stars, text, tasteTags, words: searchWords(text) };
+  // Tags that came with stars alone are not the review's, so saying nothing leaves them.
+  const voteTags = tags === undefined && !earlier?.tasteTags ? undefined : tasteTags;
+  const photoPaths = body.photoPaths ?? earlier?.photoPaths ?? [];
+  const content = { stars, text, tasteTags, photoPaths, words: searchWords(text) };
   const unchanged =
     earlier?.stars === stars &&
     earlier.text === text &&
-    isDeepStrictEqual(earlier.tasteTags, tasteTags);
+    isDeepStrictEqual(earlier.tasteTags, tasteTags) &&
+    isDeepStrictEqual(earlier.photoPaths, photoPaths);
 
   if (earlier && (!unchanged || earlier.removed)) checkReplaceable(earlier, body);
   if (!unchanged) {
     const fresh = newVote(writing, key, stars);
     await changingVote(writing, key, async () => {
       if (!earlier) await inheritCase(writing, fresh);
-      const ratedFirst = (await setVote(writing, key, stars)) === null;
+      const ratedFirst = (await setVote(writing, key, stars, voteTags)) === null;
       await db
         .insert(reviews)
         .values({ ...fresh, ...content, ratedFirst })
@@ -71,7 +76,13 @@ export async function publishReview(
           set: { ...content, editedAt: now },
         });
     });
-    await screenText(writing, { targetType: 'review', targetId: earlier?.id ?? fresh.id }, [text]);
+    const reviewId = earlier?.id ?? fresh.id;
+    if (!isDeepStrictEqual(earlier?.photoPaths ?? [], photoPaths)) {
+      await attachMedia(writing, { reviewId }, photoPaths, 'photoPaths');
+    }
+    await screenText(writing, { targetType: 'review', targetId: reviewId }, [text]);
+  } else if (tags === null) {
+    await changingVote(writing, key, () => setVote(writing, key, stars, null));
   }
 
   const row = found(await ownReview(db, key), 'review');
@@ -88,8 +99,11 @@ export async function deleteReview(writing: Writing, id: string): Promise<void> 
   const review = found((await db.select().from(reviews).where(eq(reviews.id, id)))[0], 'review');
   if (review.authorId !== viewer.id) throw forbidden('Only its author can delete a review.');
   await changingVote(writing, review, async () => {
+    if (review.photoPaths.length > 0) await detachMedia(writing, { reviewId: id });
     await db.delete(reviews).where(eq(reviews.id, id));
-    if (!review.ratedFirst) await db.delete(ratings).where(hasKey(ratings, review));
+    const itsVote = hasKey(ratings, review);
+    if (!review.ratedFirst) await db.delete(ratings).where(itsVote);
+    else if (review.tasteTags) await db.update(ratings).set({ tasteTags: null }).where(itsVote);
   });
   await reversePoints(writing, viewer.id, id);
 }

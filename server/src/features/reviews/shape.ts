@@ -13,6 +13,7 @@ const ownColumns = {
   stars: reviews.stars,
   text: reviews.text,
   tasteTags: reviews.tasteTags,
+  photoPaths: reviews.photoPaths,
   ownerReply: sql<string | null>`case when reviews.owner_reply is not null
     and ${replyVisible(sql.placeholder('viewerId'))} then reviews.owner_reply end`,
   replyStatus: reviews.replyStatus,
@@ -54,6 +55,7 @@ export function reviewOf(
     venueId: venue.id,
     dish: dish && dishRefOf(viewer, dish),
     tasteTags: row.tasteTags && fromValues(row.tasteTags),
+    photoPaths: row.photoPaths,
     edited: row.editedAt !== null,
     hidden: row.status === 'hidden',
     removed: row.removed,

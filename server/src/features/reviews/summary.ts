@@ -1,5 +1,6 @@
 import {
   ALIKE_SIMILARITY,
+  fromValues,
   MAX_DISTANCE,
   MIN_ALIKE_VOTES,
   ratingFigures,
@@ -113,6 +114,7 @@ export async function summarize(
     dishes: ofDishes,
     reviewedDishes: menu.map((dish) => ({ ...dish, ...dishRefOf(viewer, dish) })),
     myRating: vote?.stars ?? null,
+    myTags: vote?.tasteTags ? fromValues(vote.tasteTags) : null,
     myReview: review ? reviewOf(viewer, review, venue) : null,
     ownVenue,
   };

@@ -1,5 +1,5 @@
-import { ratingFigures, type Answer, type Api } from '@food/core';
-import { and, ne } from 'drizzle-orm';
+import { ratingFigures, toValues, type Answer, type Api, type RatingBody } from '@food/core';
+import { and, ne, or, sql } from 'drizzle-orm';
 import { newId } from '../../platform/db/columns';
 import { ratings, reviews, venues } from '../../platform/db/schema';
 import { lockRows } from '../../platform/db/locks';
@@ -40,19 +40,20 @@ export function newVote(
   return { ...key, id: newId(), stars, tasteCode: code, createdAt: now };
 }
 
-/** Casts the vote or changes its stars. Resolves to its id if it is new. */
+/** Casts the vote or changes it. Without `tasteTags` it keeps its own. Resolves to its id if it is new. */
 export async function setVote(
   writing: Writing,
   key: VoteKey,
   stars: number,
+  tasteTags: number[] | null | undefined,
 ): Promise<string | null> {
-  const vote = newVote(writing, key, stars);
+  const vote = { ...newVote(writing, key, stars), tasteTags };
   const [stored] = await writing.db
     .insert(ratings)
     .values(vote)
     .onConflictDoUpdate({
       target: [ratings.authorId, ratings.venueId, ratings.dishId],
-      set: { stars },
+      set: { stars, tasteTags },
     })
     .returning({ id: ratings.id });
   return stored?.id === vote.id ? vote.id : null;
@@ -62,16 +63,21 @@ export async function rate(
   writing: Writing,
   kind: TargetKind,
   id: string,
-  stars: number,
+  { stars, tasteTags: tags }: RatingBody,
 ): Promise<Answer<Api['rateVenue']>> {
   const { db, viewer, now } = writing;
   const key = voteKey(viewer.id, await openTarget(writing, kind, id));
+  const tasteTags = tags && toValues(tags);
+  const retagged =
+    tasteTags === undefined
+      ? undefined
+      : sql`${reviews.tasteTags} is distinct from ${sql.param(tasteTags)}::smallint[]`;
   const newVoteId = await changingVote(writing, key, async () => {
     await db
       .update(reviews)
-      .set({ stars, editedAt: now })
-      .where(and(hasKey(reviews, key), ne(reviews.stars, stars)));
-    return setVote(writing, key, stars);
+      .set({ stars, tasteTags, editedAt: now })
+      .where(and(hasKey(reviews, key), or(ne(reviews.stars, stars), retagged)));
+    return setVote(writing, key, stars, tasteTags);
   });
   const earned = newVoteId ? await awardPoints(writing, 'rating', newVoteId) : null;
   return { ...ratingFigures((await findTarget(db, kind, id)).starCounts), stars, earned };
