@@ -10,6 +10,7 @@ export {
   type Filter,
   type Filters,
 } from './filters';
+export { leftOutBy, suggestableAtHome } from './left-out';
 export { openRanking, pruneVenueChanges, rankingIndex } from './live';
 export { indexedVenues } from './lookup';
 export type { IndexedDish } from './menu';

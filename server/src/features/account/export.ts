@@ -24,6 +24,8 @@ export const PARTS: Record<string, PgColumn> = {
   lists: schema.lists.authorId,
   listEntries: schema.listEntries.authorId,
   listLinks: schema.listLinks.authorId,
+  notForMe: schema.unwantedVenues.authorId,
+  declinedSliderMoves: schema.declinedMoves.userId,
   following: schema.follows.followerId,
   followers: schema.follows.followeeId,
   followedBefore: schema.endedFollows.followerId,

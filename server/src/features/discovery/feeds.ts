@@ -11,7 +11,7 @@ import {
   rankVenues,
   scopeOf,
   scorersFor,
-  suggestable,
+  suggestableAtHome,
   TASTED,
   type Filter,
   type Rank,
@@ -26,7 +26,7 @@ export const forYou = read(api.forYou, async (reading, { query }) => {
   const scope = scopeOf(reading, query);
   if (!scope) return NOTHING;
   const chosen = await chosenFilters(reading, query, scope.origin);
-  const filter = allOf(suggestable(viewer), query.tastedOnly && TASTED, chosen.venues);
+  const filter = allOf(await suggestableAtHome(reading), query.tastedOnly && TASTED, chosen.venues);
   const scorer = scorersFor(query.sort ?? 'match', viewer.taste).venue;
   const { items, nextCursor } = pageOfIds(query, (window) =>
     rankVenues(rankingIndex(services), { scope, scorer, filter, ...window }),
@@ -40,7 +40,7 @@ export const dishesForYou = read(api.dishesForYou, async (reading, { query }) =>
   const scope = scopeOf(reading, query);
   if (!scope || !viewer.taste) return NOTHING;
   const chosen = await chosenFilters(reading, query, scope.origin);
-  const filter = allOf(suggestable(viewer), TASTED, chosen.dishes);
+  const filter = allOf(await suggestableAtHome(reading), TASTED, chosen.dishes);
   const scorer = scorersFor(query.sort ?? 'match', viewer.taste).dish;
   const { items, nextCursor } = pageOfIds(query, (window) =>
     rankDishes(rankingIndex(services), { scope, scorer, filter, ...window }),
@@ -52,6 +52,7 @@ export const previewTaste = read(api.previewTaste, async (reading, { query }) =>
   const { dietary = [] } = query;
   const taste = { cuisines: [], ...reading.viewer.taste, ...fromValues(toValues(query)), dietary };
   const trying = { ...reading, viewer: { ...reading.viewer, taste } };
+  const suggested = await suggestableAtHome(trying);
   const listsNeeds: Filter = {
     venue: (venue) => dietary.every((need) => venue.dietary.includes(need)),
   };
@@ -59,7 +60,7 @@ export const previewTaste = read(api.previewTaste, async (reading, { query }) =>
     rankDishes(rankingIndex(reading.services), {
       scope,
       scorer: byMatch(taste).dish,
-      filter: allOf(suggestable(trying.viewer), TASTED, only),
+      filter: allOf(suggested, TASTED, only),
       after: null,
       size: 1,
     })[0];

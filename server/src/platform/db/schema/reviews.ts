@@ -29,8 +29,14 @@ const voteColumns = {
   createdAt: moment().notNull(),
 };
 
+const ratingColumns = {
+  ...voteColumns,
+  /** The low stars at which the diner brought the place back into For You. */
+  keptAtStars: smallint(),
+};
+
 /** A diner's one vote on a target. Every review has one, with the same stars. */
-export const ratings = pgTable('ratings', voteColumns, (table) => [
+export const ratings = pgTable('ratings', ratingColumns, (table) => [
   unique().on(table.authorId, table.venueId, table.dishId).nullsNotDistinct(),
   index('ratings_of_author').on(table.authorId, table.createdAt, table.id),
   // With the last three columns, an average by taste reads the index alone.
