@@ -16,6 +16,7 @@ const { venues, dishes, ratings, reviews, posts, users } = schema;
 const ONE_EACH: [PgTable, string[]][] = [
   [schema.recommendations, ['author_id']],
   [schema.removedRecommendations, ['author_id']],
+  [schema.unwantedVenues, ['author_id']],
   [schema.venuePrices, ['author_id']],
   [schema.venueViews, ['user_id', 'day']],
 ];

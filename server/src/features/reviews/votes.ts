@@ -35,7 +35,7 @@ export function newVote(
   { viewer, now }: Writing,
   key: VoteKey,
   stars: number,
-): Omit<typeof ratings.$inferSelect, 'tasteTags'> {
+): Omit<typeof ratings.$inferSelect, 'tasteTags' | 'keptAtStars'> {
   const code = viewer.taste && tasteCode(viewer.taste);
   return { ...key, id: newId(), stars, tasteCode: code, createdAt: now };
 }
@@ -53,7 +53,12 @@ export async function setVote(
     .values(vote)
     .onConflictDoUpdate({
       target: [ratings.authorId, ratings.venueId, ratings.dishId],
-      set: { stars, tasteTags },
+      // New stars are a new judgement, so a low one leaves the place out of For You again.
+      set: {
+        stars,
+        tasteTags,
+        keptAtStars: sql`case ${ratings.stars} when ${stars} then ${ratings.keptAtStars} end`,
+      },
     })
     .returning({ id: ratings.id });
   return stored?.id === vote.id ? vote.id : null;
