@@ -3,6 +3,18 @@ import type { z } from 'zod';
 /** `diner` is anyone who is signed in. */
 export type Access = 'public' | 'diner' | 'moderator';
 
+/** A file, or pasted text, that is a request's whole body. */
+export interface FileBody {
+  description: string;
+  maxBytes: number;
+}
+
+export const FILE_TYPE = 'application/octet-stream';
+
+export function fileTooLarge({ maxBytes }: FileBody): string {
+  return `This file is too large. The limit is ${Math.round(maxBytes / 2 ** 20)} MB.`;
+}
+
 /** One declaration gives the server its validation, the app its types, and OpenAPI its text. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -14,6 +26,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** In place of `body`. */
+  file?: FileBody;
   /** Fields that it does not name are never sent. */
   response: z.ZodType;
 }
@@ -25,14 +39,16 @@ export function route<const R extends Route>(declaration: R): R {
 type Part = 'params' | 'query' | 'body';
 
 /** What a handler receives, after validation. */
-export type Parsed<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
+export type Parsed<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> } & {
+  [P in 'file' & keyof R]: Uint8Array;
+};
 
 /** What a client sends. A part with no required field may be left out. */
 export type Sent<R extends Route> = {
   [P in Part & keyof R as object extends z.input<R[P]> ? never : P]: z.input<R[P]>;
 } & {
   [P in Part & keyof R as object extends z.input<R[P]> ? P : never]?: z.input<R[P]>;
-};
+} & { [P in 'file' & keyof R]: Uint8Array | string };
 
 export type Answer<R extends Route> = z.output<R['response']>;
 

@@ -1,4 +1,4 @@
-import { pathOf, type Answer, type Route, type Sent } from '@food/core';
+import { FILE_TYPE, pathOf, type Answer, type Route, type Sent } from '@food/core';
 import { create, isAxiosError } from 'axios';
 import { apiUrl } from './address';
 import { attempt, authHeaders, TIMEOUT_MS, type AttemptOptions, type Endpoint } from './attempt';
@@ -6,11 +6,15 @@ import { noAnswer, refusalOf } from './error';
 
 export const http = create({ timeout: TIMEOUT_MS, validateStatus: null });
 
+/** A file goes in one piece, perhaps over a poor connection. */
+const FILE_TIMEOUT_MS = 180_000;
+
 /** `Sent`, for code that handles any route. */
 export interface Input {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;
+  file?: Uint8Array | string;
 }
 
 export interface CallOptions extends AttemptOptions {
@@ -19,7 +23,7 @@ export interface CallOptions extends AttemptOptions {
 
 export function request(
   endpoint: Endpoint,
-  { params, query, body }: Input,
+  { params, query, body, file }: Input,
   { idempotencyKey, signal, retry = true }: CallOptions = {},
 ): Promise<unknown> {
   const exchange = async (): Promise<unknown> => {
@@ -28,10 +32,11 @@ export function request(
         method: endpoint.method,
         url: apiUrl(pathOf(endpoint as Route, params)),
         params: query,
-        data: body,
+        data: file ?? body,
+        ...(file !== undefined && { timeout: FILE_TIMEOUT_MS }),
         headers: {
           ...authHeaders(),
-          ...(body === undefined && { 'Content-Type': false }),
+          ...(body === undefined && { 'Content-Type': file !== undefined && FILE_TYPE }),
           ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
         },
         signal,

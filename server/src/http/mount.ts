@@ -1,9 +1,17 @@
-import { fieldMessages, problem, type Route } from '@food/core';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
-import type { z } from 'zod';
+import {
+  FILE_TYPE,
+  fieldMessages,
+  fileTooLarge,
+  problem,
+  type FileBody,
+  type Route,
+} from '@food/core';
+import type { FastifyInstance, FastifyRequest, FastifySchema, RouteOptions } from 'fastify';
+import { z } from 'zod';
 import { contextOf, type Services } from '../platform/services';
 import type { Endpoint } from './endpoint';
-import { invalid, notFound } from './refusal';
+import { invalid, notFound, Refusal } from './refusal';
+import { authenticate } from './viewer';
 
 function parseOrRefuse(schema: z.ZodType | undefined, value: unknown): unknown {
   const result = schema?.safeParse(value ?? {});
@@ -18,6 +26,7 @@ function parseRequest(route: Route, request: FastifyRequest): object {
     params: params?.data,
     query: parseOrRefuse(route.query, request.query),
     body: parseOrRefuse(route.body, request.body),
+    ...(route.file && { file: request.body ?? new Uint8Array() }),
   };
 }
 
@@ -28,6 +37,10 @@ function documentation(route: Route): FastifySchema {
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
+    ...(route.file && {
+      consumes: [FILE_TYPE],
+      body: z.string().meta({ format: 'binary', description: route.file.description }),
+    }),
     response: { 200: route.response, default: problem },
   };
 }
@@ -45,6 +58,50 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+function routeOptions(services: Services, { route, answer }: Endpoint): RouteOptions {
+  return {
+    method: route.method,
+    url: `/v1${route.path}`,
+    schema: documentation(route),
+    handler: async (request, reply) => {
+      const json = await answer({
+        context: contextOf(services),
+        authorization: request.headers.authorization,
+        idempotencyKey: request.headers['idempotency-key']?.toString(),
+        parse: () => parseRequest(route, request),
+      });
+      return reply.type('application/json').header('cache-control', 'no-store').send(json);
+    },
+  };
+}
+
+/** The body is bytes, whatever type it claims. A stranger's is refused before it is read. */
+function mountFileRoute(
+  app: FastifyInstance,
+  services: Services,
+  options: RouteOptions,
+  file: FileBody,
+): void {
+  void app.register((scope, _options, registered) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+      done(null, bytes),
+    );
+    scope.route({
+      ...options,
+      bodyLimit: file.maxBytes,
+      preParsing: async ({ headers }) => {
+        await authenticate(contextOf(services), headers.authorization);
+      },
+      errorHandler: (error) => {
+        if (error.statusCode !== 413) throw error;
+        throw new Refusal(413, { code: 'too_large', message: fileTooLarge(file) });
+      },
+    });
+    registered();
+  });
+}
+
 /** Endpoints validate and serialize for themselves; Fastify gets their schemas for OpenAPI. */
 export function mountEndpoints(
   app: FastifyInstance,
@@ -54,20 +111,9 @@ export function mountEndpoints(
   acceptEmptyJson(app);
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => JSON.stringify);
-  for (const { route, answer } of endpoints) {
-    app.route({
-      method: route.method,
-      url: `/v1${route.path}`,
-      schema: documentation(route),
-      handler: async (request, reply) => {
-        const json = await answer({
-          context: contextOf(services),
-          authorization: request.headers.authorization,
-          idempotencyKey: request.headers['idempotency-key']?.toString(),
-          parse: () => parseRequest(route, request),
-        });
-        return reply.type('application/json').header('cache-control', 'no-store').send(json);
-      },
-    });
+  for (const endpoint of endpoints) {
+    const options = routeOptions(services, endpoint);
+    if (endpoint.route.file) mountFileRoute(app, services, options, endpoint.route.file);
+    else app.route(options);
   }
 }

@@ -37,7 +37,10 @@ const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(va
 const escape = (value) =>
   asText(value).isWellFormed() ? encodeURIComponent(asText(value)) : '%ED%A0%80';
 
-async function send({ method, path }, { token }, { params, query, body, raw, headers }) {
+/** What a menu and a list of places may both hold. */
+const FILE = 'Curry house 12\nVenue - a note';
+
+async function send({ method, path, file }, { token }, { params, query, body, raw, headers }) {
   const search = Object.entries(query ?? {}).flatMap(([name, value]) =>
     [value].flat().map((one) => `${name}=${escape(one)}`),
   );
@@ -49,7 +52,7 @@ async function send({ method, path }, { token }, { params, query, body, raw, hea
       ...(token && { authorization: `Bearer ${token}` }),
       ...headers,
     },
-    payload: raw ?? JSON.stringify(body),
+    payload: raw ?? (file ? FILE : JSON.stringify(body)),
   });
   // `..` as a parameter leaves the API, for the page of the web app.
   return {

@@ -1,11 +1,11 @@
-import { api, pathOf, type Answer, type Route, type Sent } from '@food/core';
+import { api, FILE_TYPE, pathOf, type Answer, type Route, type Sent } from '@food/core';
 import { signUp } from './sign-up';
 
 /** Calls a running server through the routes of the contract. */
 export function httpClient(url: string, token: string | null = null) {
   /** The status and body, whatever they are. */
   async function send<R extends Route>(route: R, input?: Sent<R>, headers = {}) {
-    const { params, query = {}, body } = input ?? {};
+    const { params, query = {}, body, file } = input ?? {};
     const search = new URLSearchParams(
       Object.entries(query).filter(([, value]) => value !== undefined),
     );
@@ -14,9 +14,10 @@ export function httpClient(url: string, token: string | null = null) {
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body && { 'content-type': 'application/json' }),
+        ...(route.file && { 'content-type': FILE_TYPE }),
         ...headers,
       },
-      body: body && JSON.stringify(body),
+      body: file ?? (body && JSON.stringify(body)),
       signal: AbortSignal.timeout(60_000),
     });
     return { status: response.status, body: await response.json() };

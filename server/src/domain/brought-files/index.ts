@@ -1,0 +1,2 @@
+export { hasHeader, readTable, type Table } from './csv';
+export { textOf, unreadable } from './text';
