@@ -19,6 +19,7 @@ export const PARTS: Record<string, PgColumn> = {
   ratings: schema.ratings.authorId,
   comments: schema.comments.authorId,
   likes: schema.likes.authorId,
+  reviewsFoundHelpful: schema.helpfulMarks.authorId,
   recommendations: schema.recommendations.authorId,
   removedRecommendations: schema.removedRecommendations.authorId,
   lists: schema.lists.authorId,

@@ -3,6 +3,7 @@ export * from './cities';
 export * from './credentials';
 export * from './diet';
 export * from './discovery';
+export * from './helpful';
 export * from './jobs';
 export * from './lists';
 export * from './media';

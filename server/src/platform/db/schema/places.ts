@@ -15,6 +15,7 @@ import {
   index,
   integer,
   jsonb,
+  numeric,
   pgTable,
   text,
   uniqueIndex,
@@ -119,6 +120,14 @@ export const dishes = pgTable(
     name: text().notNull(),
     nameKey: text().notNull(),
     photoPath: text(),
+    section: text(),
+    description: text(),
+    /** In the currency of the venue's country. */
+    price: numeric({ precision: 12, scale: 3, mode: 'number' }),
+    /** Its place in the menu that the owner last saved. */
+    menuPosition: integer(),
+    /** No longer served. It keeps its page and reviews, and is in no match or suggestion. */
+    offMenu: boolean().notNull().default(false),
     dietary: text().array().$type<DietaryFlag[]>().notNull().default([]),
     dietarySource: text({ enum: DISH_FLAG_SOURCES }).notNull().default('owner'),
     createdBy: uuid().references(() => users.id, SET_NULL),
