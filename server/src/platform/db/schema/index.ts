@@ -16,4 +16,5 @@ export * from './profiles';
 export * from './reviews';
 export * from './search';
 export * from './streets';
+export * from './tables';
 export * from './venue-facts';

@@ -8,6 +8,7 @@ import { venues } from './places';
 import { comments, posts } from './posts';
 import { reviews } from './reviews';
 import { personReference } from './references';
+import { diningTables } from './tables';
 
 /** A notification goes when its subject does. */
 export const notifications = pgTable(
@@ -22,7 +23,8 @@ export const notifications = pgTable(
     commentId: uuid().references(() => comments.id, CASCADE),
     reviewId: uuid().references(() => reviews.id, CASCADE),
     offerId: uuid().references(() => offers.id, CASCADE),
-    /** An offer's title, or the decision on a claim or a reported item. */
+    tableId: uuid().references(() => diningTables.id, CASCADE),
+    /** An offer's title, the decision on a claim or a reported item, or what happened at a table. */
     detail: text(),
     /** What a moderator judged, and its words, where the columns above do not lead to them. */
     subject: text({ enum: REPORT_TARGETS }),
@@ -38,6 +40,7 @@ export const notifications = pgTable(
     index().on(table.postId),
     index().on(table.commentId),
     index().on(table.reviewId),
+    index().on(table.tableId).where(isNotNull(table.tableId)),
     index().on(table.offerId, table.userId).where(isNotNull(table.offerId)),
   ],
 );
