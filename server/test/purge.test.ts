@@ -6,6 +6,7 @@ import { allTables } from '../src/features/backup/tables';
 import { rowsOf } from '../src/platform/db/database';
 import { emailCodes, passwordResets, socialIdentities } from '../src/platform/db/schema';
 import { sharedCommunity } from './support/community';
+import { addList, saveTo, wantToTry } from './support/lists';
 import { addModerator, block, decideReport, report, reportByAll } from './support/moderation';
 import { addOffer, claimVenue, decideClaim } from './support/owners';
 import { addDish, addVenue, LISBON } from './support/places';
@@ -71,6 +72,9 @@ async function liveAsADiner() {
   await addOffer(friend, others.venue);
   await recommend(leaver, others.unclaimed, SAID);
   await leaver.call(api.removeRecommendation, at(others.unclaimed));
+  await saveTo(leaver, wantToTry, others.venue, { note: SAID });
+  await saveTo(leaver, await addList(leaver, SAID), others.venue);
+  await saveTo(friend, wantToTry, others.unclaimed, { from: leaver.handle });
   await leaver.call(api.recordView, of(others.venue));
   await leaver.call(api.givePrice, of(others.venue, { priceBand: 2 }));
   await leaver.call(api.suggestChange, of(others.venue, { note: SAID }));

@@ -54,6 +54,7 @@ export const venueCard = venueRef.extend({
   city: z.string(),
   cityId: z.string(),
   bestDish: dishRef.nullable(),
+  wanted: z.boolean().describe("It is on the viewer's Want to try"),
   sample: z.boolean(),
 });
 export type VenueCard = z.output<typeof venueCard>;

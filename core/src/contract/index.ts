@@ -10,6 +10,7 @@ import { mediaRoutes } from './media';
 import { postsRoutes } from './posts';
 import { profilesRoutes } from './profiles';
 import { recommendationsRoutes } from './recommendations';
+import { listsRoutes } from './lists';
 import { searchRoutes } from './search';
 import { trendingRoutes } from './trending';
 import { notificationsRoutes } from './notifications';
@@ -32,6 +33,7 @@ export * from './media';
 export * from './posts';
 export * from './profiles';
 export * from './recommendations';
+export * from './lists';
 export * from './search';
 export * from './trending';
 export * from './notifications';
@@ -53,6 +55,7 @@ export const api = {
   ...postsRoutes,
   ...profilesRoutes,
   ...recommendationsRoutes,
+  ...listsRoutes,
   ...searchRoutes,
   ...trendingRoutes,
   ...notificationsRoutes,

@@ -10,6 +10,7 @@ import {
   mediaPath,
   pageQuery,
   prose,
+  scopeQuery,
   tasteValues,
 } from './fields';
 import { route } from './route';
@@ -90,6 +91,13 @@ export const profilesRoutes = {
     summary: 'Stop following a diner',
     params: byHandle,
     response: followState,
+  }),
+  suggestedPeople: route({
+    method: 'GET',
+    path: '/me/suggested-people',
+    summary: 'Diners to follow: those most like you who were lately active in the scope',
+    query: scopeQuery,
+    response: pageOf(listedPerson),
   }),
   userFollowers: route({
     method: 'GET',

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { TEXT_LIMITS } from '../limits';
 import { dishRef, venueCard } from './cards';
 import { byHandle, cityId, id, pageQuery, positionQuery, prose, queryFlag } from './fields';
+import { PLACE_ORDERS, placeFilters } from './filters';
+import { listCity } from './lists';
 import { route } from './route';
 import { done, earned, pageOf } from './shapes';
 
@@ -25,7 +27,10 @@ export type RecommendationSort = (typeof RECOMMENDATION_SORTS)[number];
 
 export const recommendationsQuery = pageQuery.extend({
   ...positionQuery.shape,
-  sort: z.enum(RECOMMENDATION_SORTS, 'Sort by order or match.').default('order'),
+  ...placeFilters.shape,
+  sort: z
+    .enum(['order', ...PLACE_ORDERS], 'Sort by order, match, distance or rating.')
+    .default('order'),
   cityId: cityId.optional(),
   shared: queryFlag.default(false).describe('Only venues that the viewer recommends too'),
 });
@@ -49,9 +54,7 @@ export const recommendationsRoutes = {
     summary: "The cities of a diner's recommendations, fullest first",
     params: byHandle,
     response: z.object({
-      cities: z.array(
-        z.object({ id: z.string(), name: z.string(), country: z.string(), count: z.number() }),
-      ),
+      cities: z.array(listCity),
     }),
   }),
   ownRecommendation: route({

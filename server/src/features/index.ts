@@ -8,6 +8,7 @@ import { discoveryFeature } from './discovery';
 import { upgradeFeature } from './upgrade';
 import { verifyFeature } from './verify';
 import { mealsFeature } from './meals';
+import { listsFeature } from './lists';
 import { mediaFeature } from './media';
 import { moderationFeature } from './moderation';
 import { notificationsFeature } from './notifications';
@@ -33,6 +34,7 @@ export const features: Feature[] = [
   dietFeature,
   verifyFeature,
   mealsFeature,
+  listsFeature,
   mediaFeature,
   moderationFeature,
   notificationsFeature,

@@ -7,6 +7,7 @@ import { addPost, plainJpeg, sendBytes, upload } from '../support/posts';
 import { about, at, recommend } from '../support/profiles';
 import { review, REVIEW_TEXT } from '../support/reviews';
 import { makeOwner } from '../support/standing';
+import { listRows } from './list-rows';
 
 // A row is the status for each of ROLES, and what makes the request from the cast and the caller.
 // A stranger's request is made for the diner. Whatever a request uses up, it makes anew.
@@ -209,6 +210,7 @@ const profiles = {
   follow: [SIGNED_IN, ofBystander],
   userFollowers: [SIGNED_IN, ofBystander],
   userFollowing: [SIGNED_IN, ofBystander],
+  suggestedPeople: [SIGNED_IN],
   userRecommendations: [SIGNED_IN, ofBystander],
   recommendedCities: [SIGNED_IN, ofBystander],
   ownRecommendation: [SIGNED_IN, recommended],
@@ -274,6 +276,7 @@ export const JSON_ROWS = {
   ...reviews,
   ...posts,
   ...profiles,
+  ...listRows,
   ...owners,
   ...moderation,
 };

@@ -12,6 +12,7 @@ import { dishes } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
 import type { Reading } from '../../http/endpoint';
 import { openFacts, type Hours } from '../hours';
+import { wantedColumn } from '../lists/saves';
 import { dishCover, venueCover } from './covers';
 import { dishRefOf, venueMatches, type DishFacts } from './matches';
 import { dishDietFacts, dietOptionsColumn } from '../diet/facts';
@@ -31,7 +32,7 @@ type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount'> & { starCounts: numb
 type VenueRow = Figures &
   Hours &
   Pick<VenueCard, 'cuisinesGuessed' | 'priceBand' | 'closedDown'> &
-  Pick<VenueCard, 'dietOptions'> &
+  Pick<VenueCard, 'dietOptions' | 'wanted'> &
   Pick<VenueCard, 'id' | 'name' | 'kind' | 'cuisines' | 'city' | 'cityId' | 'sample'> & {
     best: DishFacts | null;
   };
@@ -52,7 +53,7 @@ const venueRows =
     to_json(venues.cuisines) as cuisines, to_json(venues.star_counts) as "starCounts",
     venues.review_count as "reviewCount", venues.city_id as "cityId",
     cities.name as city, cities.country, cities.time_zone as "timeZone", ${goingOutColumns},
-    ${dietOptionsColumn},
+    ${dietOptionsColumn}, ${wantedColumn(viewerId)},
     coalesce(${venueCover(viewerId)}, case when dishes.photo_path is not null
       then ${dishCover(viewerId)} end) as "photoPath",
     case when dishes.id is not null then json_build_object(

@@ -17,6 +17,7 @@ import { found } from '../../http/refusal';
 import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers';
 import { goingOutColumns } from '../../domain/cards/cards';
 import { comingWeek, openFacts } from '../../domain/hours';
+import { wantedColumn } from '../../domain/lists/saves';
 import { creatorMayCorrect } from '../../domain/venues/rights';
 import { reviewPhotos, venuePhotos } from '../../domain/cards/covers';
 import { viralDishes } from '../trending/viral';
@@ -35,7 +36,7 @@ type VenueRow = Pick<VenueDetail,
   | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'dietaryOnly' | 'dietOptions'
   | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending' | 'hidden'
   | 'hours' | 'phone' | 'website' | 'wheelchair' | 'outdoorSeating' | 'nearAddress' | 'pinRough'
-  | 'cuisinesGuessed' | 'priceBand' | 'closedDown' | 'factSources' | 'myPriceBand' | 'mayEdit'
+  | 'cuisinesGuessed' | 'priceBand' | 'closedDown' | 'factSources' | 'myPriceBand' | 'mayEdit' | 'wanted'
 > & { postPhotos: string[]; reviewPhotos: string[]; menu: MenuRow[]; nearOffers: OfferJson[] | null };
 
 const venueRow =
@@ -52,6 +53,7 @@ const venueRow =
       where author_id = ${viewerId} and venue_id = venues.id) as "myRecommendation",
     exists (select from claims where venue_id = venues.id and user_id = ${viewerId}
       and claims.status = 'pending') as "claimPending",
+    ${wantedColumn(viewerId)},
     ${goingOutColumns}, venues.phone, venues.website, venues.wheelchair,
     venues.outdoor_seating as "outdoorSeating", venues.near_address as "nearAddress",
     venues.pin_rough as "pinRough", venues.fact_sources as "factSources",

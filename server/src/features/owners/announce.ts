@@ -2,16 +2,10 @@ import { setImmediate as yieldTurn } from 'node:timers/promises';
 import { earlyStartOf, matchOfVenue, MIN_TAGS, seesOffer, tierFor } from '@food/core';
 import { and, eq, gte, lte, ne, sql } from 'drizzle-orm';
 import { tasteColumns, tasteProfileOf } from '../../http/viewer';
-import {
-  dishes,
-  notifications,
-  offers,
-  recommendations,
-  users,
-  venues,
-} from '../../platform/db/schema';
+import { dishes, notifications, offers, users, venues } from '../../platform/db/schema';
 import { transact, type Transaction } from '../../platform/transact';
 import { personVisible, venueVisible } from '../../platform/db/visibility';
+import { saversOf } from '../../domain/lists/saves';
 import { notify } from '../../domain/notifications/notify';
 import type { Services } from '../../platform/services';
 import type { OfferRow } from './shown-offers';
@@ -45,11 +39,10 @@ async function audienceOf({ db, now }: Transaction, offer: OfferRow): Promise<Se
     );
   const savers = await db
     .select({ id: users.id, points: users.points, ...tasteColumns })
-    .from(recommendations)
-    .innerJoin(users, eq(users.id, recommendations.authorId))
+    .from(users)
     .where(
       and(
-        eq(recommendations.venueId, venue.id),
+        sql`${users.id} in (select author_id from ${saversOf(venue.id)} saver)`,
         ne(users.id, venue.ownerId),
         personVisible(venue.ownerId, users.id),
       ),

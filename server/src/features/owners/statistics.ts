@@ -7,11 +7,12 @@ import {
   STATISTICS_DAYS,
   type Activity,
 } from '@food/core';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { only, sqlStatement } from '../../platform/db/database';
-import { recommendations, reviews, venueViews } from '../../platform/db/schema';
+import { reviews, venueViews } from '../../platform/db/schema';
 import { notByOwner, personVisible } from '../../platform/db/visibility';
 import { reviewCounted } from '../../domain/counters/definitions';
+import { saversOf } from '../../domain/lists/saves';
 import { read } from '../../http/endpoint';
 import { ownedVenue } from './owned';
 
@@ -29,16 +30,19 @@ function countsBy(dayNumber: SQL, rows: SQL): SQL {
     from (select ${dayNumber} as number, count(*) ${rows} group by 1) counts)`;
 }
 
-function madeEachDay(table: typeof reviews | typeof recommendations, counted: SQL): SQL {
+function madeEachDay(source: SQLWrapper, time: SQLWrapper, counted: SQL): SQL {
   return countsBy(
-    sql`width_bucket(${table.createdAt}, ${dayStarts})`,
-    sql`from ${table} where ${table.venueId} = ${given('id')}
-      and ${table.createdAt} >= (${dayStarts})[1] and ${counted}`,
+    sql`width_bucket(${time}, ${dayStarts})`,
+    sql`from ${source} where ${time} >= (${dayStarts})[1] and ${counted}`,
   );
 }
 
-const saveCounted = sql`${personVisible(null, recommendations.authorId)}
-  and ${notByOwner(recommendations)}`;
+const saves = madeEachDay(
+  sql`${saversOf(given('id'))} saver`,
+  sql`saver.saved_at`,
+  sql`${personVisible(null, sql`saver.author_id`)}
+    and ${notByOwner({ authorId: sql`saver.author_id`, venueId: sql`${given('id')}` })}`,
+);
 
 type Counts = Record<keyof Activity, Record<number, number>> & {
   viewers: number;
@@ -48,8 +52,8 @@ type Counts = Record<keyof Activity, Record<number, number>> & {
 // Each viewer weighs the same in the average, however often they came.
 const countActivity = sqlStatement<Counts>(sql`select
     ${countsBy(sql`${venueViews.day} - ${firstDay} + 1`, views)} as views,
-    ${madeEachDay(recommendations, saveCounted)} as saves,
-    ${madeEachDay(reviews, reviewCounted)} as reviews,
+    ${saves} as saves,
+    ${madeEachDay(reviews, reviews.createdAt, sql`${reviews.venueId} = ${given('id')} and ${reviewCounted}`)} as reviews,
     count(*)::int as viewers,
     case when count(percent) >= ${sql.raw(String(MIN_VIEWERS))}
       then round(avg(percent))::int end as "averageMatch"

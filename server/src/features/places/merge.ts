@@ -2,6 +2,7 @@ import { api } from '@food/core';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { recounting } from '../../domain/counters/recount';
+import { moveEntries } from '../../domain/lists/merge';
 import { settlePrices } from '../../domain/venues/prices';
 import { write, type Writing } from '../../http/endpoint';
 import { conflict, forbidden, invalid } from '../../http/refusal';
@@ -74,6 +75,7 @@ async function moveEverything(writing: Writing, twinId: string, intoId: string):
     await db.execute(sql`update ${table} moved set venue_id = ${intoId} where venue_id = ${twinId}
       and not exists (select from ${table} kept where kept.venue_id = ${intoId} and ${sql.join(same, sql` and `)})`);
   }
+  await moveEntries(db, twinId, intoId);
   await db.execute(sql`update notifications set venue_id = ${intoId} where venue_id = ${twinId}`);
   await db.execute(sql`update report_cases moved set venue_id = ${intoId}
     where venue_id = ${twinId} and target_type <> 'venue'`);
@@ -82,7 +84,7 @@ async function moveEverything(writing: Writing, twinId: string, intoId: string):
 async function lockWhatMoves({ db }: Writing, twinId: string): Promise<void> {
   const idsOf = async (query: SQL): Promise<string[]> =>
     (await rowsOf<{ id: string }>(db, query)).map(({ id }) => id);
-  const authors = [ratings, schema.recommendations].map(
+  const authors = [ratings, schema.recommendations, schema.listEntries].map(
     (table) => sql`select author_id as id from ${table} where venue_id = ${twinId}`,
   );
   await lockRows(db, users, await idsOf(sql.join(authors, sql` union `)));

@@ -8,6 +8,7 @@ import { invalid } from '../../http/refusal';
 import { changeProfile } from './edit';
 import { endFollow, startFollow } from './follows';
 import { listFollowers, listFollowing, loadProfile } from './reads';
+import { suggestedPeople } from './suggestions';
 
 export const profilesFeature: Feature = {
   endpoints: [
@@ -34,6 +35,7 @@ export const profilesFeature: Feature = {
       await endFollow(writing, viewer.id, id);
       return { following: false };
     }),
+    suggestedPeople,
     read(api.userFollowers, async (reading, { params, query }) =>
       listFollowers(await overseeing(reading, params.handle), params.handle, query),
     ),

@@ -1,19 +1,17 @@
 import {
   hasConflict,
-  type Answer,
-  type api,
+  type ListCity,
   type Page,
   type Recommendation,
   type RecommendationsQuery,
 } from '@food/core';
-import { and, asc, count, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { sqlStatement, statement } from '../../platform/db/database';
-import { cities, dishes, ratings, recommendations, venues } from '../../platform/db/schema';
+import { dishes, ratings, recommendations } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
 import { dishRefColumns, dishRefOf, venueCards } from '../../domain/cards/cards';
-import { venueMatcher } from '../../domain/cards/matches';
-import { originOf } from '../../domain/ranking';
+import { arrange, citiesOf, isFiltered, measuredFrom } from '../../domain/lists';
 import { voteCounted } from '../../domain/counters/definitions';
 import type { Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
@@ -39,8 +37,6 @@ const entriesAfter = sqlStatement<Entry>(sql`
     order by position
   ) entry
   where entry.position > ${placeholder('after')}
-    and (${placeholder('cityId')}::text is null
-      or (select city_id from venues where id = entry.venue_id) = ${placeholder('cityId')})
     and (not ${placeholder('shared')} or ${isSaved})
   order by entry.position
   limit ${placeholder('rows')}`);
@@ -67,24 +63,17 @@ const votesAt = statement((db) =>
 async function pageOfEntries(
   reading: Reading,
   authorId: string,
-  { sort, cityId, shared, cursor, limit }: RecommendationsQuery,
+  { sort, shared, ...rest }: RecommendationsQuery,
 ): Promise<Page<Entry>> {
   const { db, viewer } = reading;
-  const filter = { authorId, viewerId: viewer.id, cityId: cityId ?? null, shared };
-  if (sort === 'order') {
-    const [after] = readCursor(cursor, z.tuple([z.int()]), [START]);
-    const entries = await entriesAfter(db, { ...filter, after, rows: limit + 1 });
-    return cutPage(entries, limit, ({ position }) => [position]);
+  const query = { ...rest, sort: sort === 'order' ? undefined : sort };
+  const whose = { authorId, viewerId: viewer.id, shared };
+  if (query.sort || isFiltered(query)) {
+    return arrange(reading, await entriesAfter(db, { ...whose, after: START, rows: null }), query);
   }
-
-  const [below, after] = readCursor(cursor, z.tuple([z.int(), z.int()]), [Infinity, START]);
-  const entries = await entriesAfter(db, { ...filter, after: START, rows: null });
-  const matchOf = venueMatcher(reading);
-  const ranked = entries
-    .map((entry) => ({ ...entry, percent: matchOf(entry.venueId) ?? 0 }))
-    .filter(({ percent, position }) => percent < below || (percent === below && position > after))
-    .sort((one, other) => other.percent - one.percent || one.position - other.position);
-  return cutPage(ranked, limit, ({ percent, position }) => [percent, position]);
+  const [after] = readCursor(query.cursor, z.tuple([z.int()]), [START]);
+  const entries = await entriesAfter(db, { ...whose, after, rows: query.limit + 1 });
+  return cutPage(entries, query.limit, ({ position }) => [position]);
 }
 
 export async function listRecommendations(
@@ -95,7 +84,7 @@ export async function listRecommendations(
   const { items: entries, nextCursor } = await pageOfEntries(reading, authorId, query);
   const venueIds = entries.map(({ venueId }) => venueId);
   const [cards, votes] = await Promise.all([
-    venueCards(reading, venueIds, originOf(query)),
+    venueCards(reading, venueIds, measuredFrom(reading, query), { dietary: query.dietary }),
     votesAt(reading.db).execute({ authorId, venueIds }),
   ]);
   const items = entries.flatMap((entry) => {
@@ -115,16 +104,6 @@ export async function listRecommendations(
   return { items, nextCursor };
 }
 
-export function recommendedCities(
-  { db }: Reading,
-  authorId: string,
-): Promise<Answer<typeof api.recommendedCities>['cities']> {
-  return db
-    .select({ id: cities.id, name: cities.name, country: cities.country, count: count() })
-    .from(recommendations)
-    .innerJoin(venues, eq(venues.id, recommendations.venueId))
-    .innerJoin(cities, eq(cities.id, venues.cityId))
-    .where(and(eq(recommendations.authorId, authorId), venueVisible(venues.id)))
-    .groupBy(cities.id)
-    .orderBy(desc(count()), asc(cities.name), asc(cities.id));
+export function recommendedCities({ db }: Reading, authorId: string): Promise<ListCity[]> {
+  return citiesOf(db, sql`select venue_id from ${recommendations} where author_id = ${authorId}`);
 }

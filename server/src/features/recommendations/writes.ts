@@ -1,6 +1,6 @@
 import { DAILY_POINT_CAP, type Answer, type api } from '@food/core';
 import { subHours } from 'date-fns/subHours';
-import { and, asc, eq, lte, type SQL } from 'drizzle-orm';
+import { and, asc, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { newId } from '../../platform/db/columns';
 import {
   pointEvents,
@@ -12,7 +12,7 @@ import { venueVisible } from '../../platform/db/visibility';
 import { recounting } from '../../domain/counters/recount';
 import { refuseSlurs } from '../../domain/moderation/screening';
 import type { Writing } from '../../http/endpoint';
-import { conflict, found } from '../../http/refusal';
+import { found } from '../../http/refusal';
 import {
   awardPoints,
   pointsEarnedToday,
@@ -20,11 +20,18 @@ import {
   reversePoints,
 } from '../../domain/points/ledger';
 import type { Context } from '../../platform/services';
-import { firstPosition, lastPosition, positionAfter } from './order';
+import {
+  lastPosition,
+  positionAfter,
+  RESTORABLE_HOURS,
+  type Sequence,
+} from '../../domain/lists/order';
 
 type Entry = typeof recommendations.$inferSelect;
 
-const RESTORABLE_HOURS = 24;
+function sequenceOf(authorId: string): Sequence {
+  return { tables: [recommendations, removedRecommendations], where: sql`author_id = ${authorId}` };
+}
 
 export function entryOf(
   table: typeof recommendations | typeof removedRecommendations,
@@ -70,7 +77,7 @@ export async function recommend(
     .delete(removedRecommendations)
     .where(entryOf(removedRecommendations, viewer.id, venueId));
   const id = newId();
-  const position = await lastPosition(db, viewer.id);
+  const position = await lastPosition(db, sequenceOf(viewer.id));
   await insertEntry(writing, { id, authorId: viewer.id, venueId, note, position, createdAt: now });
   const earned = ownerId === viewer.id ? null : await awardPoints(writing, 'recommendation', id);
   return { venueId, note, earned };
@@ -122,13 +129,7 @@ export async function moveRecommendation(
   const { db, viewer } = writing;
   const { id } = found(await standingEntry(writing, venueId), 'recommendation');
   if (afterVenueId === venueId) return;
-  const position =
-    afterVenueId === null
-      ? await firstPosition(db, viewer.id)
-      : await positionAfter(db, viewer.id, afterVenueId);
-  if (position === null) {
-    throw conflict('list_changed', 'Your list has changed on another device. Try the move again.');
-  }
+  const position = await positionAfter(db, sequenceOf(viewer.id), afterVenueId);
   await db.update(recommendations).set({ position }).where(eq(recommendations.id, id));
 }
 
