@@ -13,6 +13,21 @@ if (phoneRelease && !/^https:\/\/[^/\s]/i.test(API_URL?.trim() ?? '')) {
   throw new Error('A release build needs an API_URL that starts with https://.');
 }
 
+/** The server lists the same starts in its association file for iOS. */
+const LINK_STARTS = [
+  '/g/',
+  '/p/',
+  '/guides/',
+  '/venues/',
+  '/dishes/',
+  '/posts/',
+  '/users/',
+  '/tables/',
+];
+
+/** Phones verify links over HTTPS on its usual port alone. */
+const linkHost = /^https:\/\/([^/:\s]+)(?::443)?\/*$/i.exec(API_URL?.trim() ?? '')?.[1];
+
 /** Each plugin asks for every permission that its module can use, unless told `false`. */
 const permissionPlugins: ExpoConfig['plugins'] = [
   [
@@ -45,11 +60,29 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+  },
   android: {
     package: APP_ID,
     versionCode: Number(BUILD_NUMBER),
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINK_STARTS.map((pathPrefix) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : [],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',

@@ -18,6 +18,11 @@ export function artPath(name: ArtName): string {
   return `/art/${name}.webp`;
 }
 
+/** The same as a wide picture on our colours, for the preview of a link in a chat. */
+export function artCoverPath(name: ArtName): string {
+  return `/art/${name}-cover.png`;
+}
+
 /** The colour token that a picture stands on. */
 export function artTint(name: ArtName): ArtTint {
   return TINTS[(ART_NAMES.indexOf(name) + 2) % TINTS.length] ?? 'mint';

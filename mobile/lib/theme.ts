@@ -1,32 +1,7 @@
-/** The design tokens. Tailwind's classes are made from them, and code reads them where a class cannot go. */
-export const colors = {
-  brand: '#296C24',
-  'brand-deep': '#0A530C',
-  'brand-night': '#003A03',
-  leaf: '#72B866',
-  mint: '#CAFFBB',
-  ember: '#944A00',
-  'ember-deep': '#713700',
-  peach: '#FFDCC6',
-  berry: '#983F6A',
-  blush: '#FFECF1',
-  sky: '#DCEDF5',
-  butter: '#FFF0CB',
-  page: '#F8F9F8',
-  card: '#FFFFFF',
-  field: '#F0F1F0',
-  line: '#E1E3E2',
-  outline: '#8F9190',
-  ink: '#191C1C',
-  'ink-body': '#454747',
-  'ink-muted': '#5C5F5E',
-  white: '#FFFFFF',
-  black: '#000000',
-  danger: '#BA1A1A',
-  'danger-soft': '#FFEDEA',
-  star: '#F59E0B',
-} as const;
-export type ColorName = keyof typeof colors;
+// The design tokens. Tailwind's classes are made from them, and code reads them where a class cannot go.
+
+// By its path, so that Tailwind's configuration does not load the rest of the package.
+export { colors, type ColorName } from '@food/core/src/colors';
 
 /** Each weight is a family of its own, since Android cannot pick a weight of a loaded font. */
 export const fonts = {

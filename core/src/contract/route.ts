@@ -26,6 +26,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** For a body beyond the usual 256 KB. */
+  maxBodyBytes?: number;
   /** In place of `body`. */
   file?: FileBody;
   /** Fields that it does not name are never sent. */

@@ -15,6 +15,8 @@ export interface Call {
   context: Context;
   authorization: string | undefined;
   idempotencyKey: string | undefined;
+  /** The server's public address. */
+  origin: () => string;
   /** Validates the request. It comes after the sign-in check, so a stranger always gets 401. */
   parse: () => object;
 }
@@ -91,4 +93,9 @@ export function preparedWrite<R extends Route, Prepared>(
 
 export function write<R extends Route>(route: R, handler: Handler<R, Writing>): Endpoint {
   return preparedWrite(route, () => Promise.resolve(), handler);
+}
+
+/** For a route whose answer holds a link to this server. */
+export function withOrigin(endpointAt: (origin: string) => Endpoint): Endpoint {
+  return { route: endpointAt('').route, answer: (call) => endpointAt(call.origin()).answer(call) };
 }

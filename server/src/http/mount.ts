@@ -10,6 +10,7 @@ import type { FastifyInstance, FastifyRequest, FastifySchema, RouteOptions } fro
 import { z } from 'zod';
 import { contextOf, type Services } from '../platform/services';
 import type { Endpoint } from './endpoint';
+import { publicOrigin } from './origin';
 import { invalid, notFound, Refusal } from './refusal';
 import { authenticate } from './viewer';
 
@@ -63,11 +64,13 @@ function routeOptions(services: Services, { route, answer }: Endpoint): RouteOpt
     method: route.method,
     url: `/v1${route.path}`,
     schema: documentation(route),
+    ...(route.maxBodyBytes && largeBody(services, route.maxBodyBytes)),
     handler: async (request, reply) => {
       const json = await answer({
         context: contextOf(services),
         authorization: request.headers.authorization,
         idempotencyKey: request.headers['idempotency-key']?.toString(),
+        origin: () => publicOrigin(services.settings, request),
         parse: () => parseRequest(route, request),
       });
       return reply.type('application/json').header('cache-control', 'no-store').send(json);
@@ -75,7 +78,17 @@ function routeOptions(services: Services, { route, answer }: Endpoint): RouteOpt
   };
 }
 
-/** The body is bytes, whatever type it claims. A stranger's is refused before it is read. */
+/** A stranger's large body is refused before it is read. */
+function largeBody(services: Services, bodyLimit: number): Partial<RouteOptions> {
+  return {
+    bodyLimit,
+    preParsing: async ({ headers }) => {
+      await authenticate(contextOf(services), headers.authorization);
+    },
+  };
+}
+
+/** The body is bytes, whatever type it claims. */
 function mountFileRoute(
   app: FastifyInstance,
   services: Services,
@@ -89,10 +102,7 @@ function mountFileRoute(
     );
     scope.route({
       ...options,
-      bodyLimit: file.maxBytes,
-      preParsing: async ({ headers }) => {
-        await authenticate(contextOf(services), headers.authorization);
-      },
+      ...largeBody(services, file.maxBytes),
       errorHandler: (error) => {
         if (error.statusCode !== 413) throw error;
         throw new Refusal(413, { code: 'too_large', message: fileTooLarge(file) });

@@ -4,7 +4,7 @@ import { packageFile } from '../paths';
 
 /** Expo puts a hash of the content in these files' names. */
 const HASHED_FILE = /^(_expo|assets)\/[^\0]+$/;
-const NOT_A_SCREEN = /^(v1|_expo|assets)(\/|$)/;
+const NOT_A_SCREEN = /^(v1|_expo|assets|\.well-known)(\/|$)/;
 
 /** Serves the app's web build. Any other address that a browser opens is one of its screens. */
 export async function serveWebBuild(app: FastifyInstance): Promise<void> {

@@ -21,10 +21,16 @@ export interface Settings {
   proxies: string[];
   s3: S3Settings | null;
   account: AccountSettings;
+  /** Where shared links lead. Without it, to the address that the request came to. */
+  publicUrl: string | null;
+  /** The phone builds that may open this server's links. */
+  phoneApp: { id: string; iosTeamId: string | null; androidCertificates: string[] };
 }
 
 const PORT_RULE = 'a number from 0 to 65535';
 const PROXY_RULE = 'the addresses or ranges of your proxies, such as 127.0.0.1 or 10.0.0.0/8';
+const FINGERPRINT_RULE = 'SHA-256 fingerprints, each 32 pairs such as 14:6D:E9';
+const FINGERPRINT = /^([\dA-F]{2}:){31}[\dA-F]{2}$/;
 
 export const toggle = z.stringbool({ error: 'on or off' }).default(true);
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
@@ -56,6 +62,21 @@ const environment = {
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   S3_REGION: z.string().default('us-east-1'),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'an http or https address' }).optional(),
+  APP_ID: z
+    .string()
+    .regex(/^[\w-]+(\.[\w-]+)+$/, 'an identifier such as com.example.food')
+    .default('app.fooddiscovery'),
+  IOS_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, 'the ten letters and digits of an Apple team')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/[\s,]+/))
+    .refine((list) => list.every((entry) => FINGERPRINT.test(entry)), FINGERPRINT_RULE)
+    .default([]),
 };
 type Values = z.output<z.ZodObject<typeof environment>>;
 
@@ -122,6 +143,12 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
       secretAccessKey: s3.S3_SECRET_ACCESS_KEY,
     },
     account: readAccountSettings(variables),
+    publicUrl: values.PUBLIC_URL ? new URL(values.PUBLIC_URL).origin : null,
+    phoneApp: {
+      id: values.APP_ID,
+      iosTeamId: values.IOS_TEAM_ID ?? null,
+      androidCertificates: values.ANDROID_CERT_SHA256,
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import { artPath, type ArtName } from '@food/core';
+import { artCoverPath, artPath, colors, type ArtName } from '@food/core';
 import sharp from 'sharp';
 import type { Feature } from '../../http/feature';
 import { DRAWINGS } from './drawings';
@@ -12,18 +12,38 @@ function paint(body: string): Promise<Buffer> {
   return sharp(Buffer.from(svg)).webp({ quality: 90 }).toBuffer();
 }
 
+function paintCover(body: string): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="630">
+    <linearGradient id="ground" x2="1" y2="1">
+      <stop stop-color="${colors.mint}"/><stop offset="1" stop-color="${colors.peach}"/>
+    </linearGradient>
+    <rect width="1200" height="630" fill="url(#ground)"/>
+    <rect x="380" y="95" width="440" height="440" rx="96" fill="${colors.card}"/>
+    <svg x="440" y="155" width="320" height="320" viewBox="0 0 32 32">${body}</svg>
+  </svg>`;
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}
+
+const FORMS = [
+  { pathOf: artPath, type: 'image/webp', draw: paint },
+  { pathOf: artCoverPath, type: 'image/png', draw: paintCover },
+];
+
 /** Serves each cuisine's picture, to the app and to pages alike. */
 export const artFeature: Feature = {
   mount: (app) => {
     for (const [name, { body }] of Object.entries(DRAWINGS)) {
-      let picture: Buffer | undefined;
-      app.get(artPath(name as ArtName), { schema: { hide: true } }, async (_request, reply) => {
-        picture ??= await paint(body);
-        return reply
-          .type('image/webp')
-          .header('cache-control', `public, max-age=${CACHE_SECONDS}`)
-          .send(picture);
-      });
+      for (const { pathOf, type, draw } of FORMS) {
+        let picture: Buffer | undefined;
+        app.get(pathOf(name as ArtName), { schema: { hide: true } }, async (_request, reply) => {
+          picture ??= await draw(body);
+          return reply
+            .type(type)
+            .header('cache-control', `public, max-age=${CACHE_SECONDS}`)
+            .header('cross-origin-resource-policy', 'cross-origin')
+            .send(picture);
+        });
+      }
     }
   },
 };
