@@ -32,6 +32,7 @@ export function venueCard(given = {}) {
     cuisinesGuessed: false,
     priceBand: null,
     closedDown: false,
+    wanted: false,
     dietOptions: { flags: [], source: 'diner' },
     bestDish: null,
     sample: false,

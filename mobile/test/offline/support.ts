@@ -25,6 +25,7 @@ export function venue(id, percent = 80) {
     cuisinesGuessed: false,
     priceBand: null,
     closedDown: false,
+    wanted: false,
     bestDish: null,
     sample: false,
   };
