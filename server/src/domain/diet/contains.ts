@@ -1,18 +1,31 @@
-import { INGREDIENTS, type Ingredient } from '@food/core';
+import { EXCLUDED_BY, INGREDIENTS, type Ingredient } from '@food/core';
+import { lookUpDish } from '../dish-guide';
 import { readName } from './read-name';
 
 const MOST_REMEMBERED = 20_000;
 const remembered = new Map<string, readonly Ingredient[]>();
 
+/** The guide's answer. Another filling replaces the meat or fish, but not the fish sauce. */
+function byGuide(name: string): readonly Ingredient[] {
+  const match = lookUpDish(name);
+  if (!match) return [];
+  const { contains, about } = match.dish;
+  if (!match.refilled) return contains;
+  const filling = new Set([...readName(about).found, 'meat', 'pork']);
+  return contains.filter((each) => !(filling.has(each) && EXCLUDED_BY.vegetarian.includes(each)));
+}
+
 /**
- * What a dish of this name usually contains. It only ever warns: an empty answer confirms nothing.
- * Answers are never stored, so a change to the words applies to every dish at the next start.
+ * What a dish of this name usually contains, by its words and by the dish guide. It only ever
+ * warns: an empty answer confirms nothing. Answers are never stored, so a change to the words or
+ * the guide applies to every dish at the next start.
  */
 export function usuallyContains(name: string): readonly Ingredient[] {
   const known = remembered.get(name);
   if (known) return known;
-  const { found } = readName(name);
-  const contains = INGREDIENTS.filter((ingredient) => found.has(ingredient));
+  const { found, denied } = readName(name);
+  const typical = byGuide(name).filter((each) => !denied.has(each));
+  const contains = INGREDIENTS.filter((each) => found.has(each) || typical.includes(each));
   if (remembered.size >= MOST_REMEMBERED) remembered.clear();
   remembered.set(name, contains);
   return contains;
