@@ -1,5 +1,6 @@
+import { INGREDIENTS } from '@food/core';
 import { expect, test } from 'vitest';
-import { usuallyContains } from '../src/domain/diet/contains';
+import { readName } from '../src/domain/diet/read-name';
 
 /** Model-labelled names, by all that they usually contain. */
 const NAMES = {
@@ -35,7 +36,7 @@ const NAMES = {
 test('the words of a name give what it usually contains, and no more', () => {
   const wrong = Object.entries(NAMES).flatMap(([expected, names]) =>
     names.split(/\s+\|\s+/).flatMap((name) => {
-      const found = usuallyContains(name).join(' ');
+      const found = INGREDIENTS.filter((each) => readName(name).found.has(each)).join(' ');
       return found === expected ? [] : [`${name}: ${found}`];
     }),
   );

@@ -2,6 +2,7 @@ import { authRoutes } from './auth';
 import { accountRoutes } from './account';
 import { placesRoutes } from './places';
 import { discoveryRoutes } from './discovery';
+import { guideRoutes } from './guide';
 import { dietRoutes } from './diet';
 import { reviewsRoutes } from './reviews';
 import { mealsRoutes } from './meals';
@@ -26,6 +27,7 @@ export * from './account';
 export * from './places';
 export * from './discovery';
 export * from './diet';
+export * from './guide';
 export * from './reviews';
 export * from './meals';
 export * from './points';
@@ -48,6 +50,7 @@ export const api = {
   ...placesRoutes,
   ...discoveryRoutes,
   ...dietRoutes,
+  ...guideRoutes,
   ...reviewsRoutes,
   ...mealsRoutes,
   ...pointsRoutes,

@@ -5,6 +5,7 @@ import { authFeature } from './auth';
 import { backupFeature } from './backup';
 import { dietFeature } from './diet';
 import { discoveryFeature } from './discovery';
+import { guideFeature } from './guide';
 import { upgradeFeature } from './upgrade';
 import { verifyFeature } from './verify';
 import { mealsFeature } from './meals';
@@ -32,6 +33,7 @@ export const features: Feature[] = [
   backupFeature,
   discoveryFeature,
   dietFeature,
+  guideFeature,
   verifyFeature,
   mealsFeature,
   listsFeature,

@@ -9,9 +9,9 @@ import {
   type Ingredient,
   type Taste,
 } from '@food/core';
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { packageFile } from '../../paths';
+import { listed, parseRows } from './rows';
 
 const COURSES = ['main', 'starter', 'side', 'sweet', 'drink'] as const;
 const ON_MENUS = ['most', 'many', 'some'] as const;
@@ -32,14 +32,6 @@ export interface GuideDish {
 
 const FOLDER = packageFile('server/data/dish-guide');
 
-const listed = (separator: string) =>
-  z.string().transform((text) =>
-    text
-      .split(separator)
-      .map((each) => each.trim())
-      .filter(Boolean),
-  );
-
 const value = z.string().regex(/^\d$/).transform(Number).pipe(z.number().max(TASTE_MAX));
 
 const row = z.object({
@@ -53,29 +45,18 @@ const row = z.object({
   ...mapDimensions(() => value),
 });
 
-/** The entries of one file of the guide. A wrong row is refused with its file and line. */
+/** The entries of one file of the guide. */
 export function parseGuideFile(file: string, text: string): GuideDish[] {
-  const rows = parse<{ record: unknown; info: { lines: number } }>(text, {
-    columns: true,
-    bom: true,
-    trim: true,
-    info: true,
-    skip_empty_lines: true,
-  });
-  return rows.map(({ record, info }) => {
-    const { data, error } = row.safeParse(record);
-    if (error) throw new Error(`${file}, line ${info.lines}: ${z.prettifyError(error)}`);
-    return {
-      name: data.name,
-      otherNames: data['other names'],
-      about: data.about,
-      cuisines: data.cuisines,
-      course: data.course,
-      onMenus: data['on menus'],
-      taste: mapDimensions((dimension) => data[dimension]),
-      contains: data.contains,
-    };
-  });
+  return parseRows(file, text, row).map((data) => ({
+    name: data.name,
+    otherNames: data['other names'],
+    about: data.about,
+    cuisines: data.cuisines,
+    course: data.course,
+    onMenus: data['on menus'],
+    taste: mapDimensions((dimension) => data[dimension]),
+    contains: data.contains,
+  }));
 }
 
 let dishes: readonly GuideDish[] | undefined;

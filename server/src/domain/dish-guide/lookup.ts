@@ -7,6 +7,8 @@ export interface GuideMatch {
   dish: GuideDish;
   /** What to call it: "Salmon carpaccio" is a "Carpaccio", not the entry's "Beef carpaccio". */
   name: string;
+  /** The entry's words on what it is. Empty where the name changes what it is made of. */
+  about: string;
   /** The entry's values, hotter where the name says "spicy". */
   taste: Taste;
   /** Whether the name puts something in the place of the usual meat or fish. */
@@ -154,11 +156,21 @@ function matchOf(name: string): GuideMatch | null {
   if (sizeOnly && fold(name) !== fold(written)) return null;
   const all = modifiersIn(wordsOf(name)).phrases;
   // What is served with a dish of pork seldom replaces the pork: "Francesinha with prawns".
-  const served = has(all, 'protein') && !namesProtein(written) && !dish.contains.includes('pork');
+  const served =
+    has(all, 'protein') &&
+    !namesProtein(written) &&
+    !dish.contains.includes('pork') &&
+    keyOf(name) !== keyOf(written);
   const refilled = served || has(around, 'protein', 'vegetable');
   const spicy = Math.max(dish.taste.spicy, has(around, 'hot') ? SPICY_AT_LEAST : 0);
-  const renamed = (refilled || has(around, 'meatless')) && namesProtein(dish.name);
-  return { dish, name: renamed ? written : dish.name, taste: { ...dish.taste, spicy }, refilled };
+  const changed = refilled || has(all, 'meatless');
+  return {
+    dish,
+    name: changed && namesProtein(dish.name) ? written : dish.name,
+    about: changed && written !== name ? '' : dish.about,
+    taste: { ...dish.taste, spicy },
+    refilled,
+  };
 }
 
 const remembered = new Map<string, GuideMatch | null>();

@@ -15,14 +15,16 @@ const anyDietFacts = sql`dishes.dietary <> '{}' or venues.dietary_only is not nu
 
 const byIds = sqlStatement<VenueRecord>(sql`select venues.id, venues.kind, venues.cuisines,
     venues.name || venues.other_names as names, venues.dietary, venues.foods, venues.hours,
-    venues.price_band as "priceBand", venues.closed_down as "closedDown",
+    venues.dietary_only as "dietaryOnly", venues.price_band as "priceBand",
+    venues.cuisines_guessed as "cuisinesGuessed", venues.closed_down as "closedDown",
     venues.star_counts as "starCounts", venues.status = 'hidden' as hidden, ${position('venues')} as pin,
     json_build_object('id', cities.id, 'name', cities.name, 'country', cities.country,
       'timeZone', cities.time_zone, 'centre', ${position('cities')}) as city,
     (select coalesce(json_agg(json_build_object('id', dishes.id, 'name', dishes.name,
         'tagCount', dishes.tag_count, 'tagSums', dishes.tag_sums, 'starCounts', dishes.star_counts,
         'dietFacts', case when ${anyDietFacts} then ${dishDietFacts} end) order by dishes.id), '[]')
-      from dishes where dishes.venue_id = venues.id and dishes.status = 'visible') as dishes
+      from dishes where dishes.venue_id = venues.id and dishes.status = 'visible'
+        and not dishes.off_menu) as dishes
   from venues join cities on cities.id = venues.city_id
   where venues.id = any(${sql.placeholder('ids')}::uuid[])`);
 

@@ -2,6 +2,7 @@ import {
   distanceMeters,
   type Cuisine,
   type DietaryFlag,
+  type MeatlessDiet,
   type Position,
   type VenueKind,
 } from '@food/core';
@@ -33,7 +34,10 @@ interface VenueFacts {
   hidden: boolean;
   closedDown: boolean;
   cuisines: readonly Cuisine[];
+  cuisinesGuessed: boolean;
   dietary: readonly DietaryFlag[];
+  /** Set where it serves nothing else. */
+  dietaryOnly: MeatlessDiet | null;
   foods: readonly string[];
   hours: string | null;
   priceBand: number | null;
@@ -93,6 +97,8 @@ export class VenueIndex {
       kind: this.shared(record.kind),
       cuisines: this.shared(record.cuisines.map((cuisine) => this.shared(cuisine))),
       dietary: this.shared(record.dietary.map((flag) => this.shared(flag))),
+      cuisinesGuessed: record.cuisinesGuessed,
+      dietaryOnly: record.dietaryOnly,
       foods: this.shared(record.foods),
       topics: this.shared(topicText(record)),
       hours: this.shared(record.hours),

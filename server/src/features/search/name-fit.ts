@@ -15,6 +15,7 @@ interface Texts {
   city: string;
 }
 
+type Serves = (venue: IndexedVenue) => boolean;
 type Lists = (readonly IndexedVenue[])[];
 
 /** One way in which a name can fit what was typed. */
@@ -81,6 +82,22 @@ function dishTexts({ words, menu, city }: IndexedVenue, at?: number): Texts {
   return { name: menu.words(at), topics: '', context: () => words, city: city.words };
 }
 
+/** The venues that probably serve what was typed: besides those `named`, or `merged` with them. */
+function withLikely(named: Group, serves: Serves, merged: boolean): Group {
+  return (kind) => {
+    const group = named(kind);
+    if (kind === 'dishes') return merged ? group : { filter: {}, candidates: new Set() };
+    const fits = (venue: IndexedVenue): boolean => group.filter.confirmVenue?.(venue) !== false;
+    return {
+      filter: {
+        confirmVenue: (venue) =>
+          merged ? serves(venue) || fits(venue) : serves(venue) && !fits(venue),
+      },
+      candidates: null,
+    };
+  };
+}
+
 function groupOf({ venueWords, dishWords }: VenueIndex, fits: Fit[], earlier: Fit[]): Group {
   const fitsAny = (texts: Texts): boolean => fits.some(({ test }) => test(texts));
   const belongs = (texts: Texts): boolean =>
@@ -103,9 +120,15 @@ function groupOf({ venueWords, dishWords }: VenueIndex, fits: Fit[], earlier: Fi
 
 /**
  * The very name; its words; related words, cuisines, foods and diets; a typo; the words less any
- * food. None is in two groups. `merged` gives them all as one, for an order that the diner chose.
+ * food; a place that probably `serves` it. None is in two groups. `merged` gives them all as one,
+ * for an order that the diner chose.
  */
-export function groupsByFit(index: VenueIndex, typed: string, merged: boolean): Group[] {
+export function groupsByFit(
+  index: VenueIndex,
+  typed: string,
+  merged: boolean,
+  serves?: Serves,
+): Group[] {
   const words = typedWords(typed, [index.venueWords, index.dishWords]);
   const cityWords = [...index.cities.values()].map((city) => city.words).join('');
   const whole = byWholeName(typed);
@@ -114,7 +137,9 @@ export function groupsByFit(index: VenueIndex, typed: string, merged: boolean): 
   const named = words.filter(({ filler }) => !filler);
   const besidesFoods = named.filter(({ term }) => !index.foods.has(term));
   const lastResort = besidesFoods.length < named.length ? [byStarts(besidesFoods)] : [];
-  if (merged) return [groupOf(index, [whole, forgiving, ...lastResort], [])];
+  const anyFit = groupOf(index, [whole, forgiving, ...lastResort], []);
+  const likely = serves && withLikely(anyFit, serves, merged);
+  if (merged) return [likely ?? anyFit];
   const fits = [
     whole,
     byStarts(words),
@@ -122,5 +147,6 @@ export function groupsByFit(index: VenueIndex, typed: string, merged: boolean): 
     forgiving,
     ...lastResort,
   ];
-  return fits.map((fit, at) => groupOf(index, [fit], fits.slice(0, at)));
+  const groups = fits.map((fit, at) => groupOf(index, [fit], fits.slice(0, at)));
+  return likely ? [...groups, likely] : groups;
 }

@@ -23,8 +23,12 @@ import {
 import { read, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
 import { groupsByFit, type Group } from './name-fit';
+import { usuallyFor, type Usually } from './usually';
 
-/** Results come in sections: those in reach and then the others, each by how well the name fits. */
+/**
+ * Results come in sections: those in reach and then the others, each by how well the name fits.
+ * With a mood, what diners tagged comes before what the dish guide says.
+ */
 type Section = (window: Window) => Rank[];
 
 const EVERY_NAME: Group = () => ({ filter: {}, candidates: null });
@@ -45,7 +49,12 @@ function regionsOf(scope: Scope, query: SearchQuery): { scope: Scope; filter?: F
   ];
 }
 
-async function sectionsOf(reading: Reading, query: SearchQuery, scope: Scope): Promise<Section[]> {
+async function sectionsOf(
+  reading: Reading,
+  query: SearchQuery,
+  scope: Scope,
+  usually: Usually,
+): Promise<Section[]> {
   const { q, type, sort, minMatch, mood } = query;
   const { taste } = reading.viewer;
   const index = rankingIndex(reading.services);
@@ -56,15 +65,20 @@ async function sectionsOf(reading: Reading, query: SearchQuery, scope: Scope): P
     // What is asked for by name is found, even where it would never be suggested.
     q ? null : { venues: suggested, dishes: suggested },
     minMatch ? matchAtLeast(taste, minMatch) : null,
-    mood && inMood(mood, suggested),
   ];
-  const groups = q ? groupsByFit(index, q, sort !== undefined) : [EVERY_NAME];
+  const moods = mood ? [inMood(mood, suggested), ...usually.moodFallbacks] : [null];
+  const groups = q ? groupsByFit(index, q, sort !== undefined, usually.servesNamed) : [EVERY_NAME];
+  const parts = moods.flatMap((suiting) => groups.map((group) => ({ suiting, group })));
   const kinds = type ? [KIND_OF[type]] : Object.values(KIND_OF);
   return regionsOf(scope, query).flatMap((region) =>
-    groups.map((group): Section => (window) => {
+    parts.map(({ suiting, group }): Section => (window) => {
       const ranks = kinds.flatMap((kind) => {
         const { filter: fits, candidates: among } = group(kind);
-        const filter = allOf(region.filter, fits, ...conditions.map((each) => each?.[kind]));
+        const filter = allOf(
+          region.filter,
+          fits,
+          ...[...conditions, suiting].map((each) => each?.[kind]),
+        );
         const ranking = { ...window, scope: region.scope, among, filter };
         return kind === 'venues'
           ? rankVenues(index, { ...ranking, scorer: scorers.venue })
@@ -92,7 +106,8 @@ export const searchPlaces = read(api.search, async (reading, { query }) => {
   const { type, limit } = query;
   const scope = scopeOf(reading, query) ?? everywhere();
   const after = readCursor<Result | null>(query.cursor, resultKey, null);
-  const results = nextResults(await sectionsOf(reading, query, scope), after, limit + 1);
+  const usually = usuallyFor(reading.viewer, query);
+  const results = nextResults(await sectionsOf(reading, query, scope, usually), after, limit + 1);
   const page = cutPage(results, limit, (last) => [last.section, last.score, last.meters, last.id]);
 
   const ids = page.items.map((result) => result.id);
@@ -108,7 +123,11 @@ export const searchPlaces = read(api.search, async (reading, { query }) => {
     return !scope.reach || !venue || !inScope(scope, venue);
   };
   const cards: Answer<typeof api.search>['items'] = [
-    ...venues.map((card) => ({ ...card, type: 'venue' as const, far: isFar(card.id) })),
+    ...venues.map((card) => {
+      const venue = index.get(card.id);
+      const likelyDish = venue ? usually.atVenue(venue) : null;
+      return { ...card, type: 'venue' as const, far: isFar(card.id), likelyDish };
+    }),
     ...dishes.map((card) => ({
       ...card,
       type: 'dish' as const,

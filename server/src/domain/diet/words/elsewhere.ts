@@ -59,5 +59,7 @@ export const elsewhere: Language = {
     fish: 'sashimi, nigiri',
   },
   bases: { meat: 'malai, aloo, lauki, hara bhara, mercimek, avocado, inari, pumpkin' },
-  harmless: ` gai lan, gai choy, kacang hijau, kacang panjang, kacang merah, kuku sabzi, hare chane`,
+  harmless: ` gai lan, gai choy, kacang hijau, kacang panjang, kacang merah, kuku sabzi, hare chane,
+    bulhão pato, goose barnacle, fish fragrant, oat milk latte, philly roll, breakfast tea, english breakfast tea,
+    parrillada de verduras, çiğ köfte, burrito bowl, bread cheese, tarta de santiago, sel roti, fresh spring roll`,
 };

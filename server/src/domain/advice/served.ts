@@ -1,0 +1,104 @@
+import { hasConflict, type Cuisine, type MeatlessDiet, type Taste } from '@food/core';
+import { dishDiet, type NamedFacts } from '../diet/state';
+import { DOUBT, kitchenOf, lookUpDish, type GuideDish, type Kitchen } from '../dish-guide';
+import type { IndexedVenue } from '../ranking';
+
+/** A dish that a venue probably serves. One with `dietFacts` is on its menu. */
+export interface Served extends Partial<NamedFacts> {
+  name: string;
+  about: string;
+  dish: GuideDish;
+  taste: Taste;
+  doubt: number;
+}
+
+/** A venue that lists this many dishes has told its menu, so nothing more is guessed. */
+const WHOLE_MENU = 10;
+
+/** These serve their own fixed menus, of which the guide knows nothing. */
+const CHAINS =
+  /=(?:mcdonalds|burgerking|wendys|fiveguys|hesburger|kfc|popeyes|subway|tacobell|chipotle|starbucks|dunkin|pizzahut|dominos|papajohns|telepizza|kotipizza|steaknshake)/;
+
+const NO_KITCHEN: Kitchen = new Map();
+
+/** A café whose cuisine nobody has given is taken to serve what cafés do. */
+export function cuisinesOf({ cuisines, kind }: IndexedVenue): readonly Cuisine[] {
+  return cuisines.length === 0 && kind === 'cafe' ? ['coffee'] : cuisines;
+}
+
+export function kitchenAt(venue: IndexedVenue): Kitchen {
+  const { words, foods, city } = venue;
+  if (CHAINS.test(words)) return NO_KITCHEN;
+  return kitchenOf(cuisinesOf(venue), [words, ...foods].join(' '), city.country);
+}
+
+function onlyDiet({ dietaryOnly, words }: IndexedVenue): MeatlessDiet | null {
+  if (dietaryOnly) return dietaryOnly;
+  if (/ vegan\S* /.test(words)) return 'vegan';
+  return / (?:vegetari\S+|veggie) /.test(words) ? 'vegetarian' : null;
+}
+
+type ByDiet = Partial<Record<MeatlessDiet | 'any', readonly Served[]>>;
+const ofKitchens = new WeakMap<Kitchen, ByDiet>();
+
+function fromKitchen(kitchen: Kitchen, diet: MeatlessDiet | null): readonly Served[] {
+  const byDiet = ofKitchens.get(kitchen) ?? {};
+  ofKitchens.set(kitchen, byDiet);
+  return (byDiet[diet ?? 'any'] ??= [...kitchen]
+    .filter(
+      ([dish, doubt]) => doubt <= DOUBT.many && !(diet && hasConflict(dishDiet([diet], dish))),
+    )
+    .map(([dish, doubt]) => ({
+      dish,
+      name: dish.name,
+      about: dish.about,
+      taste: dish.taste,
+      doubt,
+    })));
+}
+
+/** The venue's own dishes that the guide knows. */
+export function listedAt({ menu }: IndexedVenue): Served[] {
+  return Array.from({ length: menu.size }, (_, at) => menu.dish(at)).flatMap(
+    ({ name, dietFacts }) => {
+      const match = lookUpDish(name);
+      return match ? { ...match, name, dietFacts, doubt: DOUBT.most } : [];
+    },
+  );
+}
+
+export const hasWholeMenu = ({ menu }: IndexedVenue): boolean => menu.size >= WHOLE_MENU;
+
+type Known = Pick<IndexedVenue, 'words' | 'topics' | 'menu' | 'city' | 'dietaryOnly'>;
+const ofVenues = new WeakMap<IndexedVenue, Known & { served: readonly Served[] }>();
+
+/** What a venue probably serves. Venues of one kind share one list, so work on it can be reused. */
+export function servedAt(venue: IndexedVenue): readonly Served[] {
+  const { words, topics, menu, city, dietaryOnly } = venue;
+  const known = ofVenues.get(venue);
+  // The index changes a venue in place.
+  const current =
+    known?.words === words &&
+    known.topics === topics &&
+    known.menu === menu &&
+    known.city === city &&
+    known.dietaryOnly === dietaryOnly;
+  if (current) return known.served;
+  const served = hasWholeMenu(venue)
+    ? listedAt(venue)
+    : fromKitchen(kitchenAt(venue), onlyDiet(venue));
+  ofVenues.set(venue, { words, topics, menu, city, dietaryOnly, served });
+  return served;
+}
+
+/** Remembers `work` for each list, for the length of one request. */
+export function perList<Result>(
+  work: (served: readonly Served[]) => Result,
+): (venue: IndexedVenue) => Result {
+  const results = new Map<readonly Served[], Result>();
+  return (venue) => {
+    const served = servedAt(venue);
+    if (!results.has(served)) results.set(served, work(served));
+    return results.get(served) as Result;
+  };
+}

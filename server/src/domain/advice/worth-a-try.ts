@@ -1,0 +1,141 @@
+import type { Cuisine, Position } from '@food/core';
+import { openState } from '../hours';
+import {
+  allOf,
+  compareRanks,
+  IN_BUSINESS,
+  rankVenues,
+  type Filter,
+  type IndexedVenue,
+  type Rank,
+  type Scope,
+  type VenueIndex,
+  type VenueScorer,
+} from '../ranking';
+import { choicesFor, isClose, reasonsToGo, type Diners } from './choose';
+import { perList, type Served } from './served';
+
+export interface TryRequest extends Diners {
+  scope: Scope;
+  filter: Filter;
+  /** Cuisines that win a close call. */
+  liked: readonly Cuisine[];
+  /** When the diners would go. */
+  at: Date;
+}
+
+export interface Advice {
+  /** One or two dishes. */
+  askFor: Served[];
+  /** Whether every diner has a dish there that is close to their sliders. */
+  close: boolean;
+}
+
+export type Suggestion = Rank & Advice;
+
+/** Only the nearest candidates are weighed, which bounds the work in a large city. */
+const NEAREST = 250;
+const MOST_DISHES = 2;
+/** A second dish is named only if it costs at most this much more than the first. */
+const SECOND_WITHIN = 2.5;
+
+// What else counts against a place, in the slider steps that its dishes cost.
+const COSTS = {
+  /** For each doubling of the walk beyond a few minutes. */
+  distance: 1,
+  closed: 4,
+  notLiked: 0.5,
+  guessedCuisine: 1,
+  /** For each need that it lists no options for. */
+  unlistedNeed: 1.5,
+  /** For each better place with the same cuisine, and again for each with the same first dish. */
+  repeat: 1,
+};
+const SHORT_WALK_METERS = 400;
+const UNPINNED_METERS = 5000;
+
+/** Judged by the diner who is served worst, whose dish also comes first. */
+function adviceOn(served: readonly Served[], diners: Diners): (Advice & { cost: number }) | null {
+  const dishes = reasonsToGo(served, diners.needs);
+  const picks = diners.tastes
+    .flatMap((taste) => {
+      const [best, second] = choicesFor(taste, dishes);
+      return best ? { taste, best, second } : [];
+    })
+    .sort((one, other) => other.best.cost - one.best.cost);
+  const [worst] = picks;
+  if (!worst) return null;
+  const { best, second } = worst;
+  const spare = second && second.cost <= best.cost + SECOND_WITHIN ? [second] : [];
+  const named = [...picks.map((pick) => pick.best), ...spare].map((choice) => choice.served);
+  return {
+    // A place with one dish for the diner is a gamble, since it may not have it.
+    cost: best.cost + Math.min((second?.cost ?? Infinity) - best.cost, 2 * SECOND_WITHIN) / 4,
+    askFor: [...new Set(named)].slice(0, MOST_DISHES),
+    close: picks.every((pick) => isClose(pick.taste, pick.best.served.taste)),
+  };
+}
+
+/** Nearer is higher. On a flat map, which spares the true distance of all but the nearest. */
+function nearness(origin: Position | null): VenueScorer {
+  if (!origin) return () => 0;
+  const shrink = Math.cos((origin.lat * Math.PI) / 180);
+  return ({ pin }) =>
+    pin ? -((pin.lat - origin.lat) ** 2) - ((pin.lon - origin.lon) * shrink) ** 2 : -Infinity;
+}
+
+function placeCost(venue: IndexedVenue, meters: number, request: TryRequest): number {
+  const { hours, city, cuisines, dietary, pin } = venue;
+  const walk = pin && request.scope.origin ? meters : UNPINNED_METERS;
+  const closed = openState({ hours, timeZone: city.timeZone, country: city.country }, request.at);
+  return (
+    COSTS.distance * Math.log2(1 + walk / SHORT_WALK_METERS) +
+    (closed === 'closed' ? COSTS.closed : 0) +
+    (cuisines.some((cuisine) => request.liked.includes(cuisine)) ? 0 : COSTS.notLiked) +
+    (venue.cuisinesGuessed ? COSTS.guessedCuisine : 0) +
+    COSTS.unlistedNeed * request.needs.filter((need) => !dietary.includes(need)).length
+  );
+}
+
+/** Lowers each repeat of a cuisine or a dish, and keeps one branch of a name. */
+function varied(ranked: (Suggestion & { venue: IndexedVenue })[]): Suggestion[] {
+  const seen = new Map<unknown, number>();
+  const before = (key: unknown): number => {
+    const count = seen.get(key) ?? 0;
+    seen.set(key, count + 1);
+    return count;
+  };
+  return ranked
+    .sort(compareRanks)
+    .filter(({ venue }) => before(venue.words) === 0)
+    .map(({ venue, ...suggestion }) => {
+      const repeats = before(venue.cuisines[0]) + before(suggestion.askFor[0]?.dish);
+      return { ...suggestion, score: suggestion.score - COSTS.repeat * repeats };
+    })
+    .sort(compareRanks);
+}
+
+/** The untasted places nearby whose typical dishes are closest to these diners, the best first. */
+export function worthATry(index: VenueIndex, request: TryRequest): Suggestion[] {
+  const { scope } = request;
+  const adviceAt = perList((served) => adviceOn(served, request));
+  const candidates: Filter = {
+    venue: ({ menu, cuisines }) => menu.tastedCount === 0 && cuisines.length > 0,
+  };
+  const nearest = rankVenues(index, {
+    scope,
+    scorer: nearness(scope.origin),
+    filter: allOf(candidates, IN_BUSINESS, request.filter),
+    after: null,
+    size: NEAREST,
+  });
+  return varied(
+    nearest.flatMap(({ id, meters }) => {
+      const venue = index.get(id);
+      const advice = venue && adviceAt(venue);
+      if (!advice) return [];
+      const score = -advice.cost - placeCost(venue, meters, request);
+      return { id, meters, score, venue, askFor: advice.askFor, close: advice.close };
+    }),
+  );
+}
