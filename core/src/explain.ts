@@ -54,10 +54,18 @@ function widest(values: readonly number[], means: readonly number[]): { at: numb
   return found;
 }
 
-/** The widest gap between a diner's values and these dishes, if it is worth a word. */
+/**
+ * The widest gap between a diner's values and these dishes, if it is worth a word. Far too much of a
+ * flavour spoils a meal, so that comes before any lack of one.
+ */
 export function widestGap(values: readonly number[], dishes: readonly Tags[]): TasteGap | null {
   if (dishes.length === 0) return null;
-  const { at, by } = widest(values, meanTaste(dishes));
+  const means = meanTaste(dishes);
+  const excess = widest(
+    values,
+    means.map((mean, at) => Math.max(mean, values[at] ?? 0)),
+  );
+  const { at, by } = excess.by >= WIDE_GAP ? excess : widest(values, means);
   const dimension = DIMENSIONS[at];
   if (!dimension || Math.abs(by) < NOTICEABLE_GAP) return null;
   return { dimension, direction: by > 0 ? 'more' : 'less', wide: Math.abs(by) >= WIDE_GAP };

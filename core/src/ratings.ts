@@ -10,3 +10,8 @@ export function ratingFigures(starCounts: readonly number[]): {
 
 /** The average of "people who taste like you" shows from this many votes up. */
 export const MIN_ALIKE_VOTES = 3;
+
+/** From these stars up, a place or a dish is one of the diner's favourites. */
+export const FAVOURITE_STARS = 4;
+/** Up to these stars it was a disappointment, and a place leaves the diner's For You. */
+export const LOW_STARS = 2;

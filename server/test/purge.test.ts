@@ -75,6 +75,10 @@ async function liveAsADiner() {
   await saveTo(leaver, wantToTry, others.venue, { note: SAID });
   await saveTo(leaver, await addList(leaver, SAID), others.venue);
   await saveTo(friend, wantToTry, others.unclaimed, { from: leaver.handle });
+  await leaver.call(api.leaveOut, at(others.unclaimed));
+  await leaver.call(api.declineSuggestion, {
+    body: { moves: [{ dimension: 'sour', direction: 'less' }] },
+  });
   await leaver.call(api.recordView, of(others.venue));
   await leaver.call(api.givePrice, of(others.venue, { priceBand: 2 }));
   await leaver.call(api.suggestChange, of(others.venue, { note: SAID }));

@@ -40,6 +40,8 @@ beforeAll(async () => {
     select ${idOf('diner', 5)}, id, now() from users offset 300 on conflict do nothing`);
   await db.execute(sql`insert into venue_suggestions (id, venue_id, author_id, changes, created_at)
     select gen_random_uuid(), id, ${idOf('diner', 0)}, '{"closedDown":true}', now() from venues limit 80`);
+  await db.execute(sql`insert into unwanted_venues (author_id, venue_id, created_at)
+    select ${idOf('diner', 0)}, id, now() from venues order by id desc limit 55`);
 
   // A second server, whose ranking index starts from what is stored now.
   const venue = claimedVenue(0);

@@ -13,6 +13,7 @@ import { profilesRoutes } from './profiles';
 import { recommendationsRoutes } from './recommendations';
 import { listsRoutes } from './lists';
 import { searchRoutes } from './search';
+import { tasteRoutes } from './taste';
 import { trendingRoutes } from './trending';
 import { notificationsRoutes } from './notifications';
 import { ownersRoutes } from './owners';
@@ -37,6 +38,7 @@ export * from './profiles';
 export * from './recommendations';
 export * from './lists';
 export * from './search';
+export * from './taste';
 export * from './trending';
 export * from './notifications';
 export * from './owners';
@@ -60,6 +62,7 @@ export const api = {
   ...recommendationsRoutes,
   ...listsRoutes,
   ...searchRoutes,
+  ...tasteRoutes,
   ...trendingRoutes,
   ...notificationsRoutes,
   ...ownersRoutes,

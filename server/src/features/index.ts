@@ -22,6 +22,7 @@ import { recommendationsFeature } from './recommendations';
 import { reviewsFeature } from './reviews';
 import { sampleFeature } from './sample';
 import { searchFeature } from './search';
+import { tasteFeature } from './taste';
 import { trendingFeature } from './trending';
 
 export const features: Feature[] = [
@@ -49,5 +50,6 @@ export const features: Feature[] = [
   reviewsFeature,
   sampleFeature,
   searchFeature,
+  tasteFeature,
   trendingFeature,
 ];

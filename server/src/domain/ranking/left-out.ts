@@ -1,16 +1,17 @@
+import { LOW_STARS } from '@food/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Reading } from '../../http/endpoint';
 import { sqlStatement } from '../../platform/db/database';
 import { suggestable } from './chosen-filters';
 import { allOf, type Filter } from './filters';
 
-/** The `venue_id` and `created_at` of a diner's "Not for me" marks and one- or two-star places. */
+/** A diner's "Not for me" marks and low-rated places, as `venue_id, created_at, marked`. */
 export function leftOutBy(dinerId: SQLWrapper | string): SQL {
-  return sql`select venue_id, created_at from unwanted_venues where author_id = ${dinerId}
+  return sql`select venue_id, created_at, true as marked from unwanted_venues where author_id = ${dinerId}
     union all
-    select venue_id, created_at from ratings
+    select venue_id, created_at, false from ratings
     where author_id = ${dinerId} and dish_id is null
-      and stars <= 2 and kept_at_stars is distinct from stars`;
+      and stars <= ${sql.raw(String(LOW_STARS))} and kept_at_stars is distinct from stars`;
 }
 
 const leftOut = sqlStatement<{ id: string }>(
