@@ -21,6 +21,7 @@ function addressesIn({ me, friend, venue, bare, own, dish, post }) {
     dish: `/dishes/${dish.id}`,
     reviews: `/venues/${venue.id}/reviews`,
     'write-review': `/review?venueId=${venue.id}&dishId=${dish.id}`,
+    meal: `/meal?venueId=${venue.id}&dishes=${dish.id}`,
     'own-reviews': `/diners/${me.handle}/reviews`,
     profile: '/profile',
     'profile-form': '/profile/edit',

@@ -7,3 +7,4 @@ export { default as DishForm } from './owners/DishFormScreen';
 export { default as EditVenue } from './owners/EditVenueScreen';
 export { default as Photos } from './posts/PhotosScreen';
 export { default as Profile } from './profile/ProfileScreen';
+export { default as WriteReview } from './reviews/WriteReviewScreen';

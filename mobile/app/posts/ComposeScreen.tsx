@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { DishPicker } from '@/components/match/DishPicker';
 import { DISH_ICON } from '@/components/match/DishRow';
+import { DiscardDraft } from '@/components/offline/DiscardDraft';
 import { ChoiceField } from '@/components/shared/ChoiceField';
 import { PhotoPicker } from '@/components/posts/PhotoPicker';
 import { named, usePostDraft } from '@/components/posts/usePostDraft';
@@ -10,10 +11,8 @@ import { VenuePicker } from '@/components/posts/VenuePicker';
 import {
   Button,
   Card,
-  ConfirmDialog,
   Field,
   FormProblem,
-  IconButton,
   LinkButton,
   Notice,
   Screen,
@@ -28,7 +27,7 @@ export default function ComposeScreen(): ReactElement {
   const draft = usePostDraft();
   const queued = usePending('post');
   const scroller = useRef<ScrollView>(null);
-  const [open, setOpen] = useState<'venue' | 'dish' | 'discard' | null>(null);
+  const [open, setOpen] = useState<'venue' | 'dish' | null>(null);
   const close = (): void => setOpen(null);
   const { caption, venue, dish } = draft.value;
   const { photos, publishing, refusal } = draft;
@@ -57,14 +56,11 @@ export default function ComposeScreen(): ReactElement {
       title={t('posts.compose.title')}
       scrollRef={scroller}
       action={
-        draft.exists &&
-        !publishing && (
-          <IconButton
-            icon="trash-2"
-            label={t('posts.compose.discard')}
-            onPress={() => setOpen('discard')}
-          />
-        )
+        <DiscardDraft
+          draft={draft}
+          title={t('posts.compose.discardTitle')}
+          message={t('posts.compose.discardMessage')}
+        />
       }
       footer={
         <>
@@ -159,19 +155,6 @@ export default function ComposeScreen(): ReactElement {
           onNew={(name) => draft.update({ dish: { name } })}
         />
       )}
-      <ConfirmDialog
-        danger
-        visible={open === 'discard'}
-        onClose={close}
-        title={t('posts.compose.discardTitle')}
-        message={t('posts.compose.discardMessage')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        onConfirm={() => {
-          close();
-          draft.discard();
-        }}
-      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { CommentForm } from '@/components/posts/CommentForm';
 import { CommentRow } from '@/components/posts/CommentRow';
 import { PhotoPager } from '@/components/posts/PhotoPager';
 import { PostMenu } from '@/components/posts/PostMenu';
+import { PostStars } from '@/components/posts/PostStars';
 import { Reactions } from '@/components/posts/Reactions';
 import { Subject } from '@/components/posts/Subject';
 import {
@@ -44,6 +45,7 @@ function PostBody({ post, onComment }: { post: Post; onComment?: () => void }): 
       )}
       <Card padded={false} className="gap-1 px-4 py-3">
         <Subject venue={post.venue} />
+        <PostStars post={post} />
         {post.dish && <Subject dish={post.dish} />}
       </Card>
       <Card padded={false} className="gap-1 px-4 pb-1 pt-3">

@@ -1,32 +1,13 @@
 import type { PublishedReview } from '@food/core';
 import { useState, type ReactElement } from 'react';
-import { VenuePicker } from '@/components/posts/VenuePicker';
+import { PlaceChoice } from '@/components/reviews/PlaceChoice';
 import { ReviewForm } from '@/components/reviews/ReviewForm';
 import { ReviewOutcome } from '@/components/reviews/ReviewOutcome';
 import { draftKeyOf, type ReviewTarget } from '@/components/reviews/target';
-import { afterOverlays, EmptyState, Screen } from '@/components/shared';
+import { afterOverlays } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
 import { showToast } from '@/stores/toast';
-
-function PlaceChoice({ onChoose }: { onChoose: (venueId: string) => void }): ReactElement {
-  const [picking, setPicking] = useState(true);
-  return (
-    <Screen title={t('reviews.writeOne')}>
-      <EmptyState
-        icon="map-pin"
-        title={t('reviews.write.placeTitle')}
-        hint={t('reviews.write.placeHint')}
-        action={{ label: t('reviews.write.choosePlace'), onPress: () => setPicking(true) }}
-      />
-      <VenuePicker
-        visible={picking}
-        onClose={() => setPicking(false)}
-        onPick={({ id }) => onChoose(id)}
-      />
-    </Screen>
-  );
-}
 
 export default function WriteReviewScreen(): ReactElement {
   const nav = useNav();
@@ -58,7 +39,15 @@ export default function WriteReviewScreen(): ReactElement {
     );
   }
   const target = dishId ? { venueId, dishId } : venueId && { venueId, dishName };
-  if (!target) return <PlaceChoice onChoose={(id) => openPicked({ venueId: id })} />;
+  if (!target) {
+    return (
+      <PlaceChoice
+        title={t('reviews.writeOne')}
+        hint={t('reviews.write.placeHint')}
+        onChoose={(id) => openPicked({ venueId: id })}
+      />
+    );
+  }
   return (
     <ReviewForm
       key={draftKeyOf(target)}

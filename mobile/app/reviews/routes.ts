@@ -12,7 +12,7 @@ export interface ReviewsParams {
 
 export const reviewsRoutes: Routes<ReviewsParams> = {
   Reviews: { path: 'venues/:venueId/reviews', load: () => import('./ReviewsScreen') },
-  WriteReview: { path: 'review', load: () => import('./WriteReviewScreen') },
+  WriteReview: { path: 'review', gestures: true },
   Meal: { path: 'meal', load: () => import('./MealScreen') },
   DinerReviews: { path: 'diners/:handle/reviews', load: () => import('./DinerReviewsScreen') },
   Points: { path: 'points', load: () => import('./PointsScreen') },

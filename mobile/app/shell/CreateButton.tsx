@@ -5,6 +5,7 @@ import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 
 const CHOICES = [
+  { screen: 'Meal', icon: 'clipboard', text: 'meal' },
   { screen: 'Compose', icon: 'camera', text: 'post' },
   { screen: 'WriteReview', icon: 'edit-3', text: 'review' },
   { screen: 'AddVenue', icon: 'map-pin', text: 'place' },

@@ -7,6 +7,7 @@ import { useNav } from '@/lib/navigation';
 import { AuthorLine } from '@/components/shared/AuthorLine';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { PhotoPager } from './PhotoPager';
+import { PostStars } from './PostStars';
 import { Reactions } from './Reactions';
 import { Subject } from './Subject';
 
@@ -23,6 +24,7 @@ export function FeedPost({ post }: { post: Post }): ReactElement {
       <PhotoPager key={post.id} photos={post.photos} opens={{ label, onPress: open }} />
       <View className="gap-1 px-4 pb-1 pt-3">
         <Subject venue={post.venue} />
+        <PostStars post={post} />
         {post.dish && <Subject dish={post.dish} />}
         {post.caption !== '' && (
           <View className="pt-1">

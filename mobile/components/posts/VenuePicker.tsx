@@ -52,7 +52,17 @@ function Rows({
   );
 }
 
-function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }): ReactElement {
+interface Offering {
+  onPick: Choose;
+  /** For a diner who is likely to be at the place. It needs their position. */
+  nearestFirst?: boolean;
+}
+
+function Suggestions({
+  recent,
+  onPick,
+  nearestFirst,
+}: Offering & { recent: VenueCard[] }): ReactElement {
   const scope = useScope();
   // The position leads even while the lists are set to another city.
   const position = usePosition();
@@ -62,13 +72,16 @@ function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }
     { query: position ?? scope.query },
     { enabled: scope.ready && inReach },
   );
-  const latest = recent.slice(0, RECENT_SHOWN);
-  const others = (nearest.data?.venues ?? []).filter(
-    (venue) => !latest.some(({ id }) => id === venue.id),
-  );
+  const near = nearest.data?.venues ?? [];
+  const nearLeads = Boolean(nearestFirst && position);
+  const besides = (venues: VenueCard[], shown: VenueCard[]): VenueCard[] =>
+    venues.filter((venue) => !shown.some(({ id }) => id === venue.id));
+  const latest = besides(recent, nearLeads ? near : []).slice(0, RECENT_SHOWN);
+  const others = besides(near, latest);
+  const recentRows = <Rows title={t('posts.venue.recent')} venues={latest} onPick={onPick} />;
   return (
     <>
-      <Rows title={t('posts.venue.recent')} venues={latest} onPick={onPick} />
+      {!nearLeads && recentRows}
       {inReach && nearest.loading ? (
         <SkeletonRows count={3} />
       ) : nearest.error ? (
@@ -86,6 +99,7 @@ function Suggestions({ recent, onPick }: { recent: VenueCard[]; onPick: Choose }
           onPick={onPick}
         />
       )}
+      {nearLeads && recentRows}
     </>
   );
 }
@@ -124,8 +138,8 @@ function Found({ name, onPick }: { name: string; onPick: Choose }): ReactElement
 function Choices({
   onPick,
   onAdd,
-}: {
-  onPick: Choose;
+  nearestFirst,
+}: Offering & {
   onAdd: (name: string) => void;
 }): ReactElement {
   const [typed, setTyped] = useState('');
@@ -155,7 +169,7 @@ function Choices({
               <Rows venues={remembered} onPick={onPick} />
             </>
           ) : name === '' || problem ? (
-            <Suggestions recent={recent} onPick={onPick} />
+            <Suggestions nearestFirst={nearestFirst} recent={recent} onPick={onPick} />
           ) : (
             <Found name={name} onPick={onPick} />
           )}
@@ -174,15 +188,20 @@ function Choices({
   );
 }
 
-interface Props {
+interface Props extends Offering {
   visible: boolean;
   onClose: () => void;
-  onPick: Choose;
   title?: string;
 }
 
 /** Recent and nearby venues first, or any by name. It closes itself. */
-export function VenuePicker({ visible, onClose, onPick, title }: Props): ReactElement {
+export function VenuePicker({
+  visible,
+  onClose,
+  onPick,
+  title,
+  nearestFirst,
+}: Props): ReactElement {
   const nav = useNav();
   const picker = useAddedVenue(onPick);
   return (
@@ -193,6 +212,7 @@ export function VenuePicker({ visible, onClose, onPick, title }: Props): ReactEl
       scroll={false}
     >
       <Choices
+        nearestFirst={nearestFirst}
         onPick={(venue) => {
           onClose();
           onPick(venue);

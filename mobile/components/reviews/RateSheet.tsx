@@ -6,6 +6,7 @@ import { useOnline } from '@/lib/api';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
+import { RatingTags } from './RatingTags';
 import { StarPicker, starsLabel } from './StarPicker';
 import { useSummary, type Target } from './target';
 import { useRating, type RatingResult } from './useRating';
@@ -27,7 +28,10 @@ export function RateSheet({ target, visible, onClose }: Props): ReactElement {
   const nav = useNav();
   const online = useOnline();
   const summary = useSummary(target).data;
-  const { stars, unsent, failed, reviewed, result, set, forgetResult } = useRating(target, summary);
+  const { stars, tags, unsent, failed, reviewed, result, set, forgetResult } = useRating(
+    target,
+    summary,
+  );
   const refusal = result?.status === 'refused' ? result.message : undefined;
   const progress = unsent
     ? t(online ? 'reviews.rate.saving' : 'reviews.rate.waiting')
@@ -42,7 +46,6 @@ export function RateSheet({ target, visible, onClose }: Props): ReactElement {
       dishId: target.dishId,
     });
   };
-  const adding = target.dishId ? 'reviews.rate.addWithTags' : 'reviews.rate.add';
 
   return (
     <Sheet
@@ -64,7 +67,10 @@ export function RateSheet({ target, visible, onClose }: Props): ReactElement {
           {refusal}
         </Notice>
       )}
-      <Button label={t(reviewed ? 'reviews.editMine' : adding)} onPress={write} />
+      {target.dishId !== undefined && stars !== null && (
+        <RatingTags saved={tags} onSave={(given) => set(stars, given)} />
+      )}
+      <Button label={t(reviewed ? 'reviews.editMine' : 'reviews.rate.add')} onPress={write} />
       {stars !== null && !reviewed && (
         <Button
           variant="secondary"

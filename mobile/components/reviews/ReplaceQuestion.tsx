@@ -10,10 +10,11 @@ interface Props {
   earlier: ReviewContent;
   onReplace: () => void;
   onKeep: () => void;
+  keepLabel?: string;
 }
 
 /** Shows the review that a draft would replace, and asks which of the two stays. */
-export function ReplaceQuestion({ earlier, onReplace, onKeep }: Props): ReactElement {
+export function ReplaceQuestion({ earlier, onReplace, onKeep, keepLabel }: Props): ReactElement {
   useAnnouncement(t('reviews.replace.title'));
   return (
     <Card className="gap-2">
@@ -24,7 +25,7 @@ export function ReplaceQuestion({ earlier, onReplace, onKeep }: Props): ReactEle
         {earlier.tasteTags && <TasteTags tags={earlier.tasteTags} />}
       </View>
       <Button variant="mint" label={t('reviews.replace.confirm')} onPress={onReplace} />
-      <Button variant="secondary" label={t('reviews.replace.keep')} onPress={onKeep} />
+      <Button variant="secondary" label={keepLabel ?? t('reviews.replace.keep')} onPress={onKeep} />
     </Card>
   );
 }

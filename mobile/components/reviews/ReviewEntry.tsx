@@ -9,6 +9,7 @@ import { useNav } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
 import { Byline } from './Byline';
 import { OwnReviewFooter } from './OwnReviewFooter';
+import { ReviewPhotos } from './ReviewPhotos';
 import { FoldedText } from '@/components/shared/FoldedText';
 import { DishDietNote } from '@/components/match/DietNotes';
 
@@ -70,6 +71,7 @@ export function ReviewEntry({
         </View>
         {namesDish && dish && <DishDietNote dish={dish} />}
         <FoldedText text={review.text} />
+        <ReviewPhotos review={review} />
         {tasteTags && <TasteTags tags={tasteTags} />}
         {ownerReply !== null && (
           <View className="gap-0.5 rounded-control bg-field p-3">

@@ -1,18 +1,10 @@
 import { creditFor, DAILY_POINT_CAP, TEXT_LIMITS, textLength } from '@food/core';
-import { useState, type ReactElement } from 'react';
-import {
-  Card,
-  ConfirmDialog,
-  Field,
-  FieldNote,
-  LinkButton,
-  Notice,
-  Tag,
-} from '@/components/shared';
+import type { ReactElement } from 'react';
+import { Card, Field, FieldNote, Notice, Tag } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
-import { usePendingPoints } from '@/lib/outbox';
-import { useMe } from '@/stores/session';
+import { usePointsSpent } from '@/lib/outbox';
+import { ReviewPhotoField } from './ReviewPhotoField';
 import { StarPicker, starsLabel } from './StarPicker';
 import { TasteSteps } from './TasteSteps';
 import type { ReviewDraft } from './useReviewDraft';
@@ -27,10 +19,7 @@ function textHint({ value, exists }: ReviewDraft): string {
 
 /** What publishing will really earn, after today's points and those that wait to be sent. */
 function PointsHint({ draft }: { draft: ReviewDraft }): ReactElement {
-  const spent = useMe().pointsToday + usePendingPoints();
-  // Publishing puts this very review among the waiting ones, which must not change the hint.
-  const [held, setHeld] = useState(spent);
-  if (!draft.publishing && held !== spent) setHeld(spent);
+  const spent = usePointsSpent(draft.publishing);
   if (draft.editing || !draft.checked) {
     return (
       <Notice tone="grey" icon="edit-3">
@@ -38,42 +27,13 @@ function PointsHint({ draft }: { draft: ReviewDraft }): ReactElement {
       </Notice>
     );
   }
-  const { points, capped } = creditFor('review', held);
+  const { points, capped } = creditFor('review', spent);
   const amounts = { count: points, cap: DAILY_POINT_CAP };
   const earns = t(capped ? 'reviews.write.earnsCapped' : 'reviews.write.earns', amounts);
   return (
     <Notice tone={capped ? 'peach' : 'mint'} icon="award">
       {points === 0 ? t('reviews.write.earnsNone', amounts) : earns}
     </Notice>
-  );
-}
-
-function DiscardDraft({ draft }: { draft: ReviewDraft }): ReactElement {
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      {draft.exists && !draft.publishing && (
-        <LinkButton
-          icon="trash-2"
-          tone="danger"
-          label={t('reviews.write.discard')}
-          onPress={() => setAsking(true)}
-        />
-      )}
-      <ConfirmDialog
-        danger
-        visible={asking}
-        onClose={() => setAsking(false)}
-        title={t('reviews.write.discardTitle')}
-        message={t('reviews.write.discardMessage')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        onConfirm={() => {
-          setAsking(false);
-          draft.discard();
-        }}
-      />
-    </>
   );
 }
 
@@ -118,8 +78,8 @@ export function ReviewFields({
           error={errors.tasteTags}
         />
       )}
+      <ReviewPhotoField draft={draft} />
       <PointsHint draft={draft} />
-      <DiscardDraft draft={draft} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { PublishedReview } from '@food/core';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
+import { DiscardDraft } from '@/components/offline/DiscardDraft';
 import {
   afterOverlays,
   Button,
@@ -67,8 +68,8 @@ export function ReviewForm(props: Props): ReactElement {
     if (outcome.status === 'sent') onPublished(outcome.answer);
     if (outcome.status === 'queued' && nav.isFocused()) nav.goBack();
     if (outcome.status !== 'refused') return;
-    const onlyTags = Object.keys(outcome.error.fields).join() === 'tasteTags';
-    if (onlyTags) scroller.current?.scrollToEnd();
+    const [firstField = ''] = Object.keys(outcome.error.fields);
+    if (['tasteTags', 'photoPaths', 'file'].includes(firstField)) scroller.current?.scrollToEnd();
     else scroller.current?.scrollTo({ y: 0 });
   };
 
@@ -109,6 +110,7 @@ export function ReviewForm(props: Props): ReactElement {
     <Screen
       title={title}
       scrollRef={scroller}
+      action={<DiscardDraft draft={draft} title={t('reviews.write.discardTitle')} />}
       footer={
         <Button
           label={t(draft.editing ? 'reviews.write.save' : 'reviews.write.publish')}

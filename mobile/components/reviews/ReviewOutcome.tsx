@@ -1,72 +1,11 @@
-import { MIN_TAGS, type DishRef, type PublishedReview } from '@food/core';
+import type { PublishedReview } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DishPicker } from '@/components/match/DishPicker';
-import { FitNote } from '@/components/match/FitNote';
-import { MatchBadge } from '@/components/match/MatchBadge';
-import {
-  Button,
-  Card,
-  IconTile,
-  Screen,
-  Stars,
-  Tag,
-  Text,
-  useAnnouncement,
-} from '@/components/shared';
+import { Button, Screen } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
-
-/** What the review did to the dish's match, or `null` if it had no part in it. */
-function matchNews(
-  { matchBefore: before, tasteTags }: PublishedReview,
-  dish: DishRef,
-): [string, string] | null {
-  const { name, tagCount } = dish;
-  const after = dish.match.percent;
-  if (after === null) {
-    const count = MIN_TAGS - tagCount;
-    return [
-      t('reviews.published.needsMore', { name }),
-      t('reviews.published.needsMoreHint', { count }),
-    ];
-  }
-  if (before === null)
-    return [t('reviews.published.unlocked', { name }), t('reviews.published.unlockedHint')];
-  if (before !== after) {
-    return [
-      t('reviews.published.moved', { name }),
-      t('reviews.published.movedHint', { before, after }),
-    ];
-  }
-  return (
-    tasteTags && [
-      t('reviews.published.steady', { name }),
-      t('reviews.published.steadyHint', { count: tagCount }),
-    ]
-  );
-}
-
-function MatchNews({
-  review,
-  dish,
-}: {
-  review: PublishedReview;
-  dish: DishRef;
-}): ReactElement | null {
-  const news = matchNews(review, dish);
-  if (!news) return null;
-  return (
-    <Card className="items-center gap-1.5">
-      {dish.match.percent !== null && <MatchBadge large dish={dish} />}
-      <Text variant="section" className="text-center">
-        {news[0]}
-      </Text>
-      <Text className="text-center">{news[1]}</Text>
-      <FitNote item={dish} />
-    </Card>
-  );
-}
+import { MatchNews, OutcomeHead } from './OutcomeParts';
 
 interface Props {
   review: PublishedReview;
@@ -79,8 +18,6 @@ export function ReviewOutcome({ review, onNextDish }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const { dish, earned, hidden } = review;
   const saved = earned ? 'reviews.published.title' : 'reviews.write.updated';
-  const heading = t(hidden ? 'moderation.hidden.review' : saved);
-  useAnnouncement(heading);
   return (
     <Screen
       title={dish?.name ?? t('reviews.yours')}
@@ -95,20 +32,16 @@ export function ReviewOutcome({ review, onNextDish }: Props): ReactElement {
         </View>
       }
     >
-      <View className="items-center gap-2 px-4 pb-4 pt-8">
-        <IconTile icon={hidden ? 'eye-off' : 'check'} size={64} />
-        <Text variant="title" className="pt-2 text-center">
-          {heading}
-        </Text>
-        <Stars value={review.stars} size={22} />
-        <Text tone="ink-muted" className="text-center">
-          {t(hidden ? 'reviews.hidden' : 'reviews.published.thanks')}
-        </Text>
-        {earned !== null && earned.points > 0 && (
-          <Tag icon="award" label={t('points.gained', { count: earned.points })} />
-        )}
-      </View>
-      {dish && !hidden && <MatchNews review={review} dish={dish} />}
+      <OutcomeHead
+        icon={hidden ? 'eye-off' : 'check'}
+        heading={t(hidden ? 'moderation.hidden.review' : saved)}
+        stars={review.stars}
+        hint={t(hidden ? 'reviews.hidden' : 'reviews.published.thanks')}
+        earned={earned}
+      />
+      {dish && !hidden && (
+        <MatchNews dish={dish} before={review.matchBefore} tagged={review.tasteTags !== null} />
+      )}
       <DishPicker
         venueId={review.venueId}
         visible={picking}

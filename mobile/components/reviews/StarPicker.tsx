@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,15 +14,22 @@ export function starsLabel(stars: number): string {
 interface Props {
   value: number | null;
   onChange: (stars: number) => void;
+  /** What is rated, where a screen holds several pickers. */
+  name?: string;
+  small?: boolean;
 }
 
-export function StarPicker({ value, onChange }: Props): ReactElement {
+export function StarPicker({ value, onChange, name, small }: Props): ReactElement {
   const choose = (stars: number): void => {
     void selectionAsync();
     onChange(stars);
   };
   return (
-    <View role="radiogroup" aria-label={t('reviews.yourRating')} className="flex-row self-center">
+    <View
+      role="radiogroup"
+      aria-label={name ? t('reviews.starsFor', { name }) : t('reviews.yourRating')}
+      className={clsx('flex-row', small ? '-ml-2' : 'self-center')}
+    >
       {STAR_VALUES.map((stars) => (
         <Touch
           key={stars}
@@ -29,9 +37,9 @@ export function StarPicker({ value, onChange }: Props): ReactElement {
           aria-checked={stars === value}
           label={`${t('reviews.stars', { count: stars })}, ${starsLabel(stars)}`}
           onPress={() => choose(stars)}
-          className="h-12 w-12 items-center justify-center"
+          className={clsx('items-center justify-center', small ? 'h-11 w-11' : 'h-12 w-12')}
         >
-          <StarShape size={40} fill={stars <= (value ?? 0) ? 1 : 0} />
+          <StarShape size={small ? 30 : 40} fill={stars <= (value ?? 0) ? 1 : 0} />
         </Touch>
       ))}
     </View>

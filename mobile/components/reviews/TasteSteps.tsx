@@ -1,6 +1,6 @@
 import { DIMENSIONS, type Dimension, type Taste } from '@food/core';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, FieldNote, LinkButton, SectionTitle, Text, Touch } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
@@ -54,14 +54,47 @@ function StepRow({ dimension, value, missing, onChange }: RowProps): ReactElemen
   );
 }
 
-interface Props {
+interface TagsProps {
   tags: Partial<Taste>;
   onChange: (tags: Partial<Taste>) => void;
-  error?: string;
 }
 
 /** A dish's six taste tags. They start unset, so that a default never counts as data. */
-export function TasteSteps({ tags, onChange, error }: Props): ReactElement {
+export function TasteRows({
+  tags,
+  onChange,
+  marksMissing = false,
+  children,
+}: TagsProps & { marksMissing?: boolean; children?: ReactNode }): ReactElement {
+  return (
+    <View className="gap-2">
+      {DIMENSIONS.map((dimension) => (
+        <StepRow
+          key={dimension}
+          dimension={dimension}
+          value={tags[dimension]}
+          missing={marksMissing && tags[dimension] === undefined}
+          onChange={(step) => onChange({ ...tags, [dimension]: step })}
+        />
+      ))}
+      {children}
+      {Object.keys(tags).length > 0 && (
+        <LinkButton
+          icon="x"
+          label={t('reviews.tags.clear')}
+          onPress={() => onChange({})}
+          className="self-start"
+        />
+      )}
+    </View>
+  );
+}
+
+export function TasteSteps({
+  tags,
+  onChange,
+  error,
+}: TagsProps & { error?: string }): ReactElement {
   const count = Object.keys(tags).length;
   return (
     <Card className="gap-3">
@@ -73,24 +106,9 @@ export function TasteSteps({ tags, onChange, error }: Props): ReactElement {
           )}
         </Text>
       </SectionTitle>
-      {DIMENSIONS.map((dimension) => (
-        <StepRow
-          key={dimension}
-          dimension={dimension}
-          value={tags[dimension]}
-          missing={Boolean(error) && tags[dimension] === undefined}
-          onChange={(step) => onChange({ ...tags, [dimension]: step })}
-        />
-      ))}
-      <FieldNote error={error} hint={t('reviews.tags.hint')} />
-      {count > 0 && (
-        <LinkButton
-          icon="x"
-          label={t('reviews.tags.clear')}
-          onPress={() => onChange({})}
-          className="-my-2 self-start"
-        />
-      )}
+      <TasteRows tags={tags} onChange={onChange} marksMissing={Boolean(error)}>
+        <FieldNote error={error} hint={t('reviews.tags.hint')} />
+      </TasteRows>
     </Card>
   );
 }

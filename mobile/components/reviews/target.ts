@@ -1,4 +1,13 @@
-import { api, nameKey, type Review, type ReviewBody, type ReviewSummary } from '@food/core';
+import {
+  api,
+  nameKey,
+  type Meal,
+  type RatingBody,
+  type Review,
+  type ReviewBody,
+  type ReviewSummary,
+  type Taste,
+} from '@food/core';
 import { useRead, type Read } from '@/lib/api';
 import { resourceOf, usePending, type PendingItem } from '@/lib/outbox';
 
@@ -46,6 +55,17 @@ interface UnsentWrites {
   review: PendingItem | undefined;
   /** The later of the two. */
   vote: PendingItem | undefined;
+  /** The latest that sets or removes tags. */
+  tagging: PendingItem | undefined;
+}
+
+/** What a meal says of the target. */
+function partOfMeal(meal: Meal, target: ReviewTarget): Pick<Meal, 'text'> | undefined {
+  const { venueId, dishId, dishName } = target;
+  if (dishId) return meal.dishes.find((dish) => dish.dishId === dishId);
+  if (meal.venueId !== venueId) return undefined;
+  if (!dishName) return meal.stars ? meal : undefined;
+  return meal.dishes.find(({ name }) => name && nameKey(name) === nameKey(dishName));
 }
 
 /** The diner's latest rating and review of the target that the server does not have yet. */
@@ -54,13 +74,21 @@ export function useUnsentWrites(target: ReviewTarget): UnsentWrites {
   const input = { params: paramsOf(target), body: { dishName } };
   const { rate, review } = routesOf(target);
   const [rated, reviewed] = [rate, review].map((route) => resourceOf(route, input));
-  const items = usePending().filter(
-    ({ state, resource }) => state !== 'refused' && [rated, reviewed].includes(resource),
-  );
+  const items = usePending().flatMap((item): PendingItem[] => {
+    const { kind, state, resource } = item;
+    const part = kind === 'meal' && state === 'waiting' && partOfMeal(item.body as Meal, target);
+    if (part) return [{ ...item, body: part, resource: part.text ? reviewed : rated }];
+    return state !== 'refused' && [rated, reviewed].includes(resource) ? [item] : [];
+  });
   return {
     rating: items.findLast(({ resource }) => resource === rated),
     review: items.findLast(({ resource }) => resource === reviewed),
     vote: items.findLast(({ state }) => state === 'waiting'),
+    tagging: items.findLast(
+      ({ kind, state, body }) =>
+        state === 'waiting' &&
+        (kind === 'ratingRemoval' || (body as RatingBody).tasteTags !== undefined),
+    ),
   };
 }
 
@@ -79,4 +107,10 @@ export function useOwnStars(
   const { vote } = useUnsentWrites(target);
   if (!vote) return stored ?? null;
   return vote.kind === 'ratingRemoval' ? null : (vote.body as ReviewBody).stars;
+}
+
+/** The diner's tags of a dish, in the same way. */
+export function useOwnTags(target: ReviewTarget, stored: Taste | null | undefined): Taste | null {
+  const { tagging } = useUnsentWrites(target);
+  return (tagging ? (tagging.body as RatingBody | undefined)?.tasteTags : stored) ?? null;
 }

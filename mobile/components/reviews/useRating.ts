@@ -1,7 +1,14 @@
-import type { Earned, ReviewSummary } from '@food/core';
+import { api, DIMENSIONS, type Earned, type ReviewSummary, type Taste } from '@food/core';
 import { useState } from 'react';
 import { publish, type PendingItem } from '@/lib/outbox';
-import { paramsOf, routesOf, useOwnStars, useUnsentWrites, type Target } from './target';
+import {
+  paramsOf,
+  routesOf,
+  useOwnStars,
+  useOwnTags,
+  useUnsentWrites,
+  type Target,
+} from './target';
 
 export type RatingResult =
   | { status: 'saved'; earned: Earned | null }
@@ -10,6 +17,7 @@ export type RatingResult =
 
 interface Rating {
   stars: number | null;
+  tags: Taste | null;
   /** The server has yet to confirm it. */
   unsent: boolean;
   /** A rating that the server kept failing on. */
@@ -17,24 +25,27 @@ interface Rating {
   /** A review holds the stars, so they cannot be removed. */
   reviewed: boolean;
   result: RatingResult | null;
-  /** `null` removes the rating. */
-  set: (stars: number | null) => Promise<void>;
+  /** `null` removes the rating, or its tags. Tags that are left out stay. */
+  set: (stars: number | null, tasteTags?: Taste | null) => Promise<void>;
   forgetResult: () => void;
 }
 
 /** The diner's rating of a target. A tap shows at once, and a refusal takes it back. */
 export function useRating(target: Target, summary: ReviewSummary | undefined): Rating {
   const known = useOwnStars(target, summary?.myRating);
+  const knownTags = useOwnTags(target, summary?.myTags);
   const { rating, review, vote } = useUnsentWrites(target);
   const unsent = vote !== undefined;
   const reviewed = Boolean(summary?.myReview) || review?.state === 'waiting';
   const [result, setResult] = useState<RatingResult | null>(null);
   // Bridges the moment between the server's answer and the summary that repeats it.
-  const [tapped, setTapped] = useState<{ stars: number | null } | null>(null);
-  if (tapped && !unsent && tapped.stars === known) setTapped(null);
+  const [tapped, setTapped] = useState<{ stars: number | null; tags?: Taste | null } | null>(null);
+  const tags = tapped?.tags === undefined ? knownTags : tapped.tags;
+  const sameTags = DIMENSIONS.every((taste) => tags?.[taste] === knownTags?.[taste]);
+  if (tapped && !unsent && tapped.stars === known && sameTags) setTapped(null);
 
-  const set = async (stars: number | null): Promise<void> => {
-    const tap = { stars };
+  const set = async (stars: number | null, tasteTags?: Taste | null): Promise<void> => {
+    const tap = { stars, tags: tasteTags };
     setTapped(tap);
     setResult(null);
     const { rate, unrate } = routesOf(target);
@@ -42,7 +53,9 @@ export function useRating(target: Target, summary: ReviewSummary | undefined): R
     const options = { title: target.name, earns: summary?.myRating || reviewed ? [] : undefined };
     const outcome = await (stars === null
       ? publish(unrate, { params }, options)
-      : publish(rate, { params, body: { stars } }, options));
+      : tasteTags === undefined
+        ? publish(rate, { params, body: { stars } }, options)
+        : publish(api.rateDish, { params, body: { stars, tasteTags } }, options));
     if (outcome.status !== 'sent') setTapped((latest) => (latest === tap ? null : latest));
     if (outcome.status === 'refused')
       setResult({ status: 'refused', message: outcome.error.message });
@@ -54,6 +67,7 @@ export function useRating(target: Target, summary: ReviewSummary | undefined): R
 
   return {
     stars: tapped ? tapped.stars : known,
+    tags,
     unsent,
     failed: rating?.state === 'failed' ? rating : undefined,
     reviewed,

@@ -1,6 +1,13 @@
 import { api, sameContent, type PublishedReview, type ReviewContent, type Taste } from '@food/core';
 import { useDraft, type Draft, type Outcome } from '@/lib/outbox';
-import { paramsOf, routesOf, useOwnStars, useUnsentDeletion, useUnsentWrites } from './target';
+import {
+  paramsOf,
+  routesOf,
+  useOwnStars,
+  useOwnTags,
+  useUnsentDeletion,
+  useUnsentWrites,
+} from './target';
 import type { ReviewSubject } from './useReviewSubject';
 
 interface ReviewValues {
@@ -8,6 +15,10 @@ interface ReviewValues {
   stars: number;
   text: string;
   tasteTags: Partial<Taste>;
+  /** The form opened with the diner's earlier tags, so leaving none removes them. */
+  startedTagged: boolean;
+  /** Paths on the server and names of the draft's photos. Unset until the diner changes them. */
+  photoPaths?: string[];
   /** The review that the diner had in front of them. The server replaces no other. */
   replaces: ReviewContent | null;
   /** Their rating when `stars` was set. A rating made since then wins over the draft. */
@@ -22,6 +33,8 @@ export interface ReviewDraft extends Draft<ReviewValues> {
   /** An earlier review that this draft was not written over. It waits for `replace` or `discard`. */
   unseen: ReviewContent | null;
   replace: () => void;
+  /** As `photoPaths`. `null` while the review's photos wait in the queue, where they cannot be changed. */
+  shownPhotos: string[] | null;
   send: () => Promise<Outcome<PublishedReview>>;
 }
 
@@ -29,6 +42,7 @@ interface EarlierReview {
   shown: ReviewContent | null;
   /** What the server will hold when an edit arrives. */
   replaces: ReviewContent | null;
+  photoPaths: string[] | null;
 }
 
 /** The diner's review as it stands, counting an edit or a deletion that is still in the queue. */
@@ -38,7 +52,12 @@ function useEarlierReview({ target, stored }: ReviewSubject): EarlierReview {
   const queued = api.reviewDish.body.safeParse(unsent?.body).data;
   const latest = queued ?? (deleting ? null : stored);
   const shown = latest ? { text: latest.text, tasteTags: latest.tasteTags } : null;
-  return { shown, replaces: unsent?.state === 'failed' ? (queued?.replaces ?? null) : shown };
+  const storedPhotos = (deleting ? null : stored)?.photoPaths ?? [];
+  return {
+    shown,
+    replaces: unsent?.state === 'failed' ? (queued?.replaces ?? null) : shown,
+    photoPaths: unsent?.state === 'waiting' && queued?.photoPaths ? null : storedPhotos,
+  };
 }
 
 /** The review form's values. They start from what the diner has said of the target so far. */
@@ -47,10 +66,12 @@ export function useReviewDraft(key: string, subject: ReviewSubject): ReviewDraft
   const earlier = useEarlierReview(subject);
   const ownStars = useOwnStars(target, storedStars);
   const ratedThen = ownStars ?? storedStars;
+  const ownTags = useOwnTags(target, target.dishId ? subject.summary.data?.myTags : null);
   const draft = useDraft<ReviewValues>(key, {
     stars: ownStars ?? 0,
     text: earlier.shown?.text ?? '',
-    tasteTags: earlier.shown?.tasteTags ?? {},
+    tasteTags: ownTags ?? earlier.shown?.tasteTags ?? {},
+    startedTagged: ownTags !== null,
     replaces: earlier.replaces,
     ratedThen,
   });
@@ -65,13 +86,17 @@ export function useReviewDraft(key: string, subject: ReviewSubject): ReviewDraft
   const changed = !draft.publishing && !sameContent(value.replaces, earlier.replaces);
 
   const send = (): Promise<Outcome<PublishedReview>> => {
-    const { stars, text, replaces } = value;
+    const { stars, text, replaces, photoPaths, startedTagged } = value;
     const { venueId, dishId, dishName } = target;
     // The route's schema refuses a set that is not whole, with the message for the field.
-    const tasteTags = hasTags && (dishId ?? dishName) ? (value.tasteTags as Taste) : null;
+    const tags = hasTags && (dishId ?? dishName) ? (value.tasteTags as Taste) : undefined;
+    const tasteTags = tags ?? (startedTagged ? null : undefined);
     return draft.publish(
       routesOf(target).review,
-      { params: paramsOf(target), body: { stars, text, tasteTags, replaces, dishName } },
+      {
+        params: paramsOf(target),
+        body: { stars, text, tasteTags, photoPaths, replaces, dishName },
+      },
       {
         title: subject.name,
         earns: editing ? [] : undefined,
@@ -90,7 +115,11 @@ export function useReviewDraft(key: string, subject: ReviewSubject): ReviewDraft
       draft.update({
         replaces: earlier.replaces,
         ...(!hasTags && { tasteTags: earlier.shown?.tasteTags ?? {} }),
+        photoPaths: value.photoPaths && [
+          ...new Set([...(earlier.photoPaths ?? []), ...value.photoPaths]),
+        ],
       }),
+    shownPhotos: value.photoPaths ?? earlier.photoPaths,
     send,
   };
 }

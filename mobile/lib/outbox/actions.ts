@@ -11,6 +11,7 @@ interface Action {
 /** Every write that can wait in the queue. The names are stored on phones, so they never change. */
 export const ACTIONS = {
   createPost: { route: api.createPost, kind: 'post', earns: ['post'] },
+  logMeal: { route: api.logMeal, kind: 'meal', earns: [] },
   reviewVenue: { route: api.reviewVenue, kind: 'review', earns: ['review'] },
   reviewDish: { route: api.reviewDish, kind: 'review', earns: ['review'] },
   deleteReview: { route: api.deleteReview, kind: 'reviewDeletion', earns: [] },

@@ -9,6 +9,7 @@ import { retryItem } from './sender';
 
 const FORMS: Partial<Record<QueuedKind, (about: About | undefined) => void>> = {
   post: () => openScreen('Compose'),
+  meal: (about) => openScreen('Meal', { venueId: about?.venueId }),
   review: (about) => openScreen('WriteReview', about),
 };
 

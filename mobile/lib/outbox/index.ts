@@ -1,5 +1,11 @@
-export { usePending, usePendingPoints, type PendingItem } from './pending';
+export {
+  pointsFor,
+  usePending,
+  usePendingPoints,
+  usePointsSpent,
+  type PendingItem,
+} from './pending';
 export { publish } from './publish';
 export type { Outcome } from './sender';
 export { resourceOf } from './schema';
-export { discardDraft, useDraft, type Draft } from './useDraft';
+export { discardDraft, useDraft, useDraftsUnder, type Draft } from './useDraft';

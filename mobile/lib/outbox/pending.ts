@@ -1,5 +1,5 @@
 import { creditFor, type PointKind } from '@food/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { keptPhotoUri } from '@/lib/storage/photos';
 import { useMe } from '@/stores/session';
@@ -96,6 +96,10 @@ export function usePending(kind?: QueuedKind): PendingItem[] {
   );
 }
 
+export function pointsFor(kinds: PointKind[], earnedToday: number): number {
+  return kinds.reduce((total, kind) => total + creditFor(kind, earnedToday + total).points, 0);
+}
+
 function pendingPoints(queue: QueuedItem[], earnedToday: number): number {
   const earning = new Map<string, PointKind[]>();
   for (const item of queue.filter(isWaiting)) {
@@ -104,13 +108,19 @@ function pendingPoints(queue: QueuedItem[], earnedToday: number): number {
     if (ACTIONS[item.action].route.method === 'DELETE') earning.delete(resource);
     else if (!earning.get(resource)?.length) earning.set(resource, item.earns);
   }
-  return [...earning.values()]
-    .flat()
-    .reduce((total, kind) => total + creditFor(kind, earnedToday + total).points, 0);
+  return pointsFor([...earning.values()].flat(), earnedToday);
 }
 
 /** What the waiting items should earn, under today's cap. */
 export function usePendingPoints(): number {
   const { pointsToday } = useMe();
   return useUnsent(({ queue }) => pendingPoints(queue, pointsToday));
+}
+
+/** Today's points with those that wait. A form that is `publishing` is among them, and is not counted. */
+export function usePointsSpent(publishing: boolean): number {
+  const spent = useMe().pointsToday + usePendingPoints();
+  const [held, setHeld] = useState(spent);
+  if (!publishing && held !== spent) setHeld(spent);
+  return held;
 }

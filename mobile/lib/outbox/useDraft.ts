@@ -26,7 +26,11 @@ export interface Draft<Value> {
   refusal: Refusal | null;
   publishing: boolean;
   update: (change: Partial<Value>) => void;
-  setPhotos: (photos: LocalFile[]) => Promise<void>;
+  /** `place` gets their names, for a value that says where each belongs. Both are saved as one. */
+  setPhotos: (
+    photos: LocalFile[],
+    place?: (names: string[], value: Value) => Partial<Value>,
+  ) => Promise<void>;
   discard: () => void;
   /** Takes over the draft of another key, unless there is one here already. */
   takeFrom: (otherKey: string) => void;
@@ -49,9 +53,19 @@ export function discardDraft(accountId: string, key: string): void {
 /** Editing a field answers what was said about it. */
 function afterEditing(fields: string[], refusal: Refusal | undefined): Refusal | undefined {
   const left = Object.entries(refusal?.fields ?? {}).filter(
-    ([field]) => !fields.some((edited) => [edited, `${edited}Id`, `${edited}Name`].includes(field)),
+    ([field]) => !fields.includes(field) && !fields.includes(field.replace(/(Id|Name|\.\d+)$/, '')),
   );
   return left[0] && { ...refusal, message: left[0][1], fields: Object.fromEntries(left) };
+}
+
+/** The values of the drafts whose keys start with `prefix`, by the rest of the key. */
+export function useDraftsUnder<Value extends object>(prefix: string): Record<string, Value> {
+  const drafts = useUnsent((unsent) => unsent.drafts);
+  return Object.fromEntries(
+    Object.entries(drafts)
+      .filter(([key]) => key.startsWith(prefix))
+      .map(([key, { value }]) => [key.slice(prefix.length), value as Value]),
+  );
 }
 
 /** A form's content, saved for this account with every change. */
@@ -70,16 +84,20 @@ export function useDraft<Value extends object>(key: string, blank: Value): Draft
       drafts: { ...drafts, [key]: { ...current(), ...change } },
     })).catch(warnNotSaved);
 
-  const setPhotos = async (photos: LocalFile[]): Promise<void> => {
+  const setPhotos: Draft<Value>['setPhotos'] = async (photos, place) => {
     if (underWay.current) return;
     const nameOf = async ({ uri }: LocalFile): Promise<string> =>
       current().photos.find((name) => keptPhotoUri(accountId, name) === uri) ??
       keepPhoto(accountId, uri);
-    await Promise.all(photos.map(nameOf)).then(
-      (names) =>
-        save({ photos: names, refusal: afterEditing(['photoPaths', 'file'], current().refusal) }),
-      warnNotSaved,
-    );
+    await Promise.all(photos.map(nameOf)).then((names) => {
+      const { value, refusal } = current();
+      const change = place?.(names, { ...blank, ...value }) ?? {};
+      return save({
+        photos: names,
+        value: { ...value, ...change },
+        refusal: afterEditing(['photoPaths', 'file', ...Object.keys(change)], refusal),
+      });
+    }, warnNotSaved);
   };
 
   const send = async (

@@ -48,6 +48,7 @@ const summary = (changes) => ({
   dishes: { avgRating: null, ratingCount: 0 },
   reviewedDishes: [],
   myRating: null,
+  myTags: null,
   myReview: null,
   ownVenue: false,
   ...changes,
@@ -62,6 +63,7 @@ const review = (changes) => ({
   stars: 5,
   text: TEXT,
   tasteTags: null,
+  photoPaths: [],
   ownerReply: null,
   replyHidden: false,
   edited: false,
@@ -168,7 +170,6 @@ describe('Write Review', () => {
     expect(server.requests(api.reviewDish)[0].body).toEqual({
       stars: 4,
       text: TEXT,
-      tasteTags: null,
       replaces: null,
     });
   });

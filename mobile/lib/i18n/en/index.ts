@@ -3,6 +3,7 @@ import common from './common.json';
 import diet from './diet.json';
 import filters from './filters.json';
 import match from './match.json';
+import meal from './meal.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
 import offline from './offline.json';
@@ -24,6 +25,7 @@ export const en = {
   diet,
   filters,
   match,
+  meal,
   moderation,
   notifications,
   offline,

@@ -44,14 +44,16 @@ async function saveOpinion(
   return { id: null, earned: (await rate(writing, kind, id, { stars, tasteTags })).earned };
 }
 
-/** Adds `field` to a refusal, so that a form can show it beside the part that it is about. */
+/** Names `field` in a refusal, so that a form can show it beside the part that it is about. */
 async function naming<Result>(field: string, part: Promise<Result>): Promise<Result> {
   try {
     return await part;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const { status, problem } = error;
-    const fields = { [field]: problem.message, ...problem.fields };
+    // A client sends its photos again when it hears of `photoPaths`.
+    const { photoPaths } = problem.fields ?? {};
+    const fields = { [field]: problem.message, ...(photoPaths && { photoPaths }) };
     throw new Refusal(status, { ...problem, fields });
   }
 }

@@ -1,0 +1,47 @@
+import { MIN_TAGS, type LoggedDish } from '@food/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DishDietNote } from '@/components/match/DietNotes';
+import { Button, Card, Text } from '@/components/shared';
+import { t } from '@/lib/i18n';
+import { linkTo } from '@/lib/navigation';
+import { shareLink } from '@/lib/share';
+
+interface Props {
+  venue: { id: string; name: string };
+  dishes: LoggedDish[];
+}
+
+/** The dishes that still lack tags for a match, and a link for the others who ate them. */
+export function AskCompanions({ venue, dishes }: Props): ReactElement | null {
+  const short = dishes
+    .filter(({ tagCount }) => tagCount < MIN_TAGS)
+    .sort((one, other) => other.tagCount - one.tagCount);
+  if (short.length === 0) return null;
+  const link = linkTo('Meal', { venueId: venue.id, dishes: short.map(({ id }) => id).join() });
+  const names = short.map(({ name }) => name).join(', ');
+  return (
+    <Card className="gap-3">
+      <Text variant="section">{t('meal.ask.title')}</Text>
+      {short.map((dish) => (
+        <View key={dish.id}>
+          <Text variant="label">{dish.name}</Text>
+          <Text variant="caption">
+            {t(dish.taggedByMe ? 'meal.ask.short' : 'meal.ask.shortOfYours', {
+              count: MIN_TAGS - dish.tagCount,
+            })}
+          </Text>
+          <DishDietNote dish={dish} />
+        </View>
+      ))}
+      <Button
+        variant="mint"
+        icon="share-2"
+        label={t('meal.ask.share')}
+        onPress={() =>
+          void shareLink(t('meal.ask.text', { dishes: names, name: venue.name }), link)
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import { hasConflict, MAX_MEAL_DISHES, nameKey } from '@food/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DishPicker } from '@/components/match/DishPicker';
+import { Loading, Pill, PillRow, Skeleton, Text } from '@/components/shared';
+import { t } from '@/lib/i18n';
+import type { MealDraft } from './useMealDraft';
+
+const OFFERED = 6;
+
+interface Offer {
+  id?: string;
+  name: string;
+}
+
+interface Props {
+  venueId: string;
+  draft: MealDraft;
+  /** The dishes that an invitation asks about, which come first. */
+  askedIds: string[];
+  onAdd: (dish: Offer) => void;
+}
+
+/** The dishes that one tap adds to the meal, and the way to any other. */
+export function DishOffers({ venueId, draft, askedIds, onAdd }: Props): ReactElement {
+  const [picking, setPicking] = useState(false);
+  const { place, value } = draft;
+  const menu = place.data?.dishes ?? [];
+  const asked = menu.filter(({ id }) => askedIds.includes(id));
+  const others = menu.filter((dish) => !asked.includes(dish) && !hasConflict(dish));
+  const chosen = value.dishes.map(({ name }) => nameKey(name));
+  const offers: Offer[] = [...asked, ...others]
+    .filter(({ name }) => !chosen.includes(nameKey(name)))
+    .slice(0, Math.max(OFFERED, asked.length));
+
+  if (value.dishes.length >= MAX_MEAL_DISHES) {
+    return <Text variant="caption">{t('meal.dish.full', { max: MAX_MEAL_DISHES })}</Text>;
+  }
+  const title = t(chosen.length === 0 ? 'meal.dish.first' : 'meal.dish.next');
+  return (
+    <View className="gap-1">
+      <Text variant="label" aria-hidden>
+        {title}
+      </Text>
+      {place.loading && (
+        <Loading>
+          <Skeleton className="h-10 w-4/5 rounded-full" />
+        </Loading>
+      )}
+      <PillRow wrap label={title}>
+        {offers.map(({ id, name }) => (
+          <Pill
+            key={name}
+            icon="plus"
+            label={name}
+            aria-label={t('meal.dish.add', { name })}
+            onPress={() => onAdd({ id, name })}
+          />
+        ))}
+        <Pill
+          icon="search"
+          label={t(offers.length + chosen.length > 0 ? 'meal.dish.another' : 'meal.dish.any')}
+          onPress={() => setPicking(true)}
+        />
+      </PillRow>
+      <DishPicker
+        venueId={venueId}
+        visible={picking}
+        onClose={() => setPicking(false)}
+        onPick={({ id, name }) => onAdd({ id, name })}
+        onNew={(name) => onAdd({ name })}
+      />
+    </View>
+  );
+}
