@@ -1,3 +1,4 @@
+export * from './amounts';
 export * from './art';
 export * from './colors';
 export * from './contract';

@@ -68,6 +68,7 @@ async function liveAsADiner() {
     body: { diet: 'vegan' },
   });
   await friend.call(api.replyToReview, of(verdict, { text: 'Thank you' }));
+  await leaver.call(api.markHelpful, of(await review(moderator, others.unclaimed)));
   await recommend(leaver, others.venue, SAID);
   await addOffer(friend, others.venue);
   await recommend(leaver, others.unclaimed, SAID);

@@ -12,6 +12,7 @@ import {
   scopeQuery,
 } from './fields';
 import { placeFilters } from './filters';
+import { currency, menuFacts } from './menus';
 import { offer } from './owners';
 import { route } from './route';
 import { pageOf } from './shapes';
@@ -51,6 +52,9 @@ const verdictFacts = {
 };
 
 export const menuDish = dishCard.omit({ venue: true, distanceMeters: true, sample: true }).extend({
+  ...menuFacts,
+  position: z.number().nullable().describe("In the owner's menu"),
+  offMenu: z.boolean(),
   viral: z.boolean(),
   taggedByMe: z.boolean(),
 });
@@ -80,6 +84,8 @@ export const venueDetail = venueCard.extend({
   dishes: z
     .array(menuDish)
     .describe("By the viewer's match, then by their tags; conflicts come last"),
+  offMenuDishes: z.array(menuDish).describe('No longer served, and no part of the match'),
+  currency,
   why: venueWhy.nullable(),
 });
 export type VenueDetail = z.output<typeof venueDetail>;
@@ -88,6 +94,7 @@ export const dishDetail = dishCard.extend({
   ...menuDish.shape,
   ...verdictFacts,
   ...dishFlagFields,
+  currency,
   venueId: z.string(),
   venue: venueRef,
   mayRemove: z.boolean().describe('The viewer added it, and nobody else has used it'),

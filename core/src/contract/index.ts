@@ -8,6 +8,7 @@ import { reviewsRoutes } from './reviews';
 import { mealsRoutes } from './meals';
 import { pointsRoutes } from './points';
 import { mediaRoutes } from './media';
+import { menusRoutes } from './menus';
 import { postsRoutes } from './posts';
 import { profilesRoutes } from './profiles';
 import { recommendationsRoutes } from './recommendations';
@@ -33,6 +34,7 @@ export * from './reviews';
 export * from './meals';
 export * from './points';
 export * from './media';
+export * from './menus';
 export * from './posts';
 export * from './profiles';
 export * from './recommendations';
@@ -57,6 +59,7 @@ export const api = {
   ...mealsRoutes,
   ...pointsRoutes,
   ...mediaRoutes,
+  ...menusRoutes,
   ...postsRoutes,
   ...profilesRoutes,
   ...recommendationsRoutes,

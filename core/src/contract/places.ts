@@ -15,6 +15,7 @@ import {
   positionQuery,
   queryNumber,
 } from './fields';
+import { menuFactsBody } from './menus';
 import { route } from './route';
 import { done, pageOf } from './shapes';
 import { hoursText, pin, PIN_RULE, venueChanges, venueDetails, wholePin } from './venue-changes';
@@ -132,9 +133,16 @@ export const placesRoutes = {
     method: 'PATCH',
     path: '/dishes/:id',
     summary:
-      "Set a dish's name, photo or flags, as the owner or a moderator. A new name clears its flags",
+      'Change a dish or take it off the menu, as the owner or a moderator. A new name clears its flags',
     params: byId,
-    body: dishName.extend({ photoPath: mediaPath.nullable(), dietary }).partial(),
+    body: dishName
+      .extend({
+        ...menuFactsBody.shape,
+        photoPath: mediaPath.nullable(),
+        dietary,
+        offMenu: z.boolean(),
+      })
+      .partial(),
     response: dishCard,
   }),
   deleteDish: route({

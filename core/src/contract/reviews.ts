@@ -18,10 +18,16 @@ import { photoList } from './posts';
 import { route } from './route';
 import { done, earned, pageOf, person } from './shapes';
 
-export const REVIEW_ORDERS = ['similar', 'newest', 'highest', 'lowest'] as const;
+export const REVIEW_ORDERS = ['similar', 'helpful', 'newest', 'highest', 'lowest'] as const;
 export type ReviewOrder = (typeof REVIEW_ORDERS)[number];
 
+const helpfulness = z.object({
+  helpfulCount: z.number(),
+  foundHelpful: z.boolean().describe('By the viewer'),
+});
+
 export const review = z.object({
+  ...helpfulness.shape,
   id: z.string(),
   author: person,
   similarity: z.number().nullable().describe("Of the author's taste to the viewer's"),
@@ -75,6 +81,15 @@ export const reviewSummary = average.extend({
 });
 export type ReviewSummary = z.output<typeof reviewSummary>;
 
+const friendVisit = z.object({
+  person,
+  similarity: review.shape.similarity,
+  stars: z.number().nullable().describe('For the place, from their review or else their post'),
+  recommends: z.boolean(),
+  dishes: z.array(dishRef).describe('Those that they reviewed or posted, newest first'),
+});
+export type FriendVisit = z.output<typeof friendVisit>;
+
 const reviewText = prose(TEXT_LIMITS.review);
 
 export const reviewContent = z.object({ text: z.string(), tasteTags: tasteValues.nullish() });
@@ -123,8 +138,11 @@ const venueReviewBody = dishReviewBody
 export type ReviewBody = z.output<typeof venueReviewBody>;
 
 const dishReviewsQuery = pageQuery.extend({
-  sort: z.enum(REVIEW_ORDERS, 'Sort by similar, newest, highest or lowest.').default('newest'),
+  sort: z
+    .enum(REVIEW_ORDERS, 'Sort by similar, helpful, newest, highest or lowest.')
+    .default('newest'),
   stars: queryNumber(stars).optional(),
+  withPhotos: queryFlag.default(false),
   following: queryFlag.default(false).describe('Only by people whom the viewer follows'),
   q: line(TEXT_LIMITS.query)
     .default('')
@@ -143,6 +161,7 @@ const rating = {
 } as const;
 const unrating = { method: 'DELETE', params: byId, response: average } as const;
 const reviewing = { method: 'PUT', params: byId, response: publishedReview } as const;
+const marking = { path: '/reviews/:id/helpful', params: byId, response: helpfulness } as const;
 const listing = { method: 'GET', params: byId, response: pageOf(review) } as const;
 const summary = { method: 'GET', params: byId, response: reviewSummary } as const;
 
@@ -193,6 +212,16 @@ export const reviewsRoutes = {
     summary: 'Delete your review, and reverse its points',
     params: byId,
     response: done,
+  }),
+  markHelpful: route({ ...marking, method: 'PUT', summary: "Mark another's review as helpful" }),
+  unmarkHelpful: route({ ...marking, method: 'DELETE', summary: 'Take back your helpful mark' }),
+  venueFriends: route({
+    method: 'GET',
+    path: '/venues/:id/friends',
+    summary: 'The people you follow who reviewed, posted or recommend a venue, latest first',
+    params: byId,
+    query: pageQuery,
+    response: pageOf(friendVisit),
   }),
   venueReviews: route({
     ...listing,

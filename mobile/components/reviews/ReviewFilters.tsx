@@ -65,7 +65,7 @@ export function ReviewFilters({ dishes, choice, onChange }: Props): ReactElement
   return (
     <View>
       <PillRow single label={t('reviews.sort.label')}>
-        {REVIEW_ORDERS.map((sort) => (
+        {REVIEW_ORDERS.filter((sort) => sort !== 'helpful').map((sort) => (
           <Pill
             key={sort}
             label={t(`reviews.sort.${sort}`)}

@@ -11,6 +11,7 @@ import { verifyFeature } from './verify';
 import { mealsFeature } from './meals';
 import { listsFeature } from './lists';
 import { mediaFeature } from './media';
+import { menusFeature } from './menus';
 import { moderationFeature } from './moderation';
 import { notificationsFeature } from './notifications';
 import { ownersFeature } from './owners';
@@ -39,6 +40,7 @@ export const features: Feature[] = [
   mealsFeature,
   listsFeature,
   mediaFeature,
+  menusFeature,
   moderationFeature,
   notificationsFeature,
   ownersFeature,

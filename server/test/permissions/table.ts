@@ -129,6 +129,8 @@ const places = {
   getDish: [SIGNED_IN, ofDish()],
   editDish: [OWNER_OR_MODERATOR, ofDish({ name: 'Green Curry' })],
   deleteDish: [OWNER_OR_MODERATOR, async (cast) => of(await newDish(cast))],
+  previewMenu: [OWNER, ({ venue }) => ({ ...of(venue), file: 'Pad thai 9' })],
+  saveMenu: [OWNER, ofVenue({ dishes: [{ name: 'Pad thai', price: 9 }] })],
   geocode: [SIGNED_IN, asking({ q: 'lisbon' })],
   reverseGeocode: [SIGNED_IN, asking(POSITION)],
   mapCoverage: [SIGNED_IN, asking(POSITION)],
@@ -157,6 +159,9 @@ const places = {
 };
 
 const reviews = {
+  markHelpful: [SIGNED_IN, async (cast) => of(await bystandersReview(cast))],
+  unmarkHelpful: [SIGNED_IN, async (cast) => of(await bystandersReview(cast))],
+  venueFriends: [SIGNED_IN, ofVenue()],
   confirmVenueDiet: [OWNER, ofVenue({ dietary: [] })],
   reportDishDiet: [
     NOT_THE_OWNER,
@@ -316,6 +321,7 @@ export const OTHER_ROWS = {
   'GET /v1/map/tiles/{z}/{x}/{y}': [everyone(204), () => ({ url: '/v1/map/tiles/14/7776/6278' })],
   'GET /v1/map/glyphs/{font}/{range}': [PUBLIC, () => ({ url: '/v1/map/glyphs/any/0-255' })],
   'GET /v1/media/{*}': [[401, 404, 404, 200, 200], ({ proof }) => ({ url: `/v1/media/${proof}` })],
+  'GET /table-cards/{id}': [PUBLIC, ({ venue }) => ({ url: `/table-cards/${venue.id}` })],
   'GET /v1/me/export/archive': [SIGNED_IN],
   'OPTIONS /v1/uploads': [everyone(204)],
   'POST /v1/uploads': [

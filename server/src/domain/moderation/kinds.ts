@@ -122,6 +122,7 @@ export const KINDS: Record<ReportTarget, Kind> = {
     venueId: dishes.venueId,
     dishId: dishes.id,
     name: dishes.name,
+    text: sql`nullif(concat_ws(' · ', ${dishes.section}, ${dishes.description}), '')`,
     photoPaths: sql`array_remove(array[${dishes.photoPath}], null)`,
   },
   venue: {

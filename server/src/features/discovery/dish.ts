@@ -15,6 +15,7 @@ import { viralDishes } from '../trending/viral';
 import { venueMatches } from '../../domain/cards/matches';
 import { menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
 import { originOf } from '../../domain/ranking';
+import { currencyOf } from '../../domain/venues/currency';
 import { creatorMayRemove } from '../../domain/venues/rights';
 import { dishDiet } from '../../domain/diet/state';
 
@@ -29,13 +30,14 @@ type DishRow = MenuRow &
     | 'myDietReport'
     | 'mayRemove'
     | 'sample'
-  > & { venueName: string; tagSquares: number[]; storedPath: string | null };
+  > & { venueName: string; country: string; tagSquares: number[]; storedPath: string | null };
 
 const dishRow = sqlStatement<DishRow>(sql`select ${menuColumns}, dishes.tag_squares as "tagSquares",
     dishes.photo_path as "storedPath", dishes.dietary, dishes.dietary_source as "dietarySource",
     (select diet from diet_reports
       where dish_id = dishes.id and author_id = ${sql.placeholder('viewerId')}) as "myDietReport",
     ${creatorMayRemove(sql.placeholder('viewerId'))} as "mayRemove",
+    (select country from cities where id = venues.city_id) as country,
     venues.id as "venueId", venues.name as "venueName", ${verdictColumns(sql`dish_id = dishes.id`)}
   from dishes join venues on venues.id = dishes.venue_id
   where dishes.id = ${sql.placeholder('id')} and dishes.status = 'visible'
@@ -52,9 +54,10 @@ export const getDish = read(api.getDish, async (reading, { params, query }) => {
   const { diet } = dishDiet(MEATLESS_DIETS, dish);
   return {
     ...dish,
-    ...menuDishOf(viewer, dish, viralDishes(reading, venueId).has(dish.id)),
+    ...menuDishOf(viewer, dish, !dish.offMenu && viralDishes(reading, venueId).has(dish.id)),
     venue: { id: venueId, name: dish.venueName, match, fit },
     distanceMeters,
+    currency: currencyOf(dish.country),
     ownPhotoPath: dish.photoPath === dish.storedPath ? dish.photoPath : null,
     tasteAvg: tagCount === 0 ? null : mapDimensions((_, at) => (tagSums[at] ?? 0) / tagCount),
     reportable: MEATLESS_DIETS.filter(

@@ -7,7 +7,9 @@ import { dishDietFacts } from '../../domain/diet/facts';
 
 const viewerId = sql.placeholder('viewerId');
 
-export interface MenuRow extends DishFacts {
+type MenuFacts = Pick<MenuDish, 'section' | 'description' | 'price' | 'position' | 'offMenu'>;
+
+export interface MenuRow extends DishFacts, MenuFacts {
   photoPath: string | null;
   starCounts: number[];
   reviewCount: number;
@@ -16,6 +18,8 @@ export interface MenuRow extends DishFacts {
 
 /** A `MenuRow` for a select from `dishes`. */
 export const menuColumns = sql`dishes.id, dishes.name, ${dishCover(viewerId)} as "photoPath",
+  dishes.section, dishes.description, dishes.price::float8 as price,
+  dishes.menu_position as position, dishes.off_menu as "offMenu",
   dishes.star_counts as "starCounts", dishes.review_count as "reviewCount",
   dishes.tag_count as "tagCount", dishes.tag_sums as "tagSums", ${dishDietFacts} as "dietFacts",
   exists (select from ratings mine where mine.author_id = ${viewerId} and mine.venue_id = dishes.venue_id
@@ -34,7 +38,8 @@ export function menuDishOf(
 
   viral: boolean,
 ): MenuDish {
-  const { photoPath, reviewCount, taggedByMe } = row;
+  const { photoPath, reviewCount, taggedByMe, section, description, price, position, offMenu } =
+    row;
   const figures = ratingFigures(row.starCounts);
   return {
     ...dishRefOf(viewer, row),
@@ -42,6 +47,11 @@ export function menuDishOf(
     photoPath,
     reviewCount,
     taggedByMe,
+    section,
+    description,
+    price,
+    position,
+    offMenu,
     viral,
   };
 }

@@ -18,6 +18,7 @@ import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers'
 import { goingOutColumns } from '../../domain/cards/cards';
 import { comingWeek, openFacts } from '../../domain/hours';
 import { wantedColumn } from '../../domain/lists/saves';
+import { currencyOf } from '../../domain/venues/currency';
 import { creatorMayCorrect } from '../../domain/venues/rights';
 import { reviewPhotos, venuePhotos } from '../../domain/cards/covers';
 import { viralDishes } from '../trending/viral';
@@ -79,10 +80,11 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
   const origin = originOf(query);
   const [row] = await venueRow(db, { id: params.id, viewerId: viewer.id, now: now.toISOString() });
   const venue = found(row, 'place');
-  const why = taste && explainVenue(taste, venue, venue.menu);
-  const { match, fit } = matchOfVenue(taste, venue, venue.menu);
+  const served = venue.menu.filter(({ offMenu }) => !offMenu);
+  const why = taste && explainVenue(taste, venue, served);
+  const { match, fit } = matchOfVenue(taste, venue, served);
   const viral = viralDishes(reading, venue.id);
-  const dishes = venue.menu
+  const dishes = served
     .map((dish) => menuDishOf(viewer, dish, viral.has(dish.id)))
     .sort(inOrderOfMatch);
   const bestDish = dishes.find((dish) => dish.match.percent !== null && !hasConflict(dish)) ?? null;
@@ -99,6 +101,10 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
     fit,
     why,
     dishes,
+    offMenuDishes: venue.menu
+      .filter(({ offMenu }) => offMenu)
+      .map((dish) => menuDishOf(viewer, dish, false)),
+    currency: currencyOf(venue.country),
     bestDish,
     gallery,
     offers: offersShown(reading, venue, match.percent),

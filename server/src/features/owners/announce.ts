@@ -34,6 +34,7 @@ async function audienceOf({ db, now }: Transaction, offer: OfferRow): Promise<Se
       and(
         eq(dishes.venueId, venue.id),
         eq(dishes.status, 'visible'),
+        eq(dishes.offMenu, false),
         gte(dishes.tagCount, MIN_TAGS),
       ),
     );

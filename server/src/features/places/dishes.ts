@@ -11,7 +11,7 @@ import { write, type Writing } from '../../http/endpoint';
 import { conflict, forbidden, found, invalid } from '../../http/refusal';
 import { attachMedia } from '../../domain/media/attach';
 import { removeDishes } from '../../domain/moderation/remove-dishes';
-import { screenAtCommit } from '../../domain/moderation/screening';
+import { refuseSlurs, screenAtCommit } from '../../domain/moderation/screening';
 import { assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
 import { editDishFlags } from '../../domain/diet/dish-flags';
 
@@ -38,7 +38,10 @@ async function assertMayRemove(writing: Writing, venue: VenueRow, id: string): P
   // Rights follow the venue: a moderator who owns it is its owner here.
   if (venue.ownerId === viewer.id) {
     if (dish.unvoted) return;
-    throw conflict('dish_reviewed', 'Diners have rated or reviewed this dish, so it stays.');
+    throw conflict(
+      'dish_reviewed',
+      'Diners have rated or reviewed this dish. Take it off the menu instead.',
+    );
   }
   if (dish.unused || viewer.role === 'moderator') return;
   if (dish.createdBy === viewer.id) throw forbidden('Others have used this dish, so it stays.');
@@ -53,7 +56,7 @@ export const dishEndpoints = [
 
   write(api.editDish, async (writing, { params: { id }, body }) => {
     const { db } = writing;
-    const { name, photoPath } = body;
+    const { name, photoPath, section, description, price, offMenu } = body;
     const venue = await lockDish(writing, id);
     assertMayEdit(writing, venue);
     const [shown] = await db
@@ -70,6 +73,15 @@ export const dishEndpoints = [
       await db
         .update(dishes)
         .set({ name, nameKey: nameKey(name) })
+        .where(eq(dishes.id, id));
+    }
+    if ([section, description, price, offMenu].some((fact) => fact !== undefined)) {
+      refuseSlurs({ section: section ?? undefined, description: description ?? undefined });
+      const orNone = (text?: string | null): string | null | undefined =>
+        text === '' ? null : text;
+      await db
+        .update(dishes)
+        .set({ section: orNone(section), description: orNone(description), price, offMenu })
         .where(eq(dishes.id, id));
     }
     if (photoPath !== undefined) {

@@ -2,6 +2,8 @@ import { api } from '@food/core';
 import type { Feature } from '../../http/feature';
 import { read, write } from '../../http/endpoint';
 import { dinerReviews, ownRatings } from './diner';
+import { venueFriends } from './friends';
+import { setHelpful } from './helpful';
 import { listReviews } from './lists';
 import { deleteReview, publishReview } from './publish';
 import { summarize } from './summary';
@@ -31,6 +33,9 @@ export const reviewsFeature: Feature = {
     ),
     read(api.venueReviewSummary, (reading, { params }) => summarize(reading, 'venue', params.id)),
     read(api.dishReviewSummary, (reading, { params }) => summarize(reading, 'dish', params.id)),
+    write(api.markHelpful, (writing, { params }) => setHelpful(writing, params.id, true)),
+    write(api.unmarkHelpful, (writing, { params }) => setHelpful(writing, params.id, false)),
+    venueFriends,
     dinerReviews,
     ownRatings,
   ],

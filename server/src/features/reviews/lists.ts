@@ -14,10 +14,23 @@ import { wordPatterns } from './words';
 const CROWD = 3000;
 const NEAR_DISTANCE = 3;
 
-const pageKey = z.tuple([z.int().min(LOWEST_RANK).max(ABOVE_EVERY_RANK), cursorTime, id]);
+type PageKey = [rank: number, createdAt: string, id: string];
+
+const keyUpTo = (top: number): { top: number; shape: z.ZodType<PageKey> } => ({
+  top,
+  shape: z.tuple([z.int().min(LOWEST_RANK).max(top), cursorTime, id]),
+});
+const [SMALL, LARGE] = [keyUpTo(ABOVE_EVERY_RANK), keyUpTo(2 ** 31 - 1)];
+
+/** Stars are compared as small integers, so only a count's rank may be large. */
+function startOfPage(order: ReviewOrder, cursor: string | undefined): PageKey {
+  const { top, shape } = order === 'helpful' ? LARGE : SMALL;
+  return readCursor(cursor, shape, [top, LAST_TIME, LAST_ID]);
+}
 
 /** Where the order cannot tell reviews apart, it is the newest first. */
 function orderOf({ viewer }: Reading, { sort, stars }: ReviewsQuery): ReviewOrder {
+  if (sort === 'helpful') return sort;
   const allTied = sort === 'similar' ? viewer.taste === null : stars !== undefined;
   return allTied ? 'newest' : sort;
 }
@@ -29,17 +42,18 @@ async function rowsOfPage(
   query: ReviewsQuery,
 ): Promise<RankedRow[]> {
   const { db, viewer } = reading;
-  const { stars, following, placeOnly, limit } = query;
+  const { stars, following, withPhotos, placeOnly, limit } = query;
   const patterns = wordPatterns(query.q);
   const asked = [
     stars && 'stars',
     following && 'following',
+    withPhotos && 'withPhotos',
     placeOnly && 'placeOnly',
     patterns.length > 0 && 'words',
   ];
   const filters = asked.filter((filter): filter is Filter => Boolean(filter));
   const order = orderOf(reading, query);
-  const start = readCursor(query.cursor, pageKey, [ABOVE_EVERY_RANK, LAST_TIME, LAST_ID]);
+  const start = startOfPage(order, query.cursor);
   const values = {
     id: targetId,
     viewerId: viewer.id,

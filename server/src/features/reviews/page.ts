@@ -3,6 +3,7 @@ import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { pageLimit, statement, type Db } from '../../platform/db/database';
 import { dishes, follows, reviews, users } from '../../platform/db/schema';
 import { codeDistance } from '../../domain/counters/taste-code';
+import { helpfulColumns } from './helpful';
 import { reviewColumns, type ReviewRow } from './shape';
 import type { TargetKind } from './target';
 import { shownToViewer } from './visibility';
@@ -21,6 +22,7 @@ const RANKS: Record<ReviewOrder, SQL | null> = {
   similar: sql`case when ${reviews.authorId} = ${given('viewerId')} then ${sql.raw(String(LOWEST_RANK))}
     else -coalesce(${codeDistance(reviews.tasteCode, given('tasteCode'))}::int,
       ${sql.raw(String(NO_TASTE))}) end`,
+  helpful: helpfulColumns.helpfulCount,
   highest: sql`${reviews.stars}`,
   lowest: sql`(-${reviews.stars})`,
   newest: null,
@@ -30,6 +32,7 @@ const FILTERS = {
   stars: eq(reviews.stars, given('stars')),
   following: sql`${reviews.authorId} in (select ${follows.followeeId} from ${follows}
     where ${follows.followerId} = ${given('viewerId')})`,
+  withPhotos: sql`${reviews.photoPaths} <> '{}'`,
   placeOnly: isNull(reviews.dishId),
   words: holdsWords(sql`(select name_key from dishes where id = ${reviews.dishId})`, reviews.words),
 };

@@ -6,6 +6,7 @@ import { reviews, users } from '../../platform/db/schema';
 import { replyVisible } from '../../platform/db/visibility';
 import { dishRefColumns, dishRefOf, venueRefs, type DishFacts } from '../../domain/cards/cards';
 import type { Reading } from '../../http/endpoint';
+import { helpfulColumns } from './helpful';
 import type { Target } from './target';
 
 const ownColumns = {
@@ -25,6 +26,7 @@ const ownColumns = {
 /** For a select from reviews that joins their authors and, on the left, their dishes. It needs `viewerId`. */
 export const reviewColumns = {
   ...ownColumns,
+  ...helpfulColumns,
   removed: sql<boolean>`case when reviews.status = 'hidden' then exists (select from report_cases
     where report_cases.target_id = reviews.id and report_cases.target_type = 'review'
       and report_cases.status = 'upheld') else false end`,
@@ -34,6 +36,8 @@ export const reviewColumns = {
 
 export interface ReviewRow extends Pick<typeof reviews.$inferSelect, keyof typeof ownColumns> {
   removed: boolean;
+  helpfulCount: number;
+  foundHelpful: boolean;
   author: Pick<UserRow, keyof typeof reviewColumns.author>;
   dish: DishFacts | null;
 }
@@ -59,6 +63,8 @@ export function reviewOf(
     edited: row.editedAt !== null,
     hidden: row.status === 'hidden',
     removed: row.removed,
+    helpfulCount: row.helpfulCount,
+    foundHelpful: row.foundHelpful,
     createdAt: row.createdAt.toISOString(),
   };
 }
