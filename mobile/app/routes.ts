@@ -1,6 +1,7 @@
 import type { LoadScreen, RouteEntry, Routes, ScreenName } from '@/lib/navigation';
 import { accountRoutes, type AccountParams } from './account/routes';
 import { homeRoutes, type HomeParams } from './home/routes';
+import { listsRoutes, type ListsParams } from './lists/routes';
 import { moderationRoutes, type ModerationParams } from './moderation/routes';
 import { ownersRoutes, type OwnersParams } from './owners/routes';
 import { placesRoutes, type PlacesParams } from './places/routes';
@@ -16,6 +17,7 @@ import { welcomeRoutes, type WelcomeParams } from './welcome/routes';
 
 type AllParams = AccountParams &
   HomeParams &
+  ListsParams &
   ModerationParams &
   OwnersParams &
   PlacesParams &
@@ -37,6 +39,7 @@ declare module '@/lib/navigation/types' {
 const routes: Routes<AllParams> = {
   ...accountRoutes,
   ...homeRoutes,
+  ...listsRoutes,
   ...moderationRoutes,
   ...ownersRoutes,
   ...placesRoutes,

@@ -89,7 +89,12 @@ export const listsRoutes = {
     path: '/me/lists',
     summary: 'Your lists: Want to try, then the newest first',
     query: pageQuery.extend({ venueId: id.optional() }),
-    response: pageOf(placeList.extend({ holds: z.boolean().describe('`venueId` is on it') })),
+    response: pageOf(
+      placeList.extend({
+        holds: z.boolean().describe('`venueId` is on it'),
+        note: z.string().describe('Its note there'),
+      }),
+    ),
   }),
   listCounts: route({
     method: 'GET',

@@ -17,7 +17,7 @@ function Follows({ handle, list }: { handle: string; list: (typeof LISTS)[number
   const people = usePages(route, { params: { handle } });
   const findPeople = {
     label: t('profile.people.find'),
-    onPress: (): void => openTab('Trending', { tab: 'people' }),
+    onPress: (): void => openTab('Search', { type: 'people' }),
   };
   return (
     <PagedList

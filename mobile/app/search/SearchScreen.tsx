@@ -4,6 +4,7 @@ import { ChosenPill, FilterPills } from '@/components/filters/FilterPills';
 import { ScopePill } from '@/components/match/ScopePill';
 import { Browse } from '@/components/search/Browse';
 import { PeopleResults, PlaceResults } from '@/components/search/Results';
+import { SuggestedPeople } from '@/components/search/SuggestedPeople';
 import { usePlaceSearch } from '@/components/search/usePlaceSearch';
 import { Screen, SearchField, Segments } from '@/components/shared';
 import { t } from '@/lib/i18n';
@@ -27,7 +28,7 @@ export default function SearchScreen(): ReactElement {
   const browsing = type !== 'people' && !q && !search.filtered && !filters.value.sort;
 
   const results = (): ReactElement => {
-    if (type === 'people') return <PeopleResults q={q} />;
+    if (type === 'people') return q ? <PeopleResults q={q} /> : <SuggestedPeople />;
     // The key keeps one type's results from standing in while the other's load.
     if (!browsing) return <PlaceResults key={type} type={type} search={search} />;
     return (

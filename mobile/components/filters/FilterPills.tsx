@@ -27,12 +27,14 @@ interface Props extends FilterProps {
   /** The list's own pills, before and after the shared ones. */
   before?: ReactNode;
   after?: ReactNode;
+  /** Pills for its orders, before the way to all filters. */
+  orders?: ReactNode;
   className?: string;
 }
 
 /** The row above a list of places: the commonest filters, and the way to all of them. */
 export function FilterPills(props: Props): ReactElement {
-  const { shortcuts, onClear, before, after, className, ...choices } = props;
+  const { shortcuts, onClear, before, after, orders, className, ...choices } = props;
   const { value, onChange, ownFilters = [] } = choices;
   // The section outlasts `visible`, so that the sheet keeps its content while it closes.
   const [sheet, setSheet] = useState<{ visible: boolean; only?: FilterSection }>({
@@ -77,6 +79,7 @@ export function FilterPills(props: Props): ReactElement {
             Boolean(priceBand),
             'price',
           )}
+        {orders}
         {opener(count > 0 ? t('filters.counted', { count }) : t('filters.title'), count > 0)}
         {after}
       </PillRow>

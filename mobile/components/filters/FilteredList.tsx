@@ -16,7 +16,7 @@ export interface FilteredPages<Item> extends Omit<Pages<Item>, 'firstPage'> {
 /** `usePages` for a route that takes the shared filters. */
 export function useFilteredPages<R extends ListRoute>(
   route: R,
-  input: Sent<R> & { query: PlaceFiltersInput },
+  input: Sent<R> & { query: Pick<PlaceFiltersInput, 'openAt' | 'hoursUnknown'> },
   options: Parameters<typeof usePages>[2] = {},
 ): FilteredPages<ItemOf<R>> {
   const known = usePages(route, input, options);
@@ -41,30 +41,31 @@ type Props<Item> = ComponentProps<typeof PagedList<Item>> & {
   pages: Pick<FilteredPages<Item>, 'showUnknown' | 'unknownFrom'>;
 };
 
-/** A list of places that, when it keeps the open ones, offers those with unknown hours at its end. */
+/** The end of a list of places. When it keeps the open ones, it offers those with unknown hours. */
+export function FilteredFooter({ pages }: Pick<Props<unknown>, 'pages'>): ReactElement {
+  if (!pages.showUnknown) return <MoreFooter pages={pages} />;
+  return (
+    <View className="gap-2 py-2">
+      <Text tone="ink-muted" className="text-center">
+        {t('filters.unknownHours.hint')}
+      </Text>
+      <Button variant="mint" label={t('filters.unknownHours.show')} onPress={pages.showUnknown} />
+    </View>
+  );
+}
+
 export function FilteredList<Item>({ renderItem, ...list }: Props<Item>): ReactElement {
-  const { showUnknown, unknownFrom } = list.pages;
+  const { pages } = list;
   return (
     <PagedList
       {...list}
       renderItem={(item, index) => (
         <View className="gap-3">
-          {index === unknownFrom && <SectionTitle title={t('filters.unknownHours.title')} />}
+          {index === pages.unknownFrom && <SectionTitle title={t('filters.unknownHours.title')} />}
           {renderItem(item, index)}
         </View>
       )}
-      ListFooterComponent={
-        showUnknown ? (
-          <View className="gap-2 py-2">
-            <Text tone="ink-muted" className="text-center">
-              {t('filters.unknownHours.hint')}
-            </Text>
-            <Button variant="mint" label={t('filters.unknownHours.show')} onPress={showUnknown} />
-          </View>
-        ) : (
-          <MoreFooter pages={list.pages} />
-        )
-      }
+      {...(pages.showUnknown && { ListFooterComponent: <FilteredFooter pages={pages} /> })}
     />
   );
 }

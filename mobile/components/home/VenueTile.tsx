@@ -1,6 +1,7 @@
 import type { VenueCard } from '@food/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Bookmark } from '@/components/match/Bookmark';
 import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
 import { OpenLine } from '@/components/match/OpenLine';
@@ -52,6 +53,7 @@ export function VenueTile({ venue }: { venue: VenueCard }): ReactElement {
         </View>
       </Touch>
       <MatchBadge long onPicture venue={venue} className="absolute left-3 top-0.5" />
+      <Bookmark onPicture venue={venue} className="absolute right-2 top-2" />
     </Card>
   );
 }

@@ -8,6 +8,9 @@ import { useListedNeeds } from './DietNotes';
 import { BadgeLine, FitNote, type Fitted } from './FitNote';
 import { MatchLabel } from './MatchBadge';
 
+/** What the name leaves free, by the number of buttons beside it. */
+const CORNER_ROOM = ['', 'pr-8', 'pr-[76px]'];
+
 /** What the callers of a venue's or a dish's row may set. */
 export interface RowOptions {
   /** In place of the line of facts. */
@@ -29,6 +32,8 @@ interface Props extends RowOptions {
   badge?: ReactNode;
   /** The badge stands beside `children` alone, and leaves the name and the facts the whole width. */
   badgeLow?: boolean;
+  /** Buttons of 44 points at the top right, beside the name. */
+  corner?: ReactElement[];
   children?: ReactNode;
 }
 
@@ -43,6 +48,7 @@ export function MatchRow({
   onPress,
   badge,
   badgeLow,
+  corner = [],
   children,
 }: Props): ReactElement {
   const cramped = useCramped();
@@ -68,7 +74,7 @@ export function MatchRow({
             />
           )}
           <View className="flex-1 gap-0.5">
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={2} className={CORNER_ROOM[corner.length]}>
               {item.name}
             </Text>
             {Boolean(detail) && (
@@ -98,6 +104,7 @@ export function MatchRow({
           </View>
         )}
       </View>
+      {corner.length > 0 && <View className="absolute -right-2.5 -top-3 flex-row">{corner}</View>}
       {cramped ? (
         <BadgeLine item={item}>{badge || <MatchLabel item={item} />}</BadgeLine>
       ) : (

@@ -7,7 +7,7 @@ import { useMe } from '@/stores/session';
 const ICONS: Record<Perk, IconName> = {
   profileBadge: 'award',
   earlyOffers: 'tag',
-  highlightedRecommendations: 'bookmark',
+  highlightedRecommendations: 'thumbs-up',
 };
 
 export function PerkList(): ReactElement {

@@ -8,7 +8,7 @@ const ICONS: Record<PointKind, IconName> = {
   post: 'camera',
   review: 'edit-3',
   rating: 'star',
-  recommendation: 'bookmark',
+  recommendation: 'thumbs-up',
   comment: 'message-circle',
 };
 

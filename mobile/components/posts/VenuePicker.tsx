@@ -1,4 +1,4 @@
-import { api, fold, type VenueCard } from '@food/core';
+import { api, fold, positionOf, type ListEntry, type Position, type VenueCard } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VenueRow } from '@/components/match/VenueRow';
@@ -56,6 +56,8 @@ interface Offering {
   onPick: Choose;
   /** For a diner who is likely to be at the place. It needs their position. */
   nearestFirst?: boolean;
+  /** A place that is known by name already, and perhaps by position. */
+  sought?: Pick<ListEntry, 'name' | 'lat' | 'lon'>;
 }
 
 function Suggestions({
@@ -104,8 +106,17 @@ function Suggestions({
   );
 }
 
-function Found({ name, onPick }: { name: string; onPick: Choose }): ReactElement {
-  const query = { q: name, type: 'venue', ...usePosition() } as const;
+function Found({
+  name,
+  around,
+  onPick,
+}: {
+  name: string;
+  around?: Position | null;
+  onPick: Choose;
+}): ReactElement {
+  const position = usePosition();
+  const query = { q: name, type: 'venue', ...(around ?? position) } as const;
   const found = usePages(api.search, { query }, { keepPrevious: true });
   return (
     <Loaded read={found}>
@@ -139,10 +150,11 @@ function Choices({
   onPick,
   onAdd,
   nearestFirst,
+  sought,
 }: Offering & {
   onAdd: (name: string) => void;
 }): ReactElement {
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(sought?.name ?? '');
   const name = useSettled(typed).trim();
   const problem = queryProblem(name);
   const online = useOnline();
@@ -171,7 +183,7 @@ function Choices({
           ) : name === '' || problem ? (
             <Suggestions nearestFirst={nearestFirst} recent={recent} onPick={onPick} />
           ) : (
-            <Found name={name} onPick={onPick} />
+            <Found name={name} around={sought && positionOf(sought)} onPick={onPick} />
           )}
         </View>
       </ScrollView>
@@ -201,6 +213,7 @@ export function VenuePicker({
   onPick,
   title,
   nearestFirst,
+  sought,
 }: Props): ReactElement {
   const nav = useNav();
   const picker = useAddedVenue(onPick);
@@ -213,6 +226,7 @@ export function VenuePicker({
     >
       <Choices
         nearestFirst={nearestFirst}
+        sought={sought}
         onPick={(venue) => {
           onClose();
           onPick(venue);

@@ -21,7 +21,7 @@ import { useNav } from '@/lib/navigation';
 import { usePendingPoints } from '@/lib/outbox';
 import { useCramped } from '@/lib/useCramped';
 import { FollowButton } from './FollowButton';
-import { shareProfile } from './sharing';
+import { ProfileLinkSheet } from './ProfileLinkSheet';
 import { TasteComparison } from './TasteComparison';
 
 function Portrait({ person }: { person: Person }): ReactElement {
@@ -107,6 +107,7 @@ function Figures({ profile, own }: { profile: Profile; own: boolean }): ReactEle
 
 function OwnButtons({ profile }: { profile: Profile }): ReactElement {
   const nav = useNav();
+  const [sharing, setSharing] = useState(false);
   const look = { size: 'small', variant: 'secondary', className: 'grow' } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -119,8 +120,9 @@ function OwnButtons({ profile }: { profile: Profile }): ReactElement {
       <IconButton
         icon="share"
         label={t('profile.share.profile')}
-        onPress={() => shareProfile(profile)}
+        onPress={() => setSharing(true)}
       />
+      <ProfileLinkSheet visible={sharing} onClose={() => setSharing(false)} />
     </View>
   );
 }

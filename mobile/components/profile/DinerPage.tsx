@@ -1,11 +1,13 @@
 import { hasPerk, person, type Profile } from '@food/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ErrorState, EmptyState, Segments } from '@/components/shared';
 import { usePreview, type Read } from '@/lib/api';
 import { formatCount } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useMe } from '@/stores/session';
 import { DinerCard } from './DinerCard';
+import { ListTiles } from './ListTiles';
 import { OwnRecommendations } from './OwnRecommendations';
 import { PostGrid } from './PostGrid';
 import { TabbedLists } from './TabbedLists';
@@ -40,7 +42,12 @@ export function DinerPage({ handle, read, initialTab }: Props): ReactElement {
   return (
     <TabbedLists
       initial={initialTab === 'recommendations' ? 1 : 0}
-      header={<DinerCard person={known} read={read} own={own} />}
+      header={
+        <View className="gap-3">
+          <DinerCard person={known} read={read} own={own} />
+          {own && <ListTiles />}
+        </View>
+      }
       renderTabs={(chosen, choose) => (
         <Segments
           value={chosen === 0 ? 'posts' : 'recommendations'}

@@ -29,19 +29,21 @@ interface Props {
   item: Recommendation;
   /** Stands in place of the note while it is being changed. */
   editor: ReactElement | null;
+  /** False while the list is filtered or in another order. */
+  movable: boolean;
   onEdit: () => void;
   onMenu: () => void;
   /** A tap can be over before JavaScript hears that it began, and must not start a drag then. */
   touching: SharedValue<boolean>;
 }
 
-export function OwnEntry({ item, editor, onEdit, onMenu, touching }: Props): ReactElement {
+export function OwnEntry({ item, editor, movable, onEdit, onMenu, touching }: Props): ReactElement {
   const drag = useReorderableDrag();
   const lifted = useIsActive();
   const { note, venue } = item;
   const { name } = venue;
   const lift = (): void => {
-    if (touching.get()) drag();
+    if (movable && touching.get()) drag();
   };
 
   const swipe = useRef<SwipeableMethods>(null);
@@ -54,10 +56,10 @@ export function OwnEntry({ item, editor, onEdit, onMenu, touching }: Props): Rea
   const handle = (
     <IconButton
       plain
-      icon="menu"
+      icon={movable ? 'menu' : 'more-horizontal'}
       tone="ink-muted"
       label={t('profile.list.handle', { name })}
-      className="web:cursor-grab web:touch-none"
+      className={movable ? 'web:cursor-grab web:touch-none' : undefined}
       onPressIn={lift}
       onPress={onMenu}
     />

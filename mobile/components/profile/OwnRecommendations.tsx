@@ -2,6 +2,8 @@ import type { Recommendation } from '@food/core';
 import { cloneElement, useCallback, useRef, useState, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
+import { FilteredFooter } from '@/components/filters/FilteredList';
+import { ListFilters, NothingFits, useListChoice } from '@/components/filters/ListFilters';
 import {
   ActionSheet,
   EmptyState,
@@ -9,8 +11,8 @@ import {
   LeaveGuard,
   LinkButton,
   Loaded,
-  MoreFooter,
   pullToRefresh,
+  SectionTitle,
   Text,
   useBottomClearance,
   type SheetAction,
@@ -20,14 +22,15 @@ import { useTopOnTabPress } from '@/components/shared/Pane';
 import { t } from '@/lib/i18n';
 import { openTab } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
-import { showToast } from '@/stores/toast';
 import { moveEntry, removeEntry } from './listChanges';
+import { moveActions } from './moveActions';
 import { OwnEntry } from './OwnEntry';
 import { shareRecommendations } from './sharing';
 import type { DinerListProps } from './TabbedLists';
 import { useDragGesture } from './useDragGesture';
 import { useNoteEditors } from './useNoteEditors';
 import { useRecommendations } from './useRecommendations';
+import { useRecommendedCities } from './useRecommendedCities';
 
 /** A lifted row tilts by itself, in place of the list's own fading. */
 const NO_CELL_ANIMATIONS = { opacity: 1, transform: [] };
@@ -36,23 +39,15 @@ const NO_CELL_ANIMATIONS = { opacity: 1, transform: [] };
 function actionsFor(
   items: Recommendation[],
   id: string | undefined,
+  movable: boolean,
   edit: (item: Recommendation) => void,
 ): (SheetAction | false)[] {
-  const from = items.findIndex((item) => item.id === id);
-  const item = items[from];
+  const index = items.findIndex((item) => item.id === id);
+  const item = items[index];
   if (!item) return [];
-  const moveTo = (to: number) => (): void => {
-    moveEntry(items, from, to);
-    showToast(t('profile.list.moved', { name: item.venue.name, rank: to + 1 }));
-  };
+  const row = { name: item.venue.name, index, count: items.length };
   return [
-    from > 1 && { icon: 'chevrons-up', label: t('profile.list.moveTop'), onPress: moveTo(0) },
-    from > 0 && { icon: 'arrow-up', label: t('profile.list.moveUp'), onPress: moveTo(from - 1) },
-    from + 1 < items.length && {
-      icon: 'arrow-down',
-      label: t('profile.list.moveDown'),
-      onPress: moveTo(from + 1),
-    },
+    ...(movable ? moveActions(row, (to) => moveEntry(items, index, to)) : []),
     { icon: 'edit-2', label: t('profile.list.editNote'), onPress: () => edit(item) },
     {
       icon: 'trash-2',
@@ -63,12 +58,12 @@ function actionsFor(
   ];
 }
 
-function Toolbar(): ReactElement {
+function Toolbar({ movable }: { movable: boolean }): ReactElement {
   const me = useMe();
   return (
     <View className="flex-row items-center justify-between gap-3">
       <Text variant="caption" className="shrink py-3">
-        {t('profile.list.hint')}
+        {t(movable ? 'profile.list.hint' : 'profile.list.hintFiltered')}
       </Text>
       <LinkButton
         icon="share"
@@ -82,7 +77,10 @@ function Toolbar(): ReactElement {
 
 export function OwnRecommendations(props: DinerListProps): ReactElement {
   const { attach, top, contentStyle, tabsHeight } = props.frame;
-  const pages = useRecommendations(props);
+  const choice = useListChoice();
+  const cities = useRecommendedCities(props.handle);
+  const movable = !choice.arranged;
+  const pages = useRecommendations(props, choice.query);
   const { items } = pages;
   const { touching, lifted, dragging, listProps } = useDragGesture();
   const clearance = useBottomClearance();
@@ -107,14 +105,17 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
     enabled: !dragging,
   });
 
-  const empty = (): ReactElement => (
-    <EmptyState
-      icon="bookmark"
-      title={t('profile.list.emptyOwn')}
-      hint={t('profile.list.emptyOwnHint')}
-      action={{ label: t('profile.list.find'), onPress: () => openTab('Search') }}
-    />
-  );
+  const empty = (): ReactElement =>
+    choice.filtered ? (
+      <NothingFits choice={choice} />
+    ) : (
+      <EmptyState
+        icon="thumbs-up"
+        title={t('profile.list.emptyOwn')}
+        hint={t('profile.list.emptyOwnHint')}
+        action={{ label: t('profile.list.find'), onPress: () => openTab('Search') }}
+      />
+    );
   return (
     <>
       <DragSurface lifted={lifted}>
@@ -122,14 +123,20 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
           ref={keepList}
           data={items}
           keyExtractor={(item) => item.id}
-          renderItem={({ item }) => (
-            <OwnEntry
-              item={item}
-              touching={touching}
-              editor={notes.editorOf(item)}
-              onEdit={() => notes.open(item)}
-              onMenu={() => setMenu({ item, visible: true })}
-            />
+          renderItem={({ item, index }) => (
+            <>
+              {index === pages.unknownFrom && (
+                <SectionTitle title={t('filters.unknownHours.title')} className="pb-3" />
+              )}
+              <OwnEntry
+                movable={movable}
+                item={item}
+                touching={touching}
+                editor={notes.editorOf(item)}
+                onEdit={() => notes.open(item)}
+                onMenu={() => setMenu({ item, visible: true })}
+              />
+            </>
           )}
           onReorder={({ from, to }) => moveEntry(items, from, to)}
           shouldUpdateActiveItem
@@ -138,7 +145,10 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
           ListHeaderComponent={
             <>
               {top}
-              {items.length > 0 && <Toolbar />}
+              {(items.length > 0 || choice.arranged) && (
+                <ListFilters choice={choice} cities={cities} ownOrder={t('lists.ownOrder')} />
+              )}
+              {items.length > 0 && <Toolbar movable={movable} />}
             </>
           }
           ListEmptyComponent={
@@ -146,7 +156,7 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
               <Loaded read={pages}>{empty}</Loaded>
             </View>
           }
-          ListFooterComponent={<MoreFooter pages={pages} />}
+          ListFooterComponent={<FilteredFooter pages={pages} />}
           onEndReached={() => !pages.moreError && pages.loadMore()}
           onEndReachedThreshold={1}
           windowSize={7}
@@ -161,7 +171,7 @@ export function OwnRecommendations(props: DinerListProps): ReactElement {
       <ActionSheet
         visible={menu?.visible ?? false}
         title={menu?.item.venue.name}
-        actions={actionsFor(items, menu?.item.id, notes.open)}
+        actions={actionsFor(items, menu?.item.id, movable, notes.open)}
         onClose={() => setMenu(menu && { ...menu, visible: false })}
       />
       <LeaveGuard when={items.some(notes.isUnsaved)} />

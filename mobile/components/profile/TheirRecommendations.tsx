@@ -1,27 +1,43 @@
-import { RECOMMENDATION_SORTS, type Recommendation, type RecommendationSort } from '@food/core';
+import {
+  RECOMMENDATION_SORTS,
+  type ListCity,
+  type Recommendation,
+  type RecommendationSort,
+} from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { CityFilter } from '@/components/filters/CityFilter';
+import { Bookmark } from '@/components/match/Bookmark';
 import { EmptyState, IconButton, PagedList, Pill, PillRow } from '@/components/shared';
 import { t } from '@/lib/i18n';
-import { CityFilter, type ListCity } from './CityFilter';
 import { Note, RecommendationCard } from './RecommendationCard';
 import { RecommendSheet } from './RecommendSheet';
 import type { DinerListProps } from './TabbedLists';
 import { useRecommendations } from './useRecommendations';
+import { useRecommendedCities } from './useRecommendedCities';
 
-function TheirEntry({ item, onAdd }: { item: Recommendation; onAdd: () => void }): ReactElement {
+interface EntryProps {
+  item: Recommendation;
+  handle: string;
+  onAdd: () => void;
+}
+
+function TheirEntry({ item, handle, onAdd }: EntryProps): ReactElement {
   const { saved, venue, note } = item;
-  const add = (
-    <IconButton
-      plain
-      icon={saved ? 'check-circle' : 'plus-circle'}
-      tone={saved ? 'brand' : 'ink-muted'}
-      label={t(saved ? 'profile.list.added' : 'profile.list.add', { name: venue.name })}
-      onPress={onAdd}
-    />
+  const controls = (
+    <View>
+      <Bookmark venue={venue} from={handle} />
+      <IconButton
+        plain
+        icon={saved ? 'check-circle' : 'thumbs-up'}
+        tone={saved ? 'brand' : 'ink-muted'}
+        label={t(saved ? 'profile.list.added' : 'profile.list.add', { name: venue.name })}
+        onPress={onAdd}
+      />
+    </View>
   );
   return (
-    <RecommendationCard item={item} control={add}>
+    <RecommendationCard item={item} control={controls}>
       {note !== '' && (
         <View className="-mt-1 px-3 pb-3">
           <Note note={note} />
@@ -38,6 +54,7 @@ export function TheirRecommendations(props: DinerListProps): ReactElement {
   const [city, setCity] = useState<ListCity | null>(null);
   const [adding, setAdding] = useState<{ venue: Recommendation['venue']; visible: boolean }>();
   const pages = useRecommendations(props, { sort, cityId: city?.id });
+  const cities = useRecommendedCities(handle);
 
   const filters = (
     <View className="flex-row flex-wrap gap-x-2 pb-2">
@@ -51,7 +68,7 @@ export function TheirRecommendations(props: DinerListProps): ReactElement {
           />
         ))}
       </PillRow>
-      <CityFilter handle={handle} city={city} onChange={setCity} />
+      <CityFilter {...cities} city={city} onChange={setCity} />
     </View>
   );
   const empty = city ? (
@@ -62,7 +79,7 @@ export function TheirRecommendations(props: DinerListProps): ReactElement {
     />
   ) : (
     <EmptyState
-      icon="bookmark"
+      icon="thumbs-up"
       title={t('profile.list.emptyOther')}
       hint={t('profile.list.emptyOtherHint', { handle })}
     />
@@ -74,7 +91,11 @@ export function TheirRecommendations(props: DinerListProps): ReactElement {
         pages={pages}
         keyOf={(item) => item.id}
         renderItem={(item) => (
-          <TheirEntry item={item} onAdd={() => setAdding({ venue: item.venue, visible: true })} />
+          <TheirEntry
+            item={item}
+            handle={handle}
+            onAdd={() => setAdding({ venue: item.venue, visible: true })}
+          />
         )}
         empty={empty}
         ListHeaderComponent={

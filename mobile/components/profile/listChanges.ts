@@ -14,11 +14,13 @@ function changeList(
   cache: CacheEditor,
   change: (items: Recommendation[]) => Recommendation[],
 ): void {
-  cache.updateItems(api.userRecommendations, (items, { params }) =>
-    isOwn(params.handle)
-      ? change(items).map((item, index) => ({ ...item, rank: index + 1 }))
-      : items,
-  );
+  cache.updateItems(api.userRecommendations, (items, { params, query = {} }) => {
+    if (!isOwn(params.handle)) return items;
+    // Under a filter or another order, an entry's number is not its row's.
+    const choices = Object.values({ ...query, lat: undefined, lon: undefined });
+    if (choices.some((choice) => choice !== undefined)) return change(items);
+    return change(items).map((item, index) => ({ ...item, rank: index + 1 }));
+  });
 }
 
 function changeCount(cache: CacheEditor, step: number): void {

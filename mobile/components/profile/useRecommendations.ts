@@ -1,15 +1,15 @@
-import { api, type Recommendation, type RecommendationsQuery } from '@food/core';
-import { usePages, type Pages } from '@/lib/api';
+import { api, type Recommendation, type Sent } from '@food/core';
+import { useFilteredPages, type FilteredPages } from '@/components/filters/FilteredList';
 import { usePosition } from '@/lib/position';
 import type { DinerListProps } from './TabbedLists';
 
 export function useRecommendations(
   { handle, frame, onRefresh }: DinerListProps,
-  filter: Partial<Pick<RecommendationsQuery, 'sort' | 'cityId'>> = {},
-): Pages<Recommendation> {
+  filter: Sent<typeof api.userRecommendations>['query'],
+): FilteredPages<Recommendation> {
   const position = usePosition();
   const input = { params: { handle }, query: { ...filter, ...position } };
-  const pages = usePages(api.userRecommendations, input, { keepPrevious: true });
+  const pages = useFilteredPages(api.userRecommendations, input, { keepPrevious: true });
   return {
     ...pages,
     ...(!frame.opened && { data: undefined, items: [] }),

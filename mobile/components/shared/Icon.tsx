@@ -8,6 +8,10 @@ import { colors, type ColorName } from '@/lib/theme';
 /** What Feather lacks, drawn in its manner. */
 const DRAWN = {
   dish: { outline: 'M2 20h20M3.5 16.5a8.5 8.5 0 0 1 17 0zM12 8V5M10 5h4', filled: false },
+  'bookmark-filled': {
+    outline: 'M19 21l-7-5-7 5V5a2 2 0 0 1 2-2h10a2 2 0 0 1 2 2z',
+    filled: true,
+  },
   'heart-filled': {
     outline: 'M12 21.2l-8.8-8.8A5.5 5.5 0 0 1 11 4.6l1 1 1-1a5.5 5.5 0 0 1 7.8 7.8z',
     filled: true,

@@ -10,7 +10,7 @@ interface Props {
   visible: boolean;
   onClose: () => void;
   title: string;
-  field: { label: string; hint?: string; limit: TextLimit };
+  field: { label: string; hint?: string; limit: TextLimit; multiline?: false };
   saved: string;
   saveLabel: string;
   write: { pending: boolean; error: ApiError | null; reset: () => void };
@@ -59,6 +59,7 @@ export function TextSheet({
           write.reset();
           setTyped({ text: next });
         }}
+        onSubmitEditing={field.multiline === false ? () => void submit() : undefined}
         error={write.error?.message}
       />
       {/* Inside the sheet, since iOS shows one modal over another only where it is nested. */}

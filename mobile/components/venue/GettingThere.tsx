@@ -1,6 +1,7 @@
 import { dialable, webAddress, type VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { WantToTryButton } from '@/components/match/Bookmark';
 import { copyAddress, findableAddress, streetWords } from '@/components/places/address';
 import { Button, Sheet, Text } from '@/components/shared';
 import { openDirections } from '@/lib/directions';
@@ -9,7 +10,7 @@ import { openOutside } from '@/lib/openOutside';
 
 const SLOT = 'min-w-[68px] grow basis-0';
 
-/** Directions, and Call and Website where they are known. */
+/** Directions, Call and Website where they are known, and Want to try. */
 export function GettingThere({ venue }: { venue: VenueDetail }): ReactElement {
   const [showsAddress, setShowsAddress] = useState(false);
   const number = venue.phone && dialable(venue.phone);
@@ -22,7 +23,7 @@ export function GettingThere({ venue }: { venue: VenueDetail }): ReactElement {
         icon="navigation"
         label={t('venue.go.directions')}
         onPress={() => void openDirections(venue).then((opened) => setShowsAddress(!opened))}
-        className={SLOT}
+        className={stacked ? SLOT : 'grow'}
       />
       {number ? (
         <Button
@@ -44,6 +45,11 @@ export function GettingThere({ venue }: { venue: VenueDetail }): ReactElement {
           className={SLOT}
         />
       ) : null}
+      <WantToTryButton
+        venue={venue}
+        stacked={stacked}
+        className={stacked ? 'min-w-[88px] grow basis-0' : 'grow'}
+      />
       <Sheet
         visible={showsAddress}
         onClose={() => setShowsAddress(false)}

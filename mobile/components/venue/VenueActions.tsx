@@ -30,7 +30,7 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
       <Button
         stacked
         variant={myRecommendation ? 'mint' : 'secondary'}
-        icon={myRecommendation ? 'check' : 'thumbs-up'}
+        icon="thumbs-up"
         label={t(myRecommendation ? 'match.venue.recommended' : 'match.venue.recommend')}
         onPress={() => setRecommending(true)}
         className="min-w-11 grow"

@@ -1,5 +1,6 @@
 import { artOf, MAX_CUISINES, type VenueCard, type VenueDetail } from '@food/core';
 import type { ReactElement } from 'react';
+import { WantToTryButton } from '@/components/match/Bookmark';
 import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
 import { priceSigns } from '@/components/match/price';
@@ -58,7 +59,11 @@ export function VenueHead({ venue }: { venue: VenueCard | VenueDetail }): ReactE
         <RatingLine of={venue} />
         <FitNote item={venue} />
         {venue.sample && <Tag tone="grey" icon="info" label={t('match.venue.sample')} />}
-        {detail && !detail.closedDown && <GettingThere venue={detail} />}
+        {detail && !detail.closedDown ? (
+          <GettingThere venue={detail} />
+        ) : (
+          <WantToTryButton venue={venue} className="mt-1.5" />
+        )}
       </Card>
     </>
   );

@@ -25,6 +25,11 @@ export function VenueMenu({ venue }: { venue: VenueDetail }): ReactElement {
             label: t('common.share'),
             onPress: () => void shareLink(name, linkTo('Venue', { id })),
           },
+          {
+            icon: 'list',
+            label: t('lists.entry.addTo'),
+            onPress: () => nav.navigate('SaveVenue', { id }),
+          },
           mayEdit && {
             icon: 'edit-3',
             label: t('owners.edit.action'),

@@ -29,6 +29,11 @@ function findSeen<Shape>(
   return undefined;
 }
 
+/** The newest cached object with these values and this shape. */
+export function seenLately<Shape>(shape: z.ZodType<Shape>, values: object): Shape | undefined {
+  return findSeen(viewerOf(), shape, values);
+}
+
 /** What a list already said about the thing that was tapped, to draw before its own answer comes. */
 export function usePreview<Shape>(
   shape: z.ZodType<Shape>,

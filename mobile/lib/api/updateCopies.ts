@@ -14,6 +14,7 @@ const SHARED_FIELDS = [
   'tagCount',
   'avgRating',
   'ratingCount',
+  'wanted',
 ];
 
 /** These answer for a taste other than the viewer's saved one. */

@@ -64,6 +64,7 @@ export async function deliver(
   input: Input,
   options: CallOptions & { idempotencyKey: string; refresh?: RefreshTime },
 ): Promise<unknown> {
+  if (options.refresh === 'later' && openGuesses === 0) trackFetches();
   const answer = await request(endpoint, input, options);
   if (endpoint.response === me) updateMe(answer as Me);
   announcePoints(answer);

@@ -1,12 +1,16 @@
 import { api, type PointKind, type Route } from '@food/core';
 
-interface Action {
+export interface Action {
   route: Route;
   /** Chooses its words in the catalogue, under `offline`. */
   kind: string;
   /** What it earns, unless the caller says otherwise. */
   earns: PointKind[];
+  /** The only reads that must be fetched again at once. Left out, that is all on screen. */
+  changes?: Route[];
 }
+
+const LIST_READS = [api.listEntries, api.getList, api.ownLists, api.listCounts];
 
 /** Every write that can wait in the queue. The names are stored on phones, so they never change. */
 export const ACTIONS = {
@@ -19,6 +23,8 @@ export const ACTIONS = {
   rateDish: { route: api.rateDish, kind: 'rating', earns: ['rating'] },
   unrateVenue: { route: api.unrateVenue, kind: 'ratingRemoval', earns: [] },
   unrateDish: { route: api.unrateDish, kind: 'ratingRemoval', earns: [] },
+  saveEntry: { route: api.saveEntry, kind: 'listEntry', earns: [], changes: LIST_READS },
+  removeEntry: { route: api.removeEntry, kind: 'listRemoval', earns: [], changes: LIST_READS },
 } as const satisfies Record<string, Action>;
 
 export type ActionName = keyof typeof ACTIONS;

@@ -1,10 +1,12 @@
+import { refreshRoute } from '@/lib/api/cache';
 import { ApiError, signedOut } from '@/lib/api/error';
+import { updateCopies } from '@/lib/api/updateCopies';
 import { uploadAll } from '@/lib/api/uploadAll';
 import { deliver } from '@/lib/api/writes';
 import { keptPhotoUri } from '@/lib/storage/photos';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
-import { ACTIONS } from './actions';
+import { ACTIONS, type Action } from './actions';
 import type { QueuedItem } from './schema';
 import { changeItem, useUnsent } from './store';
 
@@ -46,9 +48,16 @@ export async function sendItem(accountId: string, item: QueuedItem): Promise<unk
     mayBeSent: mayBeSent === true || useConnection.getState().network,
   }));
   checkStillWanted(accountId, id);
-  const options = { idempotencyKey: id, retry: false };
+  const { route, changes }: Action = ACTIONS[action];
+  const options = { idempotencyKey: id, retry: false, refresh: changes ? 'later' : 'now' } as const;
   try {
-    return await deliver(ACTIONS[action].route, { ...input, body }, options);
+    const answer = await deliver(route, { ...input, body }, options);
+    // Screens show the item from the queue until their reads do.
+    if (changes && useSession.getState().me?.id === accountId) {
+      updateCopies(route, answer);
+      await Promise.all(changes.map(refreshRoute));
+    }
+    return answer;
   } catch (error) {
     const expired = error instanceof ApiError && 'photoPaths' in error.fields;
     if (!expired || !photos.some((photo) => photo.mediaPath)) throw error;

@@ -10,6 +10,7 @@ import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { followSession, restoreSession } from './account';
 import { announceTier } from './announceTier';
+import { offerAfterVisits } from './offerAfterVisit';
 import { sendSignOuts } from './signOuts';
 import { refreshStaleReads } from '@/lib/api/cache';
 import { keepCacheSaved } from '@/lib/api/savedCache';
@@ -35,6 +36,7 @@ export function startDataLayer(): () => void {
     stopSending,
     onProblem(announceProblem),
     onSavedElsewhere((key) => void rereadUnsent(key).catch(reportCrash)),
+    offerAfterVisits(),
     keepCacheSaved(reportCrash),
     useSession.subscribe(followSession),
     useSession.subscribe(announceTier),

@@ -2,6 +2,7 @@ import account from './account.json';
 import common from './common.json';
 import diet from './diet.json';
 import filters from './filters.json';
+import lists from './lists.json';
 import match from './match.json';
 import meal from './meal.json';
 import moderation from './moderation.json';
@@ -24,6 +25,7 @@ export const en = {
   common,
   diet,
   filters,
+  lists,
   match,
   meal,
   moderation,

@@ -13,9 +13,10 @@ const viewerId = sql`${sql.placeholder('viewerId')}::uuid`;
 const standing = sql`from list_entries where list_id = own.id and removed_at is null`;
 
 /** Ids rise with time, so `key` puts Want to try first and then the newest. */
-const listsBefore = sqlStatement<PlaceList & { key: string; holds: boolean }>(sql`
+const listsBefore = sqlStatement<PlaceList & { key: string; holds: boolean; note: string }>(sql`
   select id, key, name, (select count(*)::int ${standing}) as count,
     exists (select ${standing} and venue_id = ${sql.placeholder('venueId')}) as holds,
+    coalesce((select note ${standing} and venue_id = ${sql.placeholder('venueId')}), '') as note,
     exists (select from list_links where list_id = own.id and token is not null) as shared
   from (
     select * from (

@@ -1,28 +1,27 @@
-import { api, type Answer } from '@food/core';
+import type { ListCity } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, ListRow, Loaded, Pill, Sheet } from '@/components/shared';
-import { useRead } from '@/lib/api';
+import type { Read } from '@/lib/api';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
-export type ListCity = Answer<typeof api.recommendedCities>['cities'][number];
-
-interface Props {
-  handle: string;
+export interface CityChoice {
   city: ListCity | null;
   onChange: (city: ListCity | null) => void;
+  /** The cities that the list has a place in. */
+  read: Read<{ cities: ListCity[] }>;
+  /** For a read that waits until it is needed. */
+  onOpen?: () => void;
 }
 
-/** Offers only the cities that this diner recommends a place in. */
-export function CityFilter({ handle, city, onChange }: Props): ReactElement {
+export function CityFilter({ city, onChange, read, onOpen }: CityChoice): ReactElement {
   const [open, setOpen] = useState(false);
-  const read = useRead(api.recommendedCities, { params: { handle } }, { enabled: open });
   const name = city?.name ?? t('profile.list.allCities');
 
   const row = (choice: ListCity | null): ReactElement => (
     <ListRow
-      key={choice?.id}
+      key={choice?.id ?? 'all'}
       icon={choice ? 'map-pin' : 'globe'}
       title={choice?.name ?? t('profile.list.allCities')}
       hint={joinFacts(choice?.country, choice && t('profile.list.places', { count: choice.count }))}
@@ -40,7 +39,10 @@ export function CityFilter({ handle, city, onChange }: Props): ReactElement {
         label={name}
         aria-label={t('profile.list.cityLabel', { city: name })}
         selected={city !== null}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          onOpen?.();
+          setOpen(true);
+        }}
       />
       <Sheet visible={open} onClose={() => setOpen(false)} title={t('profile.list.city')}>
         <Loaded read={read}>{({ cities }) => <View>{[null, ...cities].map(row)}</View>}</Loaded>
