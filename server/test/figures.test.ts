@@ -6,8 +6,18 @@ import { dishes, ratings, users, venues } from '../src/platform/db/schema';
 import { codesNear, tasteCode } from '../src/domain/counters/taste-code';
 import { allPages, sharedCommunity } from './support/community';
 import { postgresUrl } from './support/database';
+import { addModerator, decideReport, report } from './support/moderation';
+import { upload } from './support/posts';
 import { addDish, addVenue } from './support/places';
-import { deleteReview, rate, review, routesOf, summaryOf, unrate } from './support/reviews';
+import {
+  deleteReview,
+  rate,
+  review,
+  REVIEW_TEXT,
+  routesOf,
+  summaryOf,
+  unrate,
+} from './support/reviews';
 import { hideReview } from './support/standing';
 
 const community = sharedCommunity();
@@ -42,39 +52,56 @@ test('the codes near a taste are those of every taste within the distance', () =
   );
 });
 
-describe('random rates, reviews, edits, deletions and hidings', () => {
+describe('random meals, rates, reviews, edits, deletions and moderation', () => {
+  const opinion = {
+    stars: fc.integer({ min: 1, max: 5 }),
+    tags: fc.option(sixValues, { nil: undefined, freq: 3 }),
+  };
+  const mealPart = fc.option(fc.record({ ...opinion, words: fc.boolean(), named: fc.boolean() }));
   const step = fc.record({
     action: fc.constantFrom(
-      'rate',
-      'rate',
-      'review',
-      'review',
-      'review',
-      'unrate',
-      'delete',
-      'hide',
+      ...['meal', 'meal', 'meal', 'rate', 'rate', 'review', 'review'],
+      ...['unrate', 'delete', 'delete', 'hide', 'remove'],
     ),
     diner: fc.nat(2),
     target: fc.nat(2),
-    stars: fc.integer({ min: 1, max: 5 }),
-    tags: fc.option(sixValues, { nil: undefined, freq: 3 }),
+    ...opinion,
+    parts: fc.tuple(mealPart, mealPart, mealPart),
+    shared: fc.boolean(),
   });
+  const BARRED = /A moderator removed/;
+  const tagsOn = (target, { tags }) => ('tagCount' in target ? tags : undefined);
 
-  /** What the rules say of one diner and one target, kept apart from the server's own counting. */
+  // What the rules say of one diner and one target, kept apart from the server's own counting.
+  function noteRating(said, stars, tags) {
+    said.ratedFirst ||= !said.stars;
+    said.stars = stars;
+    if (tags) Object.assign(said, { tags, reviewTags: said.review && tags });
+  }
+  function noteReview(said, stars, tags, written) {
+    const kept = said.reviewTags ? undefined : said.tags;
+    Object.assign(said, { stars, tags: tags ?? kept, reviewTags: tags, review: written });
+  }
+
+  let moderator;
+  let reporter;
   const ACTIONS = {
-    async rate(diner, target, said, { stars }) {
-      await rate(diner, target, stars);
-      said.ratedFirst ||= !said.stars;
-      said.stars = stars;
+    async rate(diner, target, said, given) {
+      const tags = tagsOn(target, given);
+      const body = { stars: given.stars, tasteTags: tags && fromValues(tags) };
+      await diner.call(routesOf(target).rate, { params: { id: target.id }, body });
+      noteRating(said, given.stars, tags);
     },
     async unrate(diner, target, said) {
       if (said.review) return expect(unrate(diner, target)).rejects.toThrow(/Delete the review/);
       await unrate(diner, target);
-      Object.assign(said, { stars: null, ratedFirst: false });
+      Object.assign(said, { stars: null, tags: undefined, ratedFirst: false });
     },
-    async review(diner, target, said, { stars, tags: given }) {
-      const tags = 'tagCount' in target ? given : undefined;
-      Object.assign(said, { stars, tags, review: await review(diner, target, { stars, tags }) });
+    async review(diner, target, said, given) {
+      const [stars, tags] = [given.stars, tagsOn(target, given)];
+      const writing = review(diner, target, { stars, tags });
+      if (said.removed) return expect(writing).rejects.toThrow(BARRED);
+      noteReview(said, stars, tags, await writing);
     },
     async delete(diner, _, said) {
       if (!said.review) return;
@@ -83,14 +110,56 @@ describe('random rates, reviews, edits, deletions and hidings', () => {
         review: null,
         hidden: false,
         stars: said.ratedFirst ? said.stars : null,
+        tags: said.ratedFirst && !said.reviewTags ? said.tags : undefined,
+        reviewTags: undefined,
       });
     },
     async hide(_, __, said) {
-      if (!said.review) return;
+      if (!said.review || said.removed) return;
       said.hidden = !said.hidden;
       await hideReview(community, said.review, said.hidden ? 'hidden' : 'visible');
     },
+    async remove(_, __, said) {
+      if (!said.review || said.hidden) return;
+      await decideReport(moderator, await report(reporter, 'review', said.review), 'approve');
+      Object.assign(said, { hidden: true, removed: true });
+    },
   };
+
+  /** The first of `targets` is the venue. A diner's first shared meal is posted and recommended. */
+  async function logMeal(diner, targets, own, { parts, shared }) {
+    const eaten = parts.flatMap((part, at) =>
+      part ? { ...part, tags: tagsOn(targets[at], part), target: targets[at], said: own[at] } : [],
+    );
+    if (eaten.length === 0) return;
+    const bodyOf = ({ stars, tags, words, said: { review: earlier, reviewTags } }) => ({
+      stars,
+      tasteTags: tags && fromValues(tags),
+      text: words ? REVIEW_TEXT : undefined,
+      replaces: earlier && { text: REVIEW_TEXT, tasteTags: reviewTags && fromValues(reviewTags) },
+    });
+    const sharing = shared && !own.shared;
+    const logging = diner.call(api.logMeal, {
+      body: {
+        venueId: targets[0].id,
+        ...(parts[0] && bodyOf(eaten[0])),
+        dishes: eaten.slice(parts[0] ? 1 : 0).map((part) => ({
+          ...(part.named ? { name: part.target.name.toUpperCase() } : { dishId: part.target.id }),
+          ...bodyOf(part),
+        })),
+        ...(sharing && { post: { photoPaths: [await upload(community, diner)] }, recommend: {} }),
+      },
+    });
+    if (eaten.some(({ words, said }) => words && said.removed)) {
+      return expect(logging).rejects.toThrow(BARRED);
+    }
+    await logging;
+    own.shared ||= sharing;
+    for (const { stars, tags, words, target, said } of eaten) {
+      if (words) noteReview(said, stars, tags, (await summaryOf(diner, target)).myReview);
+      else noteRating(said, stars, tags);
+    }
+  }
 
   async function expectFigures(reader, target, own, listed) {
     const shown = own.filter((said) => !said.hidden);
@@ -107,7 +176,7 @@ describe('random rates, reviews, edits, deletions and hidings', () => {
       await allPages(reader, routesOf(target).list, { params: { id: target.id } }),
     ).toHaveLength(reviewCount);
     if (!('tagCount' in target)) return;
-    const tags = shown.filter((said) => said.review && said.tags).map((said) => said.tags);
+    const tags = shown.filter((said) => said.tags).map((said) => said.tags);
     const sums = (power) =>
       [0, 1, 2, 3, 4, 5].map((at) => tags.reduce((sum, set) => sum + set[at] ** power, 0));
     expect(await community.db.select().from(dishes).where(eq(dishes.id, target.id))).toMatchObject([
@@ -117,20 +186,18 @@ describe('random rates, reviews, edits, deletions and hidings', () => {
 
   test('leave every figure and balance equal to a recount', async () => {
     const diners = [await community.diner(), await community.diner(), await community.diner()];
+    [moderator, reporter] = [await addModerator(community), await community.diner()];
     let day = Date.now();
     await fc.assert(
       fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 40 }), async (steps) => {
-        // Three targets earn 60 at most, so a new day keeps the cap out of it.
+        // Three targets and a shared meal earn 75 at most, so a new day keeps the cap out of it.
         community.setTime((day += 24 * 3_600_000));
         const targets = await menu(diners[0]);
         const said = diners.map(() => targets.map(() => ({})));
         for (const next of steps) {
-          await ACTIONS[next.action](
-            diners[next.diner],
-            targets[next.target],
-            said[next.diner][next.target],
-            next,
-          );
+          const [diner, own] = [diners[next.diner], said[next.diner]];
+          if (next.action === 'meal') await logMeal(diner, targets, own, next);
+          else await ACTIONS[next.action](diner, targets[next.target], own[next.target], next);
         }
         for (const [at, target] of targets.entries()) {
           const own = said.map((each) => each[at]);
@@ -138,8 +205,9 @@ describe('random rates, reviews, edits, deletions and hidings', () => {
         }
         for (const [at, diner] of diners.entries()) {
           const worth = said[at].reduce(
-            (sum, each) => sum + (each.review ? 15 : 0) + (each.ratedFirst ? 5 : 0),
-            0,
+            (sum, each) =>
+              sum + (each.review && !each.removed ? 15 : 0) + (each.ratedFirst ? 5 : 0),
+            said[at].shared ? 15 : 0,
           );
           expect((await diner.call(api.getMe, {})).pointsToday).toBe(worth);
         }
@@ -175,16 +243,16 @@ describe('admin verify', () => {
         .where(eq(ratings.dishId, dish.id));
     };
     await shift(1);
-    const report = await community.admin('verify').catch((error) => error.message);
+    const found = await community.admin('verify').catch((error) => error.message);
     await shift(-1);
-    expect(report.split('\n').map((line) => line.split(' ')[0])).toEqual([
+    expect(found.split('\n').map((line) => line.split(' ')[0])).toEqual([
       'Figures',
       'venues',
       'dishes',
       'users',
       'ratings',
     ]);
-    expect(report).toContain(`users ${diner.id} (points): stored 16, counted 15`);
+    expect(found).toContain(`users ${diner.id} (points): stored 16, counted 15`);
   });
 });
 

@@ -1,11 +1,11 @@
 import { MIN_TAGS, type LoggedDish } from '@food/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DishDietNote } from '@/components/match/DietNotes';
-import { Button, Card, Text } from '@/components/shared';
+import { Button, Card, Sheet, Text } from '@/components/shared';
+import { LinkWithCode } from '@/components/shared/LinkWithCode';
 import { t } from '@/lib/i18n';
 import { linkTo } from '@/lib/navigation';
-import { shareLink } from '@/lib/share';
 
 interface Props {
   venue: { id: string; name: string };
@@ -14,6 +14,7 @@ interface Props {
 
 /** The dishes that still lack tags for a match, and a link for the others who ate them. */
 export function AskCompanions({ venue, dishes }: Props): ReactElement | null {
+  const [asking, setAsking] = useState(false);
   const short = dishes
     .filter(({ tagCount }) => tagCount < MIN_TAGS)
     .sort((one, other) => other.tagCount - one.tagCount);
@@ -38,10 +39,12 @@ export function AskCompanions({ venue, dishes }: Props): ReactElement | null {
         variant="mint"
         icon="share-2"
         label={t('meal.ask.share')}
-        onPress={() =>
-          void shareLink(t('meal.ask.text', { dishes: names, name: venue.name }), link)
-        }
+        onPress={() => setAsking(true)}
       />
+      <Sheet visible={asking} onClose={() => setAsking(false)} title={t('meal.ask.share')}>
+        <Text tone="ink-muted">{t('meal.ask.hint')}</Text>
+        <LinkWithCode url={link} title={t('meal.ask.text', { dishes: names, name: venue.name })} />
+      </Sheet>
     </Card>
   );
 }

@@ -1,8 +1,9 @@
-import { hasConflict, MAX_MEAL_DISHES, nameKey } from '@food/core';
+import { api, hasConflict, MAX_MEAL_DISHES, nameKey } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DishPicker } from '@/components/match/DishPicker';
 import { Loading, Pill, PillRow, Skeleton, Text } from '@/components/shared';
+import { useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import type { MealDraft } from './useMealDraft';
 
@@ -29,9 +30,22 @@ export function DishOffers({ venueId, draft, askedIds, onAdd }: Props): ReactEle
   const asked = menu.filter(({ id }) => askedIds.includes(id));
   const others = menu.filter((dish) => !asked.includes(dish) && !hasConflict(dish));
   const chosen = value.dishes.map(({ name }) => nameKey(name));
-  const offers: Offer[] = [...asked, ...others]
-    .filter(({ name }) => !chosen.includes(nameKey(name)))
-    .slice(0, Math.max(OFFERED, asked.length));
+  const isLeft = ({ name }: Offer): boolean => !chosen.includes(nameKey(name));
+  const offers = [...asked, ...others].filter(isLeft).slice(0, Math.max(OFFERED, asked.length));
+  const enabled = place.data !== undefined && menu.length < OFFERED;
+  const guide = useRead(api.typicalDishes, { params: { id: venueId } }, { enabled }).data;
+  const typical = (guide?.dishes ?? [])
+    .filter((dish) => isLeft(dish) && !draft.listed(dish))
+    .slice(0, Math.max(0, OFFERED - menu.length));
+  const pill = ({ id, name }: Offer): ReactElement => (
+    <Pill
+      key={name}
+      icon="plus"
+      label={name}
+      aria-label={t('meal.dish.add', { name })}
+      onPress={() => onAdd({ id, name })}
+    />
+  );
 
   if (value.dishes.length >= MAX_MEAL_DISHES) {
     return <Text variant="caption">{t('meal.dish.full', { max: MAX_MEAL_DISHES })}</Text>;
@@ -48,21 +62,23 @@ export function DishOffers({ venueId, draft, askedIds, onAdd }: Props): ReactEle
         </Loading>
       )}
       <PillRow wrap label={title}>
-        {offers.map(({ id, name }) => (
-          <Pill
-            key={name}
-            icon="plus"
-            label={name}
-            aria-label={t('meal.dish.add', { name })}
-            onPress={() => onAdd({ id, name })}
-          />
-        ))}
+        {offers.map(pill)}
         <Pill
           icon="search"
           label={t(offers.length + chosen.length > 0 ? 'meal.dish.another' : 'meal.dish.any')}
           onPress={() => setPicking(true)}
         />
       </PillRow>
+      {typical.length > 0 && (
+        <>
+          <Text variant="caption" aria-hidden>
+            {t('meal.dish.typical')}
+          </Text>
+          <PillRow wrap label={t('meal.dish.typical')}>
+            {typical.map(pill)}
+          </PillRow>
+        </>
+      )}
       <DishPicker
         venueId={venueId}
         visible={picking}
