@@ -13,6 +13,7 @@ export const NOTIFICATION_TYPES = [
   'like',
   'comment',
   'reply',
+  'table',
   'offer',
   'claim',
   'moderation',

@@ -13,6 +13,7 @@ import { addDish, addVenue, LISBON } from './support/places';
 import { addPost, fetchMedia, plainJpeg, sendBytes, storedKeys, upload } from './support/posts';
 import { about, at, follow, recommend } from './support/profiles';
 import { rate, review } from './support/reviews';
+import { atTable, GUEST, tableOf, voteAt } from './support/tables';
 
 /** In the leaver's handle, name and email, and in every text of theirs. */
 const MARK = 'zanzibar';
@@ -94,6 +95,11 @@ async function liveAsADiner() {
   await follow(friend, leaver);
   await follow(leaver, moderator);
   await leaver.call(api.unfollow, about(moderator));
+
+  const hosted = await tableOf(leaver, [friend], { name: SAID });
+  await leaver.call(api.addGuest, atTable(hosted, { ...GUEST, name: `Aunt ${MARK}` }));
+  await leaver.call(api.choosePlace, atTable(hosted, { venueId: others.venue.id }));
+  await leaver.call(api.voteForPlace, voteAt(await tableOf(friend, [leaver]), others.venue));
 
   const foes = [await community.diner(), await community.diner(), await community.diner()];
   await reportByAll(foes, 'comment', comment);

@@ -15,6 +15,7 @@ import { recommendationsRoutes } from './recommendations';
 import { listsRoutes } from './lists';
 import { searchRoutes } from './search';
 import { tasteRoutes } from './taste';
+import { tablesRoutes } from './tables';
 import { trendingRoutes } from './trending';
 import { notificationsRoutes } from './notifications';
 import { ownersRoutes } from './owners';
@@ -41,6 +42,7 @@ export * from './recommendations';
 export * from './lists';
 export * from './search';
 export * from './taste';
+export * from './tables';
 export * from './trending';
 export * from './notifications';
 export * from './owners';
@@ -66,6 +68,7 @@ export const api = {
   ...listsRoutes,
   ...searchRoutes,
   ...tasteRoutes,
+  ...tablesRoutes,
   ...trendingRoutes,
   ...notificationsRoutes,
   ...ownersRoutes,

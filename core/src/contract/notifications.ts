@@ -18,12 +18,16 @@ export const notification = z.object({
   dishId: z.string().nullable().describe('Of a review'),
   postId: z.string().nullable(),
   commentId: z.string().nullable(),
-  text: z.string().nullable().describe('The comment, the reply, or what a moderator judged'),
+  tableId: z.string().nullable(),
+  text: z
+    .string()
+    .nullable()
+    .describe("The comment, the reply, a table's name, or what a moderator judged"),
   detail: z
     .string()
     .nullable()
     .describe(
-      "An offer's title; `approved` or `rejected` for a claim; `hidden`, `held`, `removed`, `restored` or `dish_removed` for moderation",
+      "An offer's title; `approved` or `rejected` for a claim; `hidden`, `held`, `removed`, `restored` or `dish_removed` for moderation; `asked`, `invited`, `admitted`, `joined`, `hosting`, `moved`, `chosen` or `meal` for a table",
     ),
   read: z.boolean(),
   createdAt: z.string(),

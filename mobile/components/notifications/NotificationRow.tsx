@@ -11,6 +11,7 @@ const ICONS: Record<NotificationType, IconName> = {
   like: 'heart',
   comment: 'message-circle',
   reply: 'corner-up-left',
+  table: 'users',
   offer: 'gift',
   claim: 'briefcase',
   moderation: 'shield',

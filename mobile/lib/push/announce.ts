@@ -9,6 +9,8 @@ export function announce(notification: Notification): void {
   const onPress = openerOf(notification);
   showToast(headlineOf(notification), onPress && { label: t('notifications.open'), onPress });
   if (notification.postId) refreshPosts();
+  if (notification.tableId)
+    for (const route of [api.getTable, api.ownTables]) void refreshRoute(route);
   // A decision can change the account's role or points.
   for (const route of [api.notifications, api.unreadNotifications, api.getMe]) {
     void refreshRoute(route);

@@ -4,11 +4,18 @@ import { t } from '@/lib/i18n';
 import { openScreen } from '@/lib/navigation';
 
 const DECISIONS = ['held', 'removed', 'restored', 'dish_removed'] as const;
+// prettier-ignore
+const TABLE_NEWS = [
+  'asked', 'invited', 'admitted', 'joined', 'hosting', 'moved', 'chosen', 'meal',
+] as const;
 
 export function headlineOf({ type, subject, actor, venue, detail }: Notification): string {
   const names = { name: actor?.displayName, venue: venue?.name };
   if (type === 'claim') {
     return t(`notifications.claim.${detail === 'approved' ? detail : 'rejected'}`, names);
+  }
+  if (type === 'table') {
+    return t(`notifications.table.${TABLE_NEWS.find((news) => news === detail) ?? 'moved'}`, names);
   }
   if (type !== 'moderation') return t(`notifications.${type}`, names);
   if (subject === 'profile') return t('notifications.moderation.profile');
@@ -27,6 +34,8 @@ export function refreshPosts(): void {
 /** What opens its subject; nothing where its author cannot see that. */
 export function openerOf(notification: Notification): (() => void) | undefined {
   const { type, subject, actor, venue, postId, commentId, dishId, detail } = notification;
+  const { tableId } = notification;
+  if (detail === 'meal' && tableId && venue) return () => openScreen('Meal', { venueId: venue.id });
   const hidden = type === 'moderation' && detail !== 'restored';
   if (postId) {
     return () => {

@@ -24,6 +24,7 @@ import { reviewsFeature } from './reviews';
 import { sampleFeature } from './sample';
 import { searchFeature } from './search';
 import { tasteFeature } from './taste';
+import { tablesFeature } from './tables';
 import { trendingFeature } from './trending';
 
 export const features: Feature[] = [
@@ -53,5 +54,6 @@ export const features: Feature[] = [
   sampleFeature,
   searchFeature,
   tasteFeature,
+  tablesFeature,
   trendingFeature,
 ];

@@ -3,6 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { sharedCommunity } from '../support/community';
 import { assemble, ROLES } from './cast';
 import { JSON_ROWS, OTHER_ROWS } from './table';
+import { SHOWS_NEEDS } from './tables';
 
 const community = sharedCommunity();
 let cast;
@@ -14,10 +15,13 @@ beforeAll(async () => {
 const ENDS_SIGN_IN = ['signOut', 'requestDeletion'];
 const SHOWS_PROOFS = ['pendingClaims', 'decideClaim'];
 
+const sitsAtTable = (person) => person === cast.owner || person === cast.diner;
+
 /** What an answer to `caller` holds of other people's emails, dietary flags and proofs. */
 function leaksIn(text, caller, name) {
   const entitled = ({ of, kind }) =>
     of === caller ||
+    (kind === 'diet' && SHOWS_NEEDS.includes(name) && [of, caller].every(sitsAtTable)) ||
     (kind === 'proof' && caller === cast.moderator && SHOWS_PROOFS.includes(name)) ||
     (kind === 'diet' && name === 'GET /v1/openapi.json');
   const secrets = [...cast.secrets, { of: {}, kind: 'password hash', text: '$argon2' }];

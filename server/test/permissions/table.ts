@@ -7,6 +7,7 @@ import { addPost, plainJpeg, sendBytes, upload } from '../support/posts';
 import { about, at, recommend } from '../support/profiles';
 import { review, REVIEW_TEXT } from '../support/reviews';
 import { makeOwner } from '../support/standing';
+import { TABLE_ROWS } from './tables';
 import { listRows } from './list-rows';
 
 // A row is the status for each of ROLES, and what makes the request from the cast and the caller.
@@ -295,6 +296,7 @@ export const JSON_ROWS = {
   ...listRows,
   ...owners,
   ...moderation,
+  ...TABLE_ROWS,
 };
 
 const TUS = { 'tus-resumable': '1.0.0' };

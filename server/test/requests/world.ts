@@ -8,6 +8,7 @@ import { addDish, addVenue, LISBON } from '../support/places';
 import { addPost, plainJpeg, sendBytes, upload } from '../support/posts';
 import { follow, recommend } from '../support/profiles';
 import { review } from '../support/reviews';
+import { askToJoin, atTable, GUEST, tableOf } from '../support/tables';
 
 /** Enough of everything for each list to have a second page, and a caller of each kind. */
 export async function populate(community) {
@@ -38,6 +39,14 @@ export async function populate(community) {
     for (const other of diners) if (other !== diner) await follow(diner, other);
   }
 
+  const tables = [];
+  for (let count = 0; count < 4; count += 1) {
+    const table = await tableOf(diners[0], [owner]);
+    await askToJoin(table, diners[1]);
+    await diners[0].call(api.addGuest, atTable(table, GUEST));
+    tables.push(table);
+  }
+
   const callers = [diners[0], owner, moderator, await community.diner({ taste: null })];
   for (const caller of callers) {
     const [photo, proof] = [
@@ -49,6 +58,7 @@ export async function populate(community) {
       photoPath: [photo],
       avatarPath: [photo],
       proofPath: [proof],
+      inviteCode: tables.map(({ inviteCode }) => inviteCode),
       uploadId: [await sendBytes(community, caller, await plainJpeg())],
       handle: [...diners.map(({ handle }) => handle), 'not_taken'],
       email: [caller.email, 'new@example.com'],

@@ -1,6 +1,7 @@
 import { api } from '@food/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { hasHandle, personColumns, personOf } from '../../domain/people/people';
+import { partAtTables } from '../../domain/tables/seats';
 import { blocks, comments, users } from '../../platform/db/schema';
 import { lockRows } from '../../platform/db/locks';
 import { recounting } from '../../domain/counters/recount';
@@ -45,6 +46,7 @@ export const block = write(api.block, async (writing, { params }) => {
       .onConflictDoNothing(),
   );
   await endFollowsBetween(writing, viewer.id, blockedId);
+  await partAtTables(writing, viewer.id, blockedId);
   return { blocked: true };
 });
 

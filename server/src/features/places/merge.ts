@@ -18,6 +18,7 @@ const ONE_EACH: [PgTable, string[]][] = [
   [schema.recommendations, ['author_id']],
   [schema.removedRecommendations, ['author_id']],
   [schema.unwantedVenues, ['author_id']],
+  [schema.tableVotes, ['table_id', 'author_id']],
   [schema.venuePrices, ['author_id']],
   [schema.venueViews, ['user_id', 'day']],
 ];
@@ -76,6 +77,7 @@ async function moveEverything(writing: Writing, twinId: string, intoId: string):
       and not exists (select from ${table} kept where kept.venue_id = ${intoId} and ${sql.join(same, sql` and `)})`);
   }
   await moveEntries(db, twinId, intoId);
+  await db.execute(sql`update dining_tables set venue_id = ${intoId} where venue_id = ${twinId}`);
   await db.execute(sql`update notifications set venue_id = ${intoId} where venue_id = ${twinId}`);
   await db.execute(sql`update report_cases moved set venue_id = ${intoId}
     where venue_id = ${twinId} and target_type <> 'venue'`);
