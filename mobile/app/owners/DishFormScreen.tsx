@@ -1,5 +1,6 @@
-import { api, type DishDetail } from '@food/core';
+import { api, decimalsOf, MENU_TEXT_LIMITS, readAmount, type DishDetail } from '@food/core';
 import { useRef, useState, type ReactElement } from 'react';
+import { OnTheMenu } from '@/components/menus/OnTheMenu';
 import { DishRemoval } from '@/components/owners/DishRemoval';
 import { Editing, useVenue } from '@/components/owners/Editing';
 import { storedPhoto } from '@/components/owners/storedPhoto';
@@ -21,15 +22,28 @@ import { useUploads } from '@/lib/useUploads';
 import { showToast } from '@/stores/toast';
 import { DishDietCard } from '@/components/diet/DishDietCard';
 
-function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): ReactElement {
+interface Props {
+  venueId: string;
+  currency: string | null;
+  dish?: DishDetail;
+}
+
+function DishForm({ venueId, currency, dish }: Props): ReactElement {
   const nav = useNav();
   const add = useWrite(api.addDish, { errors: 'form' });
   const edit = useWrite(api.editDish, { errors: 'form' });
   const uploads = useUploads('photo');
-  const [refusal, setRefusal] = useState<{ message: string; fields: { name: string } }>();
-  const form = useEditForm({ name: dish?.name ?? '' }, add.error ?? edit.error ?? refusal);
+  const [refusal, setRefusal] = useState<{ message: string; fields: Record<string, string> }>();
+  const decimals = decimalsOf(currency);
+  const stored = {
+    name: dish?.name ?? '',
+    price: dish?.price?.toFixed(Number.isInteger(dish.price) ? 0 : Math.max(decimals, 2)) ?? '',
+    section: dish?.section ?? '',
+    description: dish?.description ?? '',
+  };
+  const form = useEditForm(stored, add.error ?? edit.error ?? refusal);
   const album = useEditForm({ photos: dish?.ownPhotoPath ? [storedPhoto(dish.ownPhotoPath)] : [] });
-  const { name } = form.values;
+  const { name, section, description } = form.values;
 
   // A second try after a failure goes on with the dish that the first one added.
   const ownId = useRef(dish?.id);
@@ -43,11 +57,20 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): Re
     return ownId.current;
   };
   const submit = async (): Promise<void> => {
+    add.reset();
     edit.reset();
+    setRefusal(undefined);
+    const price = readAmount(form.values.price, decimals);
+    if (price === null && form.values.price.trim() !== '') {
+      const message = t('owners.dishes.badPrice');
+      setRefusal({ message, fields: { price: message } });
+      return;
+    }
     const paths = await uploads.send(album.values.photos);
     const id = paths && (await idToEdit());
     if (!id) return;
-    const body = { name, photoPath: album.dirty ? (paths[0] ?? null) : undefined };
+    const photoPath = album.dirty ? (paths[0] ?? null) : undefined;
+    const body = { name, price, section, description, photoPath };
     const result = await edit.run({ params: { id }, body });
     if (result.ok) {
       showToast(t('owners.dishes.saved', { name: result.answer.name }));
@@ -73,6 +96,18 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): Re
     >
       <Card className="gap-3">
         <Field label={t('owners.dishes.name')} {...form.field('name')} />
+        <Field
+          label={currency ? t('owners.dishes.priceIn', { currency }) : t('owners.dishes.price')}
+          inputMode="decimal"
+          {...form.field('price')}
+        />
+        <Field label={t('owners.dishes.section')} {...form.field('section')} />
+        <Field
+          multiline
+          label={t('owners.dishes.description')}
+          limit={MENU_TEXT_LIMITS.description}
+          {...form.field('description')}
+        />
         <PhotoPicker
           label={t('owners.dishes.photo')}
           limit={1}
@@ -85,6 +120,7 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: DishDetail }): Re
           error={uploads.error}
         />
       </Card>
+      {dish && <OnTheMenu dish={dish} />}
       {dish && <DishDietCard dish={dish} />}
       {dish && <DishRemoval dish={dish} />}
       <LeaveGuard when={form.dirty || album.dirty} />
@@ -99,13 +135,13 @@ export default function DishFormScreen(): ReactElement {
   if (!dishId) {
     return (
       <Editing title={t('owners.dishes.add')} read={venue}>
-        {() => <DishForm venueId={venueId} />}
+        {({ currency }) => <DishForm venueId={venueId} currency={currency} />}
       </Editing>
     );
   }
   return (
     <Editing title={t('owners.dishes.edit')} read={read}>
-      {(dish) => <DishForm venueId={venueId} dish={dish} />}
+      {(dish) => <DishForm venueId={venueId} currency={dish.currency} dish={dish} />}
     </Editing>
   );
 }

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { starWords } from '@/components/match/words';
+import { ownersGroups } from '@/components/menus/groups';
+import { priceText } from '@/components/menus/price';
+import { SearchableMenu } from '@/components/menus/SearchableMenu';
 import { ClearDishes } from '@/components/owners/ClearDishes';
+import { AddMenuRow } from '@/components/owners/DishesRow';
 import { Editing, useVenue } from '@/components/owners/Editing';
 import { Button, Card, EmptyState, ListRow, Photo, Screen } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
@@ -16,45 +20,51 @@ export default function DishesScreen(): ReactElement {
   const open = (dishId?: string): void => nav.navigate('DishForm', { venueId, dishId });
   return (
     <Editing title={title} read={read}>
-      {({ dishes }) => (
+      {(venue) => (
         <Screen
           title={title}
-          onRefresh={read.refresh}
-          refreshing={read.refreshing}
+          scroll={false}
           footer={<Button icon="plus" label={t('owners.dishes.add')} onPress={() => open()} />}
         >
-          {dishes.length === 0 ? (
-            <EmptyState
-              icon={DISH_ICON}
-              title={t('owners.dishes.noneTitle')}
-              hint={t('owners.dishes.noneHint')}
-            />
-          ) : (
-            <Card padded={false} className="px-3 py-1">
-              {[...dishes]
-                .sort((one, other) => one.name.localeCompare(other.name))
-                .map((dish) => (
-                  <ListRow
-                    key={dish.id}
-                    title={dish.name}
-                    hint={joinFacts(
-                      starWords(dish),
-                      t('owners.manage.reviewCount', { count: dish.reviewCount }),
-                    )}
-                    leading={
-                      <Photo
-                        path={dish.photoPath}
-                        size="thumb"
-                        icon={DISH_ICON}
-                        className="h-14 w-14 rounded-control"
-                      />
-                    }
-                    onPress={() => open(dish.id)}
+          <SearchableMenu
+            venue={venue}
+            read={read}
+            arrange={ownersGroups}
+            header={
+              venue.ownedByMe && (
+                <Card padded={false} className="px-4 py-1">
+                  <AddMenuRow venue={venue} />
+                </Card>
+              )
+            }
+            renderDish={(dish) => (
+              <ListRow
+                title={dish.name}
+                hint={joinFacts(
+                  priceText(dish.price, venue.currency),
+                  starWords(dish),
+                  t('owners.manage.reviewCount', { count: dish.reviewCount }),
+                )}
+                leading={
+                  <Photo
+                    path={dish.photoPath}
+                    size="thumb"
+                    icon={DISH_ICON}
+                    className="h-14 w-14 rounded-control"
                   />
-                ))}
-            </Card>
-          )}
-          {dishes.length > 0 && <ClearDishes venueId={venueId} />}
+                }
+                onPress={() => open(dish.id)}
+              />
+            )}
+            empty={
+              <EmptyState
+                icon={DISH_ICON}
+                title={t('owners.dishes.noneTitle')}
+                hint={t('owners.dishes.noneHint')}
+              />
+            }
+            footer={venue.dishes.length > 0 ? <ClearDishes venueId={venueId} /> : null}
+          />
         </Screen>
       )}
     </Editing>

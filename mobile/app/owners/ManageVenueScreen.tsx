@@ -1,7 +1,8 @@
 import { api, MAX_LIVE_OFFERS, type VenueDetail } from '@food/core';
 import type { ReactElement } from 'react';
 import { HiddenVenue } from '@/components/moderation/HiddenVenue';
-import { DishesRow } from '@/components/owners/DishesRow';
+import { NeedTags, TableCardRow } from '@/components/menus/NeedTags';
+import { AddMenuRow, DishesRow } from '@/components/owners/DishesRow';
 import { NotYours, useVenue } from '@/components/owners/Editing';
 import { ManagedOffer } from '@/components/owners/ManagedOffer';
 import { ActivityFigures, ActivitySkeleton } from '@/components/owners/ActivityFigures';
@@ -32,6 +33,8 @@ function Chores({ venue }: { venue: VenueDetail }): ReactElement {
         onPress={() => nav.navigate('EditVenue', { id: venue.id })}
       />
       <DishesRow venue={venue} />
+      <AddMenuRow venue={venue} />
+      <TableCardRow venueId={venue.id} />
       <ListRow
         icon="message-square"
         title={t('owners.manage.reviews')}
@@ -106,6 +109,7 @@ export default function ManageVenueScreen(): ReactElement {
                 {place.hidden && <HiddenVenue />}
                 <ActivityFigures statistics={figures} />
                 {!place.hidden && <Chores venue={place} />}
+                {!place.hidden && <NeedTags venue={place} />}
                 <SectionTitle title={t('owners.offers.title')} className="pt-2" />
               </>
             }

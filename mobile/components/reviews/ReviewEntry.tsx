@@ -8,6 +8,7 @@ import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { useMe } from '@/stores/session';
 import { Byline } from './Byline';
+import { HelpfulButton } from './HelpfulButton';
 import { OwnReviewFooter } from './OwnReviewFooter';
 import { ReviewPhotos } from './ReviewPhotos';
 import { FoldedText } from '@/components/shared/FoldedText';
@@ -87,6 +88,7 @@ export function ReviewEntry({
             )}
           </View>
         )}
+        <HelpfulButton review={review} own={own} />
       </View>
       {own && <OwnReviewFooter review={review} venueName={venueName} />}
       {/* Lists recycle their rows, and a half-written reply belongs to its review. */}

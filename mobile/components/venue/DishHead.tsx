@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
+import { priceText } from '@/components/menus/price';
 import { Card, LinkButton, Tag, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
@@ -17,7 +18,8 @@ export function DishHead({
   dish: (DishCard | MenuDish) & Partial<DishDetail>;
 }): ReactElement {
   const nav = useNav();
-  const { venue } = dish;
+  const { venue, price = null, currency } = dish;
+  const priced = currency !== undefined && !dish.offMenu && priceText(price, currency);
   return (
     <>
       <Hero name={dish.name} photoPaths={dish.photoPath ? [dish.photoPath] : []} icon={DISH_ICON}>
@@ -40,6 +42,9 @@ export function DishHead({
             className="-my-2.5 max-w-full self-start"
           />
         )}
+        {dish.offMenu && <Tag tone="peach" icon="slash" label={t('venue.menu.off')} />}
+        {priced && <Text variant="strong">{priced}</Text>}
+        {dish.description && <Text>{dish.description}</Text>}
         <RatingLine of={dish} />
         <FitNote item={dish} />
         {dish.sample && <Tag tone="grey" icon="info" label={t('match.dish.sample')} />}
