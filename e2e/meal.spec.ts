@@ -52,6 +52,7 @@ async function logFromPlus(page, tags) {
   for (const name of DISHES) {
     await button(page, `Add ${name}`).click();
     await star(page, name, 4).click();
+    if (tags === TAGS && name === DISHES[0]) await button(page, `Tag its taste: ${name}`).click();
     for (const [taste, step] of Object.entries(tags)) {
       await card(page, name)
         .getByRole('radio', { name: new RegExp(`^${taste}\\w* ${step},`, 'i') })
@@ -95,13 +96,13 @@ test('with all tags they take at most 32, and a companion is asked for the last'
   const [ana, bruno] = [await diner(), await diner()];
   const tag = (taster, { id }) =>
     taster.call(api.rateDish, { params: { id }, body: { stars: 4, tasteTags: TAGS } });
-  await Promise.all([tag(cook, dishes[0]), tag(bruno, dishes[0]), tag(cook, dishes[1])]);
+  await Promise.all([tag(cook, dishes[2]), tag(bruno, dishes[2]), tag(cook, dishes[1])]);
   await openAs(ana);
   const { pointerdown, keydown } = await logFromPlus(page, TAGS);
   expect(pointerdown).toBeLessThanOrEqual(32);
-  expect([pointerdown, keydown]).toEqual([29, 0]);
+  expect([pointerdown, keydown]).toEqual([30, 0]);
   expect((await menuOf(ana, venue)).map(({ tagCount }) => tagCount)).toEqual([3, 2, 1]);
-  await expect(page.getByText('You unlocked the match for Mapo tofu')).toBeVisible();
+  await expect(page.getByText('You unlocked the match for Water spinach')).toBeVisible();
   await expect(page.getByText('One tag short')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'meal-outcome');
@@ -110,7 +111,7 @@ test('with all tags they take at most 32, and a companion is asked for the last'
   const link = await page.getByText(/\/meal\?/).innerText();
   await screenshot(page, 'meal-ask');
   await openAs(bruno, link);
-  await expect(page.getByText(/asked how these tasted: Braised pork, Water spinach/)).toBeVisible();
+  await expect(page.getByText(/asked how these tasted: Braised pork, Mapo tofu/)).toBeVisible();
   await screenshot(page, 'meal-asked');
   await button(page, 'Add Braised pork').click();
   await expect(page.getByText(/Yours is the third tag/)).toBeVisible();

@@ -4,7 +4,9 @@ import { MealForm } from '@/components/meals/MealForm';
 import { MealOutcome } from '@/components/meals/MealOutcome';
 import { MealStart } from '@/components/meals/MealStart';
 import { afterOverlays } from '@/components/shared';
+import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
+import { dismissToast } from '@/stores/toast';
 
 interface Saved {
   /** The link's place. Another link that arrives meanwhile starts another meal. */
@@ -36,10 +38,15 @@ export default function MealScreen(): ReactElement {
     <MealForm
       key={venueId}
       venueId={venueId}
-      askedIds={params.dishes?.split(',') ?? []}
+      invitation={params.dishes}
       carriedFrom={move.to === venueId ? move.from : undefined}
       onChangePlace={open}
-      onSaved={(meal, name) => setSaved({ openedOn: venueId, meal, name })}
+      onSaved={(meal, name) => {
+        // The outcome says it, and the toast would cover its first button.
+        if (nav.isFocused())
+          dismissToast(t('offline.earned.points', { count: meal.earned?.points ?? 0 }));
+        setSaved({ openedOn: venueId, meal, name });
+      }}
     />
   );
 }

@@ -4,7 +4,7 @@ export interface ReviewsParams {
   Reviews: { venueId: string; dishId?: string; stars?: string; sort?: string };
   WriteReview:
     { venueId?: string; dishId?: string; dishName?: string; reviewId?: string } | undefined;
-  /** `dishes` is ids with commas: those that an invitation asks about. */
+  /** `dishes` marks those that an invitation asks about. */
   Meal: { venueId?: string; dishes?: string } | undefined;
   DinerReviews: { handle: string };
   Points: undefined;

@@ -5,7 +5,7 @@ import { DishDietNote } from '@/components/match/DietNotes';
 import { Button, Card, Sheet, Text } from '@/components/shared';
 import { LinkWithCode } from '@/components/shared/LinkWithCode';
 import { t } from '@/lib/i18n';
-import { linkTo } from '@/lib/navigation';
+import { invitationLink } from './invitation';
 
 interface Props {
   venue: { id: string; name: string };
@@ -19,7 +19,7 @@ export function AskCompanions({ venue, dishes }: Props): ReactElement | null {
     .filter(({ tagCount }) => tagCount < MIN_TAGS)
     .sort((one, other) => other.tagCount - one.tagCount);
   if (short.length === 0) return null;
-  const link = linkTo('Meal', { venueId: venue.id, dishes: short.map(({ id }) => id).join() });
+  const link = invitationLink(venue.id, short);
   const names = short.map(({ name }) => name).join(', ');
   return (
     <Card className="gap-3">

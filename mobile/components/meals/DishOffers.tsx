@@ -1,4 +1,4 @@
-import { api, hasConflict, MAX_MEAL_DISHES, nameKey } from '@food/core';
+import { api, hasConflict, MAX_MEAL_DISHES, nameKey, type MenuDish } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DishPicker } from '@/components/match/DishPicker';
@@ -18,16 +18,15 @@ interface Props {
   venueId: string;
   draft: MealDraft;
   /** The dishes that an invitation asks about, which come first. */
-  askedIds: string[];
+  asked: MenuDish[];
   onAdd: (dish: Offer) => void;
 }
 
 /** The dishes that one tap adds to the meal, and the way to any other. */
-export function DishOffers({ venueId, draft, askedIds, onAdd }: Props): ReactElement {
+export function DishOffers({ venueId, draft, asked, onAdd }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const { place, value } = draft;
   const menu = place.data?.dishes ?? [];
-  const asked = menu.filter(({ id }) => askedIds.includes(id));
   const others = menu.filter((dish) => !asked.includes(dish) && !hasConflict(dish));
   const chosen = value.dishes.map(({ name }) => nameKey(name));
   const isLeft = ({ name }: Offer): boolean => !chosen.includes(nameKey(name));

@@ -1,7 +1,8 @@
-import { nameKey, TEXT_LIMITS, type LoggedMeal } from '@food/core';
+import { MIN_TAGS, nameKey, TEXT_LIMITS, type LoggedMeal } from '@food/core';
 import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { DiscardDraft } from '@/components/offline/DiscardDraft';
 import { UnsentProblem } from '@/components/offline/UnsentProblem';
+import { wholeTags } from '@/components/reviews/whole-tags';
 import {
   afterOverlays,
   Button,
@@ -17,6 +18,7 @@ import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { usePending } from '@/lib/outbox';
 import { DishOffers } from './DishOffers';
+import { askedDishes } from './invitation';
 import { MealDishCard } from './MealDishCard';
 import { MealExtras } from './MealExtras';
 import { MealPlaceCard } from './MealPlaceCard';
@@ -25,7 +27,8 @@ import { useMealSave } from './useMealSave';
 
 interface Props {
   venueId: string;
-  askedIds: string[];
+  /** What an invitation's link asks about. */
+  invitation?: string;
   /** The place that the diner had chosen before this one. Its draft comes along. */
   carriedFrom?: string;
   onChangePlace: (venueId: string | undefined) => void;
@@ -67,14 +70,14 @@ function UnsentMeals({ venueId }: { venueId: string }): ReactElement {
 }
 
 export function MealForm(props: Props): ReactElement {
-  const { venueId, askedIds, carriedFrom, onChangePlace, onSaved } = props;
+  const { venueId, invitation, carriedFrom, onChangePlace, onSaved } = props;
   const draft = useMealDraft(venueId);
   const saving = useMealSave(draft, (meal) => onSaved(meal, draft.placeName));
   const { problems, points, fewWords } = saving;
   const { value, place, publishing } = draft;
   const [restored, setRestored] = useState(draft.exists);
   if (restored && !draft.exists) setRestored(false);
-  // One dish shows its tags at a time: the last that was added, or that the diner unfolded.
+  // One dish shows its tags at a time.
   const [unfolded, setUnfolded] = useState<string | null>(null);
 
   const opened = useRef(false);
@@ -99,7 +102,17 @@ export function MealForm(props: Props): ReactElement {
       </Screen>
     );
   }
-  const asked = (place.data?.dishes ?? []).filter(({ id }) => askedIds.includes(id));
+  const asked = askedDishes(place.data?.dishes ?? [], invitation);
+  // Tags unfold where they were asked for or would unlock a match, and for a diner who is tagging.
+  const add: MealDraft['addDish'] = (dish) => {
+    draft.addDish(dish);
+    const listed = draft.listed(dish);
+    const wanted =
+      asked.some(({ id }) => id === listed?.id) ||
+      (listed?.tagCount === MIN_TAGS - 1 && !listed.taggedByMe) ||
+      value.dishes.some(({ tasteTags }) => wholeTags(tasteTags));
+    setUnfolded(wanted ? nameKey(dish.name) : null);
+  };
   const label = joinFacts(t('meal.save'), points > 0 && t('points.gained', { count: points }));
   return (
     <Screen
@@ -140,15 +153,7 @@ export function MealForm(props: Props): ReactElement {
           onToggle={() => setUnfolded(unfolded === nameKey(dish.name) ? null : nameKey(dish.name))}
         />
       ))}
-      <DishOffers
-        venueId={place.data?.id ?? venueId}
-        draft={draft}
-        askedIds={askedIds}
-        onAdd={(dish) => {
-          draft.addDish(dish);
-          setUnfolded(nameKey(dish.name));
-        }}
-      />
+      <DishOffers venueId={place.data?.id ?? venueId} draft={draft} asked={asked} onAdd={add} />
       <MealExtras draft={draft} problems={problems} />
       <ConfirmDialog
         visible={fewWords.length > 0}

@@ -54,7 +54,7 @@ export function useMealDraft(venueId: string): MealDraft {
   const saved = moved ? movedElsewhere(draft.value) : draft.value;
   const knownName = (place.data ?? seen ?? (moved ? null : saved.venue))?.name;
   const placeName = knownName ?? t('reviews.write.thisPlace');
-  const menu = place.data?.dishes;
+  const menu = place.data && [...place.data.dishes, ...place.data.offMenuDishes];
   const listed: MealDraft['listed'] = ({ id, name }) =>
     menu?.find((dish) => dish.id === id) ??
     menu?.find((dish) => nameKey(dish.name) === nameKey(name));

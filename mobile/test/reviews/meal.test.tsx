@@ -19,7 +19,7 @@ const dish = (number, name, tagCount) => ({
   ...{ tagCount, diet: {}, dietSources: {}, conflicts: [], photoPath: null },
 });
 const [TOFU, PORK] = [dish(2, 'Mapo tofu', 2), dish(3, 'Braised pork', 1)];
-const VENUE = { ...ref(1, 'Red Lantern'), country: 'PT', dishes: [TOFU, PORK] };
+const VENUE = { ...ref(1, 'Red Lantern'), country: 'PT', dishes: [TOFU, PORK], offMenuDishes: [] };
 const TAGS = { spicy: 5, sweet: 1, savory: 4, sour: 2, richness: 3, adventurous: 0 };
 const EARLIER = { text: 'Proper numbing heat, and silky tofu.', tasteTags: TAGS };
 const REVIEWED = {
