@@ -33,6 +33,22 @@ describe('rendering', () => {
     },
   );
 
+  // Made of 512-pixel tiles as an iPhone's is, with 4 by 2 red ones first, and turned right.
+  test('a 48-megapixel HEIC comes out upright, each tile in its place', async () => {
+    const { files, width, height } = await renderPhoto(await fixture('tiled-48mp.heic'));
+    expect([width, height]).toEqual([1536, 2048]);
+    const isRed = async (left, top) => (await pixelAt(files.full, left, top))[1] < 128;
+    const corners = [isRed(1535, 0), isRed(1280, 516), isRed(1271, 516), isRed(1280, 525)];
+    expect(await Promise.all(corners)).toEqual([true, true, false, false]);
+    expect(await pixelAt(files.full, 0, 2047)).toEqual(near([255, 255, 255]));
+  }, 90_000);
+
+  test('as large a HEIC in one piece is refused by the memory it would take', async () => {
+    const heic = await fixture('pq-10bit.heic');
+    for (const side of [8, 12]) heic.writeUInt32BE(7000, heic.indexOf('ispe') + side);
+    await expect(renderPhoto(heic)).rejects.toThrow('too many pixels for its format');
+  });
+
   test.each([
     ['grey', (image) => image.toColourspace('b-w').png()],
     ['palette', (image) => image.png({ palette: true })],

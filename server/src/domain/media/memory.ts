@@ -23,8 +23,10 @@ function heldPerPixel(header: Metadata, sampleBytes: number): number {
   return (header.compression === 'hevc' ? 2 * channels + 1 : 17) * (sampleBytes > 1 ? 1.5 : 1);
 }
 
-/** The memory that decoding takes, which a file's size says nothing about. The factors are measured. */
-export function decodingBytes(header: Metadata): number {
+export class TooManyPixels extends Error {}
+
+/** The memory that decoding in one piece takes, which a file's size says nothing about. The factors are measured. */
+function bytesInOnePiece(header: Metadata): number {
   const { format, width, height, channels, depth, compression } = header;
   const sampleBytes = depth === 'uchar' ? 1 : 2;
   const rows = width * channels * sampleBytes * Math.min(2 * height, ROWS_HELD);
@@ -32,4 +34,12 @@ export function decodingBytes(header: Metadata): number {
   if (compression === 'hevc') return whole + HEIC_DECODER_BYTES;
   // A JPEG is shrunk while it is read.
   return whole + (format === 'jpeg' ? rows / 4 : rows);
+}
+
+export function needsTiles(header: Metadata): boolean {
+  return header.compression === 'hevc' && bytesInOnePiece(header) > MOST_DECODING_BYTES;
+}
+
+export function decodingBytes(header: Metadata): number {
+  return needsTiles(header) ? MOST_DECODING_BYTES : bytesInOnePiece(header);
 }

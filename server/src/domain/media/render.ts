@@ -3,7 +3,7 @@ import { encode } from 'blurhash';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { applyColourLabel } from './colour-label';
 import { heicAsPng } from './heic';
-import { decodingBytes, LIGHT_BYTES, MOST_DECODING_BYTES } from './memory';
+import { decodingBytes, LIGHT_BYTES, MOST_DECODING_BYTES, TooManyPixels } from './memory';
 import { DecoderFault, shrinkApart } from './shrink-apart';
 
 /** A file that cannot become a photo. Its message is fit to show. */
@@ -31,8 +31,15 @@ interface Pixels {
   info: { width: number; height: number };
 }
 
+function tooManyPixels(): never {
+  throw new UnusableFile(
+    'That photo has too many pixels for its format. Make it smaller, or save it as a plain JPEG.',
+  );
+}
+
 function damaged(cause: unknown): never {
   if (cause instanceof DecoderFault) throw cause;
+  if (cause instanceof TooManyPixels) tooManyPixels();
   throw new UnusableFile('That photo is damaged or cut off. Choose it again, or another.', {
     cause,
   });
@@ -46,11 +53,7 @@ async function headerOf(bytes: Buffer): Promise<Metadata> {
   if (header.width * header.height > MAX_MEGAPIXELS * 1e6) {
     throw new UnusableFile(`That photo is larger than ${MAX_MEGAPIXELS} megapixels.`);
   }
-  if (decodingBytes(header) > MOST_DECODING_BYTES) {
-    throw new UnusableFile(
-      'That photo has too many pixels for its format. Make it smaller, or save it as a plain JPEG.',
-    );
-  }
+  if (decodingBytes(header) > MOST_DECODING_BYTES) tooManyPixels();
   return header;
 }
 
