@@ -6,12 +6,13 @@ import { venueVisible } from '../../platform/db/visibility';
 import { lockRows } from '../../platform/db/locks';
 import { recounting } from '../../domain/counters/recount';
 import { addDishNamed } from '../../domain/dishes/add-dish';
-import { write, type Writing } from '../../http/endpoint';
+import { preparedWrite, write, type Writing } from '../../http/endpoint';
 import { forbidden, invalid } from '../../http/refusal';
 import { attachMedia, detachMedia } from '../../domain/media/attach';
 import { screenText } from '../../domain/moderation/screening';
 import { awardPoints, reversePointsOf } from '../../domain/points/ledger';
 import { visiblePost } from './rows';
+import { shortenThread } from './thread';
 
 async function checkSubject({ db }: Writing, { venueId, dishId }: NewPost): Promise<void> {
   if (!(await db.$count(venues, and(eq(venues.id, venueId), venueVisible(venues.id))))) {
@@ -65,7 +66,7 @@ export const editCaption = write(api.editCaption, async (writing, { params, body
 });
 
 /** An author can also delete a post that is hidden. */
-export const deletePost = write(api.deletePost, async (writing, { params: { id } }) => {
+export const deletePost = preparedWrite(api.deletePost, (reading, { params }) => shortenThread(reading, params.id), async (writing, { params: { id } }) => {
   const { db, viewer } = writing;
   const own = and(eq(posts.id, id), eq(posts.authorId, viewer.id));
   // The lock keeps out a comment whose points would otherwise outlive it.
