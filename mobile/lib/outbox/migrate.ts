@@ -75,10 +75,31 @@ const STEPS = [fromV1];
 
 const versioned = z.object({ version: z.int().min(1).max(VERSION).default(1) });
 
-/** What any version of the app stored, in today's form. Throws on what it cannot read. */
-export function migrate(stored: unknown): Unsent {
+function migrate(stored: unknown): Unsent {
   const { version } = versioned.parse(stored);
   return unsent.parse(
     STEPS.slice(version - 1).reduce<unknown>((value, step) => step(value), stored),
   );
+}
+
+const whole = z.looseObject({ drafts: z.record(z.string(), z.unknown()), queue: z.array(z.unknown()) });
+
+/** A stored value for each draft and each item, so that one bad one does not take the rest along. */
+export function piecesOf(stored: unknown): unknown[] {
+  const { data } = whole.safeParse(stored);
+  if (!data) return [stored];
+  const empty = { ...data, drafts: {}, queue: [] };
+  return [
+    ...Object.entries(data.drafts).map(([key, draft]) => ({ ...empty, drafts: { [key]: draft } })),
+    ...data.queue.map((item) => ({ ...empty, queue: [item] })),
+  ];
+}
+
+/** What any version of the app stored, in today's form, or `null` where it cannot be read. */
+export function readPiece(piece: unknown): Unsent | null {
+  try {
+    return migrate(piece);
+  } catch {
+    return null;
+  }
 }

@@ -34,9 +34,10 @@ const savedDraft = z.object({
   value: fields,
   /** Names in durable storage. */
   photos: z.array(z.string()),
-  refusal: refusal.optional(),
+  // The words outlive a note about them that cannot be read.
+  refusal: refusal.optional().catch(undefined),
   /** Set on a draft that came back from the queue. */
-  returned: label.optional(),
+  returned: label.optional().catch(undefined),
 });
 export type SavedDraft = z.output<typeof savedDraft>;
 
@@ -57,7 +58,7 @@ const queuedItem = label.extend({
   draft: z.object({ key: z.string(), value: fields }).optional(),
   /** The write has left at least once, so the server may hold it. */
   mayBeSent: z.boolean().optional(),
-  /** The server kept failing on it. It waits for Retry, and later items pass it. */
+  /** It kept failing. It waits for Retry, and later items pass it. */
   failure: z.string().optional(),
   /** A refused item stays, unsent, while it has no empty draft to return to. */
   refusal: refusal.optional(),

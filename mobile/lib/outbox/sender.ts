@@ -2,7 +2,7 @@ import { backoffMs } from '@/lib/api/attempt';
 import { refreshReads } from '@/lib/api/cache';
 import { ApiError, noAnswer } from '@/lib/api/error';
 import { reportCrash } from '@/lib/crash';
-import { isOnline } from '@/stores/connection';
+import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { ACTIONS } from './actions';
 import { isWaiting, resourceOfItem, type QueuedItem } from './schema';
@@ -14,8 +14,10 @@ export type Outcome<Answer = unknown> =
   | { status: 'queued' }
   | { status: 'refused'; error: ApiError; photo?: string };
 
-/** After this many errors from a server that is otherwise there, an item stops holding up the rest. */
-const MAX_SERVER_ERRORS = 4;
+/** After this many tries that fail while the server is otherwise there, an item stops holding up the rest. */
+const MAX_FAILED_TRIES = 4;
+/** The limit on all writes lifts within a minute. A longer wait is for one kind, such as uploads. */
+const LONGEST_SHARED_WAIT_MS = 60_000;
 
 /** The screens that wait to hear about an item, by its id. */
 export const listeners = new Map<string, (outcome: Outcome) => void>();
@@ -31,7 +33,8 @@ export function onProblem(handler: ProblemHandler): () => void {
 
 let sending = false;
 let failures = 0;
-const serverErrors = new Map<string, number>();
+/** By an item's id: its failed tries since its photos last got further, and how far that was. */
+const failedTries = new Map<string, { count: number; uploaded: number }>();
 let nextTry: ReturnType<typeof setTimeout> | undefined;
 /** The end of the server's Retry-After, which not even a reconnection cuts short. */
 let notBefore = 0;
@@ -62,12 +65,18 @@ async function refuse(accountId: string, item: QueuedItem, error: ApiError): Pro
   else problemHandler?.(item, error);
 }
 
-/** Marks the item as failed once the server has erred on it often enough. Says whether it did. */
+/** Marks the item as failed once it has got nowhere often enough. Says whether it did. */
 async function giveUp(accountId: string, item: QueuedItem, error: ApiError): Promise<boolean> {
-  const count = (serverErrors.get(item.id) ?? 0) + 1;
-  serverErrors.set(item.id, count);
-  if (count < MAX_SERVER_ERRORS) return false;
-  serverErrors.delete(item.id);
+  const { progress } = useUnsent.getState();
+  const uploaded = item.photos.reduce((sum, { name }) => sum + (progress[name] ?? 0), 0);
+  const before = failedTries.get(item.id);
+  const tries =
+    before && uploaded <= before.uploaded
+      ? { ...before, count: before.count + 1 }
+      : { count: 1, uploaded };
+  failedTries.set(item.id, tries);
+  if (tries.count < MAX_FAILED_TRIES && error.retryAfterMs <= LONGEST_SHARED_WAIT_MS) return false;
+  failedTries.delete(item.id);
   await changeItem(accountId, item.id, () => ({ failure: error.message }));
   problemHandler?.(item, error);
   return true;
@@ -79,13 +88,13 @@ function arrivedEarlier({ code, fields }: ApiError): boolean {
 }
 
 async function settle(accountId: string, item: QueuedItem): Promise<void> {
-  // A gateway's errors during an outage say nothing about the item.
+  // Silence or a gateway's errors during an outage say nothing about the item.
   const serverWasThere = isOnline();
   try {
     await finish(accountId, item, await sendItem(accountId, item));
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    const itsFault = error.status >= 500 && serverWasThere;
+    const itsFault = error.temporary && serverWasThere && useConnection.getState().network;
     if (itsFault && (await giveUp(accountId, item, error))) return;
     if (error.temporary) throw error;
     // After a 401 the item stays on disk for its account.
@@ -151,5 +160,5 @@ export function stopSending(): void {
   clearTimeout(nextTry);
   failures = 0;
   notBefore = 0;
-  serverErrors.clear();
+  failedTries.clear();
 }

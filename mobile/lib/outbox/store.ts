@@ -1,9 +1,8 @@
 import { create } from 'zustand';
 import { reportCrash } from '@/lib/crash';
-import { readJson, saveJson } from '@/lib/storage/json';
 import { dropPhotos, openPhotos } from '@/lib/storage/photos';
-import { migrate } from './migrate';
-import { VERSION, type QueuedItem, type Unsent } from './schema';
+import { eraseSaved, readUnsent, saveUnsent, storageKey, withSetAside } from './saved';
+import type { QueuedItem, Unsent } from './schema';
 
 interface UnsentState extends Unsent {
   accountId: string | null;
@@ -14,21 +13,6 @@ interface UnsentState extends Unsent {
 const NOTHING: UnsentState = { accountId: null, drafts: {}, queue: [], progress: {} };
 
 export const useUnsent = create<UnsentState>(() => NOTHING);
-
-const storageKey = (accountId: string): string => `unsent.${accountId}`;
-const setAsideKey = (accountId: string): string => `unsent.${accountId}.unreadable`;
-
-/** What cannot be read, as after going back to an older app, is kept aside and never written over. */
-async function readUnsent(accountId: string): Promise<Unsent> {
-  const stored = await readJson<object>(storageKey(accountId));
-  try {
-    if (stored) return migrate(stored);
-  } catch (error) {
-    reportCrash(error);
-    await saveJson(setAsideKey(accountId), stored);
-  }
-  return { drafts: {}, queue: [] };
-}
 
 function photoNames({ drafts, queue }: Unsent): string[] {
   return [
@@ -46,9 +30,9 @@ function dropUnused(accountId: string, names: string[], unsent: Unsent): void {
 export async function openUnsent(accountId: string): Promise<void> {
   if (useUnsent.getState().accountId === accountId) return;
   const [saved, names] = await Promise.all([readUnsent(accountId), openPhotos(accountId)]);
-  const setAside = await readJson(setAsideKey(accountId));
-  useUnsent.setState({ ...NOTHING, ...saved, accountId });
-  if (!setAside) dropUnused(accountId, names, saved);
+  const { unsent, complete } = await withSetAside(accountId, saved);
+  useUnsent.setState({ ...NOTHING, ...unsent, accountId });
+  if (complete) dropUnused(accountId, names, unsent);
 }
 
 /** Takes over what another browser tab saved, so that the next save here does not undo it. */
@@ -65,8 +49,7 @@ export function closeUnsent(): void {
 }
 
 export async function eraseUnsent(accountId: string): Promise<void> {
-  await saveJson(storageKey(accountId), null);
-  await saveJson(setAsideKey(accountId), null);
+  await eraseSaved(accountId);
   await dropPhotos(accountId, await openPhotos(accountId));
 }
 
@@ -94,7 +77,7 @@ export async function changeUnsent(
   if (before.accountId !== accountId) return;
   const after = returnRefused({ ...before, ...change(before) });
   useUnsent.setState(after);
-  await saveJson(storageKey(accountId), { version: VERSION, ...after });
+  await saveUnsent(accountId, after);
   dropUnused(accountId, photoNames(before), after);
 }
 

@@ -14,6 +14,7 @@ import {
 } from '@/lib/session/account';
 import { publish, useDraft, usePending, usePendingPoints } from '@/lib/outbox';
 import { closeUnsent, useUnsent } from '@/lib/outbox/store';
+import { useConnection } from '@/stores/connection';
 import { updateMe, useSession } from '@/stores/session';
 import { fakeServer, NO_ANSWER, refusal, setConnected, signInAs } from '@/test/api';
 import { pickedPhoto, toast, VENUE_ID } from './support';
@@ -134,6 +135,48 @@ describe('an item that keeps answering 500', () => {
   });
 });
 
+describe('an item that gets nowhere while the server answers others', () => {
+  // The app's probe, which finds the server there.
+  async function waitBesideProbe(seconds) {
+    for (let passed = 0; passed < seconds; passed += 5) {
+      await act(() => jest.advanceTimersByTimeAsync(5_000));
+      act(() => useConnection.setState({ server: true }));
+    }
+  }
+
+  test.each([
+    ['only ever times out', NO_ANSWER, 20],
+    ['keeps getting 429', refusal(429, {}, { 'retry-after': '5' }), 20],
+    ['is told to wait an hour', refusal(429, {}, { 'retry-after': '3600' }), 5],
+  ])('fails when it %s, and later items pass it', async (_, answer, seconds) => {
+    jest.useFakeTimers();
+    server.on(api.rateVenue, ({ body }) => (body.stars === 1 ? answer : {}));
+    await rate(1);
+    await rate(2, 'another-venue');
+    await waitBesideProbe(seconds);
+    expect(sentStars().at(-1)).toBe(2);
+    expect(pending().current).toMatchObject([{ state: 'failed', body: { stars: 1 } }]);
+  });
+
+  test('goes on while each try takes its photo further', async () => {
+    jest.useFakeTimers();
+    let tries = 0;
+    const cutOff = jest.spyOn(upload, 'uploadFile').mockImplementation(async (_, __, report) => {
+      report(++tries / 100);
+      throw new ApiError(0, { code: 'no_answer', message: 'No answer.' });
+    });
+    const draft = openDraft();
+    await act(() => draft.current.setPhotos([pickedPhoto('abc')]));
+    await review(draft);
+    await waitBesideProbe(40);
+    cutOff.mockRestore();
+    expect(tries).toBeGreaterThan(8);
+    expect(pending().current).toMatchObject([{ state: 'waiting' }]);
+    const [item] = pending().current;
+    await act(async () => item.discard());
+  });
+});
+
 test('an outage behind a gateway fails no item', async () => {
   jest.useFakeTimers();
   server.refuse(api.rateVenue, 503);
@@ -225,8 +268,38 @@ describe('what another version stored', () => {
     await reopenWith(later);
     await rate(4);
     await killAndReopen();
-    expect(JSON.parse(await AsyncStorage.getItem('unsent.id-of-ana.unreadable'))).toEqual(later);
+    expect(JSON.parse(await AsyncStorage.getItem('unsent.id-of-ana.unreadable'))).toEqual([later]);
     expect(photos()).toHaveLength(2);
+  });
+
+  const draftOf = (text) => ({ value: { text }, photos: [] });
+  const item = { id: 'key-1', action: 'rateVenue', title: 'Tasca', earns: [], photos: [], input: { params } };
+
+  test('what cannot be read is said, and takes nothing else along', async () => {
+    await reopenWith({
+      version: 2,
+      drafts: { one: draftOf('One'), two: { ...draftOf('Two'), returned: { action: 'unknown' } } },
+      queue: [{ ...item, id: 'key-0', action: 'unknown' }, item],
+    });
+    expect(useUnsent.getState().drafts).toEqual({ one: draftOf('One'), two: draftOf('Two') });
+    expect(useUnsent.getState().queue).toEqual([item]);
+    expect(toast()).toMatch(/Update the app/);
+  });
+
+  test('what was set aside returns once it can be read, and over nothing newer', async () => {
+    const piece = (drafts, queue = []) => ({ version: 2, drafts, queue });
+    const older = { ...draftOf('Older'), photos: ['draft.jpg'] };
+    const setAside = [piece({ one: draftOf('One') }), piece({ review: older }), piece({}, [item])];
+    await AsyncStorage.setItem('unsent.id-of-ana.unreadable', JSON.stringify(setAside));
+    await reopenWith(piece({ review: draftOf('Newer') }));
+    expect(useUnsent.getState().drafts).toEqual({ one: draftOf('One'), review: draftOf('Newer') });
+    const draft = openDraft();
+    await act(async () => draft.current.discard());
+    await killAndReopen();
+    expect(useUnsent.getState().drafts).toEqual({ one: draftOf('One'), review: older });
+    expect(pending().current).toMatchObject([{ id: 'key-1', state: 'failed' }]);
+    expect(photos()).toEqual(['draft.jpg']);
+    expect(await AsyncStorage.getItem('unsent.id-of-ana.unreadable')).toBeNull();
   });
 });
 
