@@ -12,6 +12,14 @@ import { usePages } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav, useParams } from '@/lib/navigation';
 
+/** A bar counts ratings and opens reviews. Once all of those are `listed`, the note adds them up to it. */
+function barNote(bar: number, count: number, listed: number | undefined): string {
+  const words = { count, stars: t('reviews.stars', { count: bar }) };
+  if (listed === undefined) return t('reviews.barNote', words);
+  const total = t('reviews.bar.total', words);
+  return listed >= count ? total : t('reviews.bar.parts', { total, listed, others: count - listed });
+}
+
 export default function ReviewsScreen(): ReactElement {
   const nav = useNav();
   const { stars, sort, ...target } = useParams('Reviews');
@@ -28,20 +36,23 @@ export default function ReviewsScreen(): ReactElement {
   const search = useReviewSearch();
   const { q, searching } = search;
   const summary = useSummary(target);
+  const bar = target.dishId || choice.placeOnly ? choice.stars : undefined;
   const pages = usePages(
     routesOf(target).list,
     { params: paramsOf(target), query: { ...choice, q } },
-    { keepPrevious: true },
+    // A bar's note counts this list, so it must not be the last one.
+    { keepPrevious: bar === undefined || searching },
   );
 
   const change = (changed: Partial<ReviewChoice>): void => setChoice({ ...choice, ...changed });
   // A filter whose pill has gone could not be switched off.
   const offered = summary.data?.reviewedDishes.some(({ id }) => id === choice.dishId);
   if (choice.dishId && offered === false) change({ dishId: undefined });
-  const bar = target.dishId || choice.placeOnly ? choice.stars : undefined;
   const filtered = [choice.stars, choice.dishId, choice.placeOnly, choice.following, q].some(
     Boolean,
   );
+  const whole = !pages.hasMore && !choice.following && !searching;
+  const listed = whole ? pages.data?.length : undefined;
   const clear = (): void => {
     setChoice({ sort: choice.sort });
     search.close();
@@ -75,12 +86,7 @@ export default function ReviewsScreen(): ReactElement {
             <ReviewFilters dishes={data.reviewedDishes} choice={choice} onChange={change} />
           )}
           {bar !== undefined && (
-            <Text variant="caption">
-              {t('reviews.barNote', {
-                count: data.starCounts[bar - 1] ?? 0,
-                stars: t('reviews.stars', { count: bar }),
-              })}
-            </Text>
+            <Text variant="caption">{barNote(bar, data.starCounts[bar - 1] ?? 0, listed)}</Text>
           )}
           {!filtered && <OwnReview summary={data} />}
         </>

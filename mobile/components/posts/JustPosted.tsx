@@ -17,7 +17,7 @@ export function JustPosted(): ReactElement | null {
   const { handle } = useMe();
   const post = useRead(api.userPosts, { params: { handle }, query: { limit: 1 } }).data?.items[0];
   const [dismissed, setDismissed] = useState<string>();
-  if (!post || post.hidden || post.id === dismissed) return null;
+  if (!post || post.id === dismissed) return null;
   if (isPast(addMinutes(post.createdAt, FRESH_MINUTES))) return null;
   return (
     <Card padded={false} className="mb-3 flex-row items-center pr-1">
@@ -26,9 +26,9 @@ export function JustPosted(): ReactElement | null {
         onPress={() => nav.push('Post', { id: post.id })}
         className="flex-1 flex-row items-center gap-3 p-3"
       >
-        <Photo path={post.photos[0]?.path} size="thumb" className="h-14 w-14 rounded-tag" />
+        <Photo path={post.hidden ? null : post.photos[0]?.path} size="thumb" className="h-14 w-14 rounded-tag" />
         <View className="flex-1">
-          <Text variant="name">{t('posts.posted.title')}</Text>
+          <Text variant="name">{t(post.hidden ? 'posts.posted.hidden' : 'posts.posted.title')}</Text>
           <Text variant="caption" numberOfLines={1}>
             {post.venue.name}
           </Text>
