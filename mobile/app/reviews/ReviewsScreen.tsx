@@ -17,7 +17,9 @@ function barNote(bar: number, count: number, listed: number | undefined): string
   const words = { count, stars: t('reviews.stars', { count: bar }) };
   if (listed === undefined) return t('reviews.barNote', words);
   const total = t('reviews.bar.total', words);
-  return listed >= count ? total : t('reviews.bar.parts', { total, listed, others: count - listed });
+  return listed >= count
+    ? total
+    : t('reviews.bar.parts', { total, listed, others: count - listed });
 }
 
 export default function ReviewsScreen(): ReactElement {

@@ -26,9 +26,15 @@ export function JustPosted(): ReactElement | null {
         onPress={() => nav.push('Post', { id: post.id })}
         className="flex-1 flex-row items-center gap-3 p-3"
       >
-        <Photo path={post.hidden ? null : post.photos[0]?.path} size="thumb" className="h-14 w-14 rounded-tag" />
+        <Photo
+          path={post.hidden ? null : post.photos[0]?.path}
+          size="thumb"
+          className="h-14 w-14 rounded-tag"
+        />
         <View className="flex-1">
-          <Text variant="name">{t(post.hidden ? 'posts.posted.hidden' : 'posts.posted.title')}</Text>
+          <Text variant="name">
+            {t(post.hidden ? 'posts.posted.hidden' : 'posts.posted.title')}
+          </Text>
           <Text variant="caption" numberOfLines={1}>
             {post.venue.name}
           </Text>

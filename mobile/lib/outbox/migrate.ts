@@ -82,7 +82,10 @@ function migrate(stored: unknown): Unsent {
   );
 }
 
-const whole = z.looseObject({ drafts: z.record(z.string(), z.unknown()), queue: z.array(z.unknown()) });
+const whole = z.looseObject({
+  drafts: z.record(z.string(), z.unknown()),
+  queue: z.array(z.unknown()),
+});
 
 /** A stored value for each draft and each item, so that one bad one does not take the rest along. */
 export function piecesOf(stored: unknown): unknown[] {

@@ -273,7 +273,14 @@ describe('what another version stored', () => {
   });
 
   const draftOf = (text) => ({ value: { text }, photos: [] });
-  const item = { id: 'key-1', action: 'rateVenue', title: 'Tasca', earns: [], photos: [], input: { params } };
+  const item = {
+    id: 'key-1',
+    action: 'rateVenue',
+    title: 'Tasca',
+    earns: [],
+    photos: [],
+    input: { params },
+  };
 
   test('what cannot be read is said, and takes nothing else along', async () => {
     await reopenWith({

@@ -239,6 +239,36 @@ describe('a dish', () => {
     ]);
   });
 
+  test('that was removed after a report keeps its name off that menu for 30 days, but not from the owner', async () => {
+    const [author, { owner, venue }] = [
+      await community.diner(),
+      await ownedVenue(community, moderator),
+    ];
+    for (const name of ['Rat stew', 'Soup']) {
+      const sent = await report(reader, 'dish', await addDish(author, venue, name));
+      await decideReport(moderator, sent, 'approve');
+    }
+    const again = { ...of(venue), body: { name: 'RAT-STEW!' } };
+    for (const diner of [author, reader]) {
+      expect((await diner.send(api.addDish, again)).body.error.code).toBe('dish_removed');
+    }
+    expect(await menuOf(venue)).toEqual([]);
+    await addDish(owner, venue, 'Soup');
+    await addDish(author, await addVenue(reader), 'Rat stew');
+    await ageDecisions(community, 31);
+    expect(await statusOf(author, api.addDish, again)).toBe(200);
+  });
+
+  test('that is deleted and added again keeps its case', async () => {
+    const [author, venue] = [await community.diner(), await addVenue(reader)];
+    const dish = await addDish(author, venue, 'Rat stew');
+    await reportByAll(await trio(), 'dish', dish);
+    await author.call(api.deleteDish, of(dish));
+    const again = await addDish(author, venue, 'rat stew');
+    expect(await menuOf(venue)).toEqual([]);
+    expect(await entryOf(again)).toMatchObject({ deleted: false, countedReports: 3 });
+  });
+
   test('goes with its suspended creator, unless someone else uses it', async () => {
     const [pest, friend, venue] = [
       await community.diner(),
@@ -364,6 +394,37 @@ describe('a block', () => {
       [2, 2],
       [1, 1],
     ]);
+  });
+
+  test('takes reviews out of every count as it does out of the lists, but not for the owner', async () => {
+    const { owner, venue } = await ownedVenue(community, moderator);
+    const [viewer, blocked, blocker] = await trio();
+    const dish = await addDish(owner, venue, 'Soup');
+    for (const diner of [blocked, blocker, reader]) await review(diner, dish);
+    await review(blocked, venue);
+    await block(viewer, blocked);
+    await block(blocker, viewer);
+    await block(blocked, owner);
+    const countsFor = async (diner) => {
+      const place = await diner.call(api.getVenue, of(venue));
+      const summary = await diner.call(api.venueReviewSummary, of(venue));
+      const query = { q: venue.name, cityId: venue.cityId };
+      const card = (await diner.call(api.search, { query })).items.find(
+        ({ id }) => id === venue.id,
+      );
+      const ofDish = [
+        place.dishes[0],
+        summary.reviewedDishes[0],
+        await diner.call(api.getDish, of(dish)),
+        await diner.call(api.dishReviewSummary, of(dish)),
+      ];
+      return [[place, summary, card], ofDish].map((shown) => [
+        ...new Set(shown.map(({ reviewCount }) => reviewCount)),
+      ]);
+    };
+    expect(await reviewsOf(viewer, venue)).toHaveLength(1);
+    expect(await countsFor(viewer)).toEqual([[1], [1]]);
+    expect(await countsFor(owner)).toEqual([[4], [3]]);
   });
 
   test("leaves the owner their reviews, and spares the blocker the owner's words", async () => {

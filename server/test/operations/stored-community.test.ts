@@ -80,7 +80,13 @@ async function variantOf(changes) {
   await writeArchive(file, async (add) => {
     for await (const { name, bytes } of readArchive(FIXTURE)) {
       const change = changes[name.split('/')[1]];
-      const rows = change?.(bytes.toString().trim().split('\n').map((line) => JSON.parse(line)));
+      const rows = change?.(
+        bytes
+          .toString()
+          .trim()
+          .split('\n')
+          .map((line) => JSON.parse(line)),
+      );
       const lines = rows?.map((row) => JSON.stringify(row)).join('\n');
       await add({ name, bytes: lines ? Buffer.from(lines) : bytes });
     }

@@ -211,7 +211,9 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
     await author.call(api.deletePost, of(post)).finally(() => (took = performance.now() - start));
     await rating;
     const longest = Math.max(...waits);
-    console.info(`${Math.round(took)} ms; longest of ${waits.length} ratings: ${Math.round(longest)} ms`);
+    console.info(
+      `${Math.round(took)} ms; longest of ${waits.length} ratings: ${Math.round(longest)} ms`,
+    );
     // A ratio, which a busy machine does not change. Held up, a rating lasts as long as the deletion.
     expect(longest).toBeLessThan(took / 3);
     expect(await rowsOf(db, sql`select distinct points ${crowd}`)).toEqual([{ points: 0 }]);

@@ -13,6 +13,7 @@ import { venueVisible } from '../../platform/db/visibility';
 import type { Reading } from '../../http/endpoint';
 import { openFacts, type Hours } from '../hours';
 import { wantedColumn } from '../lists/saves';
+import { shownReviewCount } from '../counters/shown-reviews';
 import { dishCover, venueCover } from './covers';
 import { dishRefOf, venueMatches, type DishFacts } from './matches';
 import { dishDietFacts, dietOptionsColumn } from '../diet/facts';
@@ -51,7 +52,7 @@ export const goingOutColumns = sql`venues.hours, venues.cuisines_guessed as "cui
 const venueRows =
   sqlStatement<VenueRow>(sql`select venues.id, venues.name, venues.kind, venues.sample,
     to_json(venues.cuisines) as cuisines, to_json(venues.star_counts) as "starCounts",
-    venues.review_count as "reviewCount", venues.city_id as "cityId",
+    ${shownReviewCount('venues')} as "reviewCount", venues.city_id as "cityId",
     cities.name as city, cities.country, cities.time_zone as "timeZone", ${goingOutColumns},
     ${dietOptionsColumn}, ${wantedColumn(viewerId)},
     coalesce(${venueCover(viewerId)}, case when dishes.photo_path is not null
@@ -69,7 +70,7 @@ const venueRows =
 const dishRows =
   sqlStatement<DishRow>(sql`select dishes.id, dishes.name, dishes.tag_count as "tagCount",
     to_json(dishes.tag_sums) as "tagSums", to_json(dishes.star_counts) as "starCounts",
-    dishes.review_count as "reviewCount", ${dishCover(viewerId)} as "photoPath",
+    ${shownReviewCount('dishes')} as "reviewCount", ${dishCover(viewerId)} as "photoPath",
     venues.id as "venueId", venues.name as "venueName", venues.sample,
     ${dishDietFacts} as "dietFacts"
   from unnest(${ids}) with ordinality as wanted (id, place)

@@ -7,6 +7,7 @@ import { only, type Db } from '../../platform/db/database';
 import { lockRows } from '../../platform/db/locks';
 import { dishes, venues } from '../../platform/db/schema';
 import { venueVisible } from '../../platform/db/visibility';
+import { inheritDishCase } from '../moderation/republishing';
 import { screenAtCommit } from '../moderation/screening';
 import { dishAwaitsModerator } from '../moderation/hidden-dishes';
 
@@ -89,6 +90,7 @@ export async function addDishNamed(
       })
       .returning({ id: dishes.id }),
   );
+  await inheritDishCase(writing, { id: venueId, ownerId }, { id, name });
   screenAtCommit(writing, { targetType: 'dish', targetId: id }, [name]);
   return { id, added: true };
 }

@@ -66,21 +66,25 @@ export const editCaption = write(api.editCaption, async (writing, { params, body
 });
 
 /** An author can also delete a post that is hidden. */
-export const deletePost = preparedWrite(api.deletePost, (reading, { params }) => shortenThread(reading, params.id), async (writing, { params: { id } }) => {
-  const { db, viewer } = writing;
-  const own = and(eq(posts.id, id), eq(posts.authorId, viewer.id));
-  // The lock keeps out a comment whose points would otherwise outlive it.
-  await lockRows(db, posts, [id]);
-  if (!(await db.$count(posts, own))) {
-    await visiblePost(writing, id);
-    throw forbidden('Only its author can delete a post.');
-  }
-  const thread = await db
-    .select({ id: comments.id, authorId: comments.authorId })
-    .from(comments)
-    .where(eq(comments.postId, id));
-  await reversePointsOf(writing, [...thread, { id, authorId: viewer.id }]);
-  await detachMedia(writing, { postId: id });
-  await recounting(writing, [[posts, own]], () => db.delete(posts).where(own));
-  return {};
-});
+export const deletePost = preparedWrite(
+  api.deletePost,
+  (reading, { params }) => shortenThread(reading, params.id),
+  async (writing, { params: { id } }) => {
+    const { db, viewer } = writing;
+    const own = and(eq(posts.id, id), eq(posts.authorId, viewer.id));
+    // The lock keeps out a comment whose points would otherwise outlive it.
+    await lockRows(db, posts, [id]);
+    if (!(await db.$count(posts, own))) {
+      await visiblePost(writing, id);
+      throw forbidden('Only its author can delete a post.');
+    }
+    const thread = await db
+      .select({ id: comments.id, authorId: comments.authorId })
+      .from(comments)
+      .where(eq(comments.postId, id));
+    await reversePointsOf(writing, [...thread, { id, authorId: viewer.id }]);
+    await detachMedia(writing, { postId: id });
+    await recounting(writing, [[posts, own]], () => db.delete(posts).where(own));
+    return {};
+  },
+);

@@ -8,8 +8,9 @@ import {
 } from '@food/core';
 import { and, desc, eq, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { only, sqlStatement, statement } from '../../platform/db/database';
-import { dishes, ratings } from '../../platform/db/schema';
+import { dishes, ratings, venues } from '../../platform/db/schema';
 import { dishRefColumns, dishRefOf } from '../../domain/cards/cards';
+import { shownReviewCount } from '../../domain/counters/shown-reviews';
 import { codeDistance, tasteCode } from '../../domain/counters/taste-code';
 import type { Reading } from '../../http/endpoint';
 import { ownReview, ownVote } from './own';
@@ -58,7 +59,7 @@ async function alikeAverage(
 
 const mostReviewedDishes = statement((db) =>
   db
-    .select({ ...dishRefColumns, reviewCount: dishes.reviewCount })
+    .select({ ...dishRefColumns, reviewCount: shownReviewCount('dishes') })
     .from(dishes)
     .where(
       and(eq(dishes.venueId, given('id')), eq(dishes.status, 'visible'), gt(dishes.reviewCount, 0)),
@@ -66,6 +67,15 @@ const mostReviewedDishes = statement((db) =>
     .orderBy(desc(dishes.reviewCount), dishes.nameKey)
     .limit(MAX_FILTER_DISHES),
 );
+
+const shownReviews = {
+  venue: sqlStatement<{ count: number }>(
+    sql`select ${shownReviewCount('venues')} as count from ${venues} where id = ${given('id')}`,
+  ),
+  dish: sqlStatement<{ count: number }>(
+    sql`select ${shownReviewCount('dishes')} as count from ${dishes} where id = ${given('id')}`,
+  ),
+};
 
 const dishVotes = statement((db) =>
   db
@@ -95,13 +105,14 @@ export async function summarize(
   const target = await findTarget(db, kind, id);
   const key = voteKey(viewer.id, target);
   const ownVenue = target.venue.ownerId === viewer.id;
-  const [venue, alike, ofDishes, vote, menu] = await Promise.all([
+  const [venue, alike, ofDishes, vote, menu, [shown]] = await Promise.all([
     venueRefOf(reading, target),
     alikeAverage(reading, target),
     dishesAverage(reading, target),
     // What an owner said before their claim was approved no longer counts.
     ownVenue ? undefined : ownVote(db, key),
-    kind === 'venue' ? mostReviewedDishes(db).execute({ id }) : [],
+    kind === 'venue' ? mostReviewedDishes(db).execute({ id, viewerId: viewer.id }) : [],
+    shownReviews[kind](db, { id, viewerId: viewer.id }),
   ]);
   const review = vote && (await ownReview(db, key));
   return {
@@ -109,10 +120,12 @@ export async function summarize(
     venue,
     dish: target.dish && dishRefOf(viewer, target.dish),
     starCounts: target.starCounts,
-    reviewCount: target.reviewCount,
+    reviewCount: shown?.count ?? 0,
     alike,
     dishes: ofDishes,
-    reviewedDishes: menu.map((dish) => ({ ...dish, ...dishRefOf(viewer, dish) })),
+    reviewedDishes: menu
+      .filter(({ reviewCount }) => reviewCount > 0)
+      .map((dish) => ({ ...dish, ...dishRefOf(viewer, dish) })),
     myRating: vote?.stars ?? null,
     myTags: vote?.tasteTags ? fromValues(vote.tasteTags) : null,
     myReview: review ? reviewOf(viewer, review, venue) : null,
