@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../http/viewer';
 import { dishCover } from '../../domain/cards/covers';
 import { dishRefOf, type DishFacts } from '../../domain/cards/matches';
+import { shownReviewCount } from '../../domain/counters/shown-reviews';
 import { dishDietFacts } from '../../domain/diet/facts';
 
 const viewerId = sql.placeholder('viewerId');
@@ -20,7 +21,7 @@ export interface MenuRow extends DishFacts, MenuFacts {
 export const menuColumns = sql`dishes.id, dishes.name, ${dishCover(viewerId)} as "photoPath",
   dishes.section, dishes.description, dishes.price::float8 as price,
   dishes.menu_position as position, dishes.off_menu as "offMenu",
-  dishes.star_counts as "starCounts", dishes.review_count as "reviewCount",
+  dishes.star_counts as "starCounts", ${shownReviewCount('dishes')} as "reviewCount",
   dishes.tag_count as "tagCount", dishes.tag_sums as "tagSums", ${dishDietFacts} as "dietFacts",
   exists (select from ratings mine where mine.author_id = ${viewerId} and mine.venue_id = dishes.venue_id
     and mine.dish_id = dishes.id and mine.taste_tags is not null) as "taggedByMe"`;

@@ -16,6 +16,7 @@ import { read } from '../../http/endpoint';
 import { found } from '../../http/refusal';
 import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers';
 import { goingOutColumns } from '../../domain/cards/cards';
+import { shownReviewCount } from '../../domain/counters/shown-reviews';
 import { comingWeek, openFacts } from '../../domain/hours';
 import { wantedColumn } from '../../domain/lists/saves';
 import { currencyOf } from '../../domain/venues/currency';
@@ -47,7 +48,7 @@ const venueRow =
     case when ${personVisible(null, sql`venues.owner_id`)} then venues.owner_id end as "ownerId",
     case when ${personVisible(viewerId, sql`venues.created_by`)} then venues.created_by end as "createdBy",
     venues.owner_id is not null as claimed, to_json(venues.created_at) as "createdAt",
-    venues.star_counts as "starCounts", venues.review_count as "reviewCount",
+    venues.star_counts as "starCounts", ${shownReviewCount('venues')} as "reviewCount",
     ${verdictColumns(sql`dish_id is null`)}, ${dietOptionsColumn}, venues.dietary,
     venues.dietary_source as "dietarySource", venues.dietary_only as "dietaryOnly",
     (select json_build_object('note', note) from recommendations

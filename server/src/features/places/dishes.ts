@@ -11,6 +11,7 @@ import { write, type Writing } from '../../http/endpoint';
 import { conflict, forbidden, found, invalid } from '../../http/refusal';
 import { attachMedia } from '../../domain/media/attach';
 import { removeDishes } from '../../domain/moderation/remove-dishes';
+import { inheritDishCase } from '../../domain/moderation/republishing';
 import { refuseSlurs, screenAtCommit } from '../../domain/moderation/screening';
 import { assertMayEdit, lockVenue, type VenueRow } from './stored-venue';
 import { editDishFlags } from '../../domain/diet/dish-flags';
@@ -70,6 +71,7 @@ export const dishEndpoints = [
       if (((await dishNamed(db, venue.id, name))?.id ?? id) !== id) {
         throw invalid({ name: 'Another dish here has this name.' });
       }
+      if (renamed) await inheritDishCase(writing, venue, { id, name });
       await db
         .update(dishes)
         .set({ name, nameKey: nameKey(name) })
