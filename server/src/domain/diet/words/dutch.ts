@@ -3,13 +3,17 @@ import type { Language } from './language';
 /** Model-labelled. */
 export const dutch: Language = {
   ingredients: {
-    meat: `*vlees*, rund, runder*, ossen*, kalfs*, lams*, schapenvlees, hert, herten*, konijn*, kip, kippen*,
-      kipfilet, kipsaté, kipsate, kipburger, kipschnitzel, kipsalade, kipcorn, kipdij*, kalkoen*, eend*,
-      *biefstuk*, *lever, filet americain, rookvlees`,
-    pork: 'varken*, varkensvlees*, spek, spekjes, *spek, speklap*, spekpannenkoek, beenham, achterham, hamlap*, zwijn*',
-    fish: `vis, visje, visfilet, vissoep, visschotel, visstick, viskoekje, witvis, stokvis, zwaardvis,
-      schelvis, *zalm*, tonijn*, *haring*, maatje, paling*, kabeljauw*, kibbeling, lekkerbek*, makreel*,
-      forel, schol, scholfilet, zeetong, sliptong, zeebaars, ansjovis`,
+    meat: `*vlees*, rund, runder*, ossen*, kalfs*, lams*, schapenvlees, hert, herten*,
+      konijn*, kip, kippen*, kipfilet, kipsaté, kipsate, kipburger, kipschnitzel, kipsalade,
+      kipcorn, kipdij*, kalkoen*, eend*, *biefstuk*, *lever, filet americain, rookvlees, sucade*,
+      gehaktbal*, half om half`,
+    pork: `varken*, varkensvlees*, spek, spekjes, *spek, speklap*, spekpannenkoek, beenham,
+      achterham, hamlap*, zwijn*, schouderham, boerenham, rauwe ham, procureur, saucijs*,
+      saucijzen*`,
+    fish: `vis, visje, visfilet, vissoep, visschotel, visstick, viskoekje, witvis, stokvis,
+      zwaardvis, schelvis, *zalm*, tonijn*, *haring*, maatje, paling*, kabeljauw*, kibbeling,
+      lekkerbek*, makreel*, forel, schol, scholfilet, zeetong, sliptong, zeebaars, ansjovis,
+      sliptong*, wijting, snoekbaars`,
     shellfish:
       'zeevruchten, *garnaal*, *garnalen*, *mossel*, oester, *kreeft*, krab, krabsalade, inktvis*',
     dairy:
@@ -21,7 +25,7 @@ export const dutch: Language = {
     honey: '*honing*',
   },
   foods: {
-    meat: 'hachee, frikandel*, shoarma, kapsalon, stoverij',
+    meat: 'hachee, frikandel*, shoarma, kapsalon, stoverij, huzarensalade',
     pork: 'slavink, snert',
     'meat gluten': 'bitterbal*',
     'dairy gluten': 'tosti, kaaskroket*',
@@ -39,7 +43,8 @@ export const dutch: Language = {
     gluten: '*brood, *noedel*',
   },
   bases: {
-    meat: '*groente*, *paddenstoel*, *linzen*, *bonen*, *aardappel*, *bloemkool*,  *oesterzwam*',
+    meat: `*groente*, *paddenstoel*, *linzen*, *bonen*, *aardappel*, *bloemkool*,
+      *oesterzwam*, *pompoen*, *bieten*, *kikkererwten*`,
     dairy: '*haver*, *amandel*, *rijst*',
     gluten: '*rijst*, *boekweit*',
   },
@@ -50,8 +55,8 @@ export const dutch: Language = {
     dairy: 'zuivelvrij*',
     alcohol: 'alcoholvrij*',
   },
-  harmless:
-    '*oesterzwam*, *kokosnoot, *kokosnoten*, *vleestoma*, *vruchtvlees*, *vleesvervanger*, *pepernoten*, *kruidnoten*, *clever, sharing',
+  harmless: `*oesterzwam*, *kokosnoot, *kokosnoten*, *vleestoma*, *vruchtvlees*,
+    *vleesvervanger*, *pepernoten*, *kruidnoten*, *clever, sharing, gehakte, fijngehakt*`,
   without: 'zonder',
   joiners: 'met, en',
   linkers: 'van',

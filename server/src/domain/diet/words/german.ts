@@ -3,13 +3,15 @@ import type { Language } from './language';
 /** Model-labelled. */
 export const german: Language = {
   ingredients: {
-    meat: `*fleisch*, vom rind, mit rind, rinder*, rinds*, *ochse*, *kalb*, lamm*, hammel*, *hirsch*, reh,
-      rehrücken, rehkeule, rehragout, rehbraten, wildragout, wildgulasch, *kaninchen*, hase, hasen*, *huhn*,
-      *hühn*, *hähnchen*, *haehnchen*, *hendl*, *geflügel*, pute, puten*, *truthahn*, ente, enten*,
-      pekingente, flugente, gans, gänse*, martinsgans, *wachtel*, *leber*, nieren, kutteln, tafelspitz,
-      *hackbraten, sülze`,
-    pork: `*schwein*, schweinefleisch*, *ferkel*, *schinken*, *speck*, kassler, kasseler, eisbein, *haxe,
-      *haxn, *leberkäs*, *leberkäse*, fleischkäse, mett, mettbrötchen, *schmalz*, saumagen, krustenbraten`,
+    meat: `*fleisch*, vom rind, mit rind, rinder*, rinds*, *ochse*, *kalb*, lamm*, hammel*,
+      *hirsch*, reh, rehrücken, rehkeule, rehragout, rehbraten, wildragout, wildgulasch,
+      *kaninchen*, hase, hasen*, *huhn*, *hühn*, *hähnchen*, *haehnchen*, *hendl*, *geflügel*,
+      pute, puten*, *truthahn*, ente, enten*, pekingente, flugente, gans, gänse*, martinsgans,
+      *wachtel*, *leber*, nieren, kutteln, tafelspitz, *hackbraten, sülze, hack, hackbällchen,
+      hacksteak, wildteller, wildbret, wildbraten, beuschel, *gockel*, broiler`,
+    pork: `*schwein*, schweinefleisch*, *ferkel*, *schinken*, *speck*, kassler, kasseler,
+      eisbein, *haxe, *haxn, *leberkäs*, *leberkäse*, fleischkäse, mett, mettbrötchen, *schmalz*,
+      saumagen, krustenbraten, schäufele, pinkel, stelze, surbraten, geselchte*, strammer max`,
     fish: `*fisch*, *lachs*, *forelle*, *hering*, matjes*, rollmops, kabeljau*, dorsch*, scholle*, *barsch*,
       zander*, hecht*, karpfen*, makrele*, sardelle*, sardinen, aal, räucheraal, saibling*, heilbutt*,
       seezunge*, seeteufel*, kaviar`,
@@ -24,9 +26,9 @@ export const german: Language = {
     honey: '*honig*',
   },
   foods: {
-    meat: 'roulade, rouladen, königsberger, döner*',
-    'pork dairy gluten': 'flammkuchen',
-    'meat egg gluten': 'maultasche*',
+    meat: `roulade, rouladen, königsberger, döner*, labskaus, brotzeitplatte, brettljause,
+      schlachtplatte, grillteller`,
+    'pork dairy gluten': 'flammkuchen, toast hawaii, hawaii toast',
     'egg gluten': '*spätzle*, *knödel*',
     'dairy egg gluten': '*kuchen*, *torte, *schmarrn, *waffel*, *krapfen, stollen',
     'dairy gluten': '*strudel*, kipferl, *schnecke',
@@ -39,13 +41,15 @@ export const german: Language = {
   forms: {
     meat: '*braten, *gulasch*, *kotelett*, frikadelle*, bulette*, *geschnetzelte*, *klopse, *steak',
     pork: '*wurst*, *würst*, *rippchen*',
-    'meat egg gluten': '*schnitzel*',
+    'meat egg gluten': '*schnitzel*, *maultasche*',
     dairy:
       '*milch*, *käse*, *kaese*, *sahne*, rahm*, *rahm, *rahmsauce, *rahmsoße, *butter, *joghurt*',
     gluten: '*brot, *nudel*, *mehl',
   },
   bases: {
-    meat: '*gemüse*, *soja*, *tofu*, *seitan*, *pilz*, *sellerie*, *linsen*, *kartoffel*, *blumenkohl*, *kohlrabi*',
+    meat: `*gemüse*, *soja*, *tofu*, *seitan*, *pilz*, *sellerie*, *linsen*, *kartoffel*,
+      *blumenkohl*, *kohlrabi*, *kürbis*, bete, *zucchini*, *auberginen*, *spinat*, *karotten*,
+      *grünkern*, *kichererbsen*`,
     dairy: '*kokos*, *hafer*, *soja*, *mandel*, *erdnuss*, *cashew*, *reis*',
     gluten: '*reis*, *glas*, *mais*, *buchweizen*',
   },
