@@ -72,7 +72,9 @@ export function MealDishCard({ draft, dish, index, problem, open, onToggle }: Pr
           onChange={(photo) => draft.setPhoto(index, photo)}
         />
         <View className="flex-1">
-          <Text variant="strong">{listed?.name ?? name}</Text>
+          <Text variant="strong" numberOfLines={3}>
+            {listed?.name ?? name}
+          </Text>
           {detail !== '' && <Text variant="caption">{detail}</Text>}
           {listed && <DishDietNote dish={listed} />}
         </View>

@@ -8,6 +8,7 @@ import {
   Button,
   ConfirmDialog,
   EmptyState,
+  FieldNote,
   FormProblem,
   LinkButton,
   Notice,
@@ -120,7 +121,7 @@ export function MealForm(props: Props): ReactElement {
       action={<DiscardDraft draft={draft} title={t('meal.discardTitle')} />}
       footer={
         <>
-          <FormProblem form={{ problem: saving.summary }} />
+          <FieldNote error={saving.summary} />
           <Button
             label={publishing ? t('meal.saving') : label}
             busy={publishing}

@@ -25,11 +25,15 @@ export function MealPlaceCard({ draft, problem, onChangePlace }: Props): ReactEl
   );
   return (
     <Card role="group" aria-label={name} className="gap-1 pb-1 pt-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="section">{name}</Text>
-          {detail !== '' && <Text variant="caption">{detail}</Text>}
-        </View>
+      <Text variant="section" numberOfLines={3}>
+        {name}
+      </Text>
+      <View className="-mb-1 -mt-3 flex-row flex-wrap items-center gap-x-2">
+        {detail !== '' && (
+          <Text variant="caption" className="shrink py-3">
+            {detail}
+          </Text>
+        )}
         <LinkButton
           label={t('meal.place.change')}
           aria-label={t('meal.place.changeLabel')}

@@ -1,6 +1,7 @@
 import { api } from '@food/core';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import MealScreen from '@/app/reviews/MealScreen';
+import { MealForm } from '@/components/meals/MealForm';
 import { RateSheet } from '@/components/reviews/RateSheet';
 import { useUnsent } from '@/lib/outbox/store';
 import { fakeServer, refusal, setConnected, signInAs, TestApi } from '@/test/api';
@@ -113,6 +114,24 @@ test('words too few for a review are asked about', async () => {
   await press('Save without them');
   await screen.findByText('Meal saved');
   expect(sent()[0].dishes).toEqual([{ dishId: TOFU.id, stars: 4 }]);
+});
+
+test('a meal begun at the wrong place takes its dishes to the right one by name', async () => {
+  const right = { ...VENUE, ...ref(9, 'Blue Lantern'), dishes: [] };
+  server.on(api.getVenue, ({ params }) => (params.id === right.id ? right : VENUE));
+  const wrong = open();
+  await addTofu(TYPED);
+  wrong.unmount();
+  const form = <MealForm venueId={right.id} carriedFrom={VENUE.id} onSaved={() => {}} />;
+  renderScreen(form, { wrapper: TestApi });
+  await screen.findByText('New on this menu');
+  await save();
+  await waitFor(() =>
+    expect(sent()).toEqual([
+      { venueId: right.id, dishes: [{ name: TOFU.name, stars: 4, text: TYPED, replaces: null }] },
+    ]),
+  );
+  expect(useUnsent.getState().drafts).toEqual({});
 });
 
 test('a queued meal that meets an earlier review comes back, and shows it before replacing it', async () => {
