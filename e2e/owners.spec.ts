@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { api } from '@food/core';
 import {
   addOffer,
@@ -9,7 +10,7 @@ import {
 import { addVenue } from '../server/test/support/places';
 import { plainJpeg } from '../server/test/support/posts';
 import { review } from '../server/test/support/reviews';
-import { expect, expectAccessible, screenshot, test } from './support';
+import { expect, expectAccessible, PASSWORD, screenshot, test } from './support';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const text = (page, words) => page.getByText(words).filter({ visible: true });
@@ -166,4 +167,73 @@ test('an owner edits the place and a dish, replies, and ends an offer', async ({
   await button(page, 'End the offer').click();
   await expect(page.getByRole('article')).toContainText('Ended');
   expect((await ben.call(api.getVenue, { params })).offers).toEqual([]);
+});
+
+test('an owner pastes a menu, and a newcomer scans its table card', async ({
+  page,
+  diner,
+  moderator,
+  openAs,
+}) => {
+  test.setTimeout(180_000);
+  const { owner, venue, params } = await ownedVenue({ diner }, await moderator());
+  await makeTasted({ diner }, owner, venue);
+  const drinks = Array.from({ length: 200 }, (_, at) => `Wine no ${at + 1} ... €${at + 3}`);
+  const menu = readFileSync('server/test/owners/menu.txt', 'utf8');
+
+  await openAs(owner, `/dashboard/${venue.id}`);
+  await button(page, /^Add your menu/).click();
+  await screenshot(page, 'menu-source');
+  await chooseFile(page, 'Choose a text or CSV file', 'server/test/owners/menu.csv');
+  await expect(
+    page.getByRole('checkbox', { name: /Pão com azeitonas.*Vegan.*€2.50/ }),
+  ).toBeChecked();
+  await button(page, 'Change the text or file').click();
+  await field(page, 'Paste your menu').fill(menu);
+  await button(page, 'Preview').click();
+  await expect(text(page, '“Prices include VAT”')).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, 'menu-preview');
+  await button(page, 'Change the text or file').click();
+  await field(page, 'Paste your menu').fill([menu, 'Drinks:', ...drinks].join('\n'));
+  await button(page, 'Preview').click();
+  await button(page, 'Add 205 dishes').click();
+  await text(page, '205 dishes need tags').scrollIntoViewIfNeeded();
+  await screenshot(page, 'menu-dashboard');
+
+  await button(page, /^Dishes/).click();
+  await field(page, 'Search the menu').fill('tofu');
+  await button(page, /^Mapo tofu.*€11.50/).click();
+  await field(page, /^Price/).fill('12,5');
+  await page.getByRole('switch', { name: 'On the menu' }).click();
+  await expect(page.getByRole('switch', { name: 'On the menu' })).not.toBeChecked();
+  await screenshot(page, 'menu-dish-form');
+  await button(page, 'Save').click();
+  await expect(text(page, 'No longer on the menu')).toBeVisible();
+  expect((await owner.call(api.getVenue, { params })).offMenuDishes).toMatchObject([
+    { price: 12.5 },
+  ]);
+
+  await openAs(null, `/table-cards/${venue.id}`);
+  await screenshot(page, 'menu-card');
+  await page.getByRole('link', { name: `Log a meal at ${venue.name}` }).click();
+  await button(page, 'Create an account').click();
+  await page.getByLabel('Name').fill('New Comer');
+  await page.getByLabel('Handle').fill('newcomer');
+  await page.getByLabel('Email').fill('newcomer@example.com');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await page.getByRole('checkbox', { name: 'Thai' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Log a meal' })).toBeVisible();
+  await expect(text(page, venue.name)).toBeVisible();
+
+  await page.goto(`/venues/${venue.id}`);
+  await button(page, /^Show all \d+ dishes/).click();
+  await expect(text(page, 'Starters')).toBeVisible();
+  await expect(page.getByText(/^Wine no 150$/)).toHaveCount(0);
+  await expectAccessible(page);
+  await screenshot(page, 'menu-long');
+  await field(page, 'Search the menu').fill('wine 150');
+  await expect(button(page, /^Wine no 150.*€152.00/)).toBeVisible();
 });

@@ -89,7 +89,7 @@ export function fakeServer() {
     const request = {
       params: route && paramsOf(route, path),
       query: config.params ?? {},
-      body: config.data && JSON.parse(config.data),
+      body: route?.file ? config.data : config.data && JSON.parse(config.data),
       headers: config.headers.toJSON(),
     };
     seen.push([route, request]);

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { OwnReview } from '@/components/reviews/OwnReview';
 import { hasRatings, RatingsCard, RatingsSkeleton } from '@/components/reviews/RatingsCard';
 import { ReviewEntry, ReviewSkeletons } from '@/components/reviews/ReviewEntry';
-import { ReviewFilters, type ReviewChoice } from '@/components/reviews/ReviewFilters';
+import { filterCount, ReviewFilters, type ReviewChoice } from '@/components/reviews/ReviewFilters';
 import { NoReviews } from '@/components/reviews/ReviewsSection';
 import { paramsOf, routesOf, useSummary } from '@/components/reviews/target';
 import { useReviewSearch } from '@/components/reviews/useReviewSearch';
@@ -50,9 +50,7 @@ export default function ReviewsScreen(): ReactElement {
   // A filter whose pill has gone could not be switched off.
   const offered = summary.data?.reviewedDishes.some(({ id }) => id === choice.dishId);
   if (choice.dishId && offered === false) change({ dishId: undefined });
-  const filtered = [choice.stars, choice.dishId, choice.placeOnly, choice.following, q].some(
-    Boolean,
-  );
+  const filtered = filterCount(choice) > 0 || q !== '';
   const whole = !pages.hasMore && !choice.following && !searching;
   const listed = whole ? pages.data?.length : undefined;
   const clear = (): void => {

@@ -7,6 +7,7 @@ import { useVisit } from '@/components/owners/useVisit';
 import { CuisineGuess } from '@/components/places/CuisineGuess';
 import { VenueGaps } from '@/components/places/VenueGaps';
 import { VenueMap } from '@/components/places/VenueMap';
+import { FriendsWhoHaveBeen } from '@/components/reviews/FriendsWhoHaveBeen';
 import { ReviewsSection } from '@/components/reviews/ReviewsSection';
 import { Card, Loaded, Screen, Text } from '@/components/shared';
 import { FactsSkeleton, HeadSkeleton } from '@/components/venue/DetailSkeleton';
@@ -62,6 +63,7 @@ export default function VenueScreen(): ReactElement {
             <CuisineGuess venue={loaded} />
             <WhatToOrder venue={loaded} />
             <DietFacts of={loaded} />
+            <FriendsWhoHaveBeen venueId={loaded.id} />
             <GoodToKnow venue={loaded} />
             <VenueGaps venue={loaded} />
             <VenueMap venue={loaded} />

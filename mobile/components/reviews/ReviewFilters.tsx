@@ -1,7 +1,6 @@
 import { REVIEW_ORDERS, type ReviewOrder, type ReviewSummary } from '@food/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Pill, PillRow, Sheet } from '@/components/shared';
+import { Button, Pill, PillRow, Sheet, Text, ToggleRow } from '@/components/shared';
 import { t } from '@/lib/i18n';
 import { STAR_VALUES } from './StarPicker';
 
@@ -11,47 +10,40 @@ export interface ReviewChoice {
   dishId?: string;
   placeOnly?: boolean;
   following?: boolean;
+  withPhotos?: boolean;
 }
 
 const THE_PLACE = 'place';
 
-interface MenuProps<Value> {
-  title: string;
-  /** What the pill and the first option say when nothing is filtered. */
-  any: string;
-  options: { value: Value; label: string }[];
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
+export function filterCount({
+  stars,
+  dishId,
+  placeOnly,
+  following,
+  withPhotos,
+}: ReviewChoice): number {
+  return [stars, dishId ?? placeOnly, following, withPhotos].filter(Boolean).length;
 }
 
-function PillMenu<Value>({ title, any, options, value, onChange }: MenuProps<Value>): ReactElement {
-  const [open, setOpen] = useState(false);
-  const choose = (chosen: Value | undefined): void => {
-    setOpen(false);
-    onChange(chosen);
-  };
+interface OptionsProps<Value> {
+  title: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+function Options<Value>({ title, options, value, onChange }: OptionsProps<Value>): ReactElement {
   return (
-    <>
-      <Pill
-        role="button"
-        icon="chevron-down"
-        label={options.find((option) => option.value === value)?.label ?? any}
-        selected={value !== undefined}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet visible={open} onClose={() => setOpen(false)} title={title}>
-        <PillRow wrap single label={title}>
-          {[{ value: undefined, label: any }, ...options].map((option) => (
-            <Pill
-              key={option.label}
-              label={option.label}
-              selected={option.value === value}
-              onPress={() => choose(option.value)}
-            />
-          ))}
-        </PillRow>
-      </Sheet>
-    </>
+    <PillRow wrap single label={title}>
+      {options.map((option) => (
+        <Pill
+          key={option.label}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </PillRow>
   );
 }
 
@@ -61,31 +53,33 @@ interface Props {
   onChange: (change: Partial<ReviewChoice>) => void;
 }
 
-export function ReviewFilters({ dishes, choice, onChange }: Props): ReactElement {
+function FilterFields({ dishes, choice, onChange }: Props): ReactElement {
   return (
-    <View>
-      <PillRow single label={t('reviews.sort.label')}>
-        {REVIEW_ORDERS.filter((sort) => sort !== 'helpful').map((sort) => (
-          <Pill
-            key={sort}
-            label={t(`reviews.sort.${sort}`)}
-            selected={sort === choice.sort}
-            onPress={() => onChange({ sort })}
-          />
-        ))}
-      </PillRow>
-      <PillRow label={t('reviews.filter.label')}>
-        <Pill
-          icon="users"
-          label={t('reviews.filter.following')}
-          selected={Boolean(choice.following)}
-          onPress={() => onChange({ following: !choice.following })}
-        />
-        {(dishes.length > 0 || choice.placeOnly) && (
-          <PillMenu
+    <>
+      <ToggleRow
+        label={t('reviews.filter.following')}
+        value={Boolean(choice.following)}
+        onChange={(following) => onChange({ following })}
+      />
+      <Text variant="label">{t('reviews.filter.stars')}</Text>
+      <Options
+        title={t('reviews.filter.stars')}
+        options={[
+          { value: undefined, label: t('reviews.filter.anyStars') },
+          ...[...STAR_VALUES]
+            .reverse()
+            .map((count) => ({ value: count, label: t('reviews.stars', { count }) })),
+        ]}
+        value={choice.stars}
+        onChange={(stars) => onChange({ stars })}
+      />
+      {(dishes.length > 0 || choice.placeOnly) && (
+        <>
+          <Text variant="label">{t('reviews.filter.dish')}</Text>
+          <Options
             title={t('reviews.filter.dish')}
-            any={t('reviews.filter.anyDish')}
             options={[
+              { value: undefined, label: t('reviews.filter.anyDish') },
               { value: THE_PLACE, label: t('reviews.filter.placeOnly') },
               ...dishes.map(({ id, name, reviewCount }) => ({
                 value: id,
@@ -101,17 +95,60 @@ export function ReviewFilters({ dishes, choice, onChange }: Props): ReactElement
               )
             }
           />
-        )}
-        <PillMenu
-          title={t('reviews.filter.stars')}
-          any={t('reviews.filter.anyStars')}
-          options={[...STAR_VALUES]
-            .reverse()
-            .map((count) => ({ value: count, label: t('reviews.stars', { count }) }))}
-          value={choice.stars}
-          onChange={(stars) => onChange({ stars })}
+        </>
+      )}
+    </>
+  );
+}
+
+/** One row: the order, "Photos", and the way to the other filters. */
+export function ReviewFilters(props: Props): ReactElement {
+  const { choice, onChange } = props;
+  const [sheet, setSheet] = useState<'sort' | 'filters' | null>(null);
+  const close = (): void => setSheet(null);
+  const count = filterCount({ ...choice, withPhotos: false });
+  const order = t(`reviews.sort.${choice.sort}`);
+  return (
+    <>
+      <PillRow wrap label={t('reviews.filter.label')}>
+        <Pill
+          icon="chevron-down"
+          label={order}
+          aria-label={t('filters.changeOrder', { order })}
+          onPress={() => setSheet('sort')}
+        />
+        <Pill
+          label={t('reviews.filter.photos')}
+          aria-label={t('reviews.filter.withPhotos')}
+          selected={Boolean(choice.withPhotos)}
+          onPress={() => onChange({ withPhotos: !choice.withPhotos })}
+        />
+        <Pill
+          role="button"
+          label={count > 0 ? t('filters.counted', { count }) : t('filters.title')}
+          selected={count > 0}
+          onPress={() => setSheet('filters')}
         />
       </PillRow>
-    </View>
+      <Sheet visible={sheet === 'sort'} onClose={close} title={t('reviews.sort.label')}>
+        <Options
+          title={t('reviews.sort.label')}
+          options={REVIEW_ORDERS.map((sort) => ({ value: sort, label: t(`reviews.sort.${sort}`) }))}
+          value={choice.sort}
+          onChange={(sort) => {
+            close();
+            onChange({ sort });
+          }}
+        />
+      </Sheet>
+      <Sheet
+        visible={sheet === 'filters'}
+        onClose={close}
+        title={t('reviews.filter.label')}
+        footer={<Button label={t('reviews.filter.show')} onPress={close} />}
+      >
+        <FilterFields {...props} />
+      </Sheet>
+    </>
   );
 }

@@ -2,17 +2,19 @@ import { api, maxUploadBytes } from '@food/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform, TurboModuleRegistry } from 'react-native';
+import AddMenuScreen from '@/app/owners/AddMenuScreen';
 import ClaimScreen from '@/app/owners/ClaimScreen';
 import DashboardScreen from '@/app/owners/DashboardScreen';
 import DishFormScreen from '@/app/owners/DishFormScreen';
 import OfferFormScreen from '@/app/owners/OfferFormScreen';
+import { dinersGroups, searchOf } from '@/components/menus/groups';
 import { OfferPanels } from '@/components/owners/OfferPanels';
 import { ReplyFooter } from '@/components/owners/ReplyFooter';
 import { refreshReads } from '@/lib/api/cache';
 import { uploadFile } from '@/lib/api/upload';
 import { t } from '@/lib/i18n';
 import { fakeServer, signInAs, TestApi } from '@/test/api';
-import { venueCard } from '@/test/match/fixtures';
+import { dishCard, venueCard } from '@/test/match/fixtures';
 import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
@@ -167,4 +169,71 @@ test('the dashboard drops a rejection that a later claim replaced, and marks a h
   });
   await screen.findByText(/^Hidden from others/);
   expect(screen.queryByText('Not approved')).toBeNull();
+});
+
+describe('menus', () => {
+  const entry = (name, given) => ({
+    name,
+    section: 'Mains',
+    description: null,
+    price: 9,
+    dietary: [],
+    changes: null,
+    ...given,
+  });
+  const dish = (name, given) =>
+    dishCard({ ...entry(name), id: name, position: null, offMenu: false, ...given });
+  const owned = { ...venue, ownedByMe: true, currency: 'EUR', dishes: [], offMenuDishes: [] };
+
+  test('a refusal keeps the pasted text, and only what is ticked is saved', async () => {
+    const { server } = await open(<AddMenuScreen />, { venueId: venue.id }, (fake) => {
+      fake.on(api.getVenue, owned);
+      fake.refuse(api.previewMenu, 422, { message: 'No dish was found.' });
+      fake.on(api.saveMenu, { added: 1, updated: 1, takenOff: 1 });
+    });
+    fireEvent.changeText(await screen.findByLabelText('Paste your menu'), 'Dal 9');
+    await press('Preview');
+    await screen.findByText('No dish was found.');
+    expect(screen.getByLabelText('Paste your menu')).toHaveDisplayValue('Dal 9');
+
+    server.on(api.previewMenu, {
+      currency: 'EUR',
+      dishes: [entry('Dal'), entry('Rice'), entry('Naan', { changes: ['price'], price: 2.5 })],
+      leftOut: ['Prices include VAT'],
+      absent: [{ id: venue.id, name: 'Winter stew' }],
+    });
+    await press('Preview');
+    await screen.findByText('Already listed: only its price changes');
+    expect(screen.getByText('€2.50')).toBeVisible();
+    fireEvent.press(screen.getByText('Rice'));
+    fireEvent.press(screen.getByRole('switch'));
+    await press('Add 1 dish, update 1, take off 1');
+    await waitFor(() => expect(server.requests(api.saveMenu)).toHaveLength(1));
+    expect(server.requests(api.saveMenu)[0].body).toMatchObject({
+      dishes: [{ name: 'Dal' }, { name: 'Naan' }],
+      takeOff: [venue.id],
+    });
+  });
+
+  test('a diner gets the best matches, then the sections, and a search that folds', () => {
+    const match = (percent) => ({ match: { percent, estimate: false } });
+    const groups = dinersGroups({
+      dishes: [
+        dish('Best', { ...match(95), position: 4 }),
+        dish('Poor', { ...match(40), position: 3 }),
+        dish('Pão', {
+          ...match(null),
+          section: 'Starters',
+          position: 1,
+          description: 'With olives',
+        }),
+        dish('Added', { ...match(null), section: null }),
+        dish('Prawns', { ...match(99), diet: { vegan: 'conflict' }, position: 2 }),
+      ],
+      offMenuDishes: [dish('Old', { offMenu: true })],
+    });
+    const names = (found) => found.flatMap(({ items }) => items.map(({ name }) => name));
+    expect(names(groups)).toEqual(['Best', 'Pão', 'Poor', 'Added', 'Prawns', 'Old']);
+    expect(names(searchOf(groups)(' OLIV pao'))).toEqual(['Pão']);
+  });
 });

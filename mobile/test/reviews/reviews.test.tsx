@@ -66,6 +66,8 @@ const review = (changes) => ({
   photoPaths: [],
   ownerReply: null,
   replyHidden: false,
+  helpfulCount: 0,
+  foundHelpful: false,
   edited: false,
   hidden: false,
   removed: false,
@@ -393,7 +395,7 @@ describe("a place's stars and its dishes'", () => {
   test("a dish's filter goes with its last review", async () => {
     server.on(api.venueReviewSummary, summary({ reviewedDishes: [{ ...DISH, reviewCount: 1 }] }));
     draw(<ReviewsScreen />, { venueId: VENUE.id });
-    fireEvent.press(await screen.findByText('Any dish'));
+    fireEvent.press(await screen.findByText('Filters'));
     fireEvent.press(await screen.findByText('Mapo tofu (1)'));
     await waitFor(() => expect(lastQuery().dishId).toBe(DISH.id));
     server.on(api.venueReviewSummary, summary());

@@ -55,6 +55,7 @@ describe('reading a menu', () => {
       tabs: (text) => text.replaceAll(';', '\t'),
       commas: (text) => text.replaceAll(';', ','),
       semicolons: (text) => text.replaceAll('\t', ';'),
+      'no-break spaces': (text) => text.replaceAll(' ', '\u00a0'),
       'loose accents': (text) => text.normalize('NFD'),
     }),
   )('%s change nothing', (_, vary) => {
@@ -86,6 +87,17 @@ describe('reading a menu', () => {
     expect(read(text, currency).dishes).toMatchObject([dish]);
   });
 
+  test.each([
+    'Grill:\nFrango\nWith chips\n9\nPicanha\nWith rice\n14',
+    'Grill:\nFrango\n9\nWith chips\nPicanha\n14\nWith rice',
+    'Grill,Frango,With chips,9\nGrill,Picanha,With rice,14',
+  ])('the layout %j', (text) => {
+    expect(read(text).dishes).toMatchObject([
+      { section: 'Grill', name: 'Frango', description: 'With chips', price: 9 },
+      { section: 'Grill', name: 'Picanha', description: 'With rice', price: 14 },
+    ]);
+  });
+
   test('names alone are dishes, and what cannot be one is shown', () => {
     expect(rowsOf(read('Drinks\nTea\nFlat white'))).toEqual([
       ['Drinks', 'Tea', null],
@@ -105,7 +117,8 @@ describe('reading a menu', () => {
     ['Prices include VAT', /No dish/],
     ['Section;Food;Price\nMains;Dal;7', /No column holds/],
     [Array.from({ length: 501 }, (_, at) => `Dish ${at} €4`).join('\n'), /at most 500/],
-    ['a\n'.repeat(400_000), /lines/],
+    ['a\n'.repeat(6000), /lines/],
+    ['a, '.repeat(200_000), /too long/],
   ])('an unreadable one names the cause (%#)', (text, message) => {
     expect(() => read(text)).toThrow(message);
   });

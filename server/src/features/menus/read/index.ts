@@ -15,6 +15,9 @@ import { readMenuText } from './text';
 import { recased } from './words';
 
 const OTHER_FORMAT = /^\s*(%PDF|\{\\rtf|<[!?a-z]|[{[]\s*["{])/i;
+/** Between digits, such a space groups thousands and stays. */
+const ODD_SPACE = /(?<!\d)\p{Zs}|\p{Zs}(?!\d{3}(?!\d))/gu;
+const MAX_LENGTH = 300_000;
 const SHOWN_LENGTH = 400;
 
 export interface ReadMenu {
@@ -29,6 +32,7 @@ function draftOf(text: string, decimals: number): Draft {
   if (OTHER_FORMAT.test(text)) {
     throw unreadable('This file is not plain text or CSV. Copy the menu’s words and paste them.');
   }
+  if (text.length > MAX_LENGTH) throw unreadable(`This file is too long. ${MENU_TOO_LONG}`);
   const rows = text.trim().split(/\r\n|[\n\r\v\f\u2028\u2029]/u, MAX_LINES + 1);
   if (rows.length > MAX_LINES) {
     throw unreadable(
@@ -51,7 +55,7 @@ function entryOf(dish: DraftDish): MenuEntry | null {
 
 /** The dishes of a menu in text or CSV. One that is past a limit, or there twice, is left out. */
 export function readMenu(file: Uint8Array, currency: string | null): ReadMenu {
-  const draft = draftOf(textOf(file), decimalsOf(currency));
+  const draft = draftOf(textOf(file).replace(ODD_SPACE, ' '), decimalsOf(currency));
   const byName = new Map<string, MenuEntry>();
   for (const dish of draft.dishes) {
     const entry = entryOf(dish);

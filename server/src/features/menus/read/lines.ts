@@ -15,6 +15,8 @@ export interface Line {
   /** Where a row of cells begins with one. */
   section?: string;
   price?: Price;
+  /** It has a number or a bullet. */
+  numbered?: boolean;
   flags: DietaryFlag[];
   /** The blank lines above it. */
   gap: number;
@@ -22,7 +24,7 @@ export interface Line {
 
 const LONGEST = 600;
 const NUMBERING = /^(?:[•·▪●◦*–-]\s+|[•·▪●]|(?:no\.?\s?|#)?[a-z]?\d{1,3}[a-z]?[.)](?!\d)\s*)/iu;
-const FILLER = '[\\s.…·_,;:|"–—-]';
+const FILLER = '[\\s.…·_*,;:|"–—-]';
 const EDGES = new RegExp(`^${FILLER}+|(?<!${FILLER})${FILLER}+$`, 'gu');
 const ROW_END = /(?<![\s,;|"])[\s,;|"]+$/u;
 const CELL_BREAK = /[\t;|]|","|,(?=\S)(?<!\d,)/u;
@@ -44,11 +46,12 @@ function readLine(written: string, decimals: number, key: DietKey): Omit<Line, '
   if (written.length > LONGEST || keyIn(written).size > 0) return note;
   const { text, flags } = takeMarks(written.replace(ROW_END, ''), key);
   const unnumbered = text.replace(NUMBERING, '');
+  const numbered = unnumbered !== text;
   const priced = findPrice(unnumbered, decimals);
   if (!priced) {
     if (isNote(text)) return note;
     if (isHeading(text)) return { ...note, kind: 'heading', words: text };
-    return { ...note, kind: 'plain', words: trimmed(unnumbered), flags };
+    return { ...note, kind: 'plain', words: trimmed(unnumbered), flags, numbered };
   }
   const cells = [...partsOf(priced.before), ...partsOf(priced.after)].filter(Boolean);
   const marks = cells.slice(1).filter((cell) => flagsIn(cell, key).whole);
@@ -57,7 +60,8 @@ function readLine(written: string, decimals: number, key: DietKey): Omit<Line, '
   const [words = '', ...more] = parts;
   if (isNote(words)) return note;
   flags.push(...marks.flatMap((cell) => flagsIn(cell, key).flags));
-  return { written, kind: words ? 'dish' : 'price', words, more, section, price: priced, flags };
+  const kind = words ? 'dish' : 'price';
+  return { written, kind, words, more, section, price: priced, flags, numbered };
 }
 
 /** A title's year is no price, except where a dish could cost that much. */
@@ -65,6 +69,13 @@ function isDatedTitle({ written }: Line, decimals: number): boolean {
   return (
     YEAR_OR_DATE.test(written) && !/\p{Sc}/u.test(written) && (decimals > 0 || isTitle(written))
   );
+}
+
+/** In rows without a header, a first cell that comes again is a section. */
+function moveSections(lines: Line[]): void {
+  const rows = lines.filter(({ more, section }) => more.length > 0 && !section);
+  if (new Set(rows.map(({ words }) => words)).size > rows.length * 0.6) return;
+  for (const row of rows) Object.assign(row, { section: row.words, words: row.more.shift() });
 }
 
 export function readLines(rows: string[], decimals: number): Line[] {
@@ -84,5 +95,6 @@ export function readLines(rows: string[], decimals: number): Line[] {
     lines.push(line);
     gap = 0;
   }
+  moveSections(lines);
   return lines;
 }

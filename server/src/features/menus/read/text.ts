@@ -11,6 +11,11 @@ const isShort = ({ words }: Line): boolean =>
 
 /** Where a price has a line of its own, the dish is the name above it, or above its description. */
 function joinLonePrices(lines: Line[], spacing: number): Line[] {
+  const isPlain = (at: number): boolean => lines[at]?.kind === 'plain';
+  const prices = lines.flatMap(({ kind }, at) => (kind === 'price' ? at : []));
+  const descriptionsFollow = isPlain((prices.at(-1) ?? 0) + 1) && !isPlain((prices[0] ?? 0) - 2);
+  const afterTwo = prices.filter((at) => isPlain(at - 1) && isPlain(at - 2)).length;
+  const mostAreDescribed = afterTwo * 2 > prices.length && afterTwo > 1;
   const joined: Line[] = [];
   for (const line of lines) {
     const [second, last] = [joined.at(-2), joined.at(-1)];
@@ -18,7 +23,11 @@ function joinLonePrices(lines: Line[], spacing: number): Line[] {
       joined.push(line);
       continue;
     }
-    const described = second?.kind === 'plain' && last.gap <= spacing && !isShort(last);
+    const described =
+      !descriptionsFollow &&
+      second?.kind === 'plain' &&
+      last.gap <= spacing &&
+      (mostAreDescribed || !isShort(last));
     Object.assign(described ? second : last, { kind: 'dish', price: line.price });
     last.flags.push(...line.flags);
   }
@@ -31,13 +40,14 @@ function roleOf(lines: Line[], spacing: number): (line: Line, at: number) => Lin
   const plain = lines.filter(({ kind }) => kind === 'plain');
   const namesOnly = dishes.length * (LINES_PER_PRICE - 1) < plain.length;
   const firstDish = lines.findIndex(({ kind }) => kind === 'dish');
+  const numbers = dishes.filter(({ numbered }) => numbered).length * 2 > dishes.length;
   const named = namesOnly ? plain : dishes;
   const capitalsStandOut = named.filter(({ words }) => inCapitals(words)).length * 2 < named.length;
   return (line, at) => {
     if (line.kind !== 'plain') return line.kind;
     const loud = capitalsStandOut && inCapitals(line.words) && line.words.length > 3;
     if (loud && isShort(line)) return 'heading';
-    if (namesOnly) return 'dish';
+    if (namesOnly || (numbers && line.numbered)) return 'dish';
     const before = lines[at - 1]?.kind;
     const apart = line.gap > spacing || before === undefined || before === 'note';
     if (before === 'heading') return 'note';
