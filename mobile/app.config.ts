@@ -21,7 +21,7 @@ const LINK_STARTS = [
   '/venues/',
   '/dishes/',
   '/posts/',
-  '/users/',
+  '/diners/',
   '/tables/',
 ];
 

@@ -28,5 +28,6 @@ export const REPORT_TARGETS = [
   'dish',
   'venue',
   'profile',
+  'list',
 ] as const;
 export type ReportTarget = (typeof REPORT_TARGETS)[number];

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** Letters and symbols that draw nothing: the Hangul fillers and the empty Braille cell. */
 const FILLERS = /[\u2800\u3164\uffa0]/gu;
@@ -34,4 +34,14 @@ export function isolated(text: string): string {
 /** The length that a person would count: graphemes, after tidying. */
 export function textLength(text: string): number {
   return countGraphemes(tidyProse(text));
+}
+
+/** At most `max` graphemes, the last of them an ellipsis if any were cut. */
+export function shortened(text: string, max: number): string {
+  if (text.length <= max) return text;
+  const kept: string[] = [];
+  for (const grapheme of splitGraphemes(text)) {
+    if (kept.push(grapheme) > max) return `${kept.slice(0, max - 1).join('')}…`;
+  }
+  return text;
 }

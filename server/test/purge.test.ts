@@ -5,6 +5,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { allTables } from '../src/features/backup/tables';
 import { rowsOf } from '../src/platform/db/database';
 import { emailCodes, passwordResets, socialIdentities } from '../src/platform/db/schema';
+import { share } from './support/brought';
 import { sharedCommunity } from './support/community';
 import { addList, saveTo, wantToTry } from './support/lists';
 import { addModerator, block, decideReport, report, reportByAll } from './support/moderation';
@@ -76,6 +77,7 @@ async function liveAsADiner() {
   await leaver.call(api.removeRecommendation, at(others.unclaimed));
   await saveTo(leaver, wantToTry, others.venue, { note: SAID });
   await saveTo(leaver, await addList(leaver, SAID), others.venue);
+  await share(leaver, wantToTry);
   await saveTo(friend, wantToTry, others.unclaimed, { from: leaver.handle });
   await leaver.call(api.leaveOut, at(others.unclaimed));
   await leaver.call(api.declineSuggestion, {

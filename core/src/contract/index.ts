@@ -13,6 +13,8 @@ import { postsRoutes } from './posts';
 import { profilesRoutes } from './profiles';
 import { recommendationsRoutes } from './recommendations';
 import { listsRoutes } from './lists';
+import { guidesRoutes } from './guides';
+import { listFilesRoutes } from './list-files';
 import { searchRoutes } from './search';
 import { tasteRoutes } from './taste';
 import { tablesRoutes } from './tables';
@@ -40,6 +42,8 @@ export * from './posts';
 export * from './profiles';
 export * from './recommendations';
 export * from './lists';
+export * from './guides';
+export * from './list-files';
 export * from './search';
 export * from './taste';
 export * from './tables';
@@ -66,6 +70,8 @@ export const api = {
   ...profilesRoutes,
   ...recommendationsRoutes,
   ...listsRoutes,
+  ...guidesRoutes,
+  ...listFilesRoutes,
   ...searchRoutes,
   ...tasteRoutes,
   ...tablesRoutes,

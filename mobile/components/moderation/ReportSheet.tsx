@@ -10,6 +10,7 @@ const CAUSES = {
   post: OF_WRITING,
   comment: OF_WRITING,
   reply: OF_WRITING,
+  list: OF_WRITING,
   dish: ['notServed', 'duplicate', 'spam', 'offensive', 'other'],
   review: ['fake', ...OF_WRITING],
   profile: ['impostor', ...OF_WRITING],

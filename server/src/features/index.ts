@@ -10,6 +10,8 @@ import { upgradeFeature } from './upgrade';
 import { verifyFeature } from './verify';
 import { mealsFeature } from './meals';
 import { listsFeature } from './lists';
+import { guidesFeature } from './guides';
+import { listFilesFeature } from './list-files';
 import { mediaFeature } from './media';
 import { menusFeature } from './menus';
 import { moderationFeature } from './moderation';
@@ -40,6 +42,8 @@ export const features: Feature[] = [
   verifyFeature,
   mealsFeature,
   listsFeature,
+  guidesFeature,
+  listFilesFeature,
   mediaFeature,
   menusFeature,
   moderationFeature,

@@ -41,6 +41,8 @@ export const RATE_RULES: RateRule[] = [
   { routes: /^POST \/v1\/auth\/sign-up$/, per: ['address'], max: 500, minutes: 60 },
   { routes: / \/v1\/auth\//, per: ['address'], max: 600, minutes: 1 },
   { routes: / \/v1\/me\/export(\/archive)?$/, per: ['account'], max: 10, minutes: 60 },
+  { routes: /^POST \/v1\/me\/lists\/.*import/, per: ['account'], max: 30, minutes: 5 },
+  { routes: /^(GET|HEAD) \/(g|p)\//, per: ['address'], max: 600, minutes: 1 },
   { routes: /^POST \/v1\/uploads\/?$/, per: ['account'], max: 300, minutes: 60 },
   {
     routes: /^(POST|PUT|PATCH|DELETE) \/v1\/(?!auth\/|uploads)/,

@@ -9,6 +9,7 @@ import { review, REVIEW_TEXT } from '../support/reviews';
 import { makeOwner } from '../support/standing';
 import { TABLE_ROWS } from './tables';
 import { listRows } from './list-rows';
+import { exportRow, sharingRows } from './sharing-rows';
 
 // A row is the status for each of ROLES, and what makes the request from the cast and the caller.
 // A stranger's request is made for the diner. Whatever a request uses up, it makes anew.
@@ -294,6 +295,7 @@ export const JSON_ROWS = {
   ...posts,
   ...profiles,
   ...listRows,
+  ...sharingRows,
   ...owners,
   ...moderation,
   ...TABLE_ROWS,
@@ -325,6 +327,7 @@ export const OTHER_ROWS = {
   'GET /v1/media/{*}': [[401, 404, 404, 200, 200], ({ proof }) => ({ url: `/v1/media/${proof}` })],
   'GET /table-cards/{id}': [PUBLIC, ({ venue }) => ({ url: `/table-cards/${venue.id}` })],
   'GET /v1/me/export/archive': [SIGNED_IN],
+  'GET /v1/me/lists/{id}/export': exportRow,
   'OPTIONS /v1/uploads': [everyone(204)],
   'POST /v1/uploads': [
     [401, 201, 201, 201, 201],

@@ -2,7 +2,15 @@ import type { ReportTarget } from '@food/core';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Lockable } from '../../platform/db/locks';
-import { comments, dishes, posts, reviews, users, venues } from '../../platform/db/schema';
+import {
+  comments,
+  dishes,
+  listLinks,
+  posts,
+  reviews,
+  users,
+  venues,
+} from '../../platform/db/schema';
 import {
   commentOnPost,
   itemVisible,
@@ -11,6 +19,7 @@ import {
   reviewVisible,
   venueVisible,
 } from '../../platform/db/visibility';
+import { linkStands, linkWords } from '../../platform/db/shared-lists';
 
 /** How to read one kind of thing that can be reported. `outcomes.ts` says what becomes of it. */
 export interface Kind {
@@ -143,6 +152,18 @@ export const KINDS: Record<ReportTarget, Kind> = {
     name: venues.name,
     text: venues.address,
     photoPaths: venues.photoPaths,
+  },
+  list: {
+    noun: 'list',
+    table: listLinks,
+    author: listLinks.authorId,
+    holder: listLinks.authorId,
+    cover: [users, listLinks.authorId],
+    visible: linkStands,
+    status: listLinks.status,
+    content: [linkWords.name, linkWords.notes],
+    name: linkWords.name,
+    text: linkWords.notes,
   },
   profile: {
     noun: 'profile',

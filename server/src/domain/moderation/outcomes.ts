@@ -1,7 +1,15 @@
 import type { ReportTarget } from '@food/core';
 import { and, eq, isNull } from 'drizzle-orm';
 import { only } from '../../platform/db/database';
-import { comments, dishes, posts, reviews, users, venues } from '../../platform/db/schema';
+import {
+  comments,
+  dishes,
+  listLinks,
+  posts,
+  reviews,
+  users,
+  venues,
+} from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
 import { recounting, voteScope } from '../counters/recount';
 import { settleDishes } from './hidden-dishes';
@@ -63,6 +71,11 @@ const OUTCOMES: Record<ReportTarget, Outcomes> = {
         .set({ status })
         .where(and(eq(venues.id, id), isNull(venues.mergedInto))),
     about: ({ venueId }) => ({ venueId }),
+  },
+  list: {
+    setStatus: ({ db }, id, status) =>
+      db.update(listLinks).set({ status }).where(eq(listLinks.id, id)),
+    about: ({ name }) => ({ subject: 'list', quote: name }),
   },
   // Never hidden, so that three diners cannot silence a person.
   profile: {
