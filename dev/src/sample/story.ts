@@ -6,6 +6,7 @@ import type { Services } from '../../../server/src/platform/services';
 import { claim, courtDiners, lookIn, raiseReports, takeOver } from './business';
 import { seededDice } from './dice';
 import { madeUpFacts } from './facts';
+import { keepLists } from './lists';
 import { gatherCast } from './members';
 import { MENU_CUISINES, VENUE_NAMES } from './menus';
 import { openPictures } from './pictures';
@@ -108,6 +109,7 @@ export async function tellStory(
   goBack(0.05);
   await befriend(stage);
   await courtDiners(stage, owned);
+  await keepLists(stage, places, owned.cityId);
   await claim(stage, cast.regular, quiet);
   await raiseReports(stage, disputed);
   return [cast.diner, cast.owner, cast.moderator].map(({ signIn }) => signIn);

@@ -21,7 +21,9 @@ function Choices({ venue }: { venue: Place & { wanted: boolean } }): ReactElemen
   const first = { ...wantToTry(), holds: venue.wanted };
   const header = (
     <>
-      <Text variant="heading">{venue.name}</Text>
+      <Text variant="heading" numberOfLines={2}>
+        {venue.name}
+      </Text>
       <ListToggle
         list={{ ...first, note: stored?.note ?? (venue.wanted ? undefined : '') }}
         venue={venue}

@@ -47,7 +47,7 @@ export default function NotificationsScreen(): ReactElement {
             hint={t('notifications.empty.hint')}
             action={{
               label: t('notifications.empty.action'),
-              onPress: () => openTab('Trending', { tab: 'people' }),
+              onPress: () => openTab('Search', { type: 'people' }),
             }}
           />
         }

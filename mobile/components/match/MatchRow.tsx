@@ -32,7 +32,7 @@ interface Props extends RowOptions {
   badge?: ReactNode;
   /** The badge stands beside `children` alone, and leaves the name and the facts the whole width. */
   badgeLow?: boolean;
-  /** Buttons of 44 points at the top right, beside the name. */
+  /** Buttons of 44 points at the top right, beside the name; where it is cramped, beside the badge. */
   corner?: ReactElement[];
   children?: ReactNode;
 }
@@ -74,7 +74,11 @@ export function MatchRow({
             />
           )}
           <View className="flex-1 gap-0.5">
-            <Text variant="label" numberOfLines={2} className={CORNER_ROOM[corner.length]}>
+            <Text
+              variant="label"
+              numberOfLines={2}
+              className={CORNER_ROOM[cramped ? 0 : corner.length]}
+            >
               {item.name}
             </Text>
             {Boolean(detail) && (
@@ -104,9 +108,16 @@ export function MatchRow({
           </View>
         )}
       </View>
-      {corner.length > 0 && <View className="absolute -right-2.5 -top-3 flex-row">{corner}</View>}
+      {corner.length > 0 && !cramped && (
+        <View className="absolute -right-2.5 -top-3 flex-row">{corner}</View>
+      )}
       {cramped ? (
-        <BadgeLine item={item}>{badge || <MatchLabel item={item} />}</BadgeLine>
+        <View className="flex-row items-start">
+          <View className="flex-1">
+            <BadgeLine item={item}>{badge || <MatchLabel item={item} />}</BadgeLine>
+          </View>
+          {corner}
+        </View>
       ) : (
         noteBelow && (
           <View className={leading ? 'pl-[100px]' : 'pl-[68px]'}>

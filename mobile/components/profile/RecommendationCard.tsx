@@ -1,11 +1,11 @@
-import { NEARBY_METERS, type Recommendation } from '@food/core';
+import { artOf, NEARBY_METERS, type Recommendation } from '@food/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { DishDietNote } from '@/components/match/DietNotes';
 import { FitNote, useHasFitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
 import { cuisineWords, distanceWords } from '@/components/match/words';
-import { Card, Photo, Stars, StarShape, Text, Touch } from '@/components/shared';
+import { Card, CuisineArt, Photo, Stars, StarShape, Text, Touch } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
@@ -66,6 +66,7 @@ export function RecommendationCard({
   const { venue, stars, topDish } = item;
   const { fontScale } = useWindowDimensions();
   const roomy = !useCramped();
+  const picture = roomy ? 'h-14 w-14 rounded-control' : 'h-11 w-11 rounded-tag';
   const remarked = useHasFitNote(venue) || topDish !== null;
   const badge = (
     <View style={roomy && { maxWidth: BADGE_WIDTH * fontScale }}>
@@ -84,12 +85,11 @@ export function RecommendationCard({
           <Text variant="figure" tone="brand" className="min-w-5 text-center">
             {item.rank}
           </Text>
-          <Photo
-            path={venue.photoPath}
-            size="thumb"
-            icon={venue.kind === 'cafe' ? 'coffee' : 'map-pin'}
-            className={roomy ? 'h-14 w-14 rounded-control' : 'h-11 w-11 rounded-tag'}
-          />
+          {venue.photoPath ? (
+            <Photo path={venue.photoPath} size="thumb" className={picture} />
+          ) : (
+            <CuisineArt name={artOf(venue)} className={picture} />
+          )}
           <View className="flex-1 gap-0.5">
             <Text variant={roomy ? 'name' : 'label'} numberOfLines={2}>
               {venue.name}

@@ -13,6 +13,7 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
   const cramped = useCramped();
   const [recommending, setRecommending] = useState(false);
   const { id, name, myRecommendation } = venue;
+  const recommend = t(myRecommendation ? 'match.venue.recommended' : 'match.venue.recommend');
   return (
     <View className={cramped ? 'flex-row flex-wrap gap-1' : 'flex-row gap-2'}>
       {venue.ownedByMe ? (
@@ -30,8 +31,9 @@ export function VenueActions({ venue }: { venue: VenueCard & Partial<VenueDetail
       <Button
         stacked
         variant={myRecommendation ? 'mint' : 'secondary'}
-        icon="thumbs-up"
-        label={t(myRecommendation ? 'match.venue.recommended' : 'match.venue.recommend')}
+        icon={myRecommendation && cramped ? 'check' : 'thumbs-up'}
+        label={cramped ? t('match.venue.recommend') : recommend}
+        aria-label={recommend}
         onPress={() => setRecommending(true)}
         className="min-w-11 grow"
       />

@@ -19,6 +19,7 @@ const LEFT_OUT = {
   'blocks.blockedId': "Another person's block is theirs",
   'endedFollows.followeeId': "Another person's unfollowing is theirs",
   'notifications.actorId': "Another person's notification, of an act that is in the download",
+  'listEntries.sourceId': "Another person's private list",
   'reportCases.authorId': 'Reports about a person would give the reporters away',
   'passwordResets.userId': 'A secret',
   'emailCodes.userId': 'A secret',

@@ -12,6 +12,7 @@ import { rowsOf } from '../../src/platform/db/database';
 import { MIGRATIONS } from '../../src/platform/db/migrations';
 import { openCommunity, sharedCommunity } from '../support/community';
 import { postgresUrl } from '../support/database';
+import { addList, saveTo, wantToTry } from '../support/lists';
 import { addDish, addVenue } from '../support/places';
 import { addPost, sendBytes, storedKeys } from '../support/posts';
 import { review } from '../support/reviews';
@@ -55,6 +56,9 @@ beforeAll(async () => {
   const text = 'Line one\nline two\u2028👨‍👩‍👧‍👦 \\n {"a": null} \'; --';
   await review(ana, await addDish(ana, venue), { text, tags: [0, 1, 2, 3, 4, 5] });
   await addPost(source, ana, venue.id);
+  for (const list of [wantToTry, await addList(ana)]) {
+    await saveTo(ana, list, venue, { note: text });
+  }
   sourceKeys = await storedKeys(source);
   await sendBytes(source, ana, Buffer.from('half'), 8);
   await source.admin('backup', file);
