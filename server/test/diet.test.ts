@@ -1,7 +1,8 @@
-import { api, DIETARY_FLAGS, fromValues } from '@food/core';
+import { api, DIETARY_FLAGS, EXCLUDED_BY, fromValues } from '@food/core';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { lookUpDish } from '../src/domain/dish-guide';
 import { venues } from '../src/platform/db/schema';
 import { sharedCommunity } from './support/community';
 import { claimVenue, decideClaim, ownedVenue } from './support/owners';
@@ -182,6 +183,9 @@ describe('every route', () => {
       await author.call(api.recommend, { params: { venueId: place.venue.id }, body: { note: '' } });
       world.places.push(place);
     }
+    world.untasted = await Promise.all(
+      ['indian', 'italian', 'thai'].map((cuisine) => addVenue(author, { ...PORTO, cuisines: [cuisine] })),
+    );
   });
 
   const covers = (flags, need) =>
@@ -280,6 +284,19 @@ describe('every route', () => {
         expect(diet).toEqual(Object.fromEntries(needs.map((need, at) => [need, statesOf(id)[at]])));
       }
       expect(idsIn(suggestions).filter((id) => !fits(id))).toEqual([]);
+      const { items: toTry } = await ask(api.worthATry);
+      const { items: inMood } = await ask(api.search, { type: 'venue', mood: 'hot' });
+      const typical = await Promise.all(world.untasted.map(({ id }) => ask(api.typicalDishes, {}, { id })));
+      const advised = [
+        ...toTry.flatMap(({ askFor }) => askFor),
+        ...inMood.flatMap(({ likelyDish }) => likelyDish?.name ?? []),
+        ...typical.flatMap(({ dishes }) => dishes.map(({ name }) => name)),
+      ];
+      const excluded = needs.flatMap((need) => EXCLUDED_BY[need]);
+      expect(toTry).not.toEqual([]);
+      expect(
+        advised.filter((name) => lookUpDish(name).dish.contains.some((each) => excluded.includes(each))),
+      ).toEqual([]);
       expect(idsIn(rail).sort()).toEqual(allThat(fits));
       for (const answer of filtered) expect(idsIn(answer).sort()).toEqual(allThat(confirmed));
       for (const { dishes } of pages) {

@@ -1,11 +1,13 @@
 import type { DishCard } from '@food/core';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { FitNote } from '@/components/match/FitNote';
 import { MatchBadge } from '@/components/match/MatchBadge';
 import { distanceWords, starWords } from '@/components/match/words';
-import { Card, Photo, SectionTitle, Skeleton, Text, Touch } from '@/components/shared';
+import { Card, Photo, Text, Touch } from '@/components/shared';
+import { Rail } from '@/components/shared/Rail';
+import type { ReadState } from '@/components/shared/States';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
@@ -34,25 +36,9 @@ function DishTile({ dish }: { dish: DishCard }): ReactElement {
   );
 }
 
-/** The best-matching dishes in reach; a skeleton while `dishes` is undefined. */
-export function DishRail({ dishes }: { dishes: DishCard[] | undefined }): ReactElement {
+/** The best-matching dishes in reach. */
+export function DishRail({ read }: { read: ReadState<{ items: DishCard[] }> }): ReactElement {
   return (
-    <View>
-      <SectionTitle title={t('match.home.dishes')} />
-      <View className="-mx-4 -mb-2">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          scrollEnabled={Boolean(dishes)}
-        >
-          <View className="flex-row gap-3 px-4 py-2.5">
-            {dishes?.map((dish) => <DishTile key={dish.id} dish={dish} />) ??
-              [0, 1, 2].map((place) => (
-                <Skeleton key={place} className="h-[170px] w-40 rounded-card" />
-              ))}
-          </View>
-        </ScrollView>
-      </View>
-    </View>
+    <Rail title={t('match.home.dishes')} read={read} renderItem={(dish) => <DishTile dish={dish} />} />
   );
 }

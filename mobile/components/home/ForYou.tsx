@@ -6,17 +6,14 @@ import { NothingInReach } from '@/components/match/NothingInReach';
 import { ScopePill } from '@/components/match/ScopePill';
 import { VenueRow } from '@/components/match/VenueRow';
 import { EmptyState, Pill, SectionTitle, Skeleton, SkeletonRows, Text } from '@/components/shared';
-import { useRead } from '@/lib/api';
 import { filterCount, filterQuery, toggleNeed, type Filters } from '@/lib/filters';
 import { t } from '@/lib/i18n';
 import { refreshPosition, usePosition } from '@/lib/position';
 import { useScope } from '@/lib/scope';
 import { setBrowsing, useBrowsing } from '@/stores/browsing';
 import { useMe } from '@/stores/session';
-import { DishRail } from './DishRail';
+import { HomeRails } from './HomeRails';
 import { VenueTile } from './VenueTile';
-
-const RAIL_LENGTH = 10;
 
 const skeleton = (
   <>
@@ -46,18 +43,12 @@ export function ForYou(): ReactElement {
   const query = { ...scope.query, ...filterQuery(filters) };
   const when = { enabled: scope.ready && scope.kind !== 'none' };
   const places = useFilteredPages(api.forYou, { query: { ...query, tastedOnly } }, when);
-  const dishes = useRead(
-    api.dishesForYou,
-    { query: { ...query, sort: undefined, limit: RAIL_LENGTH } },
-    when,
-  );
 
   // Without a scope, what is cached from the last position must not pass for an answer.
   const venues = scope.kind === 'none' ? [] : places.data;
   const listing = !places.error && venues?.length !== 0;
-  const railShown = listing && !dishes.error && dishes.data?.items.length !== 0;
   const refresh = (): Promise<unknown> =>
-    Promise.all([refreshPosition(), places.refresh(), dishes.refresh()]);
+    Promise.all([refreshPosition(), places.refresh()]);
   const clearFilters = (): void => {
     setPassing({ sort: passing.sort });
     setBrowsing({ tastedOnly: false, required: [] });
@@ -88,7 +79,7 @@ export function ForYou(): ReactElement {
       {scope.kind === 'city' && !located && listing && (
         <Text variant="caption">{t('match.scope.byCity', { city: scope.cityName })}</Text>
       )}
-      {railShown && <DishRail dishes={dishes.data?.items} />}
+      {listing && <HomeRails query={query} {...when} tastedOnly={tastedOnly} list={venues} />}
       {listing && (
         <SectionTitle title={t('match.home.places')}>
           <OrderButton {...choices} />

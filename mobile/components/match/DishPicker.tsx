@@ -17,6 +17,7 @@ import { t } from '@/lib/i18n';
 import { usePosition } from '@/lib/position';
 import { DISH_ICON } from './DishRow';
 import { MatchRow } from './MatchRow';
+import { NameSuggestions } from './NameSuggestions';
 
 interface Props {
   venueId: string;
@@ -41,15 +42,16 @@ function Choices({ venueId, onPick, onNew }: Omit<Props, 'visible' | 'onClose'>)
     (dish) => dish === listed || words.every((word) => fold(dish.name).includes(word)),
   );
 
-  const addNew = async (): Promise<void> => {
-    const problem = checkBody(api.addDish, { name });
+  const addNew = async (chosen = name): Promise<void> => {
+    const body = { name: chosen };
+    const problem = checkBody(api.addDish, body);
     setInvalid(problem);
     if (problem || add.pending) return;
     if (onNew) {
-      onNew(name);
+      onNew(chosen);
       return;
     }
-    const added = await add.run({ params: { id: venueId }, body: { name } });
+    const added = await add.run({ params: { id: venueId }, body });
     if (added.ok) onPick(added.answer);
   };
   // What was typed may be the start of a listed name, so Done adds nothing while one could be meant.
@@ -78,7 +80,7 @@ function Choices({ venueId, onPick, onNew }: Omit<Props, 'visible' | 'onClose'>)
           <Loaded read={venue}>
             {() => (
               <View className="gap-2">
-                {menu.length === 0 && <Text tone="ink-muted">{t('match.dishPicker.none')}</Text>}
+                {menu.length === 0 && name === '' && <Text tone="ink-muted">{t('match.dishPicker.none')}</Text>}
                 {offered.map((dish) => (
                   <MatchRow
                     key={dish.id}
@@ -92,6 +94,7 @@ function Choices({ venueId, onPick, onNew }: Omit<Props, 'visible' | 'onClose'>)
             )}
           </Loaded>
         )}
+        <NameSuggestions typed={name} venueId={venueId} onChoose={(each) => void addNew(each)} />
       </ScrollView>
       {name !== '' && !listed && (
         <Button

@@ -1,12 +1,14 @@
-import { api, type Answer } from '@food/core';
+import { api, MIN_TAGS, type Answer, type Mood } from '@food/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { FilteredList, useFilteredPages } from '@/components/filters/FilteredList';
+import { DishDietNote } from '@/components/match/DietNotes';
 import { DishRow } from '@/components/match/DishRow';
 import { DistanceNote } from '@/components/match/DistanceNote';
 import { VenueRow } from '@/components/match/VenueRow';
 import { cuisineWords, distanceWords, starWords } from '@/components/match/words';
 import { PersonRow } from '@/components/profile/PersonRow';
-import { EmptyState, PagedList } from '@/components/shared';
+import { EmptyState, PagedList, Text } from '@/components/shared';
 import { usePages } from '@/lib/api';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
@@ -25,6 +27,10 @@ function NoPlaces({ type, search: { query, filtered, clear } }: Props): ReactEle
     label: t('search.add'),
     onPress: (): void => nav.navigate('AddVenue', { name: query.q }),
   };
+  const where = {
+    label: t('guide.search.where'),
+    onPress: (): void => nav.setParams({ type: 'venue' }),
+  };
   const cause = query.mood ? 'mood' : filtered ? 'filtered' : type;
   return (
     <EmptyState
@@ -36,22 +42,43 @@ function NoPlaces({ type, search: { query, filtered, clear } }: Props): ReactEle
           ? { label: t('filters.clear'), onPress: clear }
           : type === 'venue'
             ? add
-            : undefined
+            : where
       }
     />
   );
 }
 
-/** A result that is out of reach names its city. */
-function Result({ item }: { item: Answer<typeof api.search>['items'][number] }): ReactElement {
+interface ResultProps {
+  item: Answer<typeof api.search>['items'][number];
+  mood: Mood | undefined;
+}
+
+/** A result that is out of reach names its city, and one from the dish guide says "usually". */
+function Result({ item, mood }: ResultProps): ReactElement {
   const what = item.type === 'venue' ? cuisineWords(item) : item.venue.name;
   const detail = item.far
     ? joinFacts(what, item.city, distanceWords(item), starWords(item))
     : undefined;
-  return item.type === 'venue' ? (
-    <VenueRow venue={item} detail={detail} />
-  ) : (
-    <DishRow dish={item} detail={detail} />
+  const usually = mood && t('guide.usually.plain', { words: t(`guide.search.moods.${mood}`) });
+  if (item.type === 'dish') {
+    const guessed = usually && item.tagCount < MIN_TAGS;
+    const facts = guessed ? joinFacts(usually, detail ?? joinFacts(what, distanceWords(item))) : detail;
+    return <DishRow dish={item} detail={facts} />;
+  }
+  const dish = item.likelyDish;
+  return (
+    <VenueRow venue={item} detail={detail}>
+      {dish && (
+        <View className="pl-[68px] pt-1">
+          <Text variant="tag" tone="brand">
+            {usually && item.match.estimate
+              ? t('guide.search.mood', { usually, dish: dish.name })
+              : t('guide.search.likely', { dish: dish.name })}
+          </Text>
+          <DishDietNote dish={dish} />
+        </View>
+      )}
+    </VenueRow>
   );
 }
 
@@ -70,7 +97,7 @@ export function PlaceResults(props: Props): ReactElement {
       key={JSON.stringify({ ...query, lat: null, lon: null })}
       pages={pages}
       keyOf={(item) => item.id}
-      renderItem={(item) => <Result item={item} />}
+      renderItem={(item) => <Result item={item} mood={query.mood} />}
       header={measured && query.lat === undefined && <DistanceNote />}
       empty={<NoPlaces {...props} />}
     />

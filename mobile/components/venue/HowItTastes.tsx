@@ -1,5 +1,6 @@
-import type { DishDetail } from '@food/core';
+import { MIN_TAGS, type DishDetail } from '@food/core';
 import type { ReactElement } from 'react';
+import { UsualTaste } from '@/components/guide/UsualTaste';
 import { TagProgress } from '@/components/match/TagProgress';
 import { TasteBars, TasteLegend } from '@/components/match/TasteBars';
 import { dishSummary } from '@/components/match/words';
@@ -16,7 +17,8 @@ export function HowItTastes({ dish }: { dish: DishDetail }): ReactElement {
   const review = (): void =>
     nav.navigate('WriteReview', { venueId: dish.venueId, dishId: dish.id });
   return (
-    <Card className="gap-3">
+    <>
+<Card className="gap-3">
       <SectionTitle title={t('match.bars.title')}>{bars && <TasteLegend />}</SectionTitle>
       {!dish.why && <TagProgress dish={dish} onReview={review} />}
       {bars}
@@ -24,5 +26,7 @@ export function HowItTastes({ dish }: { dish: DishDetail }): ReactElement {
         <Notice tone={dish.fit.gap?.wide ? 'peach' : 'mint'}>{dishSummary(dish)}</Notice>
       )}
     </Card>
+{dish.tagCount < MIN_TAGS && yours && <UsualTaste name={dish.name} mine={yours} />}
+</>
   );
 }

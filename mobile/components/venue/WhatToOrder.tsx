@@ -1,5 +1,6 @@
 import { hasConflict, type MenuDish, type VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
+import { TypicalDishes } from '@/components/guide/TypicalDishes';
 import { DishPicker } from '@/components/match/DishPicker';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { MatchBadge } from '@/components/match/MatchBadge';
@@ -44,7 +45,6 @@ export function WhatToOrder({ venue }: { venue: VenueDetail }): ReactElement {
       <SectionTitle title={t('match.venue.menu')} className="-my-2">
         <LinkButton label={t('match.venue.addDish')} onPress={() => setAdding(true)} />
       </SectionTitle>
-      {total === 0 && <Text tone="ink-muted">{t('match.venue.noDishes')}</Text>}
       {shown.filter((dish) => !hasConflict(dish)).map(rowOf)}
       {unfit.length > 0 && (
         <>
@@ -62,6 +62,7 @@ export function WhatToOrder({ venue }: { venue: VenueDetail }): ReactElement {
           className="-mb-2"
         />
       )}
+      <TypicalDishes venue={venue} />
       <DishPicker
         title={t('match.venue.addDish')}
         venueId={venue.id}

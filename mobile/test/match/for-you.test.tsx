@@ -33,6 +33,7 @@ async function openForYou(status, homeCity = null, dietary = [], beside = null) 
   const server = fakeServer();
   server.on(api.forYou, () => pageOf(venueCard()));
   server.on(api.dishesForYou, () => pageOf());
+  server.on(api.worthATry, () => pageOf());
   server.on(api.listCities, () => pageOf({ ...LISBON, countryName: 'Portugal', venueCount: 60 }));
   server.on(api.saveHomeCity, () => account({ taste: TASTE, homeCity: LISBON }));
   await signInAs({ taste: { ...TASTE, dietary }, homeCity });

@@ -27,7 +27,7 @@ const NAMES = [
 beforeAll(async () => {
   diner = await community.diner({ handle: 'Ana_B', displayName: 'Ana' });
   for (const name of NAMES) {
-    await addVenue(diner, { name });
+    await addVenue(diner, { name, cuisines: [] });
     await community.diner({ displayName: name });
   }
 });

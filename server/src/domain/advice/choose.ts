@@ -1,6 +1,7 @@
 import {
   DIMENSIONS,
   hasConflict,
+  TASTE_MAX,
   type DietaryFlag,
   type Taste,
   type TypicalDish,
@@ -41,15 +42,22 @@ export function isClose(taste: Taste, dish: Taste): boolean {
   return Math.max(...gaps) <= CLOSE_GAP && gaps.reduce((sum, gap) => sum + gap) <= CLOSE_STEPS;
 }
 
-/** What one goes to such a place for: never a side, and a sweet or a drink only where few are meals. */
+/**
+ * How far these dishes as a whole lean the diner's way: the steps by which they lie beyond the
+ * middle of each scale on the diner's side, weighted by how far out the diner is.
+ */
+export function leaning(taste: Taste, dishes: readonly Served[]): number {
+  const middle = TASTE_MAX / 2;
+  let total = 0;
+  for (const dish of dishes) {
+    for (const each of DIMENSIONS) total += (taste[each] - middle) * (dish.taste[each] - middle);
+  }
+  return total / middle / dishes.length;
+}
+
+/** The dishes that are worth advising, less any that conflicts with a need. */
 export function reasonsToGo(served: readonly Served[], needs: Diners['needs']): Served[] {
-  const isMeal = ({ dish }: Served): boolean => dish.course === 'main' || dish.course === 'starter';
-  const forMeals = 2 * served.filter(isMeal).length > served.length;
-  return served.filter(
-    (each) =>
-      (forMeals ? isMeal(each) : each.dish.course !== 'side') &&
-      !hasConflict(dishDiet(needs, each)),
-  );
+  return served.filter((each) => each.reasonToGo && !hasConflict(dishDiet(needs, each)));
 }
 
 export interface Choice {

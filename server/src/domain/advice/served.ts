@@ -10,6 +10,8 @@ export interface Served extends Partial<NamedFacts> {
   dish: GuideDish;
   taste: Taste;
   doubt: number;
+  /** Whether one goes to such a place for it. */
+  reasonToGo: boolean;
 }
 
 /** A venue that lists this many dishes has told its menu, so nothing more is guessed. */
@@ -17,7 +19,7 @@ const WHOLE_MENU = 10;
 
 /** These serve their own fixed menus, of which the guide knows nothing. */
 const CHAINS =
-  /=(?:mcdonalds|burgerking|wendys|fiveguys|hesburger|kfc|popeyes|subway|tacobell|chipotle|starbucks|dunkin|pizzahut|dominos|papajohns|telepizza|kotipizza|steaknshake)/;
+  /=(?:mcdonalds|burgerking|wendys|fiveguys|hesburger|kfc|popeyes|subway|tacobell|chipotle|starbucks|dunkin|pizzahut|dominos|papajohns|telepizza|kotipizza|steaknshake|hardrockcafe)/;
 
 const NO_KITCHEN: Kitchen = new Map();
 
@@ -38,32 +40,38 @@ function onlyDiet({ dietaryOnly, words }: IndexedVenue): MeatlessDiet | null {
   return / (?:vegetari\S+|veggie) /.test(words) ? 'vegetarian' : null;
 }
 
+/** Nobody goes for a side, and for a sweet or a drink only where few dishes are meals. */
+function withReasons(dishes: Omit<Served, 'reasonToGo'>[]): Served[] {
+  const isMeal = ({ dish }: Pick<Served, 'dish'>): boolean =>
+    dish.course === 'main' || dish.course === 'starter';
+  const forMeals = 2 * dishes.filter(isMeal).length > dishes.length;
+  return dishes.map((each) => ({
+    ...each,
+    reasonToGo: forMeals ? isMeal(each) : each.dish.course !== 'side',
+  }));
+}
+
 type ByDiet = Partial<Record<MeatlessDiet | 'any', readonly Served[]>>;
 const ofKitchens = new WeakMap<Kitchen, ByDiet>();
 
 function fromKitchen(kitchen: Kitchen, diet: MeatlessDiet | null): readonly Served[] {
   const byDiet = ofKitchens.get(kitchen) ?? {};
   ofKitchens.set(kitchen, byDiet);
-  return (byDiet[diet ?? 'any'] ??= [...kitchen]
-    .filter(
-      ([dish, doubt]) => doubt <= DOUBT.many && !(diet && hasConflict(dishDiet([diet], dish))),
-    )
-    .map(([dish, doubt]) => ({
-      dish,
-      name: dish.name,
-      about: dish.about,
-      taste: dish.taste,
-      doubt,
-    })));
+  return (byDiet[diet ?? 'any'] ??= withReasons(
+    [...kitchen]
+      .filter(([, doubt]) => doubt <= DOUBT.many)
+      .map(([dish, doubt]) => ({ dish, name: dish.name, about: dish.about, taste: dish.taste, doubt })),
+  ).filter((each) => !diet || !hasConflict(dishDiet([diet], each))));
 }
 
 /** The venue's own dishes that the guide knows. */
 export function listedAt({ menu }: IndexedVenue): Served[] {
-  return Array.from({ length: menu.size }, (_, at) => menu.dish(at)).flatMap(
-    ({ name, dietFacts }) => {
+  const dishes = Array.from({ length: menu.size }, (_, at) => menu.dish(at));
+  return withReasons(
+    dishes.flatMap(({ name, dietFacts }) => {
       const match = lookUpDish(name);
       return match ? { ...match, name, dietFacts, doubt: DOUBT.most } : [];
-    },
+    }),
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Cuisine, Position } from '@food/core';
+import { fold, type Cuisine, type Position, type Taste } from '@food/core';
 import { openState } from '../hours';
 import {
   allOf,
@@ -12,7 +12,7 @@ import {
   type VenueIndex,
   type VenueScorer,
 } from '../ranking';
-import { choicesFor, isClose, reasonsToGo, type Diners } from './choose';
+import { choicesFor, isClose, leaning, reasonsToGo, type Diners } from './choose';
 import { perList, type Served } from './served';
 
 export interface TryRequest extends Diners {
@@ -37,42 +37,70 @@ export type Suggestion = Rank & Advice;
 const NEAREST = 250;
 const MOST_DISHES = 2;
 /** A second dish is named only if it costs at most this much more than the first. */
-const SECOND_WITHIN = 2.5;
+const SECOND_WITHIN = 4;
 
 // What else counts against a place, in the slider steps that its dishes cost.
 const COSTS = {
+  /** Where no other dish comes near the best. */
+  onlyDish: 2,
+  /** For each step by which its dishes as a whole lean away from the diner. */
+  leaning: 2.5,
   /** For each doubling of the walk beyond a few minutes. */
   distance: 1,
   closed: 4,
   notLiked: 0.5,
-  guessedCuisine: 1,
+  guessedCuisine: 1.5,
+  /** For a café, which seldom cooks all the meals of the cuisine that it lists. */
+  cafeMeal: 2.5,
   /** For each need that it lists no options for. */
   unlistedNeed: 1.5,
-  /** For each better place with the same cuisine, and again for each with the same first dish. */
+  /** For each better place with the same first dish. Repeats of a cuisine add up faster. */
   repeat: 1,
 };
+const CAFE_CUISINES: Cuisine[] = ['bakery', 'breakfast', 'coffee', 'dessert', 'sandwich', 'tea'];
 const SHORT_WALK_METERS = 400;
 const UNPINNED_METERS = 5000;
+
+interface Verdict {
+  best: Served;
+  second?: Served;
+  close: boolean;
+  cost: number;
+}
+
+/** "Schnitzel" adds nothing to "Wiener schnitzel". */
+function overlap({ name: one }: Served, { name: other }: Served): boolean {
+  return fold(one).includes(fold(other)) || fold(other).includes(fold(one));
+}
+
+function verdictOf(taste: Taste, dishes: readonly Served[]): Verdict | null {
+  const [best, ...others] = choicesFor(taste, dishes);
+  if (!best) return null;
+  const second = others.find(({ served }) => !overlap(served, best.served));
+  const behind = (second?.cost ?? Infinity) - best.cost;
+  // The place may not have the best dish, so the next one and the rest of its menu count too.
+  const fallback = Math.min(COSTS.onlyDish, behind / 3) - COSTS.leaning * leaning(taste, dishes);
+  return {
+    best: best.served,
+    second: behind <= SECOND_WITHIN ? second?.served : undefined,
+    close: isClose(taste, best.served.taste),
+    cost: best.cost + fallback,
+  };
+}
 
 /** Judged by the diner who is served worst, whose dish also comes first. */
 function adviceOn(served: readonly Served[], diners: Diners): (Advice & { cost: number }) | null {
   const dishes = reasonsToGo(served, diners.needs);
-  const picks = diners.tastes
-    .flatMap((taste) => {
-      const [best, second] = choicesFor(taste, dishes);
-      return best ? { taste, best, second } : [];
-    })
-    .sort((one, other) => other.best.cost - one.best.cost);
-  const [worst] = picks;
+  const verdicts = diners.tastes
+    .flatMap((taste) => verdictOf(taste, dishes) ?? [])
+    .sort((one, other) => other.cost - one.cost);
+  const [worst] = verdicts;
   if (!worst) return null;
-  const { best, second } = worst;
-  const spare = second && second.cost <= best.cost + SECOND_WITHIN ? [second] : [];
-  const named = [...picks.map((pick) => pick.best), ...spare].map((choice) => choice.served);
+  const named = [...verdicts.map(({ best }) => best), ...(worst.second ? [worst.second] : [])];
   return {
-    // A place with one dish for the diner is a gamble, since it may not have it.
-    cost: best.cost + Math.min((second?.cost ?? Infinity) - best.cost, 2 * SECOND_WITHIN) / 4,
+    cost: worst.cost,
     askFor: [...new Set(named)].slice(0, MOST_DISHES),
-    close: picks.every((pick) => isClose(pick.taste, pick.best.served.taste)),
+    close: verdicts.every(({ close }) => close),
   };
 }
 
@@ -84,15 +112,19 @@ function nearness(origin: Position | null): VenueScorer {
     pin ? -((pin.lat - origin.lat) ** 2) - ((pin.lon - origin.lon) * shrink) ** 2 : -Infinity;
 }
 
-function placeCost(venue: IndexedVenue, meters: number, request: TryRequest): number {
+const needsKitchen = ({ dish }: Served): boolean =>
+  !dish.cuisines.some((cuisine) => CAFE_CUISINES.includes(cuisine));
+
+function placeCost(venue: IndexedVenue, meters: number, { askFor }: Advice, request: TryRequest): number {
   const { hours, city, cuisines, dietary, pin } = venue;
   const walk = pin && request.scope.origin ? meters : UNPINNED_METERS;
-  const closed = openState({ hours, timeZone: city.timeZone, country: city.country }, request.at);
+  const open = openState({ hours, timeZone: city.timeZone, country: city.country }, request.at);
   return (
     COSTS.distance * Math.log2(1 + walk / SHORT_WALK_METERS) +
-    (closed === 'closed' ? COSTS.closed : 0) +
+    (open === 'closed' ? COSTS.closed : 0) +
     (cuisines.some((cuisine) => request.liked.includes(cuisine)) ? 0 : COSTS.notLiked) +
     (venue.cuisinesGuessed ? COSTS.guessedCuisine : 0) +
+    (venue.kind === 'cafe' && askFor.some(needsKitchen) ? COSTS.cafeMeal : 0) +
     COSTS.unlistedNeed * request.needs.filter((need) => !dietary.includes(need)).length
   );
 }
@@ -109,7 +141,7 @@ function varied(ranked: (Suggestion & { venue: IndexedVenue })[]): Suggestion[] 
     .sort(compareRanks)
     .filter(({ venue }) => before(venue.words) === 0)
     .map(({ venue, ...suggestion }) => {
-      const repeats = before(venue.cuisines[0]) + before(suggestion.askFor[0]?.dish);
+      const repeats = before(venue.cuisines[0]) ** 2 / 2 + before(suggestion.askFor[0]?.dish);
       return { ...suggestion, score: suggestion.score - COSTS.repeat * repeats };
     })
     .sort(compareRanks);
@@ -134,7 +166,7 @@ export function worthATry(index: VenueIndex, request: TryRequest): Suggestion[] 
       const venue = index.get(id);
       const advice = venue && adviceAt(venue);
       if (!advice) return [];
-      const score = -advice.cost - placeCost(venue, meters, request);
+      const score = -advice.cost - placeCost(venue, meters, advice, request);
       return { id, meters, score, venue, askFor: advice.askFor, close: advice.close };
     }),
   );

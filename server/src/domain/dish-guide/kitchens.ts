@@ -19,6 +19,8 @@ const GENERAL: readonly Cuisine[] = [
   'steakhouse', 'tea',
 ];
 
+const FEW_CUISINES = 2;
+
 const dishes = listed(';').pipe(
   z.array(
     z.string().transform((name, context) => {
@@ -73,10 +75,12 @@ function doubtIn(cuisine: Cuisine, { cuisines: [own], onMenus }: GuideDish): num
 
 function build(parts: { cuisine: Cuisine; varieties: Variety[] }[]): Kitchen {
   const kitchen = new Map<GuideDish, number>();
-  const add = (dish: GuideDish, doubt: number): void => {
-    kitchen.set(dish, Math.min(doubt, kitchen.get(dish) ?? doubt));
-  };
-  for (const { cuisine, varieties } of parts) {
+  for (const [order, { cuisine, varieties }] of parts.entries()) {
+    // A place that lists many cuisines has only a little of each but its first.
+    const thin = order > 0 && parts.length > FEW_CUISINES ? 1 : 0;
+    const add = (dish: GuideDish, doubt: number): void => {
+      kitchen.set(dish, Math.min(doubt + thin, kitchen.get(dish) ?? DOUBT.some));
+    };
     for (const each of varieties) {
       for (const dish of each['on most menus']) add(dish, DOUBT.most);
       for (const dish of each['on many menus']) add(dish, DOUBT.many);

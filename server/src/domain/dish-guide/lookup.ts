@@ -11,8 +11,8 @@ export interface GuideMatch {
   about: string;
   /** The entry's values, hotter where the name says "spicy". */
   taste: Taste;
-  /** Whether the name puts something in the place of the usual meat or fish. */
-  refilled: boolean;
+  /** What the name puts in the place of the usual meat or fish. */
+  filling: 'flesh' | 'meatless' | null;
 }
 
 interface Named {
@@ -34,8 +34,8 @@ const AMOUNT =
 const ASIDE = /[([【][^)\]】]*[)\]】]?/gu;
 const DESCRIPTION = /\s[-–—|/]\s|[:;]/u;
 const SERVED_WITH =
-  /\s(?:(?:served|topped)\s)?(?:with|without|w\/|no|on|over|com|c\/|sem|con|sin|avec|sans|mit|ohne|с|со)(?:\s|(?<=\/))/giu;
-const LISTED_WITH = /,|\s(?:and|&|\+)\s/giu;
+  /\s(?:(?:served|topped)\s)?(?:with|without|w\/|no|on|over|com|em|c\/|sem|con|sin|avec|sans|mit|ohne|с|со)(?:\s|(?<=\/))/giu;
+const LISTED_WITH = /,|\s(?:and|ja|&|\+)\s/giu;
 const LATIN = /[\p{sc=Latin}\d]+/gu;
 const OTHER_SCRIPT = /(?:(?!\p{sc=Latin})\p{L}\p{M}*)+/gu;
 
@@ -66,7 +66,7 @@ function namedEitherWay(words: readonly string[]): Named | undefined {
 const has = (phrases: Phrase[], ...wanted: Modifier[]) =>
   phrases.some(({ modifier }) => wanted.includes(modifier));
 
-const namesProtein = (name: string) => has(modifiersIn(wordsOf(name)).phrases, 'protein');
+const namesProtein = (name: string) => has(modifiersIn(wordsOf(name)).phrases, 'flesh', 'substitute');
 
 /** "Lobster" and "Asparagus" are dishes, but beside other foods they are ingredients. */
 const isIngredient = ({ written }: Named) => {
@@ -83,7 +83,8 @@ function allows(found: Named, { modifier, key }: Phrase): boolean {
     case 'hot':
     case 'meatless':
       return true;
-    case 'protein':
+    case 'flesh':
+    case 'substitute':
     case 'vegetable':
       return savoury && !namesProtein(written);
     case 'topping':
@@ -157,11 +158,11 @@ function matchOf(name: string): GuideMatch | null {
   const all = modifiersIn(wordsOf(name)).phrases;
   // What is served with a dish of pork seldom replaces the pork: "Francesinha with prawns".
   const served =
-    has(all, 'protein') &&
+    has(all, 'flesh', 'substitute') &&
     !namesProtein(written) &&
     !dish.contains.includes('pork') &&
     keyOf(name) !== keyOf(written);
-  const refilled = served || has(around, 'protein', 'vegetable');
+  const refilled = served || has(around, 'flesh', 'substitute', 'vegetable');
   const spicy = Math.max(dish.taste.spicy, has(around, 'hot') ? SPICY_AT_LEAST : 0);
   const changed = refilled || has(all, 'meatless');
   return {
@@ -169,7 +170,7 @@ function matchOf(name: string): GuideMatch | null {
     name: changed && namesProtein(dish.name) ? written : dish.name,
     about: changed && written !== name ? '' : dish.about,
     taste: { ...dish.taste, spicy },
-    refilled,
+    filling: refilled ? (has(all, 'flesh') ? 'flesh' : 'meatless') : null,
   };
 }
 

@@ -17,7 +17,7 @@ const MODIFIERS = {
     caseira, casero, casera, maison, especial, speciale, tradicional, tradizionale, traditionnel,
     classico, classica, clásico, classique, grande, pequeno, pequena, piccolo, petit, dose,
     meia dose, ración, media ración, à moda da casa, à moda do Porto, do dia, del día, du jour,
-    do chefe, fatto in casa, hausgemacht, hausgemachte, hausgemachter, klein, kleine, gross, grosse,
+    do chefe, à antiga, dop, vom, fatto in casa, hausgemacht, hausgemachte, hausgemachter, klein, kleine, gross, grosse,
     talon, perinteinen, iso, pieni, kermainen, sem glúten, sin gluten, senza glutine, sans gluten,
     glutenfrei, gluteeniton, đặc biệt, домашний, домашние, домашняя, классический, фирменный,
     招牌, 正宗, 特色, 秘制, 经典, 家常, 大份, 小份, 大, 小, 例, 套餐, 手工, 特製, 特制, 自家製, 名物, 特上, 上,
@@ -25,15 +25,17 @@ const MODIFIERS = {
   hot: `spicy, fiery, extra hot, picante, piccante, épicé, scharf, scharfe, tulinen, острый, 辣, 香辣,
     麻辣, 激辛, 辛, 매운, เผ็ด`,
   /** Takes the place of a savoury dish's usual meat or fish. */
-  protein: `chicken, beef, pork, lamb, mutton, goat, veal, duck, turkey, steak, venison, reindeer,
+  flesh: `chicken, beef, pork, lamb, mutton, goat, veal, duck, turkey, steak, venison, reindeer,
     brisket, pulled pork, pork belly, fish, salmon, smoked salmon, tuna, cod, sea bass, eel, prawn,
     king prawn, tiger prawn, shrimp, crab, lobster, squid, octopus, scallop, mussel, clam, oyster,
-    seafood, tofu, paneer, seitan, tempeh, jackfruit, halloumi, falafel, frango, galinha, vaca, vitela,
+    seafood, frango, galinha, vaca, vitela,
     porco, borrego, pato, carne, peixe, salmão, atum, bacalhau, camarão, gambas, marisco, polvo,
-    pollo, res, cerdo, ternera, cordero, pescado, camarones, atún, manzo, salmone, tonno, gamberi,
+    pollo, res, cerdo, ternera, cordero, pescado, camarón, camarones, carne asada, kalb, atún, manzo, salmone, tonno, gamberi,
     poulet, bœuf, porc, agneau, canard, saumon, thon, crevettes, murgh, gosht, gai, goong, kung, moo,
-    ayam, udang, ebi, kana, lohi, 鸡肉, 雞肉, 牛肉, 猪肉, 豬肉, 羊肉, 鲜虾, 虾仁, 蝦仁, 海鲜, 海鮮, 豆腐,
-    チキン, ビーフ, ポーク, 海老, エビ, サーモン, まぐろ, 소고기, 돼지, 해물, 참치, ไก่, หมู, เนื้อ, กุ้ง, ทะเล, เต้าหู้`,
+    ayam, udang, ebi, kana, lohi, 鸡肉, 雞肉, 牛肉, 猪肉, 豬肉, 羊肉, 鲜虾, 虾仁, 蝦仁, 海鲜, 海鮮,
+    チキン, ビーフ, ポーク, 海老, エビ, サーモン, まぐろ, 소고기, 돼지, 해물, 참치, ไก่, หมู, เนื้อ, กุ้ง, ทะเล`,
+  /** Does the same without any. */
+  substitute: 'tofu, paneer, seitan, tempeh, jackfruit, halloumi, falafel, 豆腐, เต้าหู้',
   /** Does so only beside the name: "vegetable gyoza", but not "goulash with vegetables". */
   vegetable: `vegetable, veg, mushroom, wild mushroom, spinach, aubergine, eggplant, pumpkin,
     butternut squash, cauliflower, asparagus, avocado, cucumber, potato, sweet potato, bean,
@@ -45,12 +47,13 @@ const MODIFIERS = {
     chay, 素, ビーガン, ヴィーガン, 비건, เจ`,
   /** Goes into a savoury dish beside what it usually holds. */
   topping: `cheese, bacon, ham, chorizo, egg, garlic, truffle, kimchi, tomato, onion, herb, ricotta,
-    feta, burrata, olive, grilled, steamed, pan-fried, queijo, queso, チーズ, 치즈`,
+    feta, burrata, olive, grilled, steamed, pan-fried, braised, slow-braised, roasted, smoked, battered,
+    beer-battered, barbecue, bbq, gratinée, wrap, bowl, queijo, queso, チーズ, 치즈`,
   /** Of a sweet or a drink. */
   flavour: `chocolate, dark chocolate, white chocolate, vanilla, strawberry, raspberry, blueberry,
     berry, cherry, apple, banana, mango, peach, lemon, lime, orange, passion fruit, coconut, caramel,
     salted caramel, pistachio, hazelnut, almond, walnut, cinnamon, honey, matcha, nutella, oreo,
-    oat, oat milk, soy, iced, morango, baunilha, limão, fresa`,
+    oat, oat milk, soy, iced, vanille, morango, baunilha, limão, fresa`,
   /** Of an Italian dish named for its sauce. */
   pasta: `pasta, spaghetti, penne, linguine, tagliatelle, fettuccine, rigatoni, fusilli, bucatini,
     pappardelle, esparguete, massa`,

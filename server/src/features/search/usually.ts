@@ -39,7 +39,7 @@ export function usuallyFor({ taste }: Viewer, { q, mood, dietary = [] }: SearchQ
     confirmVenue: (venue) => inMoodAt(venue)?.doubt === doubt,
   });
   return {
-    servesNamed: named && ((venue) => namedAt(venue) !== undefined),
+    servesNamed: named && ((venue) => !venue.closedDown && namedAt(venue) !== undefined),
     moodFallbacks: mood
       ? [
           {

@@ -1,0 +1,112 @@
+import { artOf, type PlaceToTry } from '@food/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DishDietNote } from '@/components/match/DietNotes';
+import { MatchLabel } from '@/components/match/MatchBadge';
+import { OpenLine } from '@/components/match/OpenLine';
+import { cuisineWords, distanceWords, matchWords } from '@/components/match/words';
+import { Card, CuisineArt, LinkButton, Photo, Text, Touch } from '@/components/shared';
+import { Rail } from '@/components/shared/Rail';
+import type { ReadState } from '@/components/shared/States';
+import { joinFacts } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { useNav } from '@/lib/navigation';
+import { useMe } from '@/stores/session';
+import { isOutside, WhyTrySheet } from './WhyTrySheet';
+
+interface TileProps {
+  place: PlaceToTry;
+  /** Its estimate is low for its cuisine alone, which needs a word. */
+  outside: boolean;
+  onWhy: () => void;
+}
+
+function TryTile({ place, outside, onWhy }: TileProps): ReactElement {
+  const nav = useNav();
+  // The line must not say more than is known of every dish that is named.
+  const leastKnown =
+    place.typicalDishes.find(({ diet }) => Object.values(diet).includes('unknown')) ??
+    place.typicalDishes.at(-1);
+  return (
+    <Card padded={false} className="w-48">
+      <Touch onPress={() => nav.push('Venue', { id: place.id })} className="grow">
+        {place.photoPath ? (
+          <Photo path={place.photoPath} className="h-16" />
+        ) : (
+          <View className="h-16">
+            <CuisineArt name={artOf(place)} size={44} className="h-16 pl-28" />
+          </View>
+        )}
+        <View className="px-3 pb-2.5 pt-2">
+          <Text variant="label" numberOfLines={1}>
+            {place.name}
+          </Text>
+          <Text variant="caption">
+            {joinFacts(
+              cuisineWords(place, 1),
+              distanceWords(place),
+              place.sample && t('common.sample'),
+            )}
+          </Text>
+          {place.open === 'closed' && <OpenLine venue={place} />}
+          <Text variant="tag" tone="brand" className="py-0.5">
+            {t('guide.try.askFor', { dishes: place.askFor.join(', ') })}
+          </Text>
+          {leastKnown && <DishDietNote dish={leastKnown} />}
+          {outside && (
+            <Text variant="caption">
+              {t(place.close ? 'guide.try.outsideClose' : 'guide.try.outside')}
+            </Text>
+          )}
+        </View>
+      </Touch>
+      <Touch
+        label={t('match.badge.opensWhy', { match: matchWords(place, true), name: place.name })}
+        onPress={onWhy}
+        className="absolute left-2 top-0 min-h-11 justify-center"
+      >
+        <MatchLabel onPicture item={place} />
+      </Touch>
+    </Card>
+  );
+}
+
+interface Props {
+  read: ReadState<{ items: PlaceToTry[] }>;
+  /** The dishes were chosen for several diners. */
+  forTable?: boolean;
+}
+
+/** Untasted places, each with what to ask for. */
+export function TryRail({ read, forTable = false }: Props): ReactElement {
+  const { taste } = useMe();
+  const [asked, setAsked] = useState<PlaceToTry | null>(null);
+  const [open, setOpen] = useState(false);
+  const explain = (place: PlaceToTry | null): void => {
+    setAsked(place);
+    setOpen(true);
+  };
+  return (
+    <>
+      <Rail
+        title={t('guide.try.title')}
+        action={<LinkButton label={t('guide.try.whyThese')} onPress={() => explain(null)} />}
+        read={read}
+        renderItem={(place) => (
+          <TryTile
+            place={place}
+            outside={!forTable && isOutside(place, taste)}
+            onWhy={() => explain(place)}
+          />
+        )}
+      />
+      <WhyTrySheet
+        places={read.data?.items ?? []}
+        place={asked}
+        forTable={forTable}
+        visible={open}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
