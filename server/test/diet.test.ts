@@ -184,7 +184,9 @@ describe('every route', () => {
       world.places.push(place);
     }
     world.untasted = await Promise.all(
-      ['indian', 'italian', 'thai'].map((cuisine) => addVenue(author, { ...PORTO, cuisines: [cuisine] })),
+      ['indian', 'italian', 'thai'].map((cuisine) =>
+        addVenue(author, { ...PORTO, cuisines: [cuisine] }),
+      ),
     );
   });
 
@@ -286,7 +288,9 @@ describe('every route', () => {
       expect(idsIn(suggestions).filter((id) => !fits(id))).toEqual([]);
       const { items: toTry } = await ask(api.worthATry);
       const { items: inMood } = await ask(api.search, { type: 'venue', mood: 'hot' });
-      const typical = await Promise.all(world.untasted.map(({ id }) => ask(api.typicalDishes, {}, { id })));
+      const typical = await Promise.all(
+        world.untasted.map(({ id }) => ask(api.typicalDishes, {}, { id })),
+      );
       const advised = [
         ...toTry.flatMap(({ askFor }) => askFor),
         ...inMood.flatMap(({ likelyDish }) => likelyDish?.name ?? []),
@@ -295,7 +299,9 @@ describe('every route', () => {
       const excluded = needs.flatMap((need) => EXCLUDED_BY[need]);
       expect(toTry).not.toEqual([]);
       expect(
-        advised.filter((name) => lookUpDish(name).dish.contains.some((each) => excluded.includes(each))),
+        advised.filter((name) =>
+          lookUpDish(name).dish.contains.some((each) => excluded.includes(each)),
+        ),
       ).toEqual([]);
       expect(idsIn(rail).sort()).toEqual(allThat(fits));
       for (const answer of filtered) expect(idsIn(answer).sort()).toEqual(allThat(confirmed));

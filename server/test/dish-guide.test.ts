@@ -115,7 +115,8 @@ describe('in a city without reviews', () => {
   let hot;
   let mild;
   const namesOf = (items) => items.map(({ name }) => name);
-  const rail = (diner, query = {}) => allPages(diner, api.worthATry, { query: { ...HERE, ...query } }, 2);
+  const rail = (diner, query = {}) =>
+    allPages(diner, api.worthATry, { query: { ...HERE, ...query } }, 2);
   const typical = async (diner, { id }) =>
     namesOf((await diner.call(api.typicalDishes, { params: { id } })).dishes);
 
@@ -171,7 +172,10 @@ describe('in a city without reviews', () => {
     const add = (name, meters) => addVenue(diner, { name, ...metersNorth(LISBON, meters) });
     const [shut] = [await add('Shut', 100), await add('Unknown', 300)];
     await diner.call(api.editVenue, { params: { id: shut.id }, body: { hours: 'Mo-Su off' } });
-    expect(namesOf(await rail(diner, { lat: LISBON.lat, lon: LISBON.lon }))).toEqual(['Unknown', 'Shut']);
+    expect(namesOf(await rail(diner, { lat: LISBON.lat, lon: LISBON.lon }))).toEqual([
+      'Unknown',
+      'Shut',
+    ]);
   });
 
   it('a table gets a dish for each taste, and none against any need', () => {

@@ -50,12 +50,12 @@ function TryTile({ place, outside, onWhy }: TileProps): ReactElement {
           </Text>
           {place.open === 'closed' && <OpenLine venue={place} />}
           <Text variant="tag" tone="brand" className="py-0.5">
-            {t('guide.try.askFor', { dishes: place.askFor.join(', ') })}
+            {t('venue.guide.try.askFor', { dishes: place.askFor.join(', ') })}
           </Text>
           {leastKnown && <DishDietNote dish={leastKnown} />}
           {outside && (
             <Text variant="caption">
-              {t(place.close ? 'guide.try.outsideClose' : 'guide.try.outside')}
+              {t(place.close ? 'venue.guide.try.outsideClose' : 'venue.guide.try.outside')}
             </Text>
           )}
         </View>
@@ -89,8 +89,8 @@ export function TryRail({ read, forTable = false }: Props): ReactElement {
   return (
     <>
       <Rail
-        title={t('guide.try.title')}
-        action={<LinkButton label={t('guide.try.whyThese')} onPress={() => explain(null)} />}
+        title={t('venue.guide.try.title')}
+        action={<LinkButton label={t('venue.guide.try.whyThese')} onPress={() => explain(null)} />}
         read={read}
         renderItem={(place) => (
           <TryTile

@@ -21,14 +21,14 @@ function TheyHaveIt({ venueId, dish }: { venueId: string; dish: TypicalDish }): 
       lasting: true,
       onPress: (): void => void write(api.deleteDish, { params: { id } }),
     };
-    showToast(t('guide.typical.added', { name }), added ? undo : undefined);
+    showToast(t('venue.guide.typical.added', { name }), added ? undo : undefined);
   };
   return (
     <Button
       variant="secondary"
       size="small"
-      label={t('guide.typical.have')}
-      aria-label={t('guide.typical.haveLabel', { name: dish.name })}
+      label={t('venue.guide.typical.have')}
+      aria-label={t('venue.guide.typical.haveLabel', { name: dish.name })}
       busy={add.pending}
       onPress={() => void confirm()}
     />
@@ -47,7 +47,7 @@ export function TypicalDishes({ venue }: { venue: VenueDetail }): ReactNode {
     return (
       <>
         {hint}
-        <PartFailed message={t('guide.typical.failed')} onRetry={read.refresh} />
+        <PartFailed message={t('venue.guide.typical.failed')} onRetry={read.refresh} />
       </>
     );
   }
@@ -60,19 +60,21 @@ export function TypicalDishes({ venue }: { venue: VenueDetail }): ReactNode {
   }
   const named = venue.cuisines.length === 1 && !venue.cuisinesGuessed;
   const intro = named
-    ? t('guide.typical.intro', { cuisine: cuisineNames(venue.cuisines) })
-    : t('guide.typical.introPlain');
+    ? t('venue.guide.typical.intro', { cuisine: cuisineNames(venue.cuisines) })
+    : t('venue.guide.typical.introPlain');
   return (
     <>
       {!bare && (
         <>
           <Divider />
           <Text variant="label" role="heading">
-            {t('guide.typical.title')}
+            {t('venue.guide.typical.title')}
           </Text>
         </>
       )}
-      <Text variant="caption">{bare ? `${t('guide.typical.noneListed')} ${intro}` : intro}</Text>
+      <Text variant="caption">
+        {bare ? `${t('venue.guide.typical.noneListed')} ${intro}` : intro}
+      </Text>
       {read.data.dishes.map((dish) => (
         <TypicalRow key={dish.name} dish={dish} mine={taste}>
           <TheyHaveIt venueId={venue.id} dish={dish} />

@@ -23,7 +23,7 @@ async function changeCuisines(change: (cuisines: Cuisine[]) => Cuisine[]): Promi
 
 async function addCuisine(cuisine: Cuisine): Promise<void> {
   if (!(await changeCuisines((cuisines) => [...cuisines, cuisine]))) return;
-  showToast(t('guide.try.added', { cuisine: cuisineNames([cuisine]) }), {
+  showToast(t('venue.guide.try.added', { cuisine: cuisineNames([cuisine]) }), {
     label: t('common.undo'),
     onPress: () => void changeCuisines((cuisines) => cuisines.filter((each) => each !== cuisine)),
   });
@@ -48,21 +48,23 @@ export function WhyTrySheet({ places, place, forTable, ...sheet }: Props): React
   return (
     <Sheet
       {...sheet}
-      title={place ? t('guide.try.whyThis', { name: place.name }) : t('guide.try.whyThese')}
+      title={
+        place ? t('venue.guide.try.whyThis', { name: place.name }) : t('venue.guide.try.whyThese')
+      }
     >
-      <Text>{t(`guide.try.${place ? 'howThis' : 'how'}${audience}`)}</Text>
+      <Text>{t(`venue.guide.try.${place ? 'howThis' : 'how'}${audience}`)}</Text>
       {place?.typicalDishes.map((dish) => (
         <TypicalRow key={dish.name} dish={dish} mine={forTable ? null : taste} />
       ))}
       <Notice tone="grey" icon="info">
-        <Text tone="ink-muted">{t('guide.try.source')}</Text>
+        <Text tone="ink-muted">{t('venue.guide.try.source')}</Text>
         {(forTable || Boolean(taste?.dietary.length)) && (
-          <Text tone="ink-muted">{t('guide.try.needs')}</Text>
+          <Text tone="ink-muted">{t('venue.guide.try.needs')}</Text>
         )}
       </Notice>
-      <Text>{t('guide.try.estimate')}</Text>
+      <Text>{t('venue.guide.try.estimate')}</Text>
       {full && offered.length > 0 && (
-        <Text tone="ink-muted">{t('guide.try.full', { max: MAX_CUISINES })}</Text>
+        <Text tone="ink-muted">{t('venue.guide.try.full', { max: MAX_CUISINES })}</Text>
       )}
       {!full &&
         offered.slice(0, MOST_OFFERED).map((cuisine) => (
@@ -71,7 +73,7 @@ export function WhyTrySheet({ places, place, forTable, ...sheet }: Props): React
             variant="mint"
             size="small"
             icon="plus"
-            label={t('guide.try.add', { cuisine: cuisineNames([cuisine]) })}
+            label={t('venue.guide.try.add', { cuisine: cuisineNames([cuisine]) })}
             onPress={() => {
               sheet.onClose();
               afterOverlays(() => void addCuisine(cuisine));

@@ -12,20 +12,20 @@ function gapFrom(mine: Taste, usual: Taste): TasteGap | null {
 /** "Usually hot and tangy, the way you like it", or "Usually much hotter than you like". */
 export function usualWords(usual: Taste, mine: Taste | null): string {
   const gap = mine && gapFrom(mine, usual);
-  if (gap?.wide) return t('guide.usually.plain', { words: gapWords(gap) });
+  if (gap?.wide) return t('venue.guide.usually.plain', { words: gapWords(gap) });
   // Nearly every meal is savory, so anything else says more.
   const weight = (dimension: keyof Taste): number =>
     usual[dimension] - (dimension === 'savory' ? 1.5 : 0);
   const strong = DIMENSIONS.filter((dimension) => usual[dimension] >= STRONG_FROM)
     .sort((one, other) => weight(other) - weight(one))
     .slice(0, MOST_WORDS)
-    .map((dimension) => t(`guide.usually.strong.${dimension}`));
-  const words = strong.length > 0 ? listed(strong) : t('guide.usually.gentle');
-  return t(mine && !gap ? 'guide.usually.liked' : 'guide.usually.plain', { words });
+    .map((dimension) => t(`venue.guide.usually.strong.${dimension}`));
+  const words = strong.length > 0 ? listed(strong) : t('venue.guide.usually.gentle');
+  return t(mine && !gap ? 'venue.guide.usually.liked' : 'venue.guide.usually.plain', { words });
 }
 
 /** For a dish's own page, where a smaller gap is worth naming too. */
 export function usualAgainst(usual: Taste, mine: Taste): string {
   const gap = gapFrom(mine, usual);
-  return gap ? t('guide.usually.plain', { words: gapWords(gap) }) : usualWords(usual, mine);
+  return gap ? t('venue.guide.usually.plain', { words: gapWords(gap) }) : usualWords(usual, mine);
 }

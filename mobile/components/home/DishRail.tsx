@@ -39,6 +39,10 @@ function DishTile({ dish }: { dish: DishCard }): ReactElement {
 /** The best-matching dishes in reach. */
 export function DishRail({ read }: { read: ReadState<{ items: DishCard[] }> }): ReactElement {
   return (
-    <Rail title={t('match.home.dishes')} read={read} renderItem={(dish) => <DishTile dish={dish} />} />
+    <Rail
+      title={t('match.home.dishes')}
+      read={read}
+      renderItem={(dish) => <DishTile dish={dish} />}
+    />
   );
 }

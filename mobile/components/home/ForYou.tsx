@@ -47,8 +47,7 @@ export function ForYou(): ReactElement {
   // Without a scope, what is cached from the last position must not pass for an answer.
   const venues = scope.kind === 'none' ? [] : places.data;
   const listing = !places.error && venues?.length !== 0;
-  const refresh = (): Promise<unknown> =>
-    Promise.all([refreshPosition(), places.refresh()]);
+  const refresh = (): Promise<unknown> => Promise.all([refreshPosition(), places.refresh()]);
   const clearFilters = (): void => {
     setPassing({ sort: passing.sort });
     setBrowsing({ tastedOnly: false, required: [] });

@@ -40,7 +40,7 @@ function PlaceTile({ venue }: { venue: VenueCard }): ReactElement {
 export function PlaceRail({ read }: { read: ReadState<{ items: VenueCard[] }> }): ReactElement {
   return (
     <Rail
-      title={t('guide.rail.tasted')}
+      title={t('venue.guide.rail.tasted')}
       read={read}
       renderItem={(venue) => <PlaceTile venue={venue} />}
     />

@@ -80,7 +80,9 @@ function Choices({ venueId, onPick, onNew }: Omit<Props, 'visible' | 'onClose'>)
           <Loaded read={venue}>
             {() => (
               <View className="gap-2">
-                {menu.length === 0 && name === '' && <Text tone="ink-muted">{t('match.dishPicker.none')}</Text>}
+                {menu.length === 0 && name === '' && (
+                  <Text tone="ink-muted">{t('match.dishPicker.none')}</Text>
+                )}
                 {offered.map((dish) => (
                   <MatchRow
                     key={dish.id}

@@ -16,11 +16,15 @@ interface Props {
 export function NameSuggestions({ typed, venueId, onChoose }: Props): ReactNode {
   const q = useSettled(typed);
   const enabled = q !== '' && q.length <= TEXT_LIMITS.name.max;
-  const { data } = useRead(api.dishNames, { query: { q, venueId } }, { enabled, keepPrevious: true });
+  const { data } = useRead(
+    api.dishNames,
+    { query: { q, venueId } },
+    { enabled, keepPrevious: true },
+  );
   if (!enabled || typed === '' || !data?.names.length) return null;
   return (
     <View className="pt-2">
-      <Text variant="caption">{t('guide.names')}</Text>
+      <Text variant="caption">{t('venue.guide.names')}</Text>
       {data.names.map(({ name, about }) => (
         <ListRow
           key={name}

@@ -28,7 +28,7 @@ function NoPlaces({ type, search: { query, filtered, clear } }: Props): ReactEle
     onPress: (): void => nav.navigate('AddVenue', { name: query.q }),
   };
   const where = {
-    label: t('guide.search.where'),
+    label: t('venue.guide.search.where'),
     onPress: (): void => nav.setParams({ type: 'venue' }),
   };
   const cause = query.mood ? 'mood' : filtered ? 'filtered' : type;
@@ -38,11 +38,7 @@ function NoPlaces({ type, search: { query, filtered, clear } }: Props): ReactEle
       title={t('search.nothing')}
       hint={t(`search.nothingHint.${cause}`)}
       action={
-        filtered
-          ? { label: t('filters.clear'), onPress: clear }
-          : type === 'venue'
-            ? add
-            : where
+        filtered ? { label: t('filters.clear'), onPress: clear } : type === 'venue' ? add : where
       }
     />
   );
@@ -59,10 +55,13 @@ function Result({ item, mood }: ResultProps): ReactElement {
   const detail = item.far
     ? joinFacts(what, item.city, distanceWords(item), starWords(item))
     : undefined;
-  const usually = mood && t('guide.usually.plain', { words: t(`guide.search.moods.${mood}`) });
+  const usually =
+    mood && t('venue.guide.usually.plain', { words: t(`venue.guide.search.moods.${mood}`) });
   if (item.type === 'dish') {
     const guessed = usually && item.tagCount < MIN_TAGS;
-    const facts = guessed ? joinFacts(usually, detail ?? joinFacts(what, distanceWords(item))) : detail;
+    const facts = guessed
+      ? joinFacts(usually, detail ?? joinFacts(what, distanceWords(item)))
+      : detail;
     return <DishRow dish={item} detail={facts} />;
   }
   const dish = item.likelyDish;
@@ -72,8 +71,8 @@ function Result({ item, mood }: ResultProps): ReactElement {
         <View className="pl-[68px] pt-1">
           <Text variant="tag" tone="brand">
             {usually && item.match.estimate
-              ? t('guide.search.mood', { usually, dish: dish.name })
-              : t('guide.search.likely', { dish: dish.name })}
+              ? t('venue.guide.search.mood', { usually, dish: dish.name })
+              : t('venue.guide.search.likely', { dish: dish.name })}
           </Text>
           <DishDietNote dish={dish} />
         </View>

@@ -54,7 +54,7 @@ export function Rail<Item extends { id: string }>({
   renderItem,
 }: Props<Item>): ReactNode {
   if (read.error) {
-    return <PartFailed message={t('guide.rail.failed', { title })} onRetry={read.refresh} />;
+    return <PartFailed message={t('venue.guide.rail.failed', { title })} onRetry={read.refresh} />;
   }
   if (!read.data) return <RailSkeleton />;
   if (read.data.items.length === 0) return null;

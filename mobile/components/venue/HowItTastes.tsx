@@ -18,15 +18,15 @@ export function HowItTastes({ dish }: { dish: DishDetail }): ReactElement {
     nav.navigate('WriteReview', { venueId: dish.venueId, dishId: dish.id });
   return (
     <>
-<Card className="gap-3">
-      <SectionTitle title={t('match.bars.title')}>{bars && <TasteLegend />}</SectionTitle>
-      {!dish.why && <TagProgress dish={dish} onReview={review} />}
-      {bars}
-      {dish.why && (
-        <Notice tone={dish.fit.gap?.wide ? 'peach' : 'mint'}>{dishSummary(dish)}</Notice>
-      )}
-    </Card>
-{dish.tagCount < MIN_TAGS && yours && <UsualTaste name={dish.name} mine={yours} />}
-</>
+      <Card className="gap-3">
+        <SectionTitle title={t('match.bars.title')}>{bars && <TasteLegend />}</SectionTitle>
+        {!dish.why && <TagProgress dish={dish} onReview={review} />}
+        {bars}
+        {dish.why && (
+          <Notice tone={dish.fit.gap?.wide ? 'peach' : 'mint'}>{dishSummary(dish)}</Notice>
+        )}
+      </Card>
+      {dish.tagCount < MIN_TAGS && yours && <UsualTaste name={dish.name} mine={yours} />}
+    </>
   );
 }

@@ -44,7 +44,8 @@ function openRails({ list = [TAJ, TASTED], dishes = [], toTry = [TAJ] }, arrange
   });
 }
 
-const dish = (percent) => dishCard({ id: 'larb', name: 'Larb', match: { percent, estimate: false } });
+const dish = (percent) =>
+  dishCard({ id: 'larb', name: 'Larb', match: { percent, estimate: false } });
 
 test.each([
   ['a buried place and good dishes', { dishes: [dish(90)] }, [RAILS[0], RAILS[1]]],
@@ -86,7 +87,9 @@ test('"They have it" adds a typical dish, and Undo removes it', async () => {
   await screen.findByText(/typical of Indian places.*may not be on the menu/);
   fireEvent.press(screen.getByLabelText('They have it: Vindaloo'));
   fireEvent.press(await screen.findByText('Undo'));
-  await waitFor(() => expect(server.requests(api.deleteDish)).toMatchObject([{ params: { id: 'new' } }]));
+  await waitFor(() =>
+    expect(server.requests(api.deleteDish)).toMatchObject([{ params: { id: 'new' } }]),
+  );
   expect(server.requests(api.addDish)).toMatchObject([{ body: { name: 'Vindaloo' } }]);
 });
 
@@ -100,7 +103,9 @@ test('a dish short of tags says how it usually tastes, with no percentage', asyn
 
 test("the dish picker offers the guide's names for what is typed", async () => {
   const onNew = jest.fn();
-  const picker = <DishPicker venueId="taj" visible onClose={() => {}} onPick={() => {}} onNew={onNew} />;
+  const picker = (
+    <DishPicker venueId="taj" visible onClose={() => {}} onPick={() => {}} onNew={onNew} />
+  );
   await open(picker, (server) => {
     server.on(api.getVenue, { ...TAJ, dishes: [] });
     server.on(api.dishNames, ({ query }) => ({ names: query.q === 'vin' ? [VINDALOO] : [] }));

@@ -60,7 +60,13 @@ function fromKitchen(kitchen: Kitchen, diet: MeatlessDiet | null): readonly Serv
   return (byDiet[diet ?? 'any'] ??= withReasons(
     [...kitchen]
       .filter(([, doubt]) => doubt <= DOUBT.many)
-      .map(([dish, doubt]) => ({ dish, name: dish.name, about: dish.about, taste: dish.taste, doubt })),
+      .map(([dish, doubt]) => ({
+        dish,
+        name: dish.name,
+        about: dish.about,
+        taste: dish.taste,
+        doubt,
+      })),
   ).filter((each) => !diet || !hasConflict(dishDiet([diet], each))));
 }
 

@@ -115,7 +115,12 @@ function nearness(origin: Position | null): VenueScorer {
 const needsKitchen = ({ dish }: Served): boolean =>
   !dish.cuisines.some((cuisine) => CAFE_CUISINES.includes(cuisine));
 
-function placeCost(venue: IndexedVenue, meters: number, { askFor }: Advice, request: TryRequest): number {
+function placeCost(
+  venue: IndexedVenue,
+  meters: number,
+  { askFor }: Advice,
+  request: TryRequest,
+): number {
   const { hours, city, cuisines, dietary, pin } = venue;
   const walk = pin && request.scope.origin ? meters : UNPINNED_METERS;
   const open = openState({ hours, timeZone: city.timeZone, country: city.country }, request.at);

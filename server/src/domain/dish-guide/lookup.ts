@@ -66,7 +66,8 @@ function namedEitherWay(words: readonly string[]): Named | undefined {
 const has = (phrases: Phrase[], ...wanted: Modifier[]) =>
   phrases.some(({ modifier }) => wanted.includes(modifier));
 
-const namesProtein = (name: string) => has(modifiersIn(wordsOf(name)).phrases, 'flesh', 'substitute');
+const namesProtein = (name: string) =>
+  has(modifiersIn(wordsOf(name)).phrases, 'flesh', 'substitute');
 
 /** "Lobster" and "Asparagus" are dishes, but beside other foods they are ingredients. */
 const isIngredient = ({ written }: Named) => {
