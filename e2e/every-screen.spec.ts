@@ -44,6 +44,7 @@ function addressesIn({ me, friend, venue, bare, own, dish, post }) {
     password: '/settings/password',
     email: '/settings/email',
     blocked: '/settings/blocked',
+    notForMe: '/settings/not-for-me',
     dashboard: '/dashboard',
     claim: `/claim?venueId=${venue.id}`,
     'own-venue': `/venues/${own.id}`,

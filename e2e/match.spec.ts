@@ -93,6 +93,7 @@ test('check 2: all 5s against three tags of all 3s shows 60%', async ({ page, di
   await expect(page.getByText('From 3 tasters, who are split on richness.')).toBeVisible();
   await expectAccessible(page);
   const sheet = await openWhy(page, 'Green curry', 'Why 60%?');
+  await sheet.getByRole('button', { name: 'Show the sum' }).click();
   await expect(sheet.getByRole('img', { name: /the dish 3.0, you 5, costs 6.7$/ })).toHaveCount(6);
   await expectAccessible(page);
 
@@ -170,7 +171,11 @@ test.describe('with a position', () => {
     await expect(sheet).toContainText('Nut-free not confirmed, so 100 is capped at 50');
     await close(sheet);
     sheet = await openWhy(page, 'Red Lantern', 'Why 92%?');
-    await expect(sheet).toContainText('The widest gap is Mapo tofu: much hotter than you like.');
+    await expect(sheet).toContainText('Mapo tofu is much hotter than you like.');
+    await expect(sheet).toContainText('Its 2 tasted dishes match you from 83% to 93%');
+    await expect(sheet).not.toContainText('×');
+    await screenshot(page, 'match-why-plain');
+    await sheet.getByRole('button', { name: 'Show the sum' }).click();
     await expect(sheet).toContainText('0.7 × 88, the mean of 93 and 83');
     await expect(sheet).toContainText('91.6, rounded · 6 taste tags on 2 dishes');
     await expectAccessible(page);

@@ -43,6 +43,7 @@ const cardFacts = {
   avgRating: z.number().nullable(),
   ratingCount: z.number(),
   reviewCount: z.number(),
+  myRating: z.number().nullable().describe("The viewer's own stars"),
 };
 
 export const venueCard = venueRef.extend({
@@ -54,6 +55,7 @@ export const venueCard = venueRef.extend({
   city: z.string(),
   cityId: z.string(),
   bestDish: dishRef.nullable(),
+  recommendedByMe: z.boolean(),
   wanted: z.boolean().describe("It is on the viewer's Want to try"),
   sample: z.boolean(),
 });

@@ -47,7 +47,6 @@ export type VenueWhy = z.output<typeof venueWhy>;
 
 const verdictFacts = {
   starCounts: z.array(z.number()).describe('The votes for one to five stars'),
-  myRating: z.number().nullable(),
   ownedByMe: z.boolean(),
 };
 
@@ -80,6 +79,7 @@ export const venueDetail = venueCard.extend({
   ownerId: z.string().nullable(),
   createdBy: z.string().nullable().describe('Null once the creator is no longer visible'),
   createdAt: z.string(),
+  leftOut: z.boolean().describe("Of the viewer's For You, by a mark or by low stars"),
   myRecommendation: z.object({ note: z.string() }).nullable(),
   dishes: z
     .array(menuDish)

@@ -4,6 +4,7 @@ import { ForYou } from '@/components/home/ForYou';
 import { FollowingFeed } from '@/components/posts/FollowingFeed';
 import { Screen, Segments } from '@/components/shared';
 import { Pane } from '@/components/shared/Pane';
+import { ProposalPrompt } from '@/components/taste/ProposalPrompt';
 import { t } from '@/lib/i18n';
 import { openTab, useParams } from '@/lib/navigation';
 import { refreshPosition } from '@/lib/position';
@@ -41,6 +42,7 @@ export default function HomeScreen(): ReactElement {
         )}
         {(switched || first === 'forYou') && (
           <Pane inFront={segment === 'forYou'}>
+            <ProposalPrompt className="mx-4 mt-2" />
             <ForYou />
           </Pane>
         )}

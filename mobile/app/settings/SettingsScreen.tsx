@@ -25,6 +25,12 @@ export default function SettingsScreen(): ReactElement {
           hint={taste?.cuisines.map((cuisine) => t(`common.cuisine.${cuisine}`)).join(', ')}
           onPress={() => nav.navigate('TasteSetup')}
         />
+        <ListRow
+          icon="eye-off"
+          title={t('taste.leftOut.title')}
+          hint={t('taste.leftOut.settingsHint')}
+          onPress={() => nav.navigate('NotForMe')}
+        />
         <HomeCityRow />
       </Card>
       <NotificationToggles />

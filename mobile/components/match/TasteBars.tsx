@@ -1,9 +1,10 @@
-import { DIMENSIONS, TASTE_MAX, type Taste } from '@food/core';
+import { DIMENSIONS, type Taste } from '@food/core';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { ProgressBar, Text } from '@/components/shared';
+import { View } from 'react-native';
+import { Text } from '@/components/shared';
 import { formatAverage } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { useColumn, ValueBar } from './ValueBar';
 
 export function TasteLegend(): ReactElement {
   return (
@@ -25,8 +26,8 @@ interface Props {
 
 /** A dish's six averages, each with the diner's own value marked on it. */
 export function TasteBars({ dish, yours, costs }: Props): ReactElement {
-  const textScale = Math.min(useWindowDimensions().fontScale, 1.5);
-  const text = { maxFontSizeMultiplier: 1.5 };
+  const valueColumn = useColumn(26);
+  const costColumn = useColumn(42);
   return (
     <View className="gap-2.5">
       {DIMENSIONS.map((dimension) => {
@@ -41,43 +42,27 @@ export function TasteBars({ dish, yours, costs }: Props): ReactElement {
             ? t('match.bars.spoken', facts)
             : t('match.bars.spokenCost', { ...facts, cost });
         return (
-          <View
+          <ValueBar
             key={dimension}
-            accessible
-            role="img"
-            aria-label={spoken}
-            className="flex-row items-center gap-3"
+            name={facts.dimension}
+            spoken={spoken}
+            value={dish[dimension]}
+            mark={yours[dimension]}
           >
-            <Text {...text} style={{ width: 92 * textScale }}>
-              {facts.dimension}
-            </Text>
-            <View className="h-5 flex-1 justify-center">
-              <ProgressBar value={dish[dimension] / TASTE_MAX} />
-              <View
-                className="absolute -ml-[5px] h-6 w-2.5 rounded-full border-2 border-card bg-ember"
-                style={{ left: `${(100 * yours[dimension]) / TASTE_MAX}%` }}
-              />
-            </View>
-            <Text
-              {...text}
-              variant={costs ? 'body' : 'label'}
-              className="text-right"
-              style={{ width: 26 * textScale }}
-            >
+            <Text {...valueColumn} variant={costs ? 'body' : 'label'} className="text-right">
               {facts.dish}
             </Text>
             {cost !== undefined && (
               <Text
-                {...text}
+                {...costColumn}
                 variant="label"
                 tone={cost === 0 ? 'ink-muted' : 'ink'}
                 className="text-right"
-                style={{ width: 42 * textScale }}
               >
                 {cost === 0 ? '0' : `−${formatAverage(cost)}`}
               </Text>
             )}
-          </View>
+          </ValueBar>
         );
       })}
     </View>

@@ -1,13 +1,21 @@
 import { CUISINE_BONUS, DIETARY_CAP, type VenueDetail, type VenueWhy } from '@food/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Divider, Notice, ProgressBar } from '@/components/shared';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useMe } from '@/stores/session';
-import { WhyLine } from './WhyLine';
+import { SumToggle, WhyLine } from './WhyLine';
 import { listed, unconfirmedWords, venueSummary } from './words';
 
 const MOST_LISTED = 6;
+
+function plainDishWords({ dishPercents }: VenueWhy): string {
+  const count = dishPercents.length;
+  if (count === 0) return t('match.why.dishesNone');
+  const range = { highest: dishPercents[0], lowest: dishPercents.at(-1) };
+  if (range.highest === range.lowest) return t('match.why.dishesMatch', { count, ...range });
+  return t('match.why.dishesMatchRange', { count, ...range });
+}
 
 function dishWords({ dishPercents }: VenueWhy): string {
   const count = dishPercents.length;
@@ -45,12 +53,15 @@ function totalWords({ match, fit }: VenueDetail, why: VenueWhy): string {
   );
 }
 
-export function VenueReasons({ venue, why }: { venue: VenueDetail; why: VenueWhy }): ReactElement {
-  const hasNeeds = Boolean(useMe().taste?.dietary.length);
+interface Props {
+  venue: VenueDetail;
+  why: VenueWhy;
+}
+
+function Sum({ venue, why, hasNeeds }: Props & { hasNeeds: boolean }): ReactElement {
   const { estimate } = venue.match;
   return (
     <>
-      <Notice tone={estimate ? 'grey' : 'mint'}>{venueSummary(why)}</Notice>
       <WhyLine
         title={t('match.why.dishes')}
         detail={dishWords(why)}
@@ -73,6 +84,26 @@ export function VenueReasons({ venue, why }: { venue: VenueDetail; why: VenueWhy
         detail={totalWords(venue, why)}
         figure={t('match.badge.percent', { percent: why.percent })}
       />
+    </>
+  );
+}
+
+export function VenueReasons({ venue, why }: Props): ReactElement {
+  const hasNeeds = Boolean(useMe().taste?.dietary.length);
+  const [summed, setSummed] = useState(false);
+  return (
+    <>
+      <Notice tone={venue.match.estimate ? 'grey' : 'mint'}>{venueSummary(why)}</Notice>
+      {summed ? (
+        <Sum venue={venue} why={why} hasNeeds={hasNeeds} />
+      ) : (
+        <>
+          <WhyLine title={t('match.why.dishes')} detail={plainDishWords(why)} />
+          <WhyLine title={t('match.why.cuisine')} detail={cuisineWords(venue, why)} />
+          {hasNeeds && <WhyLine title={t('match.why.diet')} detail={dietWords(venue, why, true)} />}
+        </>
+      )}
+      <SumToggle shown={summed} onChange={setSummed} />
     </>
   );
 }

@@ -1,11 +1,13 @@
 import { api, type VenueRef } from '@food/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { afterOverlays, Button, Loaded, Sheet, Skeleton, Text } from '@/components/shared';
 import { useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { usePosition } from '@/lib/position';
 import { DishReasons } from './DishReasons';
+import { leaveOut } from './notForMe';
 import { VenueReasons } from './VenueReasons';
 
 export interface WhyTarget {
@@ -38,18 +40,30 @@ export function WhySheet({ target: { kind, item }, ...sheet }: Props): ReactElem
     sheet.onClose();
     afterOverlays(go);
   };
-  const adjust = (
-    <Button
-      variant="secondary"
-      label={t('match.why.adjust')}
-      onPress={() => leaveFor(() => nav.navigate('TasteSetup'))}
-    />
+  const footer = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="secondary"
+        label={t('match.why.adjust')}
+        onPress={() => leaveFor(() => nav.navigate('TasteSetup'))}
+        className="grow"
+      />
+      {venue.data?.leftOut === false && (
+        <Button
+          variant="secondary"
+          icon="eye-off"
+          label={t('taste.leftOut.action')}
+          onPress={() => leaveFor(() => void leaveOut(item))}
+          className="grow"
+        />
+      )}
+    </View>
   );
   return (
     <Sheet
       {...sheet}
       title={percent === null ? t('match.why.noDataTitle') : t('match.why.title', { percent })}
-      footer={percent !== null && adjust}
+      footer={percent !== null && footer}
     >
       <Text tone="ink-muted" numberOfLines={2} className="-mt-1">
         {item.name}

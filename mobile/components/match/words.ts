@@ -1,4 +1,5 @@
 import {
+  GOOD_MATCH,
   MIN_TAGS,
   type Cuisine,
   type DietaryFlag,
@@ -41,6 +42,15 @@ export function gapWords({ dimension, direction, wide }: TasteGap): string {
   return t(wide ? 'match.gap.wide' : 'match.gap.noticeable', { comparison });
 }
 
+/**
+ * The gap that a list names: far too much of something, behind a good match. What a dish lacks is
+ * no surprise, since nobody expects heat of a bakery.
+ */
+export function misleadingGap({ match, fit }: Pick<VenueRef, 'match' | 'fit'>): TasteGap | null {
+  const { gap } = fit;
+  return gap?.wide && gap.direction === 'more' && (match.percent ?? 0) >= GOOD_MATCH ? gap : null;
+}
+
 export function unconfirmedWords(flags: readonly DietaryFlag[]): string {
   const names = flags.map((flag) => t(`common.dietary.${flag}`).toLowerCase());
   return capitalised(t('match.diet.unconfirmed', { flags: listed(names) }));
@@ -67,7 +77,10 @@ export function dishSummary({ why, fit, splitOn, tagCount }: DishDetail): string
   const gap = fit.gap && t('match.why.dishGap', { gap: gapWords(fit.gap) });
   const likeness = likenessSentence(why?.likenesses ?? []);
   return [
-    ...(gap ? [gap, likeness] : [likeness, t('match.why.closeOnAll')]),
+    // Only a gap that could spoil the meal comes before what suits the diner.
+    ...(fit.gap?.wide && fit.gap.direction === 'more'
+      ? [gap, likeness]
+      : [likeness, gap ?? t('match.why.closeOnAll')]),
     splitOn.length > 0
       ? t('match.why.evidenceSplit', { count: tagCount, dimensions })
       : t('match.why.evidence', { count: tagCount }),

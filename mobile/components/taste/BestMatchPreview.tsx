@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DISH_ICON } from '@/components/match/DishRow';
 import { MatchLabel } from '@/components/match/MatchBadge';
-import { capitalised, distanceWords, gapWords } from '@/components/match/words';
+import { capitalised, distanceWords, gapWords, misleadingGap } from '@/components/match/words';
 import { Photo, Text } from '@/components/shared';
 import { useRead } from '@/lib/api';
 import { joinFacts } from '@/lib/format';
@@ -12,7 +12,13 @@ import { useScope } from '@/lib/scope';
 import { DishDietNote } from '@/components/match/DietNotes';
 
 /** Follows the sliders and needs. Without a dish or a connection it draws nothing. */
-export function BestMatchPreview({ taste }: { taste: TasteProfile }): ReactElement | null {
+export function BestMatchPreview({
+  taste,
+  title,
+}: {
+  taste: TasteProfile;
+  title?: string;
+}): ReactElement | null {
   const scope = useScope();
   const query = {
     ...scope.query,
@@ -27,7 +33,7 @@ export function BestMatchPreview({ taste }: { taste: TasteProfile }): ReactEleme
   // An answer for other needs, kept while the new one loads, may be a dish that these rule out.
   if (!data?.dish || taste.dietary.some((need) => !data.dish?.diet[need])) return null;
   const { dish, inReach } = data;
-  const { gap } = dish.fit;
+  const gap = misleadingGap(dish);
   return (
     <View accessible role="status" className="flex-row items-center gap-3 pb-1">
       <Photo
@@ -38,13 +44,14 @@ export function BestMatchPreview({ taste }: { taste: TasteProfile }): ReactEleme
       />
       <View className="flex-1">
         <Text variant="caption" numberOfLines={1}>
-          {t(inReach || scope.kind === 'none' ? 'match.setup.preview' : 'match.setup.previewFar')}
+          {title ??
+            t(inReach || scope.kind === 'none' ? 'match.setup.preview' : 'match.setup.previewFar')}
         </Text>
         <Text variant="label" numberOfLines={1}>
           {dish.name}
         </Text>
-        <Text variant="caption" tone={gap?.wide ? 'ember' : 'ink-muted'} numberOfLines={1}>
-          {gap?.wide
+        <Text variant="caption" tone={gap ? 'ember' : 'ink-muted'} numberOfLines={1}>
+          {gap
             ? capitalised(gapWords(gap))
             : joinFacts(dish.sample && t('common.sample'), dish.venue.name, distanceWords(dish))}
         </Text>

@@ -20,14 +20,25 @@ function toggled<Choice>(chosen: Choice[], choice: Choice): Choice[] {
   return chosen.includes(choice) ? chosen.filter((each) => each !== choice) : [...chosen, choice];
 }
 
+/** `proposed` cuisines stand first, and are chosen by a tap like any other. */
 export function CuisineChips({
   title = t('match.setup.cuisines'),
+  proposed = [],
   value,
   onChange,
-}: Props<Cuisine>): ReactElement {
+}: Props<Cuisine> & { proposed?: Cuisine[] }): ReactElement {
   const [shortList] = useState([...COMMON_CUISINES, ...value]);
   const [showsAll, setShowsAll] = useState(false);
   const full = value.length >= MAX_CUISINES;
+  const pillOf = (cuisine: Cuisine): ReactElement => (
+    <Pill
+      key={cuisine}
+      label={t(`common.cuisine.${cuisine}`)}
+      selected={value.includes(cuisine)}
+      disabled={full && !value.includes(cuisine)}
+      onPress={() => onChange(toggled(value, cuisine))}
+    />
+  );
   return (
     <View className="gap-1">
       <SectionTitle title={title}>
@@ -35,18 +46,19 @@ export function CuisineChips({
           {t('match.setup.chosen', { chosen: value.length, max: MAX_CUISINES })}
         </Text>
       </SectionTitle>
+      {proposed.length > 0 && (
+        <>
+          <Text variant="caption">{t('taste.example.cuisinesHint')}</Text>
+          <PillRow wrap label={t('taste.example.cuisines')}>
+            {proposed.map(pillOf)}
+          </PillRow>
+          <Text variant="caption">{t('taste.example.otherCuisines')}</Text>
+        </>
+      )}
       <PillRow wrap label={title}>
-        {CUISINES.filter(
-          (cuisine) => showsAll || shortList.includes(cuisine) || value.includes(cuisine),
-        ).map((cuisine) => (
-          <Pill
-            key={cuisine}
-            label={t(`common.cuisine.${cuisine}`)}
-            selected={value.includes(cuisine)}
-            disabled={full && !value.includes(cuisine)}
-            onPress={() => onChange(toggled(value, cuisine))}
-          />
-        ))}
+        {CUISINES.filter((cuisine) => !proposed.includes(cuisine))
+          .filter((cuisine) => showsAll || shortList.includes(cuisine) || value.includes(cuisine))
+          .map(pillOf)}
         {!showsAll && (
           <Pill
             icon="plus"

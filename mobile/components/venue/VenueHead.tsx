@@ -11,6 +11,7 @@ import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { GettingThere } from './GettingThere';
 import { Hero } from './Hero';
+import { LeftOutNotice } from './LeftOutNotice';
 import { OpenHours } from './OpenHours';
 import { RatingLine } from './RatingLine';
 
@@ -58,6 +59,7 @@ export function VenueHead({ venue }: { venue: VenueCard | VenueDetail }): ReactE
         )}
         <RatingLine of={venue} />
         <FitNote item={venue} />
+        {detail && <LeftOutNotice venue={detail} />}
         {venue.sample && <Tag tone="grey" icon="info" label={t('match.venue.sample')} />}
         {detail && !detail.closedDown ? (
           <GettingThere venue={detail} />

@@ -1,5 +1,6 @@
 import type { VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
+import { leaveOut } from '@/components/match/notForMe';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ClosureQuestion } from '@/components/places/ClosureQuestion';
 import { MoreMenu } from '@/components/shared';
@@ -29,6 +30,12 @@ export function VenueMenu({ venue }: { venue: VenueDetail }): ReactElement {
             icon: 'list',
             label: t('lists.entry.addTo'),
             onPress: () => nav.navigate('SaveVenue', { id }),
+          },
+          !venue.leftOut && {
+            icon: 'eye-off',
+            label: t('taste.leftOut.action'),
+            hint: t('taste.leftOut.actionHint'),
+            onPress: () => void leaveOut(venue),
           },
           mayEdit && {
             icon: 'edit-3',

@@ -14,6 +14,7 @@ const SHARED_FIELDS = [
   'tagCount',
   'avgRating',
   'ratingCount',
+  'myRating',
   'wanted',
 ];
 

@@ -35,6 +35,8 @@ export function venueCard(given = {}) {
     wanted: false,
     dietOptions: { flags: [], source: 'diner' },
     bestDish: null,
+    myRating: null,
+    recommendedByMe: false,
     sample: false,
     ...given,
   };

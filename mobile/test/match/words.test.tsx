@@ -4,6 +4,9 @@ import { MatchLabel } from '@/components/match/MatchBadge';
 import { dishSummary, tagProgressWords } from '@/components/match/words';
 import { NO_FIT } from './fixtures';
 
+const GOOD = { percent: 70, estimate: false };
+const HOTTER = { dimension: 'spicy', direction: 'more', wide: true };
+
 test.each([
   [{ percent: 90, estimate: false }, false, '90%', '90% match'],
   [{ percent: 0, estimate: false }, false, '0%', '0% match'],
@@ -18,10 +21,29 @@ test.each([
 });
 
 test('a note names the gap and every need that is not confirmed', () => {
-  const gap = { dimension: 'spicy', direction: 'more', wide: true };
-  render(<FitNote item={{ fit: { gap, unconfirmed: ['vegan', 'halal', 'nut-free'] } }} />);
+  const gap = HOTTER;
+  render(
+    <FitNote item={{ match: GOOD, fit: { gap, unconfirmed: ['vegan', 'halal', 'nut-free'] } }} />,
+  );
   expect(screen.getByText('Much hotter than you like')).toBeTruthy();
   expect(screen.getByText('Vegan, halal and nut-free not confirmed')).toBeTruthy();
+});
+
+test.each([
+  ['a narrow gap', { fit: { ...NO_FIT, gap: { ...HOTTER, wide: false } } }],
+  ['a bakery that lacks heat', { fit: { ...NO_FIT, gap: { ...HOTTER, direction: 'less' } } }],
+  ['a match too low to mislead', { match: { percent: 69, estimate: false } }],
+  ['a place that I recommend', { recommendedByMe: true }],
+  ['a favourite', { myRating: 4 }],
+])('a list does not warn of %s', (_, given) => {
+  render(<FitNote item={{ match: GOOD, fit: { ...NO_FIT, gap: HOTTER }, ...given }} />);
+  expect(screen.queryByText(/than you like/)).toBeNull();
+});
+
+test('a note gives my own stars', () => {
+  render(<FitNote item={{ match: GOOD, fit: { ...NO_FIT, gap: HOTTER }, myRating: 3 }} />);
+  expect(screen.getByText('You gave it 3 ★')).toBeTruthy();
+  expect(screen.getByText('Much hotter than you like')).toBeTruthy();
 });
 
 test.each([
@@ -33,7 +55,7 @@ test.each([
   expect(tagProgressWords({ tagCount, taggedByMe })).toBe(words);
 });
 
-test("a dish's summary leads with its gap", () => {
+test("a dish's summary leads with what suits, unless a gap could spoil the meal", () => {
   const dish = {
     tagCount: 12,
     splitOn: ['sour', 'richness'],
@@ -41,6 +63,8 @@ test("a dish's summary leads with its gap", () => {
     why: { likenesses: [{ dimension: 'spicy', strong: true }] },
   };
   expect(dishSummary(dish)).toBe(
-    'It is lighter than you like. Hot, the way you like it. From 12 tasters, who are split on sour and richness.',
+    'Hot, the way you like it. It is lighter than you like. From 12 tasters, who are split on sour and richness.',
   );
+  const gap = { dimension: 'sweet', direction: 'more', wide: true };
+  expect(dishSummary({ ...dish, fit: { gap } })).toMatch(/^It is much sweeter than you like/);
 });

@@ -27,6 +27,8 @@ export function venue(id, percent = 80) {
     closedDown: false,
     wanted: false,
     bestDish: null,
+    myRating: null,
+    recommendedByMe: false,
     sample: false,
   };
 }

@@ -16,6 +16,7 @@ import profile from './profile.json';
 import reviews from './reviews.json';
 import search from './search.json';
 import settings from './settings.json';
+import taste from './taste.json';
 import trending from './trending.json';
 import venue from './venue.json';
 import welcome from './welcome.json';
@@ -39,6 +40,7 @@ export const en = {
   reviews,
   search,
   settings,
+  taste,
   trending,
   venue,
   welcome,

@@ -29,11 +29,11 @@ export const dishRefColumns = {
   dietFacts: dishDietFacts,
 };
 
-type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount'> & { starCounts: number[] };
+type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount' | 'myRating'> & { starCounts: number[] };
 type VenueRow = Figures &
   Hours &
   Pick<VenueCard, 'cuisinesGuessed' | 'priceBand' | 'closedDown'> &
-  Pick<VenueCard, 'dietOptions' | 'wanted'> &
+  Pick<VenueCard, 'recommendedByMe' | 'dietOptions' | 'wanted'> &
   Pick<VenueCard, 'id' | 'name' | 'kind' | 'cuisines' | 'city' | 'cityId' | 'sample'> & {
     best: DishFacts | null;
   };
@@ -49,12 +49,24 @@ const bestIds = sql`(select ${sql.placeholder('bestIds')}::uuid[])`;
 export const goingOutColumns = sql`venues.hours, venues.cuisines_guessed as "cuisinesGuessed",
   venues.price_band as "priceBand", venues.closed_down as "closedDown"`;
 
+const ownVote = sql`from ratings mine where mine.author_id = ${viewerId}`;
+
+/** The viewer's own stars, for a select from `dishes`. */
+export const ownDishColumns = sql`(select stars ${ownVote}
+  and mine.venue_id = dishes.venue_id and mine.dish_id = dishes.id) as "myRating"`;
+
+/** What the viewer made of a place, for a select from `venues`. */
+export const ownVenueColumns = sql`(select stars ${ownVote}
+    and mine.venue_id = venues.id and mine.dish_id is null) as "myRating",
+  exists (select from recommendations mine
+    where mine.author_id = ${viewerId} and mine.venue_id = venues.id) as "recommendedByMe"`;
+
 const venueRows =
   sqlStatement<VenueRow>(sql`select venues.id, venues.name, venues.kind, venues.sample,
     to_json(venues.cuisines) as cuisines, to_json(venues.star_counts) as "starCounts",
     ${shownReviewCount('venues')} as "reviewCount", venues.city_id as "cityId",
     cities.name as city, cities.country, cities.time_zone as "timeZone", ${goingOutColumns},
-    ${dietOptionsColumn}, ${wantedColumn(viewerId)},
+    ${dietOptionsColumn}, ${ownVenueColumns}, ${wantedColumn(viewerId)},
     coalesce(${venueCover(viewerId)}, case when dishes.photo_path is not null
       then ${dishCover(viewerId)} end) as "photoPath",
     case when dishes.id is not null then json_build_object(
@@ -72,7 +84,7 @@ const dishRows =
     to_json(dishes.tag_sums) as "tagSums", to_json(dishes.star_counts) as "starCounts",
     ${shownReviewCount('dishes')} as "reviewCount", ${dishCover(viewerId)} as "photoPath",
     venues.id as "venueId", venues.name as "venueName", venues.sample,
-    ${dishDietFacts} as "dietFacts"
+    ${dishDietFacts} as "dietFacts", ${ownDishColumns}
   from unnest(${ids}) with ordinality as wanted (id, place)
   join dishes on dishes.id = wanted.id
   join venues on venues.id = dishes.venue_id
@@ -139,6 +151,7 @@ export async function dishCards(
       ...ratingFigures(row.starCounts),
       venue: { id: row.venueId, name: row.venueName, match, fit },
       reviewCount: row.reviewCount,
+      myRating: row.myRating,
       photoPath: row.photoPath,
       sample: row.sample,
       distanceMeters,

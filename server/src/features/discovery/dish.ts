@@ -13,7 +13,7 @@ import { read } from '../../http/endpoint';
 import { found } from '../../http/refusal';
 import { viralDishes } from '../trending/viral';
 import { venueMatches } from '../../domain/cards/matches';
-import { menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
+import { menuColumns, menuDishOf, ownershipColumns, type MenuRow } from './menu';
 import { originOf } from '../../domain/ranking';
 import { currencyOf } from '../../domain/venues/currency';
 import { creatorMayRemove } from '../../domain/venues/rights';
@@ -22,14 +22,7 @@ import { dishDiet } from '../../domain/diet/state';
 type DishRow = MenuRow &
   Pick<
     DishDetail,
-    | 'venueId'
-    | 'myRating'
-    | 'ownedByMe'
-    | 'dietary'
-    | 'dietarySource'
-    | 'myDietReport'
-    | 'mayRemove'
-    | 'sample'
+    'venueId' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'myDietReport' | 'mayRemove' | 'sample'
   > & { venueName: string; country: string; tagSquares: number[]; storedPath: string | null };
 
 const dishRow = sqlStatement<DishRow>(sql`select ${menuColumns}, dishes.tag_squares as "tagSquares",
@@ -38,7 +31,7 @@ const dishRow = sqlStatement<DishRow>(sql`select ${menuColumns}, dishes.tag_squa
       where dish_id = dishes.id and author_id = ${sql.placeholder('viewerId')}) as "myDietReport",
     ${creatorMayRemove(sql.placeholder('viewerId'))} as "mayRemove",
     (select country from cities where id = venues.city_id) as country,
-    venues.id as "venueId", venues.name as "venueName", ${verdictColumns(sql`dish_id = dishes.id`)}
+    venues.id as "venueId", venues.name as "venueName", ${ownershipColumns}
   from dishes join venues on venues.id = dishes.venue_id
   where dishes.id = ${sql.placeholder('id')} and dishes.status = 'visible'
     and ${venueVisible(sql`venues.id`)}`);

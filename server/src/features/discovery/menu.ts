@@ -1,6 +1,7 @@
 import { ratingFigures, type MenuDish, hasConflict } from '@food/core';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Viewer } from '../../http/viewer';
+import { ownDishColumns } from '../../domain/cards/cards';
 import { dishCover } from '../../domain/cards/covers';
 import { dishRefOf, type DishFacts } from '../../domain/cards/matches';
 import { shownReviewCount } from '../../domain/counters/shown-reviews';
@@ -15,6 +16,7 @@ export interface MenuRow extends DishFacts, MenuFacts {
   starCounts: number[];
   reviewCount: number;
   taggedByMe: boolean;
+  myRating: number | null;
 }
 
 /** A `MenuRow` for a select from `dishes`. */
@@ -24,14 +26,10 @@ export const menuColumns = sql`dishes.id, dishes.name, ${dishCover(viewerId)} as
   dishes.star_counts as "starCounts", ${shownReviewCount('dishes')} as "reviewCount",
   dishes.tag_count as "tagCount", dishes.tag_sums as "tagSums", ${dishDietFacts} as "dietFacts",
   exists (select from ratings mine where mine.author_id = ${viewerId} and mine.venue_id = dishes.venue_id
-    and mine.dish_id = dishes.id and mine.taste_tags is not null) as "taggedByMe"`;
+    and mine.dish_id = dishes.id and mine.taste_tags is not null) as "taggedByMe", ${ownDishColumns}`;
 
-/** What the viewer said of the venue, or of the dish that the condition on `dish_id` names. */
-export function verdictColumns(onTarget: SQL): SQL {
-  const mine = sql`where author_id = ${viewerId} and venue_id = venues.id and ${onTarget}`;
-  return sql`(select stars from ratings ${mine}) as "myRating",
-    venues.owner_id is not distinct from ${viewerId} as "ownedByMe", venues.sample`;
-}
+/** For a select that has `venues`. */
+export const ownershipColumns = sql`venues.owner_id is not distinct from ${viewerId} as "ownedByMe", venues.sample`;
 
 export function menuDishOf(
   viewer: Viewer,
@@ -48,6 +46,7 @@ export function menuDishOf(
     photoPath,
     reviewCount,
     taggedByMe,
+    myRating: row.myRating,
     section,
     description,
     price,

@@ -15,7 +15,7 @@ import { itemVisible, personVisible } from '../../platform/db/visibility';
 import { read } from '../../http/endpoint';
 import { found } from '../../http/refusal';
 import { nearOffers, offersShown, type OfferJson } from '../owners/shown-offers';
-import { goingOutColumns } from '../../domain/cards/cards';
+import { ownVenueColumns, goingOutColumns } from '../../domain/cards/cards';
 import { shownReviewCount } from '../../domain/counters/shown-reviews';
 import { comingWeek, openFacts } from '../../domain/hours';
 import { wantedColumn } from '../../domain/lists/saves';
@@ -23,8 +23,8 @@ import { currencyOf } from '../../domain/venues/currency';
 import { creatorMayCorrect } from '../../domain/venues/rights';
 import { reviewPhotos, venuePhotos } from '../../domain/cards/covers';
 import { viralDishes } from '../trending/viral';
-import { inOrderOfMatch, menuColumns, menuDishOf, verdictColumns, type MenuRow } from './menu';
-import { originOf } from '../../domain/ranking';
+import { inOrderOfMatch, menuColumns, menuDishOf, ownershipColumns, type MenuRow } from './menu';
+import { leftOutBy, originOf } from '../../domain/ranking';
 import { dietOptionsColumn } from '../../domain/diet/facts';
 
 const GALLERY_POSTS = 6;
@@ -36,6 +36,7 @@ type VenueRow = Pick<VenueDetail,
   | 'id' | 'name' | 'kind' | 'lat' | 'lon' | 'address' | 'cityId' | 'city' | 'country' | 'timeZone'
   | 'geoSourceId' | 'cuisines' | 'photoPaths' | 'ownerId' | 'createdBy' | 'starCounts'
   | 'reviewCount' | 'myRating' | 'ownedByMe' | 'dietary' | 'dietarySource' | 'dietaryOnly' | 'dietOptions'
+  | 'leftOut' | 'recommendedByMe'
   | 'sample' | 'myRecommendation' | 'createdAt' | 'claimed' | 'claimPending' | 'hidden'
   | 'hours' | 'phone' | 'website' | 'wheelchair' | 'outdoorSeating' | 'nearAddress' | 'pinRough'
   | 'cuisinesGuessed' | 'priceBand' | 'closedDown' | 'factSources' | 'myPriceBand' | 'mayEdit' | 'wanted'
@@ -49,7 +50,9 @@ const venueRow =
     case when ${personVisible(viewerId, sql`venues.created_by`)} then venues.created_by end as "createdBy",
     venues.owner_id is not null as claimed, to_json(venues.created_at) as "createdAt",
     venues.star_counts as "starCounts", ${shownReviewCount('venues')} as "reviewCount",
-    ${verdictColumns(sql`dish_id is null`)}, ${dietOptionsColumn}, venues.dietary,
+    ${ownershipColumns}, ${ownVenueColumns},
+    venues.id in (select venue_id from (${leftOutBy(viewerId)}) left_out) as "leftOut",
+    ${dietOptionsColumn}, venues.dietary,
     venues.dietary_source as "dietarySource", venues.dietary_only as "dietaryOnly",
     (select json_build_object('note', note) from recommendations
       where author_id = ${viewerId} and venue_id = venues.id) as "myRecommendation",

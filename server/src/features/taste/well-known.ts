@@ -12,7 +12,7 @@ export const WELL_KNOWN_NAMES = [
   'Kung pao chicken', 'Sweet and sour chicken', 'Peking duck', 'Hot and sour soup', 'Lemon sorbet',
   'Mango sorbet', 'Cheesecake', 'Brownie', 'Borscht', 'Misir wat', 'Steak tartare', 'Escargots',
   'Cheese board', 'Crème brûlée', 'Ratatouille', 'Schnitzel', 'Sauerkraut', 'Greek salad',
-  'Moussaka', 'Dolmades', 'Butter chicken', 'Chicken korma', 'Vindaloo', 'Tandoori chicken',
+  'Moussaka', 'Dolmades', 'Butter chicken', 'Korma', 'Vindaloo', 'Tandoori chicken',
   'Palak paneer', 'Chana masala', 'Aloo gobi', 'Samosa', 'Beef rendang', 'Chicken satay',
   'Spaghetti carbonara', 'Lasagne', "Penne all'arrabbiata", 'Spaghetti al pomodoro',
   'Risotto ai funghi', 'Caprese salad', 'Tiramisu', 'Sashimi', 'Tonkotsu ramen',
