@@ -198,7 +198,8 @@ test('an owner pastes a menu, and a newcomer scans its table card', async ({
   await field(page, 'Paste your menu').fill([menu, 'Drinks:', ...drinks].join('\n'));
   await button(page, 'Preview').click();
   await button(page, 'Add 205 dishes').click();
-  await text(page, '205 dishes need tags').scrollIntoViewIfNeeded();
+  await expect(text(page, '205 dishes need tags')).toBeVisible();
+  await button(page, 'Show more dishes').scrollIntoViewIfNeeded();
   await screenshot(page, 'menu-dashboard');
 
   await button(page, /^Dishes/).click();
@@ -216,6 +217,11 @@ test('an owner pastes a menu, and a newcomer scans its table card', async ({
 
   await openAs(null, `/table-cards/${venue.id}`);
   await screenshot(page, 'menu-card');
+  for (const format of ['A4', 'Letter']) {
+    expect((await page.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(
+      1,
+    );
+  }
   await page.getByRole('link', { name: `Log a meal at ${venue.name}` }).click();
   await button(page, 'Create an account').click();
   await page.getByLabel('Name').fill('New Comer');

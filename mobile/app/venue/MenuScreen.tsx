@@ -21,7 +21,7 @@ export default function MenuScreen(): ReactElement {
             arrange={dinersGroups}
             renderDish={(dish) => (
               <View className="py-1.5">
-                <MenuRow dish={dish} venue={venue} />
+                <MenuRow quiet dish={dish} venue={venue} />
               </View>
             )}
             empty={

@@ -19,7 +19,14 @@ function factsOf(dish: MenuDish, ownedByMe: boolean): string {
   );
 }
 
-export function MenuRow({ dish, venue }: { dish: MenuDish; venue: VenueDetail }): ReactElement {
+interface Props {
+  dish: MenuDish;
+  venue: VenueDetail;
+  /** A long menu does not ask for the first tag on every row. */
+  quiet?: boolean;
+}
+
+export function MenuRow({ dish, venue, quiet }: Props): ReactElement {
   const nav = useNav();
   const price = !dish.offMenu && priceText(dish.price, venue.currency);
   return (
@@ -27,7 +34,10 @@ export function MenuRow({ dish, venue }: { dish: MenuDish; venue: VenueDetail })
       item={dish}
       photoPath={dish.photoPath}
       icon={DISH_ICON}
-      detail={joinFacts(price, factsOf(dish, venue.ownedByMe))}
+      detail={joinFacts(
+        price,
+        quiet && dish.tagCount === 0 ? starWords(dish) : factsOf(dish, venue.ownedByMe),
+      )}
       onPress={() => nav.push('Dish', { id: dish.id })}
       badge={<MatchBadge dish={dish} />}
     >
