@@ -173,8 +173,12 @@ test("another's profile, from a shared link", async ({ page, context, diner, ope
   await openAs(ben, '/profile');
   await tab(page, /Recommendations/).click();
   await button(page, 'Share recommendations').click();
+  await button(page, 'Make the link').click();
+  await button(page, 'Copy link').click();
   await expect(page.getByText('Link copied')).toBeVisible();
   await openAs(null, await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Forno', 'Lime']);
+  await page.goto('/diners/ben?tab=recommendations');
   await page.getByLabel('Email').fill(ana.email);
   await page.getByLabel('Password', { exact: true }).fill(ana.password);
   await page.keyboard.press('Enter');

@@ -135,6 +135,7 @@ describe('reading', () => {
     );
     expect(await refusalOf(zipSync({ 'xl/workbook.xml': strToU8('<a/>') }))).toMatch(/CSV UTF-8/);
     expect(await refusalOf(Buffer.from('Brasão', 'latin1'))).toMatch(/not UTF-8/);
+    expect(await refusalOf('Eatery,Note,City\nConga,,Porto')).toMatch(/no column of names/);
     expect(await refusalOf('')).toMatch(/^422 No saved places/);
   });
 });

@@ -5,6 +5,7 @@ import { EntryOrder } from '@/components/lists/EntryOrder';
 import { ListFooter } from '@/components/lists/ListFooter';
 import { ListMenu } from '@/components/lists/ListMenu';
 import { Button, EmptyState, Screen } from '@/components/shared';
+import { ExportButton } from '@/components/sharing/ExportSheet';
 import { useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { listTitle } from '@/lib/lists';
@@ -37,7 +38,14 @@ export default function ListScreen(): ReactElement {
     <Screen
       scroll={false}
       title={list.name}
-      action={data && editable && <ListMenu list={data} onReorder={() => setOrdering(true)} />}
+      action={
+        data &&
+        (editable ? (
+          <ListMenu list={data} onReorder={() => setOrdering(true)} />
+        ) : (
+          data.count > 0 && <ExportButton list={list} />
+        ))
+      }
       footer={editable && <ListFooter list={list} />}
     >
       <Entries key={id} list={list} read={read} />

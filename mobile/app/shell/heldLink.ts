@@ -1,6 +1,7 @@
 import * as Linking from 'expo-linking';
 import { serverAddress } from '@/lib/api/address';
 import { opensAScreen } from '@/lib/navigation/links';
+import { useArrival } from '@/stores/arrival';
 
 let held: Promise<string | null> | string | null = Linking.getInitialURL();
 
@@ -10,9 +11,12 @@ function prefixes(): string[] {
 
 /** Keeps a link that arrives before sign-in and taste set-up are done. Returns how to stop. */
 export function holdLinks(): () => void {
+  void Promise.resolve(held).then((link) => useArrival.setState({ link: link ?? '' }));
   const listener = Linking.addEventListener('url', ({ url }) => {
     const prefix = prefixes().find((start) => url.startsWith(start));
-    if (prefix && opensAScreen(url.slice(prefix.length))) held = url;
+    if (!prefix || !opensAScreen(url.slice(prefix.length))) return;
+    held = url;
+    useArrival.setState({ link: url });
   });
   return () => listener.remove();
 }
@@ -20,6 +24,7 @@ export function holdLinks(): () => void {
 /** The next account starts at Home. */
 export function forgetLink(): void {
   held = null;
+  useArrival.setState({ link: '' });
 }
 
 export function linkSource(): { prefixes: string[]; getInitialURL?: () => Promise<string | null> } {

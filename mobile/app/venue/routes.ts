@@ -7,7 +7,7 @@ export interface VenueParams {
 }
 
 export const venueRoutes: Routes<VenueParams> = {
-  Venue: { path: 'venues/:id', load: () => import('./VenueScreen') },
+  Venue: { path: 'venues/:id', alias: ['p/:id'], load: () => import('./VenueScreen') },
   Menu: { path: 'venues/:venueId/menu', load: () => import('./MenuScreen') },
   Dish: { path: 'dishes/:id', load: () => import('./DishScreen') },
 };

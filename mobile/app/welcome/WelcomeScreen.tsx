@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { asUncertain, useUnanswered } from '@/components/account/useUnanswered';
 import { Button, FormProblem, LinkButton, Notice, Text, useForm } from '@/components/shared';
 import { AccountFields, BLANK_ACCOUNT } from '@/components/welcome/AccountFields';
+import { Arrival } from '@/components/welcome/Arrival';
 import { ProviderButtons } from '@/components/welcome/ProviderButtons';
 import { TermsNote } from '@/components/welcome/TermsNote';
 import { useSignIn } from '@/components/welcome/useSignIn';
@@ -13,6 +14,7 @@ import { startSession, useSignInLost } from '@/lib/session/account';
 import { t } from '@/lib/i18n';
 import { useNav } from '@/lib/navigation';
 import { deviceTimeZone } from '@/lib/timeZone';
+import { useArrival } from '@/stores/arrival';
 
 /** Below this, the large brand leaves no room for the providers' buttons. */
 const TALL_SCREEN = 800;
@@ -22,7 +24,8 @@ export default function WelcomeScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const service = useRead(api.getService, {});
   const providers = service.data?.providers ?? [];
-  const [creating, setCreating] = useState(false);
+  const { link } = useArrival();
+  const [creating, setCreating] = useState(/[?&]join=/.test(link));
   const signIn = useSignIn(api.signIn);
   const signUp = useWrite(api.signUp, { errors: 'form' });
   const attempt = creating ? signUp : signIn;
@@ -53,6 +56,7 @@ export default function WelcomeScreen(): ReactElement {
       lead={t(`welcome.${mode}.lead`)}
       compact={creating || (providers.length > 0 && height < TALL_SCREEN)}
     >
+      <Arrival link={link} />
       {wasSignedOut && !creating && <Notice icon="info">{t('account.signInLost')}</Notice>}
       <AccountFields form={form} creating={creating} onSubmit={() => void submit()} />
       {!creating && (

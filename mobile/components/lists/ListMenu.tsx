@@ -1,6 +1,7 @@
 import { api, WANT_TO_TRY, type PlaceList } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { MoreMenu } from '@/components/shared';
+import { ExportSheet } from '@/components/sharing/ExportSheet';
 import { write } from '@/lib/api';
 import { t } from '@/lib/i18n';
 import { listTitle, type NamedList } from '@/lib/lists';
@@ -32,12 +33,28 @@ interface Props {
 export function ListMenu({ list, onReorder }: Props): ReactElement {
   const nav = useNav();
   const [renaming, setRenaming] = useState(false);
+  const [exporting, setExporting] = useState(false);
   const named = list.id !== WANT_TO_TRY;
   return (
     <>
       <MoreMenu
         title={listTitle(list)}
         actions={[
+          (list.count > 0 || list.shared) && {
+            icon: 'link',
+            label: t('lists.sharing.link.title'),
+            onPress: () => nav.push('ShareList', { id: list.id }),
+          },
+          {
+            icon: 'download',
+            label: t('lists.sharing.import.title'),
+            onPress: () => nav.push('ImportPlaces', { id: list.id }),
+          },
+          list.count > 0 && {
+            icon: 'upload',
+            label: t('lists.sharing.export.title'),
+            onPress: () => setExporting(true),
+          },
           list.count > 1 && { icon: 'menu', label: t('lists.named.reorder'), onPress: onReorder },
           named && {
             icon: 'edit-2',
@@ -54,6 +71,11 @@ export function ListMenu({ list, onReorder }: Props): ReactElement {
             },
           },
         ]}
+      />
+      <ExportSheet
+        list={{ id: list.id, name: listTitle(list) }}
+        visible={exporting}
+        onClose={() => setExporting(false)}
       />
       <RenameSheet list={list} visible={renaming} onClose={() => setRenaming(false)} />
     </>

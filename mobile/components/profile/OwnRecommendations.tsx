@@ -1,4 +1,4 @@
-import type { Recommendation } from '@food/core';
+import { RECOMMENDATIONS, type Recommendation } from '@food/core';
 import { cloneElement, useCallback, useRef, useState, type ReactElement } from 'react';
 import { View, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
@@ -20,12 +20,10 @@ import {
 import { DragSurface } from '@/components/shared/DragSurface';
 import { useTopOnTabPress } from '@/components/shared/Pane';
 import { t } from '@/lib/i18n';
-import { openTab } from '@/lib/navigation';
-import { useMe } from '@/stores/session';
+import { openTab, useNav } from '@/lib/navigation';
 import { moveEntry, removeEntry } from './listChanges';
 import { moveActions } from './moveActions';
 import { OwnEntry } from './OwnEntry';
-import { shareRecommendations } from './sharing';
 import type { DinerListProps } from './TabbedLists';
 import { useDragGesture } from './useDragGesture';
 import { useNoteEditors } from './useNoteEditors';
@@ -59,7 +57,7 @@ function actionsFor(
 }
 
 function Toolbar({ movable }: { movable: boolean }): ReactElement {
-  const me = useMe();
+  const nav = useNav();
   return (
     <View className="flex-row items-center justify-between gap-3">
       <Text variant="caption" className="shrink py-3">
@@ -69,7 +67,7 @@ function Toolbar({ movable }: { movable: boolean }): ReactElement {
         icon="share"
         label={t('common.share')}
         aria-label={t('profile.share.list')}
-        onPress={() => shareRecommendations(me)}
+        onPress={() => nav.push('ShareList', { id: RECOMMENDATIONS })}
       />
     </View>
   );

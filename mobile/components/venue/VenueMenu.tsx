@@ -1,11 +1,12 @@
-import type { VenueDetail } from '@food/core';
+import { venuePagePath, type VenueDetail } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { leaveOut } from '@/components/match/notForMe';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import { ClosureQuestion } from '@/components/places/ClosureQuestion';
 import { MoreMenu } from '@/components/shared';
+import { serverAddress } from '@/lib/api/address';
 import { t } from '@/lib/i18n';
-import { linkTo, useNav } from '@/lib/navigation';
+import { useNav } from '@/lib/navigation';
 import { shareLink } from '@/lib/share';
 import { useMe } from '@/stores/session';
 import { MergeVenue } from './MergeVenue';
@@ -24,7 +25,7 @@ export function VenueMenu({ venue }: { venue: VenueDetail }): ReactElement {
           {
             icon: 'share',
             label: t('common.share'),
-            onPress: () => void shareLink(name, linkTo('Venue', { id })),
+            onPress: () => void shareLink(name, serverAddress() + venuePagePath(id)),
           },
           {
             icon: 'list',

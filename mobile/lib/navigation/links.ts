@@ -23,7 +23,9 @@ export const isTab = (name: string): boolean => TABS.some((tab) => tab === name)
 export function declareLinks(routes: readonly (readonly [string, RouteEntry])[]): LinkConfig {
   const pathsOf = (tabs: boolean): PathConfigMap<object> =>
     Object.fromEntries(
-      routes.filter(([name]) => isTab(name) === tabs).map(([name, { path }]) => [name, path]),
+      routes
+        .filter(([name]) => isTab(name) === tabs)
+        .map(([name, { path, alias }]) => [name, alias ? { path, alias } : path]),
     );
   // With the tabs beneath it, Back from a linked screen leads Home.
   config = {

@@ -11,6 +11,8 @@ export type LoadScreen = () => Promise<{ default: ComponentType }>;
 interface Link {
   /** The link that opens it. Params that the path does not name go in the query. */
   path: string;
+  /** The server's pages for strangers, which a phone with the app opens here. */
+  alias?: string[];
   /** Shown to people who are signed out, and only to them. */
   open?: boolean;
 }

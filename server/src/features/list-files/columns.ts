@@ -44,3 +44,9 @@ export function columnsOf(header: string[]): (Column | undefined)[] {
 export function isHeader(cells: string[]): boolean {
   return !cells.some((cell) => LINK.test(cell)) && columnsOf(cells).includes('name');
 }
+
+/** A header by its other columns, in which none is known to hold the names. */
+export function lacksNames(cells: string[]): boolean {
+  const known = cells.filter((cell) => !LINK.test(cell) && columnOf(cell));
+  return known.length >= 2 && !isHeader(cells);
+}

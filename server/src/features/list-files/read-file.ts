@@ -1,7 +1,8 @@
 import { posix } from 'node:path';
 import { LIST_NAME, shortened, tidyLine } from '@food/core';
-import { textOf, unreadable } from '../../domain/brought-files';
+import { hasHeader, textOf, unreadable } from '../../domain/brought-files';
 import { Refusal } from '../../http/refusal';
+import { lacksNames } from './columns';
 import { MAX_ENTRIES_READ, tooManyPlaces, type Entries } from './place';
 import { readCsv } from './read-csv';
 import { readGeoJson } from './read-geojson';
@@ -17,12 +18,20 @@ interface Content {
   unreadFiles: string[];
 }
 
-function readText(text: string): Entries {
-  if (JSON_START.test(text)) return readGeoJson(text);
+/** What a chat puts around a pasted file. */
+const FENCE = /^```\w*\r?$/gm;
+
+function readText(given: string): Entries {
+  const text = given.replace(FENCE, '');
+  if (JSON_START.test(text) || text.includes('"FeatureCollection"')) return readGeoJson(text);
   if (MARKUP_START.test(text)) {
     throw unreadable('This kind of file cannot be read. Bring a zip, JSON or CSV, or paste names.');
   }
-  return readCsv(text)?.entries ?? readLines(text);
+  const table = readCsv(text);
+  if (!table && hasHeader(text, lacksNames)) {
+    throw unreadable('This table has no column of names. Head that column “Name”.');
+  }
+  return table?.entries ?? readLines(text);
 }
 
 /** Takeout names its folders in the diner's language, so only a file's content says what it is. */

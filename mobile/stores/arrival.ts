@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** The link that opens once its visitor is signed in. */
+export const useArrival = create<{ link: string }>(() => ({ link: '' }));
