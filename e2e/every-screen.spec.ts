@@ -5,7 +5,7 @@ import { enlargeText, layoutFaults } from './support/layout';
 import { communityOfLongNames } from './support/long-names';
 
 /** Each screen's address, by the name of its picture. */
-function addressesIn({ me, friend, venue, bare, own, dish, post }) {
+function addressesIn({ me, friend, venue, bare, own, dish, post, table }) {
   return {
     home: '/',
     following: '/?segment=following',
@@ -37,6 +37,8 @@ function addressesIn({ me, friend, venue, bare, own, dish, post }) {
     photos: `/photos?paths=${post.photoPaths.join()}`,
     compose: `/compose?venueId=${venue.id}&dishId=${dish.id}`,
     'add-place': '/add-place',
+    tables: '/tables',
+    table: `/tables/${table.id}`,
     points: '/points',
     notifications: '/notifications',
     settings: '/settings',

@@ -1,9 +1,10 @@
 import { api } from '@food/core';
 import { addOffer, claimVenue, decideClaim } from '../../server/test/support/owners';
-import { addDish, addVenue } from '../../server/test/support/places';
+import { addDish, addVenue, LISBON } from '../../server/test/support/places';
 import { plainJpeg } from '../../server/test/support/posts';
 import { about, follow, recommend } from '../../server/test/support/profiles';
 import { rate, review, tagDish } from '../../server/test/support/reviews';
+import { askToJoin, atTable, GUEST, tableOf } from '../../server/test/support/tables';
 
 const SENTENCE = 'Slow-cooked, smoky and worth the Donaudampfschifffahrtsgesellschaftskapitän. ';
 const text = (length: number) => SENTENCE.repeat(20).slice(0, length).trim();
@@ -59,6 +60,10 @@ export async function communityOfLongNames({ diner, moderator }) {
   await me.call(api.replyToReview, { params: { id }, body: { text: text(200) } });
   await claimVenue(null, me, bare);
 
+  const table = await tableOf(me, [friend], { name: text(60), cityId: LISBON.id });
+  await me.call(api.addGuest, atTable(table, { ...GUEST, name: text(50) }));
+  await askToJoin(table, await diner({ displayName: text(50) }));
+
   const nuisance = await diner({ displayName: text(50) });
   const insult = await review(nuisance, bare, { text: text(200) });
   await claimVenue(null, nuisance, venue);
@@ -67,5 +72,5 @@ export async function communityOfLongNames({ diner, moderator }) {
   });
   await me.call(api.block, about(await diner({ displayName: text(50) })));
   await me.call(api.suspend, about(await diner({ displayName: text(50) })));
-  return { me, friend, venue, bare, own, dish, post };
+  return { me, friend, venue, bare, own, dish, post, table };
 }

@@ -10,6 +10,7 @@ import { profileRoutes, type ProfileParams } from './profile/routes';
 import { reviewsRoutes, type ReviewsParams } from './reviews/routes';
 import { searchRoutes, type SearchParams } from './search/routes';
 import { settingsRoutes, type SettingsParams } from './settings/routes';
+import { tablesRoutes, type TablesParams } from './tables/routes';
 import { tasteRoutes, type TasteParams } from './taste/routes';
 import { trendingRoutes, type TrendingParams } from './trending/routes';
 import { venueRoutes, type VenueParams } from './venue/routes';
@@ -26,6 +27,7 @@ type AllParams = AccountParams &
   ReviewsParams &
   SearchParams &
   SettingsParams &
+  TablesParams &
   TasteParams &
   TrendingParams &
   VenueParams &
@@ -48,6 +50,7 @@ const routes: Routes<AllParams> = {
   ...reviewsRoutes,
   ...searchRoutes,
   ...settingsRoutes,
+  ...tablesRoutes,
   ...tasteRoutes,
   ...trendingRoutes,
   ...venueRoutes,

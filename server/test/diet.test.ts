@@ -9,6 +9,7 @@ import { claimVenue, decideClaim, ownedVenue } from './support/owners';
 import { addDish, addVenue, LISBON, PORTO } from './support/places';
 import { addPost } from './support/posts';
 import { rate, review, tagDish, unrate } from './support/reviews';
+import { atTable, GUEST, tableOf } from './support/tables';
 
 const community = sharedCommunity();
 const THREES = Array(6).fill(3);
@@ -252,12 +253,21 @@ describe('every route', () => {
 
       const pages = await Promise.all(places.map(({ params }) => ask(api.getVenue, {}, params)));
       const rail = await ask(api.dishesForYou);
+      // The author has no needs, and sees what is suggested to a friend and a guest who have.
+      const table = await tableOf(author, [viewer], HERE);
+      await author.call(api.addGuest, atTable(table, { ...GUEST, ...values, dietary: needs }));
+      const together = await author.call(api.tablePlaces, atTable(table));
+      await author.call(api.endTable, atTable(table));
+      const forEach = together.items.flatMap(({ matches }) => matches.slice(1));
+      const served = pages.filter(({ dishes }) => dishes.some(({ id }) => fits(id)));
+      expect(idsIn(forEach)).toHaveLength(2 * served.length);
       const filtered = [
         await ask(api.dishesForYou, { dietary }),
         await ask(api.search, { type: 'dish', dietary }),
       ];
       const suggestions = await Promise.all([
         rail,
+        forEach,
         pages.map(({ bestDish }) => bestDish),
         ask(api.forYou),
         ask(api.forYou, { dietary }),

@@ -30,6 +30,7 @@ interface MenuRow {
 
 function rowsFor({ handle, role }: Me): MenuRow[] {
   const rows: MenuRow[] = [
+    { screen: 'Table', icon: 'users', title: t('tables.title') },
     { screen: 'Points', icon: 'award', title: t('common.menu.points') },
     { screen: 'DinerReviews', icon: 'star', title: t('common.menu.reviews'), params: { handle } },
     {

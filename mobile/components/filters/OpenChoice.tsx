@@ -15,7 +15,13 @@ const STEP_MINUTES = 30;
 const DINNER = { hours: 19, minutes: 0, seconds: 0, milliseconds: 0 };
 const DAYS_OFFERED = 7;
 
-function TimeChoice({ at, onChange }: { at: Date; onChange: (at: Date) => void }): ReactElement {
+export function TimeChoice({
+  at,
+  onChange,
+}: {
+  at: Date;
+  onChange: (at: Date) => void;
+}): ReactElement {
   const [now] = useState(() => new Date());
   const time = { ...DINNER, hours: at.getHours(), minutes: at.getMinutes() };
   const days = Array.from({ length: DAYS_OFFERED }, (_, ahead) => set(addDays(now, ahead), time));
@@ -45,7 +51,7 @@ function TimeChoice({ at, onChange }: { at: Date; onChange: (at: Date) => void }
 }
 
 /** Tonight's dinner, or the next half hour once that has begun. */
-function nextMeal(): Date {
+export function nextMeal(): Date {
   const now = new Date();
   const soon = roundToNearestMinutes(now, { nearestTo: STEP_MINUTES, roundingMethod: 'ceil' });
   return max([set(now, DINNER), soon]);

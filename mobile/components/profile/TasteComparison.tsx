@@ -12,6 +12,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MatchLabel } from '@/components/match/MatchBadge';
 import {
+  afterOverlays,
+  Button,
   LinkButton,
   ListRow,
   Loaded,
@@ -132,6 +134,11 @@ export function TasteComparison({ profile, visible, onClose }: Props): ReactElem
   );
   if (!mine || !theirs || similarity === null) return null;
 
+  const eatTogether = (): void => {
+    if (!visible) return;
+    onClose();
+    afterOverlays(() => nav.push('Table', { start: 'now', invite: handle }));
+  };
   const places = (): ReactElement => (
     <View>
       {shared.items.length === 0 && <Text tone="ink-muted">{t('profile.taste.noPlaces')}</Text>}
@@ -162,7 +169,14 @@ export function TasteComparison({ profile, visible, onClose }: Props): ReactElem
     </View>
   );
   return (
-    <Sheet visible={visible} onClose={onClose} title={t('profile.taste.title', { name })}>
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={t('profile.taste.title', { name })}
+      footer={
+        <Button variant="mint" icon="users" label={t('tables.title')} onPress={eatTogether} />
+      }
+    >
       <View accessible className="flex-row items-center gap-3 rounded-control bg-mint p-3">
         <Text variant="display" tone="brand-deep">
           {similarity}%

@@ -20,6 +20,7 @@ import {
 } from '@/components/shared';
 import { useRead } from '@/lib/api';
 import { t } from '@/lib/i18n';
+import { useNav } from '@/lib/navigation';
 import { useScope } from '@/lib/scope';
 import { useCramped } from '@/lib/useCramped';
 
@@ -64,6 +65,7 @@ interface Props {
 
 /** What Search shows before anything is typed or chosen. */
 export function Browse({ onMood, onCuisine, onPeople }: Props): ReactElement {
+  const nav = useNav();
   const scope = useScope();
   const paddingBottom = useBottomClearance();
   const [all, setAll] = useState(false);
@@ -121,6 +123,12 @@ export function Browse({ onMood, onCuisine, onPeople }: Props): ReactElement {
             title={t('search.people.find')}
             hint={t('search.people.hint')}
             onPress={onPeople}
+          />
+          <ListRow
+            icon="coffee"
+            title={t('tables.title')}
+            hint={t('tables.pitch')}
+            onPress={() => nav.push('Table', { start: 'now' })}
           />
         </Card>
       </View>

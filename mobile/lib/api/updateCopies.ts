@@ -19,7 +19,7 @@ const SHARED_FIELDS = [
 ];
 
 /** These answer for a taste other than the viewer's saved one. */
-const OTHER_TASTES: string[] = [api.previewTaste.path];
+const OTHER_TASTES: string[] = [api.previewTaste.path, api.tablePlaces.path];
 
 function idOf(found: object): unknown {
   return 'match' in found && 'id' in found ? found.id : undefined;

@@ -36,6 +36,7 @@ export function openerOf(notification: Notification): (() => void) | undefined {
   const { type, subject, actor, venue, postId, commentId, dishId, detail } = notification;
   const { tableId } = notification;
   if (detail === 'meal' && tableId && venue) return () => openScreen('Meal', { venueId: venue.id });
+  if (tableId) return () => openScreen('Table', { id: tableId });
   const hidden = type === 'moderation' && detail !== 'restored';
   if (postId) {
     return () => {

@@ -17,6 +17,7 @@ import reviews from './reviews.json';
 import search from './search.json';
 import settings from './settings.json';
 import taste from './taste.json';
+import tables from './tables.json';
 import trending from './trending.json';
 import venue from './venue.json';
 import welcome from './welcome.json';
@@ -41,6 +42,7 @@ export const en = {
   search,
   settings,
   taste,
+  tables,
   trending,
   venue,
   welcome,

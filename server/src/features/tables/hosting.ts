@@ -19,9 +19,9 @@ const HOURS_KEPT = 7 * 24;
 const YEARS_AHEAD = 5;
 const HOSTED_AT_ONCE = 20;
 
-/** Short enough for a code that scans from across a table, and still beyond guessing. */
+/** Beyond guessing, and without the signs that a chat drops from the end of a link. */
 function newCode(): string {
-  return randomBytes(12).toString('base64url');
+  return randomBytes(10).toString('hex');
 }
 
 /** A table without a time runs for a week from when that was settled. */
