@@ -39,7 +39,10 @@ export function useMealSave(draft: MealDraft, onSaved: (meal: LoggedMeal) => voi
     Keyboard.dismiss();
     setTried(true);
     if (Object.keys(problemsOf(meal, voteOn)).length > 0) return;
-    if ([meal, ...meal.dishes].some(hasTooFewWords)) return setAsking(true);
+    if ([meal, ...meal.dishes].some(hasTooFewWords)) {
+      setAsking(true);
+      return;
+    }
     const outcome = await draft.send(meal);
     if (outcome.status === 'sent') onSaved(outcome.answer);
     if (outcome.status === 'queued' && nav.isFocused()) nav.goBack();

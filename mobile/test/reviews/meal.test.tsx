@@ -108,6 +108,7 @@ test('words too few for a review are asked about', async () => {
   await save();
   expect(await screen.findByText(/“Too salty”: a review needs 20/)).toBeOnTheScreen();
   await press('Keep writing');
+  await waitFor(() => expect(screen.queryByText('Keep writing')).toBeNull(), { timeout: 5000 });
   expect(screen.getByLabelText('Your words on Mapo tofu')).toHaveDisplayValue('Too salty');
   expect(sent()).toEqual([]);
   await save();
