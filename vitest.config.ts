@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { workers } from './scripts/workers';
+import { workers } from './scripts/workers.ts';
 
 const TESTS = '{core,server,dev}/test/**';
 

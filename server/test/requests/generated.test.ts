@@ -1,7 +1,9 @@
 import { api, problem } from '@food/core';
 import fc from 'fast-check';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { reasonOf } from '../../src/platform/faults';
+import { assemble, ROLES } from '../permissions/cast';
+import { JSON_ROWS } from '../permissions/table';
 import { sharedCommunity } from '../support/community';
 import { BROKEN_BODIES, fitting, forgeries, spoilings } from './values';
 import { knownValues, populate, storedIds } from './world';
@@ -22,6 +24,16 @@ const turnOf = (route) =>
   HIDING.includes(route) ? ORDER.length + HIDING.indexOf(route) : ORDER.indexOf(route.method);
 const routes = Object.values(api).sort((a, b) => turnOf(a) - turnOf(b));
 
+/** These need a mail server or an identity provider, with which `account/` tests them. */
+const NEVER_SUCCEED = [
+  'requestPasswordReset',
+  'resetPassword',
+  'requestEmailCode',
+  'confirmEmail',
+  'startSocialSignIn',
+  'finishSocialSignIn',
+];
+
 const community = sharedCommunity();
 const succeeded = new Set();
 let callers;
@@ -40,11 +52,16 @@ const escape = (value) =>
 /** What a menu and a list of places may both hold. */
 const FILE = 'Curry house 12\nVenue - a note';
 
-async function send({ method, path, file }, { token }, { params, query, body, raw, headers }) {
+async function send(
+  { app },
+  { method, path, file },
+  { token },
+  { params, query, body, raw, headers },
+) {
   const search = Object.entries(query ?? {}).flatMap(([name, value]) =>
     [value].flat().map((one) => `${name}=${escape(one)}`),
   );
-  const response = await community.app.inject({
+  const response = await app.inject({
     method,
     url: `/v1${path.replace(/:(\w+)/g, (_, name) => escape(params?.[name] ?? 'x'))}?${search.join('&')}`,
     headers: {
@@ -67,16 +84,29 @@ function some(list, count) {
   return list.filter((_, index) => (index + SEED) % step < 1);
 }
 
-test.each(routes)('$method $path never answers 500', async (route) => {
+function spoiltForms(request) {
+  const spoilt = Object.entries(request).flatMap(([part, value]) =>
+    spoilings(value)
+      .filter((one) => part === 'body' || (typeof one === 'object' && !Array.isArray(one)))
+      .map((one) => ({ ...request, [part]: one })),
+  );
+  return some(spoilt, SPOILT_PER_ROUTE);
+}
+
+function attemptsOn(server, route) {
   const faults = new Map();
-  const accepted = [];
   async function attempt(caller, request) {
-    const { status, body } = await send(route, caller, request);
+    const { status, body } = await send(server, route, caller, request);
     if (status >= 500) faults.set(lastFault, JSON.stringify(request).slice(0, 400));
     else if (status !== 200) expect(problem.safeParse(body).success || body).toBe(true);
     return status === 200 ? body : null;
   }
+  return { attempt, faults };
+}
 
+test.each(routes)('$method $path never answers 500', async (route) => {
+  const { attempt, faults } = attemptsOn(community, route);
+  const accepted = [];
   const ids = await storedIds(community);
   const stranger = { known: callers[0].known };
   const acting = ENDS_SIGN_IN.test(route.path)
@@ -101,12 +131,7 @@ test.each(routes)('$method $path never answers 500', async (route) => {
   const [{ caller, request }] = (accepted.length > 0 ? accepted : tried).toSorted(
     (a, b) => fieldCount(b) - fieldCount(a),
   );
-  const spoilt = Object.entries(request).flatMap(([part, value]) =>
-    spoilings(value)
-      .filter((one) => part === 'body' || (typeof one === 'object' && !Array.isArray(one)))
-      .map((one) => ({ ...request, [part]: one })),
-  );
-  for (const one of some(spoilt, SPOILT_PER_ROUTE)) await attempt(caller, one);
+  for (const one of spoiltForms(request)) await attempt(caller, one);
 
   if (route.method !== 'GET') {
     for (const raw of BROKEN_BODIES) await attempt(caller, { ...request, raw });
@@ -131,9 +156,26 @@ test.each(routes)('$method $path never answers 500', async (route) => {
   expect(Object.fromEntries(faults)).toEqual({});
 });
 
-test('the generated requests got past the checks of nearly every route', () => {
-  const refused = routes
-    .filter((route) => !succeeded.has(route))
-    .map(({ method, path }) => `${method} ${path}`);
-  expect(refused.length, refused.join('\n')).toBeLessThan(routes.length / 5);
+describe("where no generated request got past a route's checks", () => {
+  const staged = sharedCommunity();
+
+  test("the permission table's request is spoilt instead, but for the listed routes", async () => {
+    const cast = await assemble(staged);
+    staged.services.logFault = community.services.logFault;
+    const refused = [];
+    for (const [name, route] of Object.entries(api).filter(([, one]) => !succeeded.has(one))) {
+      const [statuses, prepare] = JSON_ROWS[name];
+      const caller = cast[ROLES[statuses.lastIndexOf(200)]];
+      if (!caller) {
+        refused.push(name);
+        continue;
+      }
+      const { attempt, faults } = attemptsOn(staged, route);
+      const example = async () => JSON.parse(JSON.stringify((await prepare?.(cast, caller)) ?? {}));
+      if (!(await attempt(caller, await example()))) refused.push(name);
+      for (const one of spoiltForms(await example())) await attempt(caller, one);
+      expect(Object.fromEntries(faults), name).toEqual({});
+    }
+    expect(refused.sort()).toEqual(NEVER_SUCCEED.toSorted());
+  });
 });
