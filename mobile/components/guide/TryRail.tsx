@@ -1,6 +1,7 @@
 import { artOf, type PlaceToTry } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Bookmark } from '@/components/match/Bookmark';
 import { DishDietNote } from '@/components/match/DietNotes';
 import { MatchLabel } from '@/components/match/MatchBadge';
 import { OpenLine } from '@/components/match/OpenLine';
@@ -31,11 +32,9 @@ function TryTile({ place, outside, onWhy }: TileProps): ReactElement {
     <Card padded={false} className="w-48">
       <Touch onPress={() => nav.push('Venue', { id: place.id })} className="grow">
         {place.photoPath ? (
-          <Photo path={place.photoPath} className="h-16" />
+          <Photo path={place.photoPath} className="h-20" />
         ) : (
-          <View className="h-16">
-            <CuisineArt name={artOf(place)} size={44} className="h-16 pl-28" />
-          </View>
+          <CuisineArt name={artOf(place)} size={40} className="h-20 pt-6" />
         )}
         <View className="px-3 pb-2.5 pt-2">
           <Text variant="label" numberOfLines={1}>
@@ -67,6 +66,7 @@ function TryTile({ place, outside, onWhy }: TileProps): ReactElement {
       >
         <MatchLabel onPicture item={place} />
       </Touch>
+      <Bookmark onPicture venue={place} className="absolute right-1 top-0" />
     </Card>
   );
 }
