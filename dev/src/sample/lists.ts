@@ -7,7 +7,7 @@ const NOTES = ['Book ahead for Friday.', 'Ask for it hot.', ''];
 export async function keepLists({ cast }: Stage, places: Place[], cityId: string): Promise<void> {
   const { diner } = cast;
   const nearby = places.filter((place) => place.cityId === cityId && !place.owned);
-  const query = { cityId, newToMe: true, limit: NOTES.length };
+  const query = { type: 'venue', cityId, newToMe: true, limit: NOTES.length } as const;
   const { items } = await diner.call(api.search, { query });
   for (const [at, { id }] of items.entries()) {
     const body = { note: NOTES[at] };
