@@ -79,6 +79,13 @@ test('someone who follows only quiet people is not told to follow people', async
   expect(screen.queryByText(/Follow people|Posted/)).toBeNull();
 });
 
+test('a post that is held for a moderator is not called posted', async () => {
+  const createdAt = new Date().toISOString();
+  await openFollowing([], true, [postOf({ author: account(), createdAt, hidden: true })]);
+  await screen.findByText('Hidden: only you can see it');
+  expect(screen.queryByText('Posted')).toBeNull();
+});
+
 test('a long caption unfolds in the feed', async () => {
   const caption = 'So good. '.repeat(40).trim();
   await openFollowing([postOf({ caption })], true);

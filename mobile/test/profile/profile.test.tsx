@@ -8,8 +8,10 @@ import DinerScreen from '@/app/profile/DinerScreen';
 import ProfileFormScreen from '@/app/profile/ProfileFormScreen';
 import { RecommendSheet } from '@/components/profile/RecommendSheet';
 import { Button } from '@/components/shared';
+import { queryClient } from '@/lib/api/cache';
 import { useUnsent } from '@/lib/outbox/store';
 import { account, fakeServer, refusal, setConnected, signInAs, TestApi } from '@/test/api';
+import { postOf } from '@/test/posts/fixtures';
 import { press } from '@/test/support/press';
 import { renderScreen } from '@/test/support/screen';
 
@@ -145,6 +147,21 @@ describe("one's own profile", () => {
     act(() => useUnsent.setState({ queue: [{ ...queued, ...sending }] }));
     expect(await screen.findByLabelText('Post at Alba, pending')).toBeTruthy();
     expect(screen.getByText(/\+10 pending/)).toBeTruthy();
+  });
+
+  test('shows a post whose answer was lost once, and marks a hidden one', async () => {
+    await openDiner({ handle: 'ana' });
+    const failed = { id: 'queued', action: 'createPost', title: 'Alba', earns: [], input: {} };
+    const lost = { failure: 'No answer.', mayBeSent: true, photos: [{ name: 'lunch.jpg', mediaPath: 'photos/one' }] };
+    act(() => useUnsent.setState({ queue: [{ ...failed, ...lost }] }));
+    await press(/Alba/);
+    await press('Discard');
+    expect(await screen.findByText(/may have reached the server already/)).toBeTruthy();
+
+    server.on(api.userPosts, page([postOf({ author: account(), hidden: true })]));
+    await act(() => queryClient.invalidateQueries());
+    expect(await screen.findByLabelText(/Red Lantern.*Hidden$/)).toBeTruthy();
+    expect(screen.queryByText('Failed')).toBeNull();
   });
 
   test('a drop names its neighbour, and goes back if the server refuses', async () => {
