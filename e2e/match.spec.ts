@@ -193,7 +193,9 @@ test.describe('with a position', () => {
     await page.getByRole('button', { name: 'Clear filters' }).click();
 
     await page.getByRole('button', { name: /^Red Lantern/ }).click();
-    await expect(page.getByText('Reported by a diner')).toBeVisible();
+    await expect(
+      page.getByText('Lists nut-free options (from a diner)').filter({ visible: true }).first(),
+    ).toBeVisible();
     await expect(page.getByRole('button', { name: /Why\? (Noodles|Mapo tofu)/ })).toHaveText([
       '93%',
       '83%',

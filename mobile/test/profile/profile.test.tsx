@@ -152,7 +152,11 @@ describe("one's own profile", () => {
   test('shows a post whose answer was lost once, and marks a hidden one', async () => {
     await openDiner({ handle: 'ana' });
     const failed = { id: 'queued', action: 'createPost', title: 'Alba', earns: [], input: {} };
-    const lost = { failure: 'No answer.', mayBeSent: true, photos: [{ name: 'lunch.jpg', mediaPath: 'photos/one' }] };
+    const lost = {
+      failure: 'No answer.',
+      mayBeSent: true,
+      photos: [{ name: 'lunch.jpg', mediaPath: 'photos/one' }],
+    };
     act(() => useUnsent.setState({ queue: [{ ...failed, ...lost }] }));
     await press(/Alba/);
     await press('Discard');
