@@ -54,7 +54,7 @@ test('a refusal that fails says so, and one that is saved ends the proposal', as
   await screen.findByText('Not now.');
   server.on(api.declineSuggestion, {});
   await press('Keep it');
-  await waitFor(() => expect(screen.queryByText('See why')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('See why')).not.toBeOnTheScreen());
   expect(server.requests(api.declineSuggestion)[1].body.moves).toMatchObject([MOVE]);
   expect(server.requests(api.saveTaste)).toEqual([]);
 });
