@@ -61,7 +61,7 @@ test('a rail that fails says so, and can be loaded again', async () => {
   const server = await openRails({}, (failing) => failing.refuse(api.worthATry, 422));
   await screen.findByText('“Worth a try” did not load.');
   server.on(api.worthATry, () => pageOf(TAJ));
-  fireEvent.press(screen.getByText('Try again'));
+  fireEvent.press(screen.getByText('Retry'));
   expect(await screen.findByText('Ask for Vindaloo')).toBeOnTheScreen();
 });
 
