@@ -54,6 +54,8 @@ function addressesIn({ me, friend, venue, bare, own, dish, post, table }) {
     manage: `/dashboard/${own.id}`,
     offer: `/dashboard/${own.id}/offer`,
     'edit-venue': `/venues/${own.id}/edit`,
+    menu: `/venues/${venue.id}/menu`,
+    'add-menu': `/dashboard/${own.id}/menu`,
     'edit-dishes': `/venues/${own.id}/edit/dishes`,
     'edit-dish': `/venues/${own.id}/edit/dish`,
     reports: '/moderation',
