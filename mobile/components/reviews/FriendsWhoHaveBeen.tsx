@@ -44,11 +44,7 @@ export function FriendsWhoHaveBeen({ venueId }: { venueId: string }): ReactEleme
       ))}
       <MoreFooter pages={pages} />
       {pages.hasMore && !pages.loadingMore && !pages.moreError && (
-        <LinkButton
-          label={t('venue.friends.more')}
-          onPress={() => void pages.loadMore()}
-          className="-mb-2"
-        />
+        <LinkButton label={t('venue.friends.more')} onPress={pages.loadMore} className="-mb-2" />
       )}
     </Card>
   );
