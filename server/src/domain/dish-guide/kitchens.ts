@@ -19,14 +19,15 @@ const GENERAL: readonly Cuisine[] = [
   'steakhouse', 'tea',
 ];
 
+const FILE = 'server/data/kitchens.csv';
 const FEW_CUISINES = 2;
 
 const dishes = listed(';').pipe(
   z.array(
-    z.string().transform((name, context) => {
+    z.string().transform((name) => {
       const dish = lookUpDish(name)?.dish;
-      if (dish?.name !== name) context.addIssue(`The guide has no dish called "${name}".`);
-      return dish ?? z.NEVER;
+      if (dish?.name !== name) throw new Error(`${FILE}: the guide has no dish called "${name}".`);
+      return dish;
     }),
   ),
 );
@@ -42,7 +43,6 @@ const variety = z.object({
 });
 type Variety = z.output<typeof variety>;
 
-const FILE = 'server/data/kitchens.csv';
 let byCuisine: Map<Cuisine, Variety[]> | undefined;
 
 function varietiesOf(cuisine: Cuisine): Variety[] {

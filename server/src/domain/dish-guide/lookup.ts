@@ -52,7 +52,7 @@ function named(words: readonly string[]): Named | undefined {
   return byKey.get(words.join(''));
 }
 
-const isKind = (word = '') => modifiersIn([word]).phrases[0]?.modifier === 'kind';
+const isKind = (word = ''): boolean => modifiersIn([word]).phrases[0]?.modifier === 'kind';
 
 /** Also with the kind of dish at the other end: "Diavola pizza" is "Pizza diavola". */
 function namedEitherWay(words: readonly string[]): Named | undefined {
@@ -63,14 +63,14 @@ function namedEitherWay(words: readonly string[]): Named | undefined {
   );
 }
 
-const has = (phrases: Phrase[], ...wanted: Modifier[]) =>
+const has = (phrases: Phrase[], ...wanted: Modifier[]): boolean =>
   phrases.some(({ modifier }) => wanted.includes(modifier));
 
-const namesProtein = (name: string) =>
+const namesProtein = (name: string): boolean =>
   has(modifiersIn(wordsOf(name)).phrases, 'flesh', 'substitute');
 
 /** "Lobster" and "Asparagus" are dishes, but beside other foods they are ingredients. */
-const isIngredient = ({ written }: Named) => {
+const isIngredient = ({ written }: Named): boolean => {
   const { only, phrases } = modifiersIn(wordsOf(written));
   return only && !has(phrases, 'kind', 'pasta');
 };
