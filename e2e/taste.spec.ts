@@ -47,7 +47,7 @@ test('ratings propose a slider, and a place leaves For You and comes back', asyn
   openAs,
 }) => {
   const mild = [1, 1, 4, 1, 3, 2];
-  const hot = [4, 1, 4, 1, 3, 2];
+  const hot = [5, 1, 4, 1, 3, 2];
   const ana = await diner({ taste: mild });
   const venue = await addVenue(ana, { name: 'Red Lantern' });
   const panel = { diner };
@@ -68,12 +68,12 @@ test('ratings propose a slider, and a place leaves For You and comes back', asyn
   await expect(row).toContainText('You gave it 4 ★');
   await screenshot(page, 'taste-home');
   await button(page, /^Hotter than you think/).click();
-  await expect(page.getByRole('dialog')).toContainText(/was 90%.*100%/);
+  await expect(page.getByRole('dialog')).toContainText(/was 87%.*100%/);
   await expectAccessible(page);
   await screenshot(page, 'taste-proposal');
-  await button(page, 'Set Spicy to 4').click();
+  await button(page, 'Set Spicy to 5').click();
   await expect(page.getByText('See why')).toBeHidden();
-  expect((await ana.call(api.getMe)).taste.spicy).toBe(4);
+  expect((await ana.call(api.getMe)).taste.spicy).toBe(5);
 
   await button(page, 'Why? Red Lantern').last().click();
   await expect(button(page, 'Not for me')).toBeVisible();
