@@ -24,6 +24,7 @@ jest.mock('@/app/routes', () => {
     ['TasteSetup', { path: 'taste', screen: named('Your taste') }],
     ['Home', { path: '', screen: named('Home', true) }],
     ['Diner', { path: 'diners/:handle', load: async () => ({ default: named('A diner') }) }],
+    ['Guide', { path: 'guides/:token', alias: ['g/:token'], screen: named('A guide') }],
     ['Compose', { path: 'compose', screen: named('New post') }],
     ['Moderation', { path: 'moderation', screen: named('Queue') }],
   ];
@@ -83,4 +84,12 @@ test('a shared link names the server and the screen', () => {
   expect(linkTo('Diner', { handle: 'rui', tab: 'recommendations' })).toBe(
     'https://api.test/diners/rui?tab=recommendations',
   );
+});
+
+test("a link to the server's page for strangers opens its screen", async () => {
+  start();
+  receiveLink('https://api.test/g/secret');
+  await signInAs();
+  await screen.findByText('A guide');
+  expect(navigationRef.getCurrentRoute().params).toEqual({ token: 'secret' });
 });
