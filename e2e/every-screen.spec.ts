@@ -1,11 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { api } from '@food/core';
 import { LISBON } from '../server/test/support/places';
 import { expect, expectAccessible, screenshot, test } from './support';
 import { enlargeText, layoutFaults } from './support/layout';
 import { communityOfLongNames } from './support/long-names';
 
 /** Each screen's address, by the name of its picture. */
-function addressesIn({ me, friend, venue, bare, own, dish, post, table }) {
+function addressesIn({ guideToken, me, friend, venue, bare, own, dish, post, table }) {
   return {
     home: '/',
     following: '/?segment=following',
@@ -28,6 +29,9 @@ function addressesIn({ me, friend, venue, bare, own, dish, post, table }) {
     lists: '/lists',
     'want-to-try': '/lists/want-to-try',
     been: '/lists/been',
+    import: '/lists/want-to-try/import',
+    'share-list': '/lists/recommendations/share',
+    guide: `/guides/${guideToken}`,
     'save-venue': `/venues/${venue.id}/save`,
     'find-people': '/search?type=people',
     'own-list': `/diners/${me.handle}?tab=recommendations`,
@@ -101,7 +105,10 @@ for (const { width, height, textScale } of PHONES) {
     }) => {
       test.setTimeout(900_000);
       const community = await communityOfLongNames({ diner, moderator });
-      const signedIn = addressesIn(community);
+      const { url } = await community.friend.call(api.makeGuideLink, {
+        params: { id: 'recommendations' },
+      });
+      const signedIn = addressesIn({ ...community, guideToken: url.split('/').pop() });
       expect(
         routesMissedBy([...Object.values({ ...signedIn, ...SIGNED_OUT }), ...UNLINKED]),
       ).toEqual([]);

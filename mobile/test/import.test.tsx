@@ -13,7 +13,16 @@ const CONGA = {
   closedDown: false,
   distanceMeters: null,
 };
-const BLANK = { note: '', address: '', venue: null, candidates: [], wanted: true, lists: [], stars: null, review: '' };
+const BLANK = {
+  note: '',
+  address: '',
+  venue: null,
+  candidates: [],
+  wanted: true,
+  lists: [],
+  stars: null,
+  review: '',
+};
 const PREVIEW = {
   leftOut: 1,
   unreadFiles: [],
@@ -27,7 +36,14 @@ async function open() {
   const server = fakeServer();
   server.refuse(api.importPlaces, 409, { message: 'This list is full.' });
   await signInAs();
-  const review = <ImportReview listId="want-to-try" preview={PREVIEW} onRestart={jest.fn()} onSaved={jest.fn()} />;
+  const review = (
+    <ImportReview
+      listId="want-to-try"
+      preview={PREVIEW}
+      onRestart={jest.fn()}
+      onSaved={jest.fn()}
+    />
+  );
   renderScreen(review, { wrapper: TestApi });
   return () => server.requests(api.importPlaces).at(-1).body;
 }
@@ -45,7 +61,8 @@ test('a review is no wish, and its stars are ratings only when the diner says so
     ],
   });
 
-  for (const name of [/^Use my stars/, /^Keep my 2 lists/]) fireEvent.press(screen.getByRole('switch', { name }));
+  for (const name of [/^Use my stars/, /^Keep my 2 lists/])
+    fireEvent.press(screen.getByRole('switch', { name }));
   await press('Save 2 places');
   expect(sent().ratings).toEqual([{ venueId: CONGA.id, stars: 4 }]);
   expect(sent().entries[1].lists).toEqual(['May', 'June']);
