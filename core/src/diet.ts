@@ -56,7 +56,7 @@ function covers(flags: readonly DietaryFlag[], need: DietaryFlag): boolean {
   return venueDietary(flags).includes(need);
 }
 
-function verdictOn(
+function stateForNeed(
   need: DietaryFlag,
   contains: readonly Ingredient[],
   { flags, flagSource, reports, wholeVenue }: DietFacts,
@@ -79,7 +79,7 @@ export function dietOf(
   const diet: DishDiet['diet'] = {};
   const dietSources: DishDiet['dietSources'] = {};
   for (const need of needs) {
-    const { state, source } = verdictOn(need, contains, facts);
+    const { state, source } = stateForNeed(need, contains, facts);
     diet[need] = state;
     if (source) dietSources[need] = source;
   }

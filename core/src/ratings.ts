@@ -1,5 +1,5 @@
 /** The mean and number of the votes for one to five stars. */
-export function ratingFigures(starCounts: readonly number[]): {
+export function ratingStats(starCounts: readonly number[]): {
   avgRating: number | null;
   ratingCount: number;
 } {

@@ -7,7 +7,7 @@ import { addModerator, block, decideReport, report } from './support/moderation'
 import { addDish, addVenue } from './support/places';
 import { fetchMedia, upload } from './support/posts';
 import { deleteReview, rate, review, REVIEW_TEXT, summaryOf, tagDish } from './support/reviews';
-import { hideReview, makeOwner, withdraw } from './support/standing';
+import { hideReview, makeOwner, withdraw } from './support/vote-changes';
 
 const community = sharedCommunity();
 const VALUES = [5, 1, 4, 2, 3, 0];

@@ -6,7 +6,7 @@ import {
   follows,
   notifications,
   posts,
-  userFigures,
+  userCounters,
   users,
   venues,
 } from '../src/platform/db/schema';
@@ -87,7 +87,7 @@ describe('a profile', () => {
     await transact(community.services, async (transaction) => {
       const { db } = transaction;
       const people = await db.insert(users).values(crowd).returning();
-      await db.insert(userFigures).values(people.map(({ id }) => ({ id })));
+      await db.insert(userCounters).values(people.map(({ id }) => ({ id })));
       const scope = [
         [follows, eq(follows.followeeId, diner.id)],
         [posts, eq(posts.authorId, diner.id)],

@@ -6,7 +6,7 @@ import { addDish, addVenue } from './support/places';
 import { addPost, upload } from './support/posts';
 import { follow, recommend } from './support/profiles';
 import { deleteReview, rate, review, REVIEW_TEXT } from './support/reviews';
-import { hideReview, withdraw } from './support/standing';
+import { hideReview, withdraw } from './support/vote-changes';
 
 const community = sharedCommunity();
 const diners = (count) => Promise.all(Array.from({ length: count }, () => community.diner()));

@@ -5,7 +5,7 @@ import { blocks, venues } from '../src/platform/db/schema';
 import { allPages, sharedCommunity } from './support/community';
 import { addDish, addVenue } from './support/places';
 import { rate, review, routesOf, summaryOf } from './support/reviews';
-import { hideReview, makeOwner, withdraw } from './support/standing';
+import { hideReview, makeOwner, withdraw } from './support/vote-changes';
 
 const community = sharedCommunity();
 const FIVES = [5, 5, 5, 5, 5, 5];

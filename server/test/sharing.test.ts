@@ -11,7 +11,7 @@ import { addVenue, LISBON, metersNorth, PORTO } from './support/places';
 import { addPost } from './support/posts';
 import { about, recommend } from './support/profiles';
 import { review, REVIEW_TEXT } from './support/reviews';
-import { makeOwner } from './support/standing';
+import { makeOwner } from './support/vote-changes';
 
 const FINGERPRINT = Array(32).fill('AB').join(':');
 const community = sharedCommunity({

@@ -5,7 +5,7 @@ import { allPages, sharedCommunity } from './support/community';
 import { addDish, addVenue, LISBON, metersNorth, PORTO } from './support/places';
 import { addPost } from './support/posts';
 import { deleteReview, review, tagDish } from './support/reviews';
-import { hideReview, withdraw } from './support/standing';
+import { hideReview, withdraw } from './support/vote-changes';
 
 const community = sharedCommunity();
 const HOUR = 3_600_000;

@@ -19,7 +19,7 @@ import { addDish, addVenue, LISBON, metersNorth, PORTO, venueBody } from './supp
 import { addPost, fetchMedia, upload } from './support/posts';
 import { about, recommend } from './support/profiles';
 import { rate, review } from './support/reviews';
-import { makeOwner } from './support/standing';
+import { makeOwner } from './support/vote-changes';
 
 const community = sharedCommunity();
 let diner, other, owner, moderator;

@@ -45,7 +45,7 @@ const venueWhy = z.object({
 });
 export type VenueWhy = z.output<typeof venueWhy>;
 
-const verdictFacts = {
+const ratingFacts = {
   starCounts: z.array(z.number()).describe('The votes for one to five stars'),
   ownedByMe: z.boolean(),
 };
@@ -61,7 +61,7 @@ export type MenuDish = z.output<typeof menuDish>;
 
 export const venueDetail = venueCard.extend({
   ...venueFlagFields,
-  ...verdictFacts,
+  ...ratingFacts,
   ...venueFacts,
   address: z.string(),
   timeZone: z.string(),
@@ -92,7 +92,7 @@ export type VenueDetail = z.output<typeof venueDetail>;
 
 export const dishDetail = dishCard.extend({
   ...menuDish.shape,
-  ...verdictFacts,
+  ...ratingFacts,
   ...dishFlagFields,
   currency,
   venueId: z.string(),

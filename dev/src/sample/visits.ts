@@ -37,7 +37,7 @@ async function review(
   const strongest = DIMENSIONS[values.indexOf(Math.max(...values))] ?? 'savory';
   const liking = closeness(valuesOf(taster.taste), values, 1);
   const stars = Math.max(1, Math.min(5, Math.round((liking - 25) / 14 + dice.fraction())));
-  const sentences = [voices.VERDICTS[stars - 1] ?? [], voices.REMARKS[strongest], voices.ASIDES];
+  const sentences = [voices.OPINIONS[stars - 1] ?? [], voices.REMARKS[strongest], voices.ASIDES];
   const text = sentences.map((choices) => dice.pick(choices)).join(' ');
   const body = { stars, text, tasteTags: fromValues(tastedAs(dice, values)) };
   await taster.call(api.reviewDish, { params: { id }, body });
@@ -79,7 +79,7 @@ export async function visit(stage: Stage, place: Place): Promise<void> {
   // The least visited have no ratings yet.
   if (place.order === TASTERS.length - 1) return;
   const stars = 4 + dice.below(2);
-  const text = `${dice.pick(voices.VERDICTS[stars - 1] ?? [])} ${dice.pick(voices.ASIDES)}`;
+  const text = `${dice.pick(voices.OPINIONS[stars - 1] ?? [])} ${dice.pick(voices.ASIDES)}`;
   await regular.call(api.reviewVenue, { params, body: { stars, text } });
   const fans = place.order === 1 && dice.below(2) === 0 ? [diner] : cast.some(1, ...absent);
   for (const fan of fans) await fan.call(api.rateVenue, { params, body: { stars } });

@@ -40,7 +40,7 @@ export const personas: Persona[] = PERSONAS.map(([name, bio, taste, appetite]) =
 }));
 
 /** For one to five stars. */
-export const VERDICTS = [
+export const OPINIONS = [
   ['Not for me at all.', 'I left most of it on the plate.'],
   ['I had hoped for more.', 'It arrived lukewarm and never recovered.'],
   ['Decent, if not memorable.', 'Fine for a quick lunch.', 'Good in parts.'],

@@ -35,7 +35,7 @@ const SHARED_PER_PAGE = 5;
 const MINE = 'ember';
 const THEIRS = 'leaf';
 
-function verdictOn(similarity: number): string {
+function similarityWords(similarity: number): string {
   if (similarity >= ALIKE_SIMILARITY) return t('profile.taste.alike');
   return t(similarity >= GOOD_MATCH ? 'profile.taste.close' : 'profile.taste.apart');
 }
@@ -182,7 +182,7 @@ export function TasteComparison({ profile, visible, onClose }: Props): ReactElem
           {similarity}%
         </Text>
         <Text tone="brand-deep" className="flex-1">
-          {verdictOn(similarity)}
+          {similarityWords(similarity)}
         </Text>
       </View>
       <Values mine={mine} theirs={theirs} name={name} />

@@ -16,7 +16,7 @@ const MAX_KEY_LENGTH = 200;
 const ANSWER_DAYS = 3;
 
 /**
- * The one write path: the key, the change, its points, its figures and its notifications commit
+ * The one write path: the key, the change, its points, its counters and its notifications commit
  * together. A repeat of the key waits on the diner's lock, and then gets the first answer.
  */
 export function runWrite(

@@ -12,7 +12,7 @@ import { addOffer, claimVenue, decideClaim } from '../support/owners';
 import { addVenue } from '../support/places';
 import { addPost, fetchMedia, storedKeys } from '../support/posts';
 import { rate, review, REVIEW_TEXT } from '../support/reviews';
-import { withdraw } from '../support/standing';
+import { withdraw } from '../support/vote-changes';
 
 const community = sharedCommunity({ CONTACT_EMAIL: 'help@example.com' });
 afterEach(() => community.setTime(null));

@@ -27,7 +27,7 @@ const LEFT_OUT = {
   'idempotencyKeys.userId': 'Copies of answers',
   'uploads.ownerId': 'Pieces of files',
   'mediaUses.avatarOf': "The account's avatarPath",
-  'userFigures.id': 'Counts of what is in the download',
+  'userCounters.id': 'Counts of what is in the download',
   'searchPeople.userId': 'An index of the handle and name',
 };
 

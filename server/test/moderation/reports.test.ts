@@ -18,7 +18,7 @@ import { addDish, addVenue, LISBON } from '../support/places';
 import { addPost, fetchMedia, upload } from '../support/posts';
 import { about } from '../support/profiles';
 import { deleteReview, rate, review, tagDish } from '../support/reviews';
-import { makeOwner } from '../support/standing';
+import { makeOwner } from '../support/vote-changes';
 
 const community = sharedCommunity();
 let moderator, reporters, reader;

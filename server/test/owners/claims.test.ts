@@ -6,7 +6,7 @@ import { claimVenue, decideClaim, ownedVenue } from '../support/owners';
 import { addDish, addVenue } from '../support/places';
 import { fetchMedia, upload } from '../support/posts';
 import { rate, review, routesOf, summaryOf, tagDish } from '../support/reviews';
-import { withdraw } from '../support/standing';
+import { withdraw } from '../support/vote-changes';
 
 const community = sharedCommunity();
 let moderator, colleague;

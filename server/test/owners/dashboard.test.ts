@@ -8,7 +8,7 @@ import { addDish, addVenue } from '../support/places';
 import { addPost, upload } from '../support/posts';
 import { recommend } from '../support/profiles';
 import { review } from '../support/reviews';
-import { hideReview, withdraw } from '../support/standing';
+import { hideReview, withdraw } from '../support/vote-changes';
 
 const community = sharedCommunity();
 const NOW = '2027-01-10T12:00:00Z';

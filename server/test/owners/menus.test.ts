@@ -6,7 +6,7 @@ import { readMenu } from '../../src/features/menus/read';
 import { sharedCommunity } from '../support/community';
 import { addDish, addVenue, LISBON } from '../support/places';
 import { review, tagDish } from '../support/reviews';
-import { makeOwner, withdraw } from '../support/standing';
+import { makeOwner, withdraw } from '../support/vote-changes';
 
 const sample = (name) => readFileSync(new URL(`./${name}`, import.meta.url), 'utf8');
 const [TEXT, CSV] = [sample('menu.txt'), sample('menu.csv')];

@@ -6,7 +6,7 @@ import { allPages, sharedCommunity } from '../support/community';
 import { postgresUrl } from '../support/database';
 import { addOffer, makeTasted, MATCHING, offerBody, ownedVenue } from '../support/owners';
 import { recommend } from '../support/profiles';
-import { withdraw } from '../support/standing';
+import { withdraw } from '../support/vote-changes';
 
 const community = sharedCommunity();
 const NOW = '2027-01-10T12:00:00.000Z';

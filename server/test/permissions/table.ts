@@ -6,7 +6,7 @@ import { addDish, addVenue, LISBON, venueBody } from '../support/places';
 import { addPost, plainJpeg, sendBytes, upload } from '../support/posts';
 import { about, at, recommend } from '../support/profiles';
 import { review, REVIEW_TEXT } from '../support/reviews';
-import { makeOwner } from '../support/standing';
+import { makeOwner } from '../support/vote-changes';
 import { TABLE_ROWS } from './tables';
 import { listRows } from './list-rows';
 import { exportRow, sharingRows } from './sharing-rows';

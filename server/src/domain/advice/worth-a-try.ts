@@ -61,7 +61,7 @@ const CAFE_CUISINES: Cuisine[] = ['bakery', 'breakfast', 'coffee', 'dessert', 's
 const SHORT_WALK_METERS = 400;
 const UNPINNED_METERS = 5000;
 
-interface Verdict {
+interface MenuFit {
   best: Served;
   second?: Served;
   close: boolean;
@@ -73,7 +73,7 @@ function overlap({ name: one }: Served, { name: other }: Served): boolean {
   return fold(one).includes(fold(other)) || fold(other).includes(fold(one));
 }
 
-function verdictOf(taste: Taste, dishes: readonly Served[]): Verdict | null {
+function menuFitFor(taste: Taste, dishes: readonly Served[]): MenuFit | null {
   const [best, ...others] = choicesFor(taste, dishes);
   if (!best) return null;
   const second = others.find(({ served }) => !overlap(served, best.served));
@@ -91,16 +91,16 @@ function verdictOf(taste: Taste, dishes: readonly Served[]): Verdict | null {
 /** Judged by the diner who is served worst, whose dish also comes first. */
 function adviceOn(served: readonly Served[], diners: Diners): (Advice & { cost: number }) | null {
   const dishes = reasonsToGo(served, diners.needs);
-  const verdicts = diners.tastes
-    .flatMap((taste) => verdictOf(taste, dishes) ?? [])
+  const menuFits = diners.tastes
+    .flatMap((taste) => menuFitFor(taste, dishes) ?? [])
     .sort((one, other) => other.cost - one.cost);
-  const [worst] = verdicts;
+  const [worst] = menuFits;
   if (!worst) return null;
-  const named = [...verdicts.map(({ best }) => best), ...(worst.second ? [worst.second] : [])];
+  const named = [...menuFits.map(({ best }) => best), ...(worst.second ? [worst.second] : [])];
   return {
     cost: worst.cost,
     askFor: [...new Set(named)].slice(0, MOST_DISHES),
-    close: verdicts.every(({ close }) => close),
+    close: menuFits.every(({ close }) => close),
   };
 }
 

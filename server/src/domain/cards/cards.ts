@@ -1,5 +1,5 @@
 import {
-  ratingFigures,
+  ratingStats,
   type DishCard,
   type Position,
   type VenueCard,
@@ -29,15 +29,17 @@ export const dishRefColumns = {
   dietFacts: dishDietFacts,
 };
 
-type Figures = Pick<VenueCard, 'photoPath' | 'reviewCount' | 'myRating'> & { starCounts: number[] };
-type VenueRow = Figures &
+type RatingFacts = Pick<VenueCard, 'photoPath' | 'reviewCount' | 'myRating'> & {
+  starCounts: number[];
+};
+type VenueRow = RatingFacts &
   Hours &
   Pick<VenueCard, 'cuisinesGuessed' | 'priceBand' | 'closedDown'> &
   Pick<VenueCard, 'recommendedByMe' | 'dietOptions' | 'wanted'> &
   Pick<VenueCard, 'id' | 'name' | 'kind' | 'cuisines' | 'city' | 'cityId' | 'sample'> & {
     best: DishFacts | null;
   };
-type DishRow = Figures & DishFacts & { venueId: string; venueName: string; sample: boolean };
+type DishRow = RatingFacts & DishFacts & { venueId: string; venueName: string; sample: boolean };
 
 const viewerId = sql.placeholder('viewerId');
 
@@ -112,7 +114,7 @@ export async function venueCards(
   return rows.map((row) => {
     const { match, fit, distanceMeters } = matches.get(row.id) ?? matchOf(row.id);
     const bestDish = row.best && dishRefOf(viewer, row.best);
-    return Object.assign(row, ratingFigures(row.starCounts), openFacts(row, reading.now), {
+    return Object.assign(row, ratingStats(row.starCounts), openFacts(row, reading.now), {
       match,
       fit,
       distanceMeters,
@@ -148,7 +150,7 @@ export async function dishCards(
     const { match, fit, distanceMeters } = matchOf(row.venueId);
     return {
       ...dishRefOf(viewer, row),
-      ...ratingFigures(row.starCounts),
+      ...ratingStats(row.starCounts),
       venue: { id: row.venueId, name: row.venueName, match, fit },
       reviewCount: row.reviewCount,
       myRating: row.myRating,

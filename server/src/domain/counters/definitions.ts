@@ -10,7 +10,7 @@ import {
   ratings,
   recommendations,
   reviews,
-  userFigures,
+  userCounters,
   venues,
 } from '../../platform/db/schema';
 import { commentOnPost, notByOwner, personVisible } from '../../platform/db/visibility';
@@ -60,7 +60,7 @@ export const voteCounted = sql`(${personVisible(null, ratings.authorId)} and ${n
   and ${voteShown})`;
 
 function ofPerson(source: PgTable, key: PgColumn, column: PgColumn, counted = everyRow): Counter {
-  return { source, counted, key, target: userFigures, columns: [count(column)] };
+  return { source, counted, key, target: userCounters, columns: [count(column)] };
 }
 
 /** Every stored count and sum, defined once. */
@@ -113,10 +113,10 @@ export const counters: Counter[] = [
     target: posts,
     columns: [count(posts.commentCount)],
   },
-  ofPerson(reviews, reviews.authorId, userFigures.reviewCount, reviewCounted),
-  ofPerson(posts, posts.authorId, userFigures.postCount, sql`${posts.status} = 'visible'`),
-  ofPerson(recommendations, recommendations.authorId, userFigures.recommendationCount),
+  ofPerson(reviews, reviews.authorId, userCounters.reviewCount, reviewCounted),
+  ofPerson(posts, posts.authorId, userCounters.postCount, sql`${posts.status} = 'visible'`),
+  ofPerson(recommendations, recommendations.authorId, userCounters.recommendationCount),
   // Every follow is counted; a profile subtracts those that its viewer may not see.
-  ofPerson(follows, follows.followeeId, userFigures.followerCount),
-  ofPerson(follows, follows.followerId, userFigures.followingCount),
+  ofPerson(follows, follows.followeeId, userCounters.followerCount),
+  ofPerson(follows, follows.followerId, userCounters.followingCount),
 ];

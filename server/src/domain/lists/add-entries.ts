@@ -53,15 +53,15 @@ export async function addEntries(
   given: readonly NewEntry[],
 ): Promise<{ added: number; skipped: number }> {
   const { db, now } = writing;
-  const standing = await entriesOf(db, list.id);
+  const existing = await entriesOf(db, list.id);
   const venues = await venuesNow(
     db,
     given.flatMap(({ venueId }) => venueId ?? []),
   );
   const last = await lastPosition(db, sequenceOf(list.id));
-  const byVenue = new Map(standing.map((entry) => [entry.venueId, entry]));
-  const byKey = new Map(standing.map((entry) => [entry.importKey, entry]));
-  const noted = new Set(standing.filter(({ note }) => note !== ''));
+  const byVenue = new Map(existing.map((entry) => [entry.venueId, entry]));
+  const byKey = new Map(existing.map((entry) => [entry.importKey, entry]));
+  const noted = new Set(existing.filter(({ note }) => note !== ''));
   const changed = new Set<Entry>();
   let added = 0;
 
@@ -99,7 +99,7 @@ export async function addEntries(
     changed.add(entry);
   }
 
-  checkRoom(standing.length, added);
+  checkRoom(existing.length, added);
   const shown = [...changed].filter(({ venueId }) => venueId !== null);
   await screenIfShared(db, list, { note: shown.map(({ note }) => note).join('\n') });
   const venueIds = sql.param(shown.map(({ venueId }) => venueId));

@@ -8,7 +8,7 @@ import type { Sequence } from './order';
 export type Entry = typeof listEntries.$inferSelect;
 
 /** The entries that are on a list, and not those that wait to be restored. */
-export function standingOn(listId: string): SQL | undefined {
+export function liveEntriesOn(listId: string): SQL | undefined {
   return and(eq(listEntries.listId, listId), isNull(listEntries.removedAt));
 }
 
@@ -18,13 +18,17 @@ export function sequenceOf(listId: string): Sequence {
 
 /** All of a list, in its owner's order. An entry's venue may be hidden. */
 export function entriesOf(db: Db, listId: string): Promise<Entry[]> {
-  return db.select().from(listEntries).where(standingOn(listId)).orderBy(asc(listEntries.position));
+  return db
+    .select()
+    .from(listEntries)
+    .where(liveEntriesOn(listId))
+    .orderBy(asc(listEntries.position));
 }
 
-export function checkRoom(standing: number, added: number): void {
-  if (added === 0 || standing + added <= MAX_LIST_ENTRIES) return;
+export function checkRoom(existing: number, added: number): void {
+  if (added === 0 || existing + added <= MAX_LIST_ENTRIES) return;
   const most = `A list holds ${MAX_LIST_ENTRIES.toLocaleString('en')} places`;
-  const room = (MAX_LIST_ENTRIES - standing).toLocaleString('en');
+  const room = (MAX_LIST_ENTRIES - existing).toLocaleString('en');
   const left = added === 1 ? 'is full' : `has room for ${room} more`;
   throw conflict('list_full', `${most}, and this one ${left}. Use another list.`);
 }

@@ -8,7 +8,7 @@ import { reportCases, reports, users, venues } from '../../platform/db/schema';
 import { personVisible } from '../../platform/db/visibility';
 import type { Transaction } from '../../platform/transact';
 import { lockItem, type Item, type Target } from './items';
-import { setStanding } from './outcomes';
+import { setVisibility } from './outcomes';
 
 export type Case = typeof reportCases.$inferSelect;
 
@@ -76,7 +76,7 @@ export async function weigh(
   const urgent = held || (await db.$count(reports, counting)) >= REPORTERS_TO_HIDE;
   if (urgent === before) return;
   await db.update(reportCases).set({ urgent }).where(eq(reportCases.id, id));
-  if (item) await setStanding(transaction, item, urgent ? 'hidden' : 'restored');
+  if (item) await setVisibility(transaction, item, urgent ? 'hidden' : 'restored');
 }
 
 /** For when a locked diner's reports were set aside or brought back. Few of them ever count. */

@@ -98,15 +98,15 @@ async function tellAuthor(transaction: Transaction, item: Item, detail: string):
 }
 
 /** Hides a locked item until a moderator decides, or restores it. Change its case first. */
-export async function setStanding(
+export async function setVisibility(
   transaction: Transaction,
   item: Item,
-  standing: 'hidden' | 'held' | 'restored',
+  outcome: 'hidden' | 'held' | 'restored',
 ): Promise<void> {
   const { setStatus } = OUTCOMES[item.targetType];
   if (!setStatus) return;
-  await setStatus(transaction, item.targetId, standing === 'restored' ? 'visible' : 'hidden');
-  await tellAuthor(transaction, item, standing);
+  await setStatus(transaction, item.targetId, outcome === 'restored' ? 'visible' : 'hidden');
+  await tellAuthor(transaction, item, outcome);
 }
 
 export async function remove(transaction: Transaction, item: Item): Promise<void> {

@@ -4,7 +4,7 @@ import type { Writing } from '../../http/write';
 import { reportCases } from '../../platform/db/schema';
 import { caseFor, casesOf } from './cases';
 import { itemsOf, type Target } from './items';
-import { setStanding } from './outcomes';
+import { setVisibility } from './outcomes';
 import { hasSlur } from './slurs';
 
 // All public text passes `screenText` or `refuseSlurs`.
@@ -42,7 +42,7 @@ export async function screenText(
     await db.update(reportCases).set({ held, urgent: true }).where(eq(reportCases.id, id));
   }
   if (item.hidden || !(held || open?.urgent)) return item.hidden;
-  await setStanding(writing, item, held ? 'held' : 'hidden');
+  await setVisibility(writing, item, held ? 'held' : 'hidden');
   return true;
 }
 

@@ -61,8 +61,8 @@ const confirm = preparedWrite(
   },
   async (writing, _, { email, codeHash }) => {
     const { services, db, viewer, now, afterCommit } = writing;
-    const standing = and(eq(emailCodes.userId, viewer.id), eq(emailCodes.codeHash, codeHash));
-    if ((await db.$count(emailCodes, standing)) === 0) throw wrongCode();
+    const pendingCode = and(eq(emailCodes.userId, viewer.id), eq(emailCodes.codeHash, codeHash));
+    if ((await db.$count(emailCodes, pendingCode)) === 0) throw wrongCode();
     const before = found(await lockPerson(db, viewer.id), 'account').email;
     await db
       .update(users)

@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { eq } from 'drizzle-orm';
 import { accountByEmail, readableEmail } from '../../platform/db/emails';
-import { userFigures, users } from '../../platform/db/schema';
+import { userCounters, users } from '../../platform/db/schema';
 import type { Transaction } from '../../platform/transact';
 import { recountingPerson } from '../../domain/counters/recount';
 import { conflict, forbidden, type Refusal } from '../../http/refusal';
@@ -36,7 +36,7 @@ export async function createAccount(
   if (!user)
     throw (await db.$count(users, hasHandle(fields.handle))) ? handleTaken() : emailTaken();
   await claimHandle(transaction, user.id, user.handle);
-  await db.insert(userFigures).values({ id: user.id });
+  await db.insert(userCounters).values({ id: user.id });
   await indexPeople(db, [user.id]);
   return user;
 }

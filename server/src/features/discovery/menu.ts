@@ -1,4 +1,4 @@
-import { ratingFigures, type MenuDish, hasConflict } from '@food/core';
+import { ratingStats, type MenuDish, hasConflict } from '@food/core';
 import { sql } from 'drizzle-orm';
 import type { Viewer } from '../../http/viewer';
 import { ownDishColumns } from '../../domain/cards/cards';
@@ -39,10 +39,10 @@ export function menuDishOf(
 ): MenuDish {
   const { photoPath, reviewCount, taggedByMe, section, description, price, position, offMenu } =
     row;
-  const figures = ratingFigures(row.starCounts);
+  const stats = ratingStats(row.starCounts);
   return {
     ...dishRefOf(viewer, row),
-    ...figures,
+    ...stats,
     photoPath,
     reviewCount,
     taggedByMe,

@@ -4,7 +4,7 @@ import {
   explainVenue,
   matchOfVenue,
   positionOf,
-  ratingFigures,
+  ratingStats,
   type VenueDetail,
   hasConflict,
 } from '@food/core';
@@ -97,7 +97,7 @@ export const getVenue = read(api.getVenue, async (reading, { params, query }) =>
   const pin = positionOf(venue);
   return {
     ...venue,
-    ...ratingFigures(venue.starCounts),
+    ...ratingStats(venue.starCounts),
     ...openFacts(venue, now),
     week: comingWeek(venue, now),
     mayEdit: venue.mayEdit || venue.ownedByMe || viewer.role === 'moderator',

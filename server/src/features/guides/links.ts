@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { api, guidePagePath, RECOMMENDATIONS, shortened, type GuideLink } from '@food/core';
 import { and, asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { citiesOf, ownList, standingOn, storedList } from '../../domain/lists';
+import { citiesOf, ownList, liveEntriesOn, storedList } from '../../domain/lists';
 import { refuseSlurs } from '../../domain/moderation/screening';
 import { hasSlur } from '../../domain/moderation/slurs';
 import { read, withOrigin, write, type Reading } from '../../http/endpoint';
@@ -24,7 +24,7 @@ function linksOf({ authorId, listId }: Guide): SQL | undefined {
   return and(eq(listLinks.authorId, authorId), ofList);
 }
 
-async function standingOf(
+async function linkStateOf(
   db: Db,
   guide: Guide,
   origin: string,
@@ -60,10 +60,10 @@ export const previewGuide = withOrigin((origin) =>
     const { db } = reading;
     const guide = await ownGuide(reading, params.id, query.cityId);
     const everywhere = rowsIn({ ...guide, cityId: null });
-    const unmatched = guide.listId && and(standingOn(guide.listId), isNull(listEntries.venueId));
+    const unmatched = guide.listId && and(liveEntriesOn(guide.listId), isNull(listEntries.venueId));
     return {
       ...(await pageOfGuide(reading, guide, query)),
-      ...(await standingOf(db, guide, origin)),
+      ...(await linkStateOf(db, guide, origin)),
       cities: await citiesOf(db, sql`select venue_id from (${everywhere}) entry`),
       unmatchedCount: unmatched ? await db.$count(listEntries, unmatched) : 0,
     };
@@ -78,7 +78,7 @@ export const makeGuideLink = withOrigin((origin) =>
     if (guide.cityId !== null && (await db.$count(cities, eq(cities.id, guide.cityId))) === 0) {
       throw invalid({ cityId: 'Choose one of the cities on this list.' });
     }
-    if ((await standingOf(db, guide, origin)).hidden) {
+    if ((await linkStateOf(db, guide, origin)).hidden) {
       throw conflict('hidden', 'This list was hidden after reports, so it cannot be shared.');
     }
     await screenNotes(db, guide);
@@ -89,7 +89,7 @@ export const makeGuideLink = withOrigin((origin) =>
         target: [listLinks.authorId, listLinks.listId, listLinks.cityId],
         set: { token: sql`coalesce(${listLinks.token}, excluded.token)` },
       });
-    const { links } = await standingOf(db, guide, origin);
+    const { links } = await linkStateOf(db, guide, origin);
     return found(
       links.find(({ cityId }) => cityId === guide.cityId),
       'list',

@@ -1,4 +1,4 @@
-import { api, artCoverPath, artOf, ratingFigures, venuePagePath, type HoursDay } from '@food/core';
+import { api, artCoverPath, artOf, ratingStats, venuePagePath, type HoursDay } from '@food/core';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { comingWeek } from '../../domain/hours';
 import { markup, type Markup, type WebPage } from '../../domain/pages';
@@ -40,7 +40,7 @@ async function visibleVenue(db: Db, id: string): Promise<Venue | undefined> {
 
 export const publicVenue = open(api.publicVenue, async ({ db }, { params }) => {
   const venue = found(await visibleVenue(db, params.id), 'place');
-  return { ...venue, ...ratingFigures(venue.starCounts), address: venue.shownAddress };
+  return { ...venue, ...ratingStats(venue.starCounts), address: venue.shownAddress };
 });
 
 function fact(name: string, value: Markup | string | null | undefined): Markup | null {
@@ -67,7 +67,7 @@ export async function venuePage(
   const venue = await visibleVenue(db, id);
   if (!venue) return undefined;
   const { name, city, phone, priceBand, closedDown } = venue;
-  const { avgRating, ratingCount } = ratingFigures(venue.starCounts);
+  const { avgRating, ratingCount } = ratingStats(venue.starCounts);
   const rating =
     avgRating === null
       ? 'No ratings yet'

@@ -62,9 +62,9 @@ async function withoutReturned(
 ): Promise<NewEntry[]> {
   const wordsOf = ({ name, address, note, lat }: NewEntry): string =>
     JSON.stringify([nameKey(name), address, note, lat?.toFixed(4)]);
-  const standing = new Set((await entriesOf(db, list.id)).map(wordsOf));
+  const existing = new Set((await entriesOf(db, list.id)).map(wordsOf));
   return entries.filter(
-    (entry) => Boolean(entry.venueId ?? entry.identity) || !standing.has(wordsOf(entry)),
+    (entry) => Boolean(entry.venueId ?? entry.identity) || !existing.has(wordsOf(entry)),
   );
 }
 

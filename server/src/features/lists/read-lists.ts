@@ -1,7 +1,7 @@
 import { api, BEEN, id as anyId, WANT_TO_TRY, type PlaceList } from '@food/core';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { citiesOf, ownList, standingOn } from '../../domain/lists';
+import { citiesOf, ownList, liveEntriesOn } from '../../domain/lists';
 import { isShared, namedListCount, wantToTry } from '../../domain/lists/lists';
 import { read, type Reading } from '../../http/endpoint';
 import { cutPage, LAST_ID, readCursor } from '../../http/paging';
@@ -10,13 +10,13 @@ import { listEntries } from '../../platform/db/schema';
 import { visitedBy } from './been';
 
 const viewerId = sql`${sql.placeholder('viewerId')}::uuid`;
-const standing = sql`from list_entries where list_id = own.id and removed_at is null`;
+const liveEntries = sql`from list_entries where list_id = own.id and removed_at is null`;
 
 /** Ids rise with time, so `key` puts Want to try first and then the newest. */
 const listsBefore = sqlStatement<PlaceList & { key: string; holds: boolean; note: string }>(sql`
-  select id, key, name, (select count(*)::int ${standing}) as count,
-    exists (select ${standing} and venue_id = ${sql.placeholder('venueId')}) as holds,
-    coalesce((select note ${standing} and venue_id = ${sql.placeholder('venueId')}), '') as note,
+  select id, key, name, (select count(*)::int ${liveEntries}) as count,
+    exists (select ${liveEntries} and venue_id = ${sql.placeholder('venueId')}) as holds,
+    coalesce((select note ${liveEntries} and venue_id = ${sql.placeholder('venueId')}), '') as note,
     exists (select from list_links where list_id = own.id and token is not null) as shared
   from (
     select * from (
@@ -49,7 +49,7 @@ function beenCount({ db, viewer }: Reading): Promise<number> {
 
 export const listCounts = read(api.listCounts, async (reading) => {
   const [wanted, been, lists] = await Promise.all([
-    reading.db.$count(listEntries, standingOn(wantToTry(reading.viewer.id).id)),
+    reading.db.$count(listEntries, liveEntriesOn(wantToTry(reading.viewer.id).id)),
     beenCount(reading),
     namedListCount(reading),
   ]);
@@ -65,9 +65,9 @@ export const getList = read(api.getList, async (reading, { params: { id } }) => 
   }
   const list = await ownList(reading, id);
   const [count, shared, cities] = await Promise.all([
-    db.$count(listEntries, standingOn(list.id)),
+    db.$count(listEntries, liveEntriesOn(list.id)),
     isShared(db, list),
-    citiesOf(db, sql`select venue_id from ${listEntries} where ${standingOn(list.id)}`),
+    citiesOf(db, sql`select venue_id from ${listEntries} where ${liveEntriesOn(list.id)}`),
   ]);
   return { id, name: list.name, count, shared, cities };
 });

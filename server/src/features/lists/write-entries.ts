@@ -1,7 +1,7 @@
 import { api, type Answer, type EntryChanges } from '@food/core';
 import { and, eq, or } from 'drizzle-orm';
 import { venueCards } from '../../domain/cards/cards';
-import { ownList, standingOn, storedList, type Entry, type List } from '../../domain/lists';
+import { ownList, liveEntriesOn, storedList, type Entry, type List } from '../../domain/lists';
 import { checkRoom, sequenceOf, venuesNow, type ListedVenue } from '../../domain/lists/entries';
 import { screenIfShared } from '../../domain/lists/lists';
 import { foldEntries } from '../../domain/lists/merge';
@@ -15,7 +15,7 @@ import { personVisible } from '../../platform/db/visibility';
 
 interface Marked {
   venue: ListedVenue | undefined;
-  /** Standing or removed. */
+  /** Live or removed. */
   entry: Entry | undefined;
 }
 
@@ -60,7 +60,7 @@ async function matchName(db: Db, list: List, nameId: string, marked: Marked): Pr
   return change(db, named, { venueId: venue.id });
 }
 
-async function standingEntry(
+async function liveEntry(
   { db, now }: Writing,
   list: List,
   mark: string,
@@ -70,7 +70,7 @@ async function standingEntry(
   const { entry } = marked;
   if (replaces) return matchName(db, list, replaces, marked);
   if (entry && !entry.removedAt) return entry;
-  checkRoom(await db.$count(listEntries, standingOn(list.id)), 1);
+  checkRoom(await db.$count(listEntries, liveEntriesOn(list.id)), 1);
   if (entry && restore) return change(db, entry, { removedAt: null });
 
   const { id: venueId, name } = shown(marked.venue);
@@ -96,7 +96,7 @@ async function cardOf(
 export const saveEntry = write(api.saveEntry, async (writing, { params, body }) => {
   const { db } = writing;
   const list = await storedList(writing, params.id);
-  const entry = await standingEntry(writing, list, params.venueId, body);
+  const entry = await liveEntry(writing, list, params.venueId, body);
   const { note, venueId } = await change(db, entry, {
     note: body.note ?? entry.note,
     sourceId: entry.sourceId ?? (await sourceOf(writing, body.from)),

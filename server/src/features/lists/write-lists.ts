@@ -9,7 +9,7 @@ import { found } from '../../http/refusal';
 import { listEntries, lists } from '../../platform/db/schema';
 import type { Context } from '../../platform/services';
 
-/** Standing or deleted. */
+/** Live or deleted. */
 async function namedList({ db, viewer }: Writing, id: string): Promise<typeof lists.$inferSelect> {
   const [list] = await db
     .select()

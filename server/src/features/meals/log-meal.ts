@@ -145,14 +145,14 @@ export async function logMeal(writing: Writing, meal: Meal): Promise<LoggedMeal>
   parts.push(post);
   const entry = meal.recommend && (await recommend(writing, venueId, meal.recommend.note));
 
-  const standing = entryOf(recommendations, viewer.id, venueId);
+  const ownEntry = entryOf(recommendations, viewer.id, venueId);
   return {
     venueId,
     stars,
     reviewId: place?.id ?? null,
     dishes,
     postId: post?.id ?? null,
-    recommended: (await db.$count(recommendations, standing)) > 0,
+    recommended: (await db.$count(recommendations, ownEntry)) > 0,
     held: parts.some((part) => part?.hidden),
     earned: totalOf([...parts, entry].map((part) => part?.earned)),
   };

@@ -12,7 +12,7 @@ import { isCarried } from '../../domain/media/sweep';
 
 const CACHE_SECONDS = 7 * 24 * 60 * 60;
 
-interface Standing {
+interface FileAccess {
   ownerId: string;
   purpose: MediaPurpose;
   /** Its owner is in good standing, and it is new or on a record that anyone may see. */
@@ -30,7 +30,7 @@ const onVisibleRecord = sql`exists (select from ${mediaUses}
     when ${mediaUses.venueId} is not null then ${venueVisible(mediaUses.venueId)}
     else true end)`;
 
-const standingOf = sqlStatement<Standing>(sql`
+const fileAccessOf = sqlStatement<FileAccess>(sql`
   select ${media.ownerId} as "ownerId", ${media.purpose},
     ${personVisible(null, media.ownerId)} and (${media.expiresAt} is not null or ${onVisibleRecord}) as shown
   from ${media}
@@ -43,7 +43,7 @@ async function admit(
   path: string,
   authorization: string | undefined,
 ): Promise<string> {
-  const [row] = await standingOf(context.db, { path, now: context.now.toISOString() });
+  const [row] = await fileAccessOf(context.db, { path, now: context.now.toISOString() });
   const { ownerId, purpose, shown } = found(row, 'file');
   if (purpose === 'photo' && shown) return `private, max-age=${CACHE_SECONDS}, immutable`;
   if (purpose === 'photo' && !authorization) throw notFound('file');

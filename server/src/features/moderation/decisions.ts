@@ -2,7 +2,7 @@ import { api } from '@food/core';
 import { and, eq, inArray, isNull, not, sql } from 'drizzle-orm';
 import { isOpen, lockCase, reweighReportsOf, type Case } from '../../domain/moderation/cases';
 import { itemsOf, type Target } from '../../domain/moderation/items';
-import { remove, setStanding } from '../../domain/moderation/outcomes';
+import { remove, setVisibility } from '../../domain/moderation/outcomes';
 import { write, type Writing } from '../../http/endpoint';
 import { conflict, forbidden, found } from '../../http/refusal';
 import { lockRows } from '../../platform/db/locks';
@@ -36,7 +36,7 @@ export const decideReport = write(api.decideReport, async (writing, { params, bo
   const decided = { status, dismissedContent, authorEdited: false, decidedAt: now };
   await db.update(reportCases).set(decided).where(which);
   if (item && status === 'upheld') await remove(writing, item);
-  else if (item && its.urgent) await setStanding(writing, item, 'restored');
+  else if (item && its.urgent) await setVisibility(writing, item, 'restored');
   return { status };
 });
 

@@ -51,7 +51,7 @@ async function settle(
   await notify(transaction, claimants, { type: 'claim', venueId, detail: status });
 }
 
-/** What the new owner said of the venue and its dishes leaves the figures. Hold their lock. */
+/** What the new owner said of the venue and its dishes leaves the counters. Hold their lock. */
 async function handOver(transaction: Transaction, venueId: string, ownerId: string): Promise<void> {
   const { db } = transaction;
   await recounting(transaction, voteScope(ownerId, venueId), () =>

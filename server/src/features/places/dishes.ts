@@ -25,7 +25,7 @@ async function lockDish(writing: Writing, id: string): Promise<VenueRow> {
   return venue;
 }
 
-/** The stored figures hold only the votes that are visible. */
+/** The counters hold only the votes that are visible. */
 const unvoted = sql<boolean>`0 = all(${dishes.starCounts})`;
 
 async function assertMayRemove(writing: Writing, venue: VenueRow, id: string): Promise<void> {

@@ -31,10 +31,10 @@ function dishAfter(intoId: string): SQL {
 }
 
 /**
- * A diner counts once. Of two verdicts the one on the venue that stays wins, unless it is stars alone
+ * A diner counts once. Of two votes the one on the venue that stays wins, unless it is stars alone
  * against a review. The other rests, unseen, with the twin.
  */
-async function moveVerdicts(writing: Writing, twinId: string, intoId: string): Promise<void> {
+async function moveVotes(writing: Writing, twinId: string, intoId: string): Promise<void> {
   const { db } = writing;
   const dishId = dishAfter(intoId);
   const judged = (table: PgTable): SQL => sql`exists (select from ${table} kept
@@ -62,7 +62,7 @@ async function moveVerdicts(writing: Writing, twinId: string, intoId: string): P
 
 async function moveEverything(writing: Writing, twinId: string, intoId: string): Promise<void> {
   const { db } = writing;
-  await moveVerdicts(writing, twinId, intoId);
+  await moveVotes(writing, twinId, intoId);
   await db.execute(sql`update posts moved set venue_id = ${intoId}, dish_id = ${dishAfter(intoId)}
     where venue_id = ${twinId}`);
   await db.execute(sql`update media_uses set pictured_dish_id = ${dishAfter(intoId)}

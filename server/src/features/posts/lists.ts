@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { overseeing } from '../../domain/moderation/oversight';
 import { hasHandle, visibleDiner } from '../../domain/people/people';
 import { pageLimit } from '../../platform/db/database';
-import { follows, posts, userFigures, users } from '../../platform/db/schema';
+import { follows, posts, userCounters, users } from '../../platform/db/schema';
 import { personVisible } from '../../platform/db/visibility';
 import { read } from '../../http/endpoint';
 import {
@@ -45,8 +45,8 @@ const postsOfFollowed = pagedPosts(sql`
     with recent as materialized (
       select ${posts.id} from (
         select id, author_id, venue_id, status from ${posts} where ${afterCursor} ${newestFirst}
-        limit (select ${userFigures.followingCount} * ${sql.raw(String(RECENT_POSTS_PER_FOLLOW))}
-          from ${userFigures} where ${userFigures.id} = ${viewerId})
+        limit (select ${userCounters.followingCount} * ${sql.raw(String(RECENT_POSTS_PER_FOLLOW))}
+          from ${userCounters} where ${userCounters.id} = ${viewerId})
       ) posts
       where (${posts.authorId} in (${followed})) is true and ${postVisible} limit ${pageLimit}
     ), latest as materialized (

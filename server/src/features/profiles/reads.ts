@@ -8,7 +8,7 @@ import {
   posts,
   recommendations,
   reviews,
-  userFigures,
+  userCounters,
   users,
 } from '../../platform/db/schema';
 import { hiddenVenues, personVisible, unseenPeople } from '../../platform/db/visibility';
@@ -60,19 +60,23 @@ const profileByHandle = statement((db) =>
       ...listedColumns,
       bio: users.bio,
       cuisines: users.cuisines,
-      followerCount: followCount(userFigures.followerCount, follows.followeeId, follows.followerId),
+      followerCount: followCount(
+        userCounters.followerCount,
+        follows.followeeId,
+        follows.followerId,
+      ),
       followingCount: followCount(
-        userFigures.followingCount,
+        userCounters.followingCount,
         follows.followerId,
         follows.followeeId,
       ),
-      postCount: sql`${itemCount(userFigures.postCount, posts, eq(posts.status, 'visible'))}
+      postCount: sql`${itemCount(userCounters.postCount, posts, eq(posts.status, 'visible'))}
         + ${ownHiddenPosts}`.mapWith(Number),
-      reviewCount: itemCount(userFigures.reviewCount, reviews, reviewCounted),
-      recommendationCount: itemCount(userFigures.recommendationCount, recommendations),
+      reviewCount: itemCount(userCounters.reviewCount, reviews, reviewCounted),
+      recommendationCount: itemCount(userCounters.recommendationCount, recommendations),
     })
     .from(users)
-    .innerJoin(userFigures, eq(userFigures.id, users.id))
+    .innerJoin(userCounters, eq(userCounters.id, users.id))
     .where(and(hasHandle(sql.placeholder('handle')), personVisible(viewerId, users.id))),
 );
 

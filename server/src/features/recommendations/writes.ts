@@ -41,7 +41,7 @@ export function entryOf(
   return and(eq(table.authorId, authorId), eq(table.venueId, venueId));
 }
 
-async function standingEntry({ db, viewer }: Writing, venueId: string): Promise<Entry | undefined> {
+async function liveEntry({ db, viewer }: Writing, venueId: string): Promise<Entry | undefined> {
   const [entry] = await db
     .select()
     .from(recommendations)
@@ -67,10 +67,10 @@ export async function recommend(
     .where(and(eq(venues.id, venueId), venueVisible(venues.id)));
   const { ownerId } = found(place, 'place');
   refuseSlurs({ note: givenNote });
-  const standing = await standingEntry(writing, venueId);
-  const note = givenNote ?? standing?.note ?? '';
-  if (standing) {
-    await db.update(recommendations).set({ note }).where(eq(recommendations.id, standing.id));
+  const existing = await liveEntry(writing, venueId);
+  const note = givenNote ?? existing?.note ?? '';
+  if (existing) {
+    await db.update(recommendations).set({ note }).where(eq(recommendations.id, existing.id));
     return { venueId, note, earned: null };
   }
   await db
@@ -110,7 +110,7 @@ async function restorePoints(writing: Writing, refId: string): Promise<void> {
 }
 
 export async function restoreRecommendation(writing: Writing, venueId: string): Promise<void> {
-  if (await standingEntry(writing, venueId)) return;
+  if (await liveEntry(writing, venueId)) return;
   const [removed] = await writing.db
     .delete(removedRecommendations)
     .where(entryOf(removedRecommendations, writing.viewer.id, venueId))
@@ -127,7 +127,7 @@ export async function moveRecommendation(
   afterVenueId: string | null,
 ): Promise<void> {
   const { db, viewer } = writing;
-  const { id } = found(await standingEntry(writing, venueId), 'recommendation');
+  const { id } = found(await liveEntry(writing, venueId), 'recommendation');
   if (afterVenueId === venueId) return;
   const position = await positionAfter(db, sequenceOf(viewer.id), afterVenueId);
   await db.update(recommendations).set({ position }).where(eq(recommendations.id, id));

@@ -3,7 +3,7 @@ import {
   fromValues,
   MAX_DISTANCE,
   MIN_ALIKE_VOTES,
-  ratingFigures,
+  ratingStats,
   type ReviewSummary,
 } from '@food/core';
 import { and, desc, eq, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
@@ -93,7 +93,7 @@ async function dishesAverage(
     (sums, { starCounts }) => starCounts.map((count, index) => count + (sums[index] ?? 0)),
     [],
   );
-  return ratingFigures(totals);
+  return ratingStats(totals);
 }
 
 export async function summarize(
@@ -116,7 +116,7 @@ export async function summarize(
   ]);
   const review = vote && (await ownReview(db, key));
   return {
-    ...ratingFigures(target.starCounts),
+    ...ratingStats(target.starCounts),
     venue,
     dish: target.dish && dishRefOf(viewer, target.dish),
     starCounts: target.starCounts,

@@ -1,4 +1,4 @@
-import { ratingFigures, toValues, type Answer, type Api, type RatingBody } from '@food/core';
+import { ratingStats, toValues, type Answer, type Api, type RatingBody } from '@food/core';
 import { and, ne, or, sql } from 'drizzle-orm';
 import { newId } from '../../platform/db/columns';
 import { ratings, reviews, venues } from '../../platform/db/schema';
@@ -85,7 +85,7 @@ export async function rate(
     return setVote(writing, key, stars, tasteTags);
   });
   const earned = newVoteId ? await awardPoints(writing, 'rating', newVoteId) : null;
-  return { ...ratingFigures((await findTarget(db, kind, id)).starCounts), stars, earned };
+  return { ...ratingStats((await findTarget(db, kind, id)).starCounts), stars, earned };
 }
 
 export async function unrate(
@@ -103,5 +103,5 @@ export async function unrate(
     await changingVote(writing, key, () => db.delete(ratings).where(hasKey(ratings, key)));
     await reversePoints(writing, viewer.id, vote.id);
   }
-  return ratingFigures((await findTarget(db, kind, id)).starCounts);
+  return ratingStats((await findTarget(db, kind, id)).starCounts);
 }

@@ -46,12 +46,12 @@ export function runningTables(
 }
 
 /** `waiting` also lets in those who asked or are invited. */
-type Standing = 'waiting' | 'seated' | 'host';
+type TableRole = 'waiting' | 'seated' | 'host';
 
 export async function tableFor(
   reading: Reading,
   tableId: string,
-  least: Standing,
+  least: TableRole,
 ): Promise<SeenTable> {
   const [row] = await runningTables(reading, eq(diningTables.id, tableId));
   const seen = found(row, 'table');
@@ -68,7 +68,7 @@ export async function tableFor(
 export async function lockTable(
   writing: Writing,
   tableId: string,
-  least: Standing,
+  least: TableRole,
 ): Promise<TableRow> {
   await lockRows(writing.db, diningTables, [tableId]);
   return (await tableFor(writing, tableId, least)).table;

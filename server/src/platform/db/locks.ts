@@ -1,13 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { rowsOf, type Db } from './database';
-import { diningTables, dishes, posts, userFigures, users, venues } from './schema';
+import { diningTables, dishes, posts, userCounters, users, venues } from './schema';
 
 /**
  * The one order of row locks, and within a table by id. A transaction waits only for a table later
  * than all that it holds, so no two can wait for each other. docs/architecture.md says which lock
  * covers which rows.
  */
-const LOCK_ORDER = [users, diningTables, venues, dishes, posts, userFigures] as const;
+const LOCK_ORDER = [users, diningTables, venues, dishes, posts, userCounters] as const;
 
 export type Lockable = (typeof LOCK_ORDER)[number];
 export type Locks = Map<Lockable, Set<string>>;

@@ -56,7 +56,7 @@ export const users = pgTable(
 );
 
 /** Apart from `users`, because other people's writes change these while that row is locked. */
-export const userFigures = pgTable('user_figures', {
+export const userCounters = pgTable('user_figures', {
   id: uuid()
     .primaryKey()
     .references(() => users.id, CASCADE),

@@ -39,7 +39,7 @@ export const listEntries = pgTable(
     /** A hash of what the file said, by which the next import knows the entry. */
     importKey: text(),
     note: text().notNull().default(''),
-    /** A sort key with gaps, distinct among a list's standing and removed entries. */
+    /** A sort key with gaps, distinct among a list's live and removed entries. */
     position: bigint({ mode: 'number' }).notNull(),
     /** The diner whose recommendation or list it was saved from. */
     sourceId: uuid().references(() => users.id, SET_NULL),

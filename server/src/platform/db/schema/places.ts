@@ -26,7 +26,7 @@ import { CASCADE, counter, itemStatus, moment, primaryId, SET_NULL } from '../co
 import { users } from './accounts';
 import { cities } from './cities';
 
-const reviewFigures = {
+const reviewCounters = {
   /** The votes for one to five stars. */
   starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
   reviewCount: counter(),
@@ -90,7 +90,7 @@ export const venues = pgTable(
     createdAt: moment().notNull(),
     /** Once an owner or a moderator has edited it, an import leaves it alone. */
     editedAt: moment(),
-    ...reviewFigures,
+    ...reviewCounters,
   },
   (table) => [
     index().on(table.nameKey),
@@ -133,7 +133,7 @@ export const dishes = pgTable(
     createdBy: uuid().references(() => users.id, SET_NULL),
     status: itemStatus(),
     createdAt: moment().notNull(),
-    ...reviewFigures,
+    ...reviewCounters,
     tagCount: counter(),
     tagSums: integer().array().notNull().default([0, 0, 0, 0, 0, 0]),
     /** Sums of squares, from which the tasters' disagreement follows. */

@@ -28,7 +28,7 @@ const entry = {
   authorId: personReference(),
   venueId: venueReference(),
   note: text().notNull(),
-  /** A sort key with gaps, distinct among an author's standing and removed entries. */
+  /** A sort key with gaps, distinct among an author's live and removed entries. */
   position: bigint({ mode: 'number' }).notNull(),
   createdAt: moment().notNull(),
 };

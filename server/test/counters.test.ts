@@ -1,4 +1,4 @@
-import { api, closeness, fromValues, ratingFigures } from '@food/core';
+import { api, closeness, fromValues, ratingStats } from '@food/core';
 import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
@@ -18,7 +18,7 @@ import {
   summaryOf,
   unrate,
 } from './support/reviews';
-import { hideReview } from './support/standing';
+import { hideReview } from './support/vote-changes';
 
 const community = sharedCommunity();
 const SEED = 20270106;
@@ -161,7 +161,7 @@ describe('random meals, rates, reviews, edits, deletions and moderation', () => 
     }
   }
 
-  async function expectFigures(reader, target, own, listed) {
+  async function expectCounters(reader, target, own, listed) {
     const shown = own.filter((said) => !said.hidden);
     const starCounts = [1, 2, 3, 4, 5].map(
       (stars) => shown.filter((said) => said.stars === stars).length,
@@ -170,7 +170,7 @@ describe('random meals, rates, reviews, edits, deletions and moderation', () => 
     expect(await summaryOf(reader, target)).toMatchObject({
       starCounts,
       reviewCount,
-      ...ratingFigures(starCounts),
+      ...ratingStats(starCounts),
     });
     expect(
       await allPages(reader, routesOf(target).list, { params: { id: target.id } }),
@@ -201,7 +201,7 @@ describe('random meals, rates, reviews, edits, deletions and moderation', () => 
         }
         for (const [at, target] of targets.entries()) {
           const own = said.map((each) => each[at]);
-          await expectFigures(diners[0], target, own, at === 0 ? said.flat() : own);
+          await expectCounters(diners[0], target, own, at === 0 ? said.flat() : own);
         }
         for (const [at, diner] of diners.entries()) {
           const worth = said[at].reduce(

@@ -4,7 +4,7 @@ import { reviews, users, venues } from '../../src/platform/db/schema';
 import { transact } from '../../src/platform/transact';
 import { recounting, recountingPerson, voteScope } from '../../src/domain/counters/recount';
 
-// The changes of standing that move figures, without the reports and claims that lead to them.
+// The changes that move counters, without the reports and claims that lead to them.
 
 function changingVotes(community, authorId, scope, change) {
   return transact(community.services, async (transaction) => {
