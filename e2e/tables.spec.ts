@@ -85,7 +85,7 @@ test('three diners and a guest go from the invitation to the choice', async ({
   await button(beas, 'Join the table').click();
 
   const alis = await phoneOf(null, link);
-  await button(alis, 'Create an account').click();
+  await expect(alis.getByRole('heading', { name: 'Create your account' })).toBeVisible();
   await alis.getByLabel('Name').fill('Ali');
   await alis.getByLabel('Handle').fill('ali');
   await alis.getByLabel('Email').fill('ali@example.com');

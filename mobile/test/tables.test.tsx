@@ -33,11 +33,11 @@ function placeAt(lowest) {
 
 const press = async (text) => fireEvent.press(await screen.findByText(text));
 
-async function openTable(params, arrange = (_server) => {}) {
+async function openTable(params, arrange?) {
   const server = fakeServer();
   server.on(api.getTable, TABLE);
   server.on(api.tablePlaces, pageOf(placeAt(78)));
-  arrange(server);
+  arrange?.(server);
   await signInAs({ homeCity: PORTO });
   renderScreen(<TableScreen />, { name: 'Table', params, wrapper: TestApi });
   return server;
@@ -68,10 +68,10 @@ test('a refused vote is taken back', async () => {
 
 test('a table that failed to load is not called ended', async () => {
   const server = await openTable({ id: 'table' }, (fake) => fake.refuse(api.getTable, 500));
-  await screen.findByText('Try again', {}, { timeout: 20_000 });
+  await screen.findByText('Retry', {}, { timeout: 20_000 });
   expect(screen.queryByText('This table is not available')).toBeNull();
   server.refuse(api.getTable, 404);
-  await press('Try again');
+  await press('Retry');
   await screen.findByText('This table is not available');
 }, 30_000);
 

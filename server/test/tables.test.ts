@@ -166,7 +166,8 @@ describe('the order', () => {
     const where = { lat: 41.55, lon: -8.42 };
     const facts = [{ hours: '24/7' }, { hours: '06:00-09:00' }, {}, { closedDown: true }];
     const ids = [];
-    for (const _ of facts) ids.push((await addVenue(host, { ...where, city: 'Braga' })).id);
+    while (ids.length < facts.length)
+      ids.push((await addVenue(host, { ...where, city: 'Braga' })).id);
     for (const [at, fact] of facts.entries()) {
       await community.db
         .update(venues)

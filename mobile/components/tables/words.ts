@@ -57,6 +57,6 @@ export function needWords({ dietOptions }: TablePlace, needs: readonly DietaryFl
   const lacking = needs.filter((need) => !flags.includes(need));
   return joinFacts(
     lacking.length > 0 && unconfirmedWords(lacking),
-    flags.length > 0 && optionWords('lists', { ...dietOptions, flags }),
+    flags.length > 0 && optionWords('short', { ...dietOptions, flags }),
   );
 }
