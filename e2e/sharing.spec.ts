@@ -80,7 +80,7 @@ test('an imported list grows, is shared, and is read signed out', async ({
     await screenshot(page, `guide-page-${colorScheme}`);
   }
   await page.getByRole('link', { name: 'See how well they match your taste' }).click();
-  await expect(page.getByRole('button', { name: /^Why\? Reitoria/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Why\? Reitoria/ })).toBeVisible();
   await screenshot(page, 'guide');
   await button(page, 'Copy to my lists').click();
   await expect(page.getByRole('heading', { name: `Want to try (@${ana.handle})` })).toBeVisible();
