@@ -28,6 +28,7 @@ const ids = (items) => items.map(({ id }) => id);
 describe('orders', () => {
   const RANKS = {
     newest: () => 0,
+    helpful: ({ helpfulCount }) => helpfulCount,
     highest: ({ stars }) => stars,
     lowest: ({ stars }) => -stars,
     similar: ({ likeness }) => likeness ?? -1,

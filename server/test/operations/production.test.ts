@@ -78,6 +78,8 @@ describe('rate limits', () => {
     const routes = Object.entries(community.app.swagger().paths).flatMap(([path, methods]) =>
       Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
     );
+    // The OpenAPI page leaves out the public pages.
+    if (community.app.hasRoute({ method: 'GET', url: '/g/:token' })) routes.push('GET /g/:token');
     expect(RATE_RULES.filter((rule) => !routes.some((route) => rule.routes.test(route)))).toEqual(
       [],
     );
