@@ -59,6 +59,11 @@ describe('a name on a menu', () => {
     ['Chicken 65', 'Chicken 65'],
     ['Salmon carpaccio', 'Carpaccio'],
     ['Falafel burrito', 'Burrito'],
+    ['Hungarian goulash', 'Goulash'],
+    ["Tony's carbonara", 'Spaghetti carbonara'],
+    ['Spinach and ricotta ravioli', 'Ravioli'],
+    ['Oven-baked lasagne', 'Lasagne'],
+    ['Chiken Ceasar salad', 'Caesar salad'],
   ])('%s is %s', (name, expected) => {
     expect(lookUpDish(name)?.name).toBe(expected);
   });
@@ -66,7 +71,8 @@ describe('a name on a menu', () => {
   it('is rather nothing than the wrong dish', () => {
     const unknown = `Chicken | Oyster mushrooms | Taco soup | Carbonara pizza | Sushi rice | Fish fry
       | Lobster and mango salad | Asparagus, pea and mint tart | Beef tendon | Double | Pancake roll
-      | Chicken pancake | Mole sauce | Tiramisu latte | 豆腐 | Chef's special | (large) | ...`;
+      | Chicken pancake | Mole sauce | Tiramisu latte | 豆腐 | Chef's special | (large) | ...
+      | Thai pancakes | Mexican lasagne | Beet stew | Goat's cheese | Chocolate chips | Coffee cake`;
     expect(unknown.split(/\s+\|\s+/).filter((name) => lookUpDish(name))).toEqual([]);
   });
 

@@ -1,6 +1,6 @@
 import { fold, type Taste } from '@food/core';
 import { guideDishes, type GuideDish } from './entries';
-import { modifiersIn, type Modifier, type Phrase } from './modifiers';
+import { isOrigin, modifiersIn, type Modifier, type Phrase } from './modifiers';
 import { keyOf, wordsOf } from './words';
 
 export interface GuideMatch {
@@ -29,6 +29,7 @@ const MOST_REMEMBERED = 20_000;
 const SPICY_AT_LEAST = 3;
 
 const MENU_NUMBER = /^\s*(?:(?:no|nr)\.?\s*|#)?[a-z]?\d{1,3}[a-z]?\s*[.):–-]?\s+/iu;
+const COOK = /^\s*(?:(?:chef|uncle|aunt|auntie)\s)?(\p{L}+)['’]s\s(.+)/iu;
 const AMOUNT =
   /[$€£¥]\s?[\d.,]+|\bx\s?\d+\b|\d\s?[/⁄]\s?\d|\d[\d.,]*\s?(?:[$€£"”个個]|(?:x|g|gr|kg|oz|lb|ml|cl|l|cm|inch|pcs?|pieces?|un|uds?|kpl)\b)/giu;
 const ASIDE = /[([【][^)\]】]*[)\]】]?/gu;
@@ -99,6 +100,10 @@ function allows(found: Named, { modifier, key }: Phrase): boolean {
   }
 }
 
+/** "Spinach and ricotta" is two modifiers. */
+const unjoined = (words: readonly string[]): string[] =>
+  words.filter((word, at) => word !== 'and' || at === 0 || at === words.length - 1);
+
 /** The longest name among the words that leaves only modifiers which suit its dish. */
 function among(words: readonly string[]): Found | undefined {
   for (let size = words.length; size > 0; size -= 1) {
@@ -106,7 +111,9 @@ function among(words: readonly string[]): Found | undefined {
     for (let start = words.length - size; start >= 0; start -= 1) {
       const found = namedEitherWay(words.slice(start, start + size));
       if (!found) continue;
-      const sides = [words.slice(0, start), words.slice(start + size)].map(modifiersIn);
+      const [own] = found.dish.cuisines;
+      const before = words.slice(0, start).filter((word) => !own || !isOrigin(word, own));
+      const sides = [before, words.slice(start + size)].map(unjoined).map(modifiersIn);
       const around = sides.flatMap(({ phrases }) => phrases);
       if (sides.every(({ only }) => only) && around.every((each) => allows(found, each))) {
         return { ...found, around };
@@ -136,13 +143,19 @@ function leading(text: string): Found | undefined {
   return undefined;
 }
 
+/** "Tony's carbonara", but not "Goat's cheese salad". */
+function byCook(title: string): Found | undefined {
+  const [, cook, rest] = COOK.exec(title) ?? [];
+  return cook && rest && !namesProtein(cook) ? leading(rest) : undefined;
+}
+
 function find(name: string): Found | undefined {
   const exact = named(wordsOf(name));
   if (exact) return { ...exact, around: [] };
   const bare = name.replace(AMOUNT, ' ').replace(MENU_NUMBER, '');
   const [title = ''] = bare.replace(ASIDE, ' ').split(DESCRIPTION);
   if (wordsOf(title).length > MOST_WORDS) return undefined;
-  const found = leading(title);
+  const found = leading(title) ?? byCook(title);
   if (found || title.search(OTHER_SCRIPT) < 0) return found;
   // A name in two scripts says the same thing twice: "麻婆豆腐 Mapo tofu".
   return leading(bare.replace(OTHER_SCRIPT, ' ')) ?? leading(title.replace(LATIN, ' '));

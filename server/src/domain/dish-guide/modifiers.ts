@@ -1,3 +1,4 @@
+import type { Cuisine } from '@food/core';
 import { keyOf } from './words';
 
 /** What a menu may put around a dish's name without making it another dish. */
@@ -11,6 +12,9 @@ const MODIFIERS = {
     xxl, kids, kid's, children's, family, size, portion, side, side of, starter, main, lunch, dinner,
     set, combo, meal, plate, platter, slice, piece, pc, pcs, cup, glass, pint, bottle, scoop, dozen,
     bowl of, pot of, warm, crispy, creamy, tender, juicy, slow-cooked, wood-fired, stone-baked,
+    oven-baked, char-grilled, flame-grilled, hand-cut, hand-rolled, hand-pulled, crunchy, crisp, fluffy,
+    delicious, tasty, sizzling, rustic, artisan, favourite, favorite, legendary, luxury, baby,
+    freshly baked, freshly squeezed, toasted, chilled, boneless, shredded, sliced, thin crust,
     dry-aged, aged, grass-fed, free-range, mild, extra, assorted, mixed, halal, kosher, gluten-free,
     dairy-free, lactose-free, nut-free, egg-free, sugar-free, gf, decaf, alcohol-free, non-alcoholic,
     virgin, de, do, da, di, del, della, du, al, alla, all, au, aux, la, le, el, o, casa, caseiro,
@@ -26,6 +30,7 @@ const MODIFIERS = {
     麻辣, 激辛, 辛, 매운, เผ็ด`,
   /** Takes the place of a savoury dish's usual meat or fish. */
   flesh: `chicken, beef, pork, lamb, mutton, goat, veal, duck, turkey, steak, venison, reindeer,
+    angus, black angus, wagyu, chicken breast, pulled chicken, minced beef, ground beef, haddock,
     brisket, pulled pork, pork belly, fish, salmon, smoked salmon, tuna, cod, sea bass, eel, prawn,
     king prawn, tiger prawn, shrimp, crab, lobster, squid, octopus, scallop, mussel, clam, oyster,
     seafood, frango, galinha, vaca, vitela,
@@ -48,7 +53,8 @@ const MODIFIERS = {
   /** Goes into a savoury dish beside what it usually holds. */
   topping: `cheese, bacon, ham, chorizo, egg, garlic, truffle, kimchi, tomato, onion, herb, ricotta,
     feta, burrata, olive, grilled, steamed, pan-fried, braised, slow-braised, roasted, smoked, battered,
-    beer-battered, barbecue, bbq, gratinée, wrap, bowl, queijo, queso, チーズ, 치즈`,
+    beer-battered, deep-fried, stir-fried, pan-seared, seared, baked, loaded, cheddar, mozzarella,
+    parmesan, goat cheese, sausage, sage, basil, rocket, arugula, leek, barbecue, bbq, gratinée, wrap, bowl, queijo, queso, チーズ, 치즈`,
   /** Of a sweet or a drink. */
   flavour: `chocolate, dark chocolate, white chocolate, vanilla, strawberry, raspberry, blueberry,
     berry, cherry, apple, banana, mango, peach, lemon, lime, orange, passion fruit, coconut, caramel,
@@ -69,6 +75,27 @@ const byKey = new Map(
     MODIFIERS[modifier].split(',').map((phrase) => [keyOf(phrase), modifier] as const),
   ),
 );
+
+/** Peoples within a cuisine that is named for a region. */
+const PEOPLES: Partial<Record<Cuisine, string>> = {
+  african: 'nigerian ghanaian senegalese',
+  british: 'english scottish',
+  caribbean: 'jamaican cuban',
+  chinese: 'cantonese sichuan szechuan shanghai',
+  eastern_european: 'hungarian polish russian ukrainian georgian czech',
+  german: 'austrian bavarian swiss',
+  indian: 'punjabi goan kashmiri',
+  italian: 'roman sicilian tuscan',
+  middle_eastern: 'lebanese syrian persian egyptian israeli',
+  nordic: 'finnish swedish danish norwegian',
+  pizza: 'italian neapolitan',
+};
+
+/** Whether the word names the cuisine's own people: "Hungarian" goulash, but not "Thai" pancakes. */
+export function isOrigin(word: string, cuisine: Cuisine): boolean {
+  const peoples = PEOPLES[cuisine]?.split(' ') ?? [];
+  return [cuisine, ...peoples].some((each) => keyOf(each) === word);
+}
 
 const LONGEST_PHRASE = 8;
 
