@@ -7,6 +7,7 @@ import { compareStars } from '../src/features/taste/comparison';
 import { mean } from '../src/features/taste/statistics';
 import { WELL_KNOWN_NAMES, wellKnownDishes } from '../src/features/taste/well-known';
 import { allPages, sharedCommunity } from './support/community';
+import { addModerator } from './support/moderation';
 import { addDish, addVenue, LISBON, PORTO } from './support/places';
 import { at, recommend } from './support/profiles';
 import { rate, tagDish } from './support/reviews';
@@ -74,6 +75,15 @@ describe('Not for me', () => {
     expect(await leftOut(ana)).toEqual([['Poor', true]]);
     const gone = await ana.send(api.leaveOut, at({ id: crypto.randomUUID() }));
     expect(gone.status).toBe(404);
+  });
+
+  test('a mark follows a place that is merged into another', async () => {
+    const [ana, moderator] = [await community.diner(), await addModerator(community)];
+    const twin = await addVenue(ana, { ...LISBON, name: 'Twin' });
+    const kept = await addVenue(ana, { ...LISBON, name: 'Kept' });
+    await ana.call(api.leaveOut, at(twin));
+    await moderator.call(api.mergeVenue, { params: { id: twin.id }, body: { intoId: kept.id } });
+    expect(await leftOut(ana)).toEqual([['Kept', true]]);
   });
 
   test("a card carries the viewer's own stars for that very thing, and nobody else's", async () => {

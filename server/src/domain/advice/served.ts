@@ -1,6 +1,6 @@
 import { hasConflict, type Cuisine, type MeatlessDiet, type Taste } from '@food/core';
 import { dishDiet, type NamedFacts } from '../diet/state';
-import { DOUBT, kitchenOf, lookUpDish, type GuideDish, type Kitchen } from '../dish-guide';
+import { DOUBT, guideDishes, kitchenOf, lookUpDish, type GuideDish, type Kitchen } from '../dish-guide';
 import type { IndexedVenue } from '../ranking';
 
 /** A dish that a venue probably serves. One with `dietFacts` is on its menu. */
@@ -24,7 +24,7 @@ const CHAINS =
 const NO_KITCHEN: Kitchen = new Map();
 
 /** A café whose cuisine nobody has given is taken to serve what cafés do. */
-export function cuisinesOf({ cuisines, kind }: IndexedVenue): readonly Cuisine[] {
+function cuisinesOf({ cuisines, kind }: IndexedVenue): readonly Cuisine[] {
   return cuisines.length === 0 && kind === 'cafe' ? ['coffee'] : cuisines;
 }
 
@@ -54,10 +54,8 @@ function withReasons(dishes: Omit<Served, 'reasonToGo'>[]): Served[] {
 type ByDiet = Partial<Record<MeatlessDiet | 'any', readonly Served[]>>;
 const ofKitchens = new WeakMap<Kitchen, ByDiet>();
 
-function fromKitchen(kitchen: Kitchen, diet: MeatlessDiet | null): readonly Served[] {
-  const byDiet = ofKitchens.get(kitchen) ?? {};
-  ofKitchens.set(kitchen, byDiet);
-  return (byDiet[diet ?? 'any'] ??= withReasons(
+function likelyIn(kitchen: Kitchen): Served[] {
+  return withReasons(
     [...kitchen]
       .filter(([, doubt]) => doubt <= DOUBT.many)
       .map(([dish, doubt]) => ({
@@ -67,7 +65,28 @@ function fromKitchen(kitchen: Kitchen, diet: MeatlessDiet | null): readonly Serv
         taste: dish.taste,
         doubt,
       })),
-  ).filter((each) => !diet || !hasConflict(dishDiet([diet], each))));
+  );
+}
+
+/** What places without meat serve in any country. All of it is vegan. */
+const MEATLESS_MAINS = ['Buddha bowl', 'Vegetable curry', 'Veggie burger', 'Falafel wrap'];
+
+const hasMain = (served: Served[]): boolean =>
+  served.some(({ dish, reasonToGo }) => reasonToGo && dish.course === 'main');
+
+/** A vegan Portuguese restaurant keeps no main of its cuisine, yet it serves some. */
+function withoutMeat(kitchen: Kitchen, diet: MeatlessDiet): Served[] {
+  const usual = likelyIn(kitchen);
+  const kept = usual.filter((each) => !hasConflict(dishDiet([diet], each)));
+  if (hasMain(kept) || (usual.length > 0 && !hasMain(usual))) return kept;
+  const mains = guideDishes().filter(({ name }) => MEATLESS_MAINS.includes(name));
+  return [...kept, ...likelyIn(new Map(mains.map((dish) => [dish, DOUBT.many])))];
+}
+
+function fromKitchen(kitchen: Kitchen, diet: MeatlessDiet | null): readonly Served[] {
+  const byDiet = ofKitchens.get(kitchen) ?? {};
+  ofKitchens.set(kitchen, byDiet);
+  return (byDiet[diet ?? 'any'] ??= diet ? withoutMeat(kitchen, diet) : likelyIn(kitchen));
 }
 
 /** The venue's own dishes that the guide knows. */

@@ -53,7 +53,9 @@ const COSTS = {
   /** For a café, which seldom cooks all the meals of the cuisine that it lists. */
   cafeMeal: 2.5,
   /** For each need that it lists no options for. */
-  unlistedNeed: 1.5,
+  unlistedNeed: 2,
+  /** Times the share of its dishes that conflict with a need: a kitchen full of nuts, or of meat. */
+  conflicting: 8,
   /** For each better place with the same first dish. Repeats of a cuisine add up faster. */
   repeat: 1,
 };
@@ -97,8 +99,9 @@ function adviceOn(served: readonly Served[], diners: Diners): (Advice & { cost: 
   const [worst] = menuFits;
   if (!worst) return null;
   const named = [...menuFits.map(({ best }) => best), ...(worst.second ? [worst.second] : [])];
+  const conflicting = 1 - dishes.length / reasonsToGo(served, []).length;
   return {
-    cost: worst.cost,
+    cost: worst.cost + COSTS.conflicting * conflicting,
     askFor: [...new Set(named)].slice(0, MOST_DISHES),
     close: menuFits.every(({ close }) => close),
   };
@@ -157,7 +160,8 @@ export function worthATry(index: VenueIndex, request: TryRequest): Suggestion[] 
   const { scope } = request;
   const adviceAt = perList((served) => adviceOn(served, request));
   const candidates: Filter = {
-    venue: ({ menu, cuisines }) => menu.tastedCount === 0 && cuisines.length > 0,
+    venue: ({ menu, cuisines, dietaryOnly }) =>
+      menu.tastedCount === 0 && (cuisines.length > 0 || dietaryOnly !== null),
   };
   const nearest = rankVenues(index, {
     scope,
