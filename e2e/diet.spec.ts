@@ -5,6 +5,7 @@ import { ownedVenue } from '../server/test/support/owners';
 import { addDish, PORTO } from '../server/test/support/places';
 import { rate, tagDish } from '../server/test/support/reviews';
 import { expect, expectAccessible, PASSWORD, screenshot, test } from './support';
+import { expectListOnFirstScreen } from './support/home';
 
 const porto = join(process.env.TEST_DATA_DIR ?? '', 'osm', 'porto.osm.pbf');
 const TAGS = Array(3).fill(Array(6).fill(3));
@@ -47,6 +48,7 @@ async function followFirstSuggestion(page, name) {
   expect(orders.filter((text) => !text.includes(UNKNOWN))).toEqual([]);
   await expect(page.getByText(/Usually has|, says /)).toHaveCount(0);
   await screenshot(page, `diet-${name}-home`);
+  await expectListOnFirstScreen(page);
   await tiles.first().click();
   await expect(shown(page, 'If it matters to your health, ask the staff.')).toBeVisible();
   await expect(shown(page, UNKNOWN).first()).toBeVisible();

@@ -1,6 +1,7 @@
 import { addDish, addVenue, metersNorth, PORTO } from '../server/test/support/places';
 import { tagDish } from '../server/test/support/reviews';
 import { expect, expectAccessible, screenshot, test } from './support';
+import { expectListOnFirstScreen } from './support/home';
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const button = (page, name) => page.getByRole('button', { name });
@@ -15,7 +16,7 @@ test('on day one, the sliders lead to a place, a dish and its usual taste', asyn
   openAs,
   diner,
 }) => {
-  const ana = await diner({ taste: [4, 1, 4, 3, 3, 2], cuisines: ['portuguese'] });
+  const ana = await diner({ taste: [4, 1, 4, 3, 3, 2], cuisines: ['portuguese', 'thai'] });
   const places = [];
   for (const [name, cuisine] of [
     ['Taj da Ribeira', 'indian'],
@@ -31,7 +32,7 @@ test('on day one, the sliders lead to a place, a dish and its usual taste', asyn
 
   await openAs(ana, '/');
   await expect(shown(page, 'Tasted and a good match')).toBeVisible();
-  await expect(shown(page, 'Places for you')).toBeInViewport();
+  await expectListOnFirstScreen(page);
   await expectAccessible(page);
   await screenshot(page, 'guide-home');
   await button(page, '40% estimate · Why? Taj da Ribeira').first().click();

@@ -63,11 +63,15 @@ describe.skipIf(!dataDir).each(CITIES)('Worth a try in imported $file', (city) =
   ])('a %s diner is sent for nothing that usually holds %j', async (need, excluded) => {
     const names = new Set();
     for (const values of EVERYDAY) {
-      for (const { askFor } of await rail(values, [need])) askFor.forEach((name) => names.add(name));
+      for (const { askFor } of await rail(values, [need]))
+        askFor.forEach((name) => names.add(name));
     }
     for (const name of names) {
       const { contains } = await diner.call(api.dishGuide, { query: { name } });
-      expect(contains.filter((each) => excluded.includes(each)), name).toEqual([]);
+      expect(
+        contains.filter((each) => excluded.includes(each)),
+        name,
+      ).toEqual([]);
     }
   });
 

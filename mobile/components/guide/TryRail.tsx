@@ -1,4 +1,5 @@
 import { artOf, type PlaceToTry } from '@food/core';
+import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Bookmark } from '@/components/match/Bookmark';
@@ -19,28 +20,39 @@ interface TileProps {
   place: PlaceToTry;
   /** Its estimate is low for its cuisine alone, which needs a word. */
   outside: boolean;
+  low: boolean;
   onWhy: () => void;
 }
 
-function TryTile({ place, outside, onWhy }: TileProps): ReactElement {
+/** A place without a cuisine is here only for serving no meat. */
+function outsideWords({ cuisines, close }: PlaceToTry): string {
+  if (cuisines.length === 0) return t('venue.guide.try.noCuisine');
+  return t(close ? 'venue.guide.try.outsideClose' : 'venue.guide.try.outside');
+}
+
+function TryTile({ place, outside, low, onWhy }: TileProps): ReactElement {
   const nav = useNav();
   // The line must not say more than is known of every dish that is named.
   const leastKnown =
     place.typicalDishes.find(({ diet }) => Object.values(diet).includes('unknown')) ??
     place.typicalDishes.at(-1);
+  const picture = low ? 'w-28' : 'h-24';
   return (
-    <Card padded={false} className="w-48">
-      <Touch onPress={() => nav.push('Venue', { id: place.id })} className="grow">
+    <Card padded={false} className={low ? 'w-[336px]' : 'w-48'}>
+      <Touch
+        onPress={() => nav.push('Venue', { id: place.id })}
+        className={clsx('grow', low && 'min-h-24 flex-row')}
+      >
         {place.photoPath ? (
-          <Photo path={place.photoPath} className="h-20" />
+          <Photo path={place.photoPath} className={picture} />
         ) : (
-          <CuisineArt name={artOf(place)} size={40} className="h-20 pt-6" />
+          <CuisineArt name={artOf(place)} size={48} className={clsx(picture, 'pt-8')} />
         )}
-        <View className="px-3 pb-2.5 pt-2">
-          <Text variant="label" numberOfLines={1}>
+        <View className={clsx('px-3 pb-2.5 pt-2', low && 'flex-1')}>
+          <Text variant="label" numberOfLines={1} className={clsx(low && 'pr-8')}>
             {place.name}
           </Text>
-          <Text variant="caption">
+          <Text variant="caption" className={clsx(low && 'pr-8')}>
             {joinFacts(
               cuisineWords(place, 1),
               distanceWords(place),
@@ -52,21 +64,21 @@ function TryTile({ place, outside, onWhy }: TileProps): ReactElement {
             {t('venue.guide.try.askFor', { dishes: place.askFor.join(', ') })}
           </Text>
           {leastKnown && <DishDietNote dish={leastKnown} />}
-          {outside && (
-            <Text variant="caption">
-              {t(place.close ? 'venue.guide.try.outsideClose' : 'venue.guide.try.outside')}
-            </Text>
-          )}
+          {outside && <Text variant="caption">{outsideWords(place)}</Text>}
         </View>
       </Touch>
       <Touch
         label={t('match.badge.opensWhy', { match: matchWords(place, true), name: place.name })}
         onPress={onWhy}
-        className="absolute left-2 top-0 min-h-11 justify-center"
+        className={clsx('absolute top-0 min-h-11 justify-center', low ? 'left-1' : 'left-2')}
       >
         <MatchLabel onPicture item={place} />
       </Touch>
-      <Bookmark onPicture venue={place} className="absolute right-1 top-0" />
+      <Bookmark
+        onPicture={!low}
+        venue={place}
+        className={clsx('absolute', low ? 'right-0 top-0' : 'right-1 top-1')}
+      />
     </Card>
   );
 }
@@ -75,10 +87,12 @@ interface Props {
   read: ReadState<{ items: PlaceToTry[] }>;
   /** The dishes were chosen for several diners. */
   forTable?: boolean;
+  /** Beneath another rail, tiles lie on their side so that the list starts on the first screen. */
+  low?: boolean;
 }
 
 /** Untasted places, each with what to ask for. */
-export function TryRail({ read, forTable = false }: Props): ReactElement {
+export function TryRail({ read, forTable = false, low = false }: Props): ReactElement {
   const { taste } = useMe();
   const [asked, setAsked] = useState<PlaceToTry | null>(null);
   const [open, setOpen] = useState(false);
@@ -96,6 +110,7 @@ export function TryRail({ read, forTable = false }: Props): ReactElement {
           <TryTile
             place={place}
             outside={!forTable && isOutside(place, taste)}
+            low={low}
             onWhy={() => explain(place)}
           />
         )}

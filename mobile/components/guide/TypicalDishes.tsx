@@ -58,7 +58,7 @@ export function TypicalDishes({ venue }: { venue: VenueDetail }): ReactNode {
       </Loading>
     );
   }
-  const named = venue.cuisines.length === 1 && !venue.cuisinesGuessed;
+  const named = venue.cuisines.length === 1 && !venue.cuisinesGuessed && !venue.dietaryOnly;
   const intro = named
     ? t('venue.guide.typical.intro', { cuisine: cuisineNames(venue.cuisines) })
     : t('venue.guide.typical.introPlain');

@@ -57,7 +57,9 @@ export function HomeRails({ query: chosen, enabled, tastedOnly, list }: Props): 
         <PlaceRail read={{ ...tasted, data: tasted.data && { items: places } }} />
       )}
       {dropped !== 'dishes' && <DishRail read={dishes} />}
-      {dropped !== 'toTry' && withEstimates && <TryRail read={toTry} />}
+      {dropped !== 'toTry' && withEstimates && (
+        <TryRail read={toTry} low={placesShown || Boolean(dishes.data?.items.length)} />
+      )}
     </>
   );
 }

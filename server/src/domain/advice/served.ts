@@ -1,6 +1,13 @@
 import { hasConflict, type Cuisine, type MeatlessDiet, type Taste } from '@food/core';
 import { dishDiet, type NamedFacts } from '../diet/state';
-import { DOUBT, guideDishes, kitchenOf, lookUpDish, type GuideDish, type Kitchen } from '../dish-guide';
+import {
+  DOUBT,
+  guideDishes,
+  kitchenOf,
+  lookUpDish,
+  type GuideDish,
+  type Kitchen,
+} from '../dish-guide';
 import type { IndexedVenue } from '../ranking';
 
 /** A dish that a venue probably serves. One with `dietFacts` is on its menu. */
