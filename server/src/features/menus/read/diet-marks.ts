@@ -14,7 +14,8 @@ const WORDS: Record<DietaryFlag, Set<string>> = {
   'nut-free': phrases('nf, nut free, nutfree'),
 };
 
-const BRACKETS = /[([（]([^()[\]（）]{1,60})[)\]）]/gu;
+/** In brackets anywhere, or as bare letters after a price that is no surcharge. */
+const MARKS = /[([（]([^()[\]（）]{1,60})[)\]）]|(?<=[\d\p{Sc}])(?<!\+[\s\p{Sc}\d.,]{1,8}) ([a-z]{1,2}(?:[ ,/]{1,3}[a-z]{1,2}){0,4})(?=[^\p{L}\d]*$)/giu;
 const KEY =
   /(?:^|[\s(,;|])(v|vg|ve)(?:\)\s*[=:–-]?|\s*[=:–-])\s*(vegan|vegetarian)\b(?! \p{L}{3})/giu;
 
@@ -37,7 +38,7 @@ export function flagNamed(word: string, key?: DietKey): DietaryFlag | undefined 
 
 /** The flags of a list such as "V, GF". `whole` is false if it holds anything else. */
 export function flagsIn(list: string, key?: DietKey): { flags: DietaryFlag[]; whole: boolean } {
-  const named = list.split(/[,;/|&+]/).map((word) => flagNamed(word, key));
+  const named = list.split(/[,;/|&+]|(?<=\b(?:v[eg]?|[gn]f)) (?=\w)/i).map((word) => flagNamed(word, key));
   const flags = named.filter((flag) => flag !== undefined);
   return { flags, whole: flags.length === named.length };
 }
@@ -45,10 +46,10 @@ export function flagsIn(list: string, key?: DietKey): { flags: DietaryFlag[]; wh
 /** Takes marks such as "(V, GF)" out of a line. A dish's name alone never sets a flag. */
 export function takeMarks(line: string, key?: DietKey): { text: string; flags: DietaryFlag[] } {
   const found: DietaryFlag[] = [];
-  const text = line.replace(BRACKETS, (brackets, list: string) => {
-    const { flags, whole } = flagsIn(list, key);
+  const text = line.replace(MARKS, (marks, bracketed?: string, bare?: string) => {
+    const { flags, whole } = flagsIn(bracketed ?? bare ?? '', key);
     if (whole) found.push(...flags);
-    return whole ? '' : brackets;
+    return whole ? '' : marks;
   });
   return { text: text.trim(), flags: found };
 }

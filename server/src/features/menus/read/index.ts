@@ -17,6 +17,8 @@ import { recased } from './words';
 const OTHER_FORMAT = /^\s*(%PDF|\{\\rtf|<[!?a-z]|[{[]\s*["{])/i;
 /** Between digits, such a space groups thousands and stays. */
 const ODD_SPACE = /(?<!\d)\p{Zs}|\p{Zs}(?!\d{3}(?!\d))/gu;
+/** Elsewhere "Chicken 65 180" is no 65,180, so a space groups only before a zero. */
+const SPACED_THOUSANDS = new Set(['RUB', 'UAH', 'KZT', 'UZS', 'AMD', 'HUF', 'XOF', 'XAF', 'CZK']);
 const MAX_LENGTH = 300_000;
 const SHOWN_LENGTH = 400;
 
@@ -25,6 +27,12 @@ export interface ReadMenu {
   leftOut: string[];
   /** The flags that this menu speaks of. */
   flags: DietaryFlag[];
+}
+
+function withPlainSpaces(text: string, currency: string | null): string {
+  const group = SPACED_THOUSANDS.has(currency ?? '') ? '\\d\\d0' : '0\\d0';
+  const grouping = new RegExp(`(?<=(?<![\\d,]|\\d\\.)\\d{1,3}) (?=${group}(?!\\d))`, 'g');
+  return text.replace(ODD_SPACE, ' ').replace(grouping, '\u00a0');
 }
 
 function draftOf(text: string, decimals: number): Draft {
@@ -55,7 +63,7 @@ function entryOf(dish: DraftDish): MenuEntry | null {
 
 /** The dishes of a menu in text or CSV. One that is past a limit, or there twice, is left out. */
 export function readMenu(file: Uint8Array, currency: string | null): ReadMenu {
-  const draft = draftOf(textOf(file).replace(ODD_SPACE, ' '), decimalsOf(currency));
+  const draft = draftOf(withPlainSpaces(textOf(file), currency), decimalsOf(currency));
   const byName = new Map<string, MenuEntry>();
   for (const dish of draft.dishes) {
     const entry = entryOf(dish);

@@ -1,7 +1,8 @@
 import type { DietaryFlag } from '@food/core';
 import { flagsIn, keyIn, takeMarks, type DietKey } from './diet-marks';
+import { numberingOf, type Unnumber } from './numbering';
 import { findPrice, type Price } from './prices';
-import { isHeading, isKnownSection, isNote, isTitle } from './words';
+import { isHeading, isKnownSection, isNote, isOpeningTime, isTitle } from './words';
 
 /** One filled line of a text menu, read without its neighbours. */
 export interface Line {
@@ -23,13 +24,13 @@ export interface Line {
 }
 
 const LONGEST = 600;
-const NUMBERING = /^(?:[•·▪●◦*–-]\s+|[•·▪●]|(?:no\.?\s?|#)?[a-z]?\d{1,3}[a-z]?[.)](?!\d)\s*)/iu;
-const FILLER = '[\\s.…·_*,;:|"–—-]';
+const FILLER = '[\\s.…·_*,;:：@=|"–—-]';
 const EDGES = new RegExp(`^${FILLER}+|(?<!${FILLER})${FILLER}+$`, 'gu');
 const ROW_END = /(?<![\s,;|"])[\s,;|"]+$/u;
 const CELL_BREAK = /[\t;|]|","|,(?=\S)(?<!\d,)/u;
 /** A dash starts a description only if a phrase follows: "Pizza - Diavola" is a name. */
 const DESCRIPTION_BREAK = /(?:\s[–—-]|:)\s(?=.*,|(?:\S+\s){2})/u;
+const PORTIONS = /^\(?(?:serves|feeds|for|min\.?|minimum|para|pour|für)\s\d\d?(?:[-–]\d\d?)?\)?$/iu;
 const YEAR_OR_DATE = /\b(19|20)\d\d\b|\b\d\d?[./]\d\d?[./]\d\d\b/;
 
 const trimmed = (text: string): string => text.replace(EDGES, '');
@@ -41,13 +42,13 @@ function partsOf(text: string): string[] {
   return [name.slice(0, dash.index), name.slice(dash.index + dash[0].length), ...rest];
 }
 
-function readLine(written: string, decimals: number, key: DietKey): Omit<Line, 'gap'> {
+function readLine(written: string, decimals: number, key: DietKey, unnumber: Unnumber): Omit<Line, 'gap'> {
   const note = { written, kind: 'note' as const, words: '', more: [], flags: [] };
   if (written.length > LONGEST || keyIn(written).size > 0) return note;
   const { text, flags } = takeMarks(written.replace(ROW_END, ''), key);
-  const unnumbered = text.replace(NUMBERING, '');
+  const unnumbered = unnumber(text);
   const numbered = unnumbered !== text;
-  const priced = findPrice(unnumbered, decimals);
+  const priced = PORTIONS.test(text) ? null : findPrice(unnumbered, decimals);
   if (!priced) {
     if (isNote(text)) return note;
     if (isHeading(text)) return { ...note, kind: 'heading', words: text };
@@ -58,7 +59,7 @@ function readLine(written: string, decimals: number, key: DietKey): Omit<Line, '
   const parts = cells.filter((cell) => !marks.includes(cell));
   const section = parts.length > 1 && isKnownSection(parts[0] ?? '') ? parts.shift() : undefined;
   const [words = '', ...more] = parts;
-  if (isNote(words)) return note;
+  if (isNote(words) || isOpeningTime(text)) return note;
   flags.push(...marks.flatMap((cell) => flagsIn(cell, key).flags));
   const kind = words ? 'dish' : 'price';
   return { written, kind, words, more, section, price: priced, flags, numbered };
@@ -80,6 +81,7 @@ function moveSections(lines: Line[]): void {
 
 export function readLines(rows: string[], decimals: number): Line[] {
   const key = keyIn(rows.filter(({ length }) => length <= LONGEST).join('\n'));
+  const unnumber = numberingOf(rows);
   const lines: Line[] = [];
   let gap = 0;
   let started = false;
@@ -88,7 +90,7 @@ export function readLines(rows: string[], decimals: number): Line[] {
       gap += 1;
       continue;
     }
-    const line = { ...readLine(row.trim(), decimals, key), gap };
+    const line = { ...readLine(row.trim(), decimals, key, unnumber), gap };
     const title = line.kind === 'dish' ? isDatedTitle(line, decimals) : isTitle(line.words);
     if (!started && title && line.kind !== 'heading') line.kind = 'note';
     started ||= line.kind === 'dish' || line.kind === 'heading';

@@ -2,7 +2,7 @@ import { DIETARY_FLAGS, fold, type DietaryFlag } from '@food/core';
 import { hasHeader, readTable, unreadable } from '../../../domain/brought-files';
 import { flagNamed, flagsIn, takeMarks } from './diet-marks';
 import { MAX_LINES, type Draft, type DraftDish } from './draft';
-import { readPrice } from './prices';
+import { isSize, readPrice, type Price } from './prices';
 import { isHeading, isNote, phrases, sectionName } from './words';
 
 const COLUMNS = {
@@ -40,6 +40,13 @@ function rejoinPrice(cells: string[], at: number): string[] {
   return at >= 0 && /\d,\d{1,2}(\D|$)/.test(price) ? cells.toSpliced(at, 2, price) : cells;
 }
 
+/** From columns such as Small and Large. */
+function priceOfSizes(header: string[], cells: string[], decimals: number): Price | null {
+  const sized = header.flatMap((size, at) => (isSize(size) && cells[at] ? { size, cell: cells[at] } : []));
+  const first = readPrice(sized[0]?.cell ?? '', decimals);
+  return first && { ...first, several: sized.map(({ size, cell }) => `${size} ${cell}`).join(' / ') };
+}
+
 export function readMenuTable(text: string, decimals: number): Draft {
   const { separator, titles, header, rows } = readTable(text, isHeader, MAX_LINES);
   const columns = (header ?? []).map(columnOf);
@@ -59,7 +66,7 @@ export function readMenuTable(text: string, decimals: number): Draft {
     const line = lineOf(row);
     const alone = row.filter(Boolean).length === 1;
     const { text: name, flags } = takeMarks(cell('name'));
-    const price = readPrice(cell('price'), decimals);
+    const price = cell('price') ? readPrice(cell('price'), decimals) : priceOfSizes(header ?? [], cells, decimals);
     if (alone && !isNote(line) && (cell('section') || isHeading(line))) {
       section = sectionName(line);
       continue;

@@ -23,15 +23,18 @@ const NOTE = new RegExp(
     'prices?( are)? (incl\\w*|excl\\w*|in|subject|may)|all (prices|our|dishes)|vat|mwst|iva|tva|btw',
     'tax(es)?|service charge|gratuity|allerg\\w*|alerg\\w*|please|thank you|ask (about|your|our|us)',
     'opening (hours|times)|open (daily|every|from|mon\\w*|tue\\w*)|www|https?|wi ?fi',
-  ].join('|')})\\b|^(tel|phone|page|total|subtotal|updated|printed|exported|generated)\\b`,
+  ].join('|')})\\b|^(tel(?! aviv)|phone|page|total|subtotal|updated|printed|exported|generated)\\b`,
 );
 
 const TITLE = /\b(menu|ementa|cardapio|carta|carte|speisekarte|price list|thuc don)\b|^dish(es)?$/;
+const DAY = '(?:mon|tue|wed|thu|fri|sat|sun)(?:s|r|[a-z]*day)?';
+const OPENING_TIME = new RegExp(`^${DAY}\\s?(?:[–-]|to)\\s?${DAY}[\\s:,]+\\d`, 'i');
 const DECORATION = /^(?:#+|[=*_~[【]+|[-–—]{2,})\s*|(?<![\s=*_~#:：–—-])[\s=*_~#:：\]】–—-]+$/gu;
 const MARKED_HEADING = /[:：]$|^#+\s|^[=*_~[【–—-].*[=*_~\]】–—-]$/u;
-const INITIALS = /\b(bbq|blt|ipa|xl|xo)\b/gi;
+const INITIALS = /\b(bbq|blt|ipa|xl|xo)\b|(?<=\d[ ,/]{1,3})[ml](?= \p{Sc}?\d)/giu;
 
 export const isNote = (line: string): boolean => NOTE.test(fold(line));
+export const isOpeningTime = (line: string): boolean => OPENING_TIME.test(line);
 export const isTitle = (line: string): boolean => TITLE.test(fold(line));
 export const isKnownSection = (line: string): boolean => SECTIONS.has(fold(line));
 export const isHeading = (line: string): boolean =>
