@@ -156,7 +156,8 @@ describe('random meals, rates, reviews, edits, deletions and moderation', () => 
     await logging;
     own.shared ||= sharing;
     for (const { stars, tags, words, target, said } of eaten) {
-      if (words) noteReview(said, stars, tags, (await summaryOf(diner, target)).myReview);
+      const written = words && (await summaryOf(diner, target)).myReview;
+      if (written) noteReview(said, stars, tags ?? said.reviewTags, written);
       else noteRating(said, stars, tags);
     }
   }

@@ -181,7 +181,32 @@ describe('a meal', () => {
     const replaces = { text: REVIEW_TEXT, tasteTags: TAGS };
     expect((await summaryOf(diner, dish)).myReview).toMatchObject({ stars: 3, ...replaces });
     expect((await log(diner, venue, { dishes: [{ ...said, replaces }] })).earned).toBeNull();
-    expect((await summaryOf(diner, dish)).myReview.text).toBe(said.text);
+    expect((await summaryOf(diner, dish)).myReview).toMatchObject({
+      text: said.text,
+      tasteTags: TAGS,
+    });
+    expect((await dishNow(diner, dish)).tagCount).toBe(1);
+  });
+
+  test("its post's photos picture their dishes, through a merge, and not across a block", async () => {
+    const { diner, reader, venue, dish } = await setting();
+    const twin = await addVenue(reader);
+    const paths = [await upload(community, diner), await upload(community, diner)];
+    const dishes = [dish.name, 'Rice'].map((name, at) => ({
+      name,
+      stars: 4,
+      photoPaths: [paths[at]],
+    }));
+    await log(diner, twin, { dishes, post: {} });
+    const moderator = await addModerator(community);
+    await moderator.call(api.mergeVenue, { ...byId(twin), body: { intoId: venue.id } });
+    const pictures = async () =>
+      Object.fromEntries(
+        (await venueNow(reader, venue)).dishes.map(({ name, photoPath }) => [name, photoPath]),
+      );
+    expect(await pictures()).toEqual({ [dish.name]: paths[0], Rice: paths[1] });
+    await block(diner, reader);
+    expect(await pictures()).toEqual({ [dish.name]: null, Rice: null });
   });
 
   test("stops at the day's cap", async () => {
@@ -237,6 +262,12 @@ describe("a review's photos", () => {
     await diner.call(api.requestDeletion, { body: { confirm: 'DELETE' } });
     await community.admin('purge-account', diner.handle);
     expect(await community.db.$count(media, eq(media.path, paths[0]))).toBe(0);
+  });
+
+  test('go as soon as their author asks for deletion', async () => {
+    const { diner, shown } = await pictured();
+    await diner.call(api.requestDeletion, { body: { confirm: 'DELETE' } });
+    expect(await shown()).toEqual([null, [], 404]);
   });
 
   test('stay through an edit that does not name them, and are at most four', async () => {

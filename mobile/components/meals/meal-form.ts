@@ -116,9 +116,11 @@ function dishProblem(dish: DishValues, meal: MealValues, vote?: OwnVote): string
 /** What keeps the meal from being saved, under the names that the server gives its fields. */
 export function problemsOf(meal: MealValues, voteOn: VoteFinder): Record<string, string> {
   const needsStars = meal.stars === 0 && (hasWords(meal) || meal.dishes.length === 0);
+  const crowded = meal.post && photosToPost(meal).length > MAX_PHOTOS;
   const problems = [
     ['text', needsStars ? t('meal.problem.placeStars') : opinionProblem(meal, voteOn(null))],
     ...meal.dishes.map((dish, at) => [`dishes.${at}`, dishProblem(dish, meal, voteOn(dish.id))]),
+    ['post', crowded ? t('meal.post.most', { max: MAX_PHOTOS }) : undefined],
   ];
   return Object.fromEntries(problems.filter(([, problem]) => problem)) as Record<string, string>;
 }

@@ -1,6 +1,7 @@
 import { api } from '@food/core';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import MealScreen from '@/app/reviews/MealScreen';
+import { BLANK_MEAL, NO_OPINION, photosToPost, problemsOf } from '@/components/meals/meal-form';
 import { MealForm } from '@/components/meals/MealForm';
 import { RateSheet } from '@/components/reviews/RateSheet';
 import { useUnsent } from '@/lib/outbox/store';
@@ -100,6 +101,22 @@ test('tags go all six or none, and the outcome tells what they unlocked and what
   expect(sent()).toEqual([
     { venueId: VENUE.id, stars: 5, dishes: [{ dishId: TOFU.id, stars: 4, tasteTags: TAGS }] },
   ]);
+});
+
+test('a seventh photo needs a review, and is asked about before the meal is queued', () => {
+  const dishes = [...'abcdefg'].map((name) => ({
+    ...NO_OPINION,
+    stars: 4,
+    name,
+    tasteTags: {},
+    photo: name,
+  }));
+  const meal = { ...BLANK_MEAL, post: true, dishes };
+  const noVote = () => undefined;
+  expect(problemsOf(meal, noVote)).toEqual({ post: expect.stringMatching(/^A post holds 6/) });
+  dishes[0].text = TYPED;
+  expect(problemsOf(meal, noVote)).toEqual({});
+  expect(photosToPost(meal)).toEqual([...'bcdefg']);
 });
 
 test('words too few for a review are asked about', async () => {

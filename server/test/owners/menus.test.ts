@@ -4,6 +4,7 @@ import { renderSVG } from 'uqr';
 import { describe, expect, test } from 'vitest';
 import { readMenu } from '../../src/features/menus/read';
 import { sharedCommunity } from '../support/community';
+import { addModerator, decideReport, report } from '../support/moderation';
 import { addDish, addVenue, LISBON } from '../support/places';
 import { review, tagDish } from '../support/reviews';
 import { makeOwner, withdraw } from '../support/vote-changes';
@@ -82,6 +83,27 @@ describe('reading a menu', () => {
     ['Dal €7 with rice', 'EUR', { name: 'Dal', price: 7, description: 'With rice' }],
     ['Dal\nLentils, cumin\n€7', 'EUR', { name: 'Dal', price: 7, description: 'Lentils, cumin' }],
     ['Mains;Dal;7;vegan', 'EUR', { section: 'Mains', name: 'Dal', price: 7, description: null }],
+    ['Latte S 3.00 M 3.50', 'EUR', { name: 'Latte', price: 3, description: 'S 3.00 M 3.50' }],
+    ['Ribs half £9, full £15', 'GBP', { name: 'Ribs', price: 9 }],
+    ['Bier 0,33l 3,50 0,5l 4,50', 'EUR', { name: 'Bier', price: 3.5 }],
+    ['Cola 0,33 l 2,80', 'EUR', { name: 'Cola 0,33 l', price: 2.8 }],
+    ['Fries 3.50 | 5.00', 'EUR', { name: 'Fries', price: 3.5 }],
+    ['Dish,Small,Large\nTea,3,4', 'EUR', { price: 3, description: 'Small 3 / Large 4' }],
+    ['Robalo 45€/kg', 'EUR', { name: 'Robalo', price: 45, description: '45€/kg' }],
+    ['4.50 Soup', 'EUR', { name: 'Soup', price: 4.5 }],
+    ['Soup (£4.50)', 'GBP', { name: 'Soup', price: 4.5, description: null }],
+    ['Chips .99', 'USD', { name: 'Chips', price: 0.99 }],
+    ['Sauce 50p', 'GBP', { name: 'Sauce', price: 0.5 }],
+    ['Dal 9.50 V GF 🌶️', 'GBP', { price: 9.5, dietary: ['vegetarian', 'gluten-free'] }],
+    ['Ramen 9\nWith tofu +2 VG', 'EUR', { name: 'Ramen', dietary: [] }],
+    ['Paella 30\nServes 2', 'EUR', { name: 'Paella', description: 'Serves 2' }],
+    ['Mon-Fri 12-15\nSoup 4', 'EUR', { name: 'Soup' }],
+    ['Naan Rs. 40/-', 'INR', { name: 'Naan', price: 40, description: null }],
+    ['Chicken 65 180', 'INR', { name: 'Chicken 65', price: 180 }],
+    ['Стейк 1 500 р.', 'RUB', { name: 'Стейк', price: 1500 }],
+    ['شاورما ..... ١٥ درهم', 'AED', { name: 'شاورما', price: 15 }],
+    ['ผัดไทย 80 บาท', 'THB', { name: 'ผัดไทย', price: 80 }],
+    ['1、麻婆豆腐：28元/份', 'CNY', { name: '麻婆豆腐', price: 28 }],
     ['Preis (€),Gericht\n"7,50",Dal', 'EUR', { name: 'Dal', price: 7.5 }],
   ])('%j in %s', (text, currency, dish) => {
     expect(read(text, currency).dishes).toMatchObject([dish]);
@@ -96,6 +118,21 @@ describe('reading a menu', () => {
       { section: 'Grill', name: 'Frango', description: 'With chips', price: 9 },
       { section: 'Grill', name: 'Picanha', description: 'With rice', price: 14 },
     ]);
+  });
+
+  test.each(['# ', '#. ', '(#) ', '# - ', '#: ', '#\t', '#;', '#, ', 'No. # '])(
+    'dishes numbered as %j lose their numbers',
+    (form) => {
+      const names = ['Spring rolls', 'Prawn toast', '7 spice squid'];
+      const text = names.map((name, at) => `${form.replace('#', String(at + 9))}${name} 4.50`);
+      expect(rowsOf(read(text.join('\n')))).toEqual(names.map((name) => [null, name, 4.5]));
+    },
+  );
+
+  test('a number that counts nothing is part of a name', () => {
+    const names = ['6 wings', '12 wings', '4 formaggi'];
+    const text = names.map((name) => `${name} 9`).join('\n');
+    expect(read(text).dishes.map(({ name }) => name)).toEqual(names);
   });
 
   test('names alone are dishes, and what cannot be one is shown', () => {
@@ -210,6 +247,15 @@ describe('a venue’s menu', () => {
       'menu_full',
     );
     expect((await shown()).dishes.find(({ name }) => name === 'Dish 1').price).toBe(1);
+  });
+
+  test('brings back no dish of the owner’s that a moderator removed', async () => {
+    const { diner, save, shown } = await place();
+    await save('Rude stew 9');
+    const reported = await report(diner, 'dish', (await shown()).dishes[0]);
+    await decideReport(await addModerator(community), reported, 'approve');
+    await expect(save('Rice 2\nRUDE STEW 9')).rejects.toThrow(/removed a dish called Rude stew/);
+    expect((await shown()).dishes).toEqual([]);
   });
 
   test('a dish that is off it keeps its reviews, and is in no match or suggestion', async () => {

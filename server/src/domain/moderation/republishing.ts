@@ -76,7 +76,7 @@ export async function inheritDishCase(
   if (venue.ownerId === viewer.id && earlier.authorId !== viewer.id) return;
   if (earlier.decidedAt) {
     const day = firstFreeDay(earlier.decidedAt);
-    const message = `A moderator removed a dish with this name. It can be added again from ${day}.`;
+    const message = `A moderator removed a dish called ${dish.name}. It can be added again from ${day}.`;
     throw conflict('dish_removed', message);
   }
   // A dish has one open case.

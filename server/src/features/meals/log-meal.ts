@@ -31,7 +31,10 @@ interface Saved {
 
 type Opinion = Omit<MealDish, 'dishId' | 'name'>;
 
-/** With words it is a review, which replaces no other unless the client has shown it. */
+/**
+ * With words it is a review, which replaces no other unless the client has shown it.
+ * Tags are optional in a meal, so without any the earlier ones stay.
+ */
 async function saveOpinion(
   writing: Writing,
   kind: TargetKind,
@@ -39,7 +42,8 @@ async function saveOpinion(
   { stars, text, tasteTags, photoPaths, replaces = null }: Opinion,
 ): Promise<Saved> {
   if (text) {
-    return publishReview(writing, kind, id, { stars, text, tasteTags, photoPaths, replaces });
+    const tags = tasteTags === undefined ? (replaces?.tasteTags ?? undefined) : tasteTags;
+    return publishReview(writing, kind, id, { stars, text, tasteTags: tags, photoPaths, replaces });
   }
   return { id: null, earned: (await rate(writing, kind, id, { stars, tasteTags })).earned };
 }

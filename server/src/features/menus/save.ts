@@ -1,10 +1,11 @@
 import { api, nameKey, venueDietary, type MenuEntry, type MenuEntryBody } from '@food/core';
-import { inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { inheritDishCase } from '../../domain/moderation/republishing';
 import { hasSlur } from '../../domain/moderation/slurs';
-import { write } from '../../http/endpoint';
+import { write, type Writing } from '../../http/endpoint';
 import { conflict, invalid } from '../../http/refusal';
 import { lockRows } from '../../platform/db/locks';
-import { dishes, venues } from '../../platform/db/schema';
+import { dishes, reportCases, venues } from '../../platform/db/schema';
 import { changesTo, ownMenu, refuseOverfull, type ListedDish } from './listed';
 
 interface Saved {
@@ -41,6 +42,18 @@ function positionsFor(saved: Saved[], listed: Map<string, ListedDish>): number[]
   return saved.map((_, at) => held[at] ?? last + 1 + at - held.length);
 }
 
+/** A menu brings back no dish that a moderator removed, and sheds no open case. */
+async function inheritCases(
+  writing: Writing,
+  venueId: string,
+  added: { id: string; name: string }[],
+): Promise<void> {
+  const ofDishes = and(eq(reportCases.venueId, venueId), eq(reportCases.targetType, 'dish'));
+  if (added.length === 0 || (await writing.db.$count(reportCases, ofDishes)) === 0) return;
+  const venue = { id: venueId, ownerId: writing.viewer.id };
+  for (const dish of added) await inheritDishCase(writing, venue, dish);
+}
+
 export const saveMenu = write(api.saveMenu, async (writing, { params, body }) => {
   const { db, viewer, now } = writing;
   await lockRows(db, venues, [params.id]);
@@ -60,7 +73,7 @@ export const saveMenu = write(api.saveMenu, async (writing, { params, body }) =>
   const positions = positionsFor(saved, listed);
   // A diner's dish becomes the owner's, so that it no longer goes with that diner.
   const owned = { createdBy: viewer.id, status: 'visible', offMenu: false } as const;
-  await db
+  const stored = await db
     .insert(dishes)
     .values(
       saved.map(({ entry, key }, at) => ({
@@ -85,7 +98,13 @@ export const saveMenu = write(api.saveMenu, async (writing, { params, body }) =>
         dietarySource: sql`case when dishes.dietary = excluded.dietary
           then dishes.dietary_source else 'owner' end`,
       },
-    });
+    })
+    .returning({ id: dishes.id, name: dishes.name, key: dishes.nameKey });
+  await inheritCases(
+    writing,
+    params.id,
+    stored.filter(({ key }) => listed.get(key)?.status !== 'visible'),
+  );
   await db.update(dishes).set({ offMenu: true }).where(inArray(dishes.id, takenOff));
   const updated = changes.filter((changed) => changed?.length).length;
   return { added, updated, takenOff: takenOff.length };

@@ -15,7 +15,8 @@ const WORDS: Record<DietaryFlag, Set<string>> = {
 };
 
 /** In brackets anywhere, or as bare letters after a price that is no surcharge. */
-const MARKS = /[([（]([^()[\]（）]{1,60})[)\]）]|(?<=[\d\p{Sc}])(?<!\+[\s\p{Sc}\d.,]{1,8}) ([a-z]{1,2}(?:[ ,/]{1,3}[a-z]{1,2}){0,4})(?=[^\p{L}\d]*$)/giu;
+const MARKS =
+  /[([（]([^()[\]（）]{1,60})[)\]）]|(?<=[\d\p{Sc}])(?<!\+[\s\p{Sc}\d.,]{1,8}) ([a-z]{1,2}(?:[ ,/]{1,3}[a-z]{1,2}){0,4})(?=[^\p{L}\d]*$)/giu;
 const KEY =
   /(?:^|[\s(,;|])(v|vg|ve)(?:\)\s*[=:–-]?|\s*[=:–-])\s*(vegan|vegetarian)\b(?! \p{L}{3})/giu;
 
@@ -38,7 +39,9 @@ export function flagNamed(word: string, key?: DietKey): DietaryFlag | undefined 
 
 /** The flags of a list such as "V, GF". `whole` is false if it holds anything else. */
 export function flagsIn(list: string, key?: DietKey): { flags: DietaryFlag[]; whole: boolean } {
-  const named = list.split(/[,;/|&+]|(?<=\b(?:v[eg]?|[gn]f)) (?=\w)/i).map((word) => flagNamed(word, key));
+  const named = list
+    .split(/[,;/|&+]|(?<=\b(?:v[eg]?|[gn]f)) (?=\w)/i)
+    .map((word) => flagNamed(word, key));
   const flags = named.filter((flag) => flag !== undefined);
   return { flags, whole: flags.length === named.length };
 }

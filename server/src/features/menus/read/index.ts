@@ -17,8 +17,10 @@ import { recased } from './words';
 const OTHER_FORMAT = /^\s*(%PDF|\{\\rtf|<[!?a-z]|[{[]\s*["{])/i;
 /** Between digits, such a space groups thousands and stays. */
 const ODD_SPACE = /(?<!\d)\p{Zs}|\p{Zs}(?!\d{3}(?!\d))/gu;
-/** Elsewhere "Chicken 65 180" is no 65,180, so a space groups only before a zero. */
+/** "Chicken 65 180" is no 65,180, so only these currencies' "1 500" is read as one number. */
 const SPACED_THOUSANDS = new Set(['RUB', 'UAH', 'KZT', 'UZS', 'AMD', 'HUF', 'XOF', 'XAF', 'CZK']);
+const SURE_GROUP = /(?<=\d) (?=0\d0(?!\d))/g;
+const LIKELY_GROUP = /(?<=\d) (?=0\d0(?!\d))|(?<=(?<!\d[.,]?)\d\d?) (?=\d\d0(?!\d))/g;
 const MAX_LENGTH = 300_000;
 const SHOWN_LENGTH = 400;
 
@@ -30,8 +32,7 @@ export interface ReadMenu {
 }
 
 function withPlainSpaces(text: string, currency: string | null): string {
-  const group = SPACED_THOUSANDS.has(currency ?? '') ? '\\d\\d0' : '0\\d0';
-  const grouping = new RegExp(`(?<=(?<![\\d,]|\\d\\.)\\d{1,3}) (?=${group}(?!\\d))`, 'g');
+  const grouping = SPACED_THOUSANDS.has(currency ?? '') ? LIKELY_GROUP : SURE_GROUP;
   return text.replace(ODD_SPACE, ' ').replace(grouping, '\u00a0');
 }
 

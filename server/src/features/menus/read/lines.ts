@@ -42,7 +42,12 @@ function partsOf(text: string): string[] {
   return [name.slice(0, dash.index), name.slice(dash.index + dash[0].length), ...rest];
 }
 
-function readLine(written: string, decimals: number, key: DietKey, unnumber: Unnumber): Omit<Line, 'gap'> {
+function readLine(
+  written: string,
+  decimals: number,
+  key: DietKey,
+  unnumber: Unnumber,
+): Omit<Line, 'gap'> {
   const note = { written, kind: 'note' as const, words: '', more: [], flags: [] };
   if (written.length > LONGEST || keyIn(written).size > 0) return note;
   const { text, flags } = takeMarks(written.replace(ROW_END, ''), key);

@@ -31,7 +31,8 @@ const SIZES_AT_END = new RegExp(
 );
 const ONE_SIZE = new RegExp(`^${SIZE}$`, 'iu');
 /** What a price is for, or that it is the least. */
-const TERMS = '\\s?(?:/\\s?|per |por |pro )(?:100\\s?g|\\p{L}{1,8})|\\+|\\s?[(（](?:税込み?|税抜き?)[)）]';
+const TERMS =
+  '\\s?(?:/\\s?|per |por |pro )(?:100\\s?g|\\p{L}{1,8})|\\+|\\s?[(（](?:税込み?|税抜き?)[)）]';
 
 const UNPRICED = [
   'market price|mp|poa|price on request|preço do dia|sob consulta|según mercado|prix du marché',
@@ -98,7 +99,10 @@ function sizedPrices(line: string, decimals: number): PricedLine | null {
 
 /** A line's price, with the words on each side of it. */
 export function findPrice(written: string, decimals: number): PricedLine | null {
-  const tail = RESPELLINGS.reduce((end, [way, plain]) => end.replace(way, plain), written.slice(-TAIL));
+  const tail = RESPELLINGS.reduce(
+    (end, [way, plain]) => end.replace(way, plain),
+    written.slice(-TAIL),
+  );
   const line = written.slice(0, -TAIL) + tail;
   const sized = sizedPrices(line, decimals);
   if (sized) return sized;

@@ -42,9 +42,13 @@ function rejoinPrice(cells: string[], at: number): string[] {
 
 /** From columns such as Small and Large. */
 function priceOfSizes(header: string[], cells: string[], decimals: number): Price | null {
-  const sized = header.flatMap((size, at) => (isSize(size) && cells[at] ? { size, cell: cells[at] } : []));
+  const sized = header.flatMap((size, at) =>
+    isSize(size) && cells[at] ? { size, cell: cells[at] } : [],
+  );
   const first = readPrice(sized[0]?.cell ?? '', decimals);
-  return first && { ...first, several: sized.map(({ size, cell }) => `${size} ${cell}`).join(' / ') };
+  return (
+    first && { ...first, several: sized.map(({ size, cell }) => `${size} ${cell}`).join(' / ') }
+  );
 }
 
 export function readMenuTable(text: string, decimals: number): Draft {
@@ -66,7 +70,9 @@ export function readMenuTable(text: string, decimals: number): Draft {
     const line = lineOf(row);
     const alone = row.filter(Boolean).length === 1;
     const { text: name, flags } = takeMarks(cell('name'));
-    const price = cell('price') ? readPrice(cell('price'), decimals) : priceOfSizes(header ?? [], cells, decimals);
+    const price = cell('price')
+      ? readPrice(cell('price'), decimals)
+      : priceOfSizes(header ?? [], cells, decimals);
     if (alone && !isNote(line) && (cell('section') || isHeading(line))) {
       section = sectionName(line);
       continue;
