@@ -10,7 +10,7 @@ import {
 } from '@food/core';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
-import { afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { comingWeek, openFacts, openState } from '../src/domain/hours';
 import { dishes, venues } from '../src/platform/db/schema';
 import { allPages, sharedCommunity } from './support/community';
@@ -69,12 +69,36 @@ describe('hours', () => {
     // The night when New York's clocks skip from 02:00 to 03:00.
     ['Sa 20:00-03:30', 'America/New_York', 'US', '2027-03-14T07:15Z', 'open'],
     ['Sa 20:00-03:30', 'America/New_York', 'US', '2027-03-14T07:45Z', 'closed'],
+    // The night when Lisbon's go back from 02:00 to 01:00.
+    ['Sa 20:00-02:00', 'Europe/Lisbon', 'PT', '2027-10-31T01:30Z', 'open'],
+    ['Sa 20:00-02:00', 'Europe/Lisbon', 'PT', '2027-10-31T02:00Z', 'closed'],
+    ['18:00-02:00; Mo off', 'Europe/Lisbon', 'PT', '2027-01-11T01:00Z', 'open'],
+    ['18:00-02:00; Mo off', 'Europe/Lisbon', 'PT', '2027-01-12T01:00Z', 'closed'],
+    ['18:00-02:00; We off', 'Europe/Lisbon', 'PT', '2027-01-14T01:00Z', 'closed'],
+    ['Mo-Su 18:00-02:00; Su 18:00-24:00', 'Europe/Lisbon', 'PT', '2027-01-11T01:00Z', 'closed'],
+    ['Mo-Su 18:00-02:00; Su 18:00-01:00', 'Europe/Lisbon', 'PT', '2027-01-11T00:30Z', 'open'],
+    ['Mo-Su 18:00-02:00; Su 18:00-01:00', 'Europe/Lisbon', 'PT', '2027-01-11T01:30Z', 'closed'],
+    ['Mo-Su 18:00-02:00; Sa 18:00-04:00', 'Europe/Lisbon', 'PT', '2027-01-17T03:00Z', 'open'],
+    ['Tu 00:00-02:00', 'Europe/Lisbon', 'PT', '2027-01-12T01:00Z', 'open'],
+    // The night before a holiday runs on, and the holiday's own night is off.
+    ['Mo-Su 18:00-02:00; PH off', 'Europe/Lisbon', 'PT', '2027-06-10T00:30Z', 'open'],
+    ['Mo-Su 18:00-02:00; PH off', 'Europe/Lisbon', 'PT', '2027-06-11T00:30Z', 'closed'],
+    ['Mo-Fr 09:00-17:00; PH 12:00-14:00', 'America/New_York', 'US', '2027-11-25T15:00Z', 'closed'],
+    ['Mo-Fr 09:00-17:00; PH 12:00-14:00', 'America/New_York', 'US', '2027-11-25T18:00Z', 'open'],
+    ['Su 22:00-04:00', 'Pacific/Auckland', 'NZ', '2027-01-17T14:00Z', 'open'],
+    ['10:00-22:00; Dec 25 off', 'Asia/Kolkata', 'IN', '2027-12-25T05:00Z', 'closed'],
     ['18:00+', 'Europe/Lisbon', 'PT', '2027-01-15T20:00Z', 'unknown'],
     ['sunrise-sunset', 'Europe/Lisbon', 'PT', '2027-01-15T12:00Z', 'unknown'],
     ['when we feel like it', 'Europe/Lisbon', 'PT', '2027-01-15T12:00Z', 'unknown'],
     [null, 'Europe/Lisbon', 'PT', '2027-01-15T12:00Z', 'unknown'],
   ])('%s in %s (%s) at %s is %s', (hours, timeZone, country, at, state) => {
-    expect(openState({ hours, timeZone, country }, new Date(at))).toBe(state);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    for (const [index, zone] of ['UTC', 'America/Los_Angeles', 'Pacific/Chatham'].entries()) {
+      vi.stubEnv('TZ', zone);
+      // A text is read only once, so each of the server's zones gets its own.
+      const text = hours && hours + ' '.repeat(index);
+      expect(openState({ hours: text, timeZone, country }, new Date(at)), zone).toBe(state);
+    }
   });
 
   test("an hour that the server's own clocks skip still exists at the venue", () => {

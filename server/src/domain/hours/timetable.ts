@@ -48,18 +48,34 @@ function parse(hours: string, country: string): OpeningHours {
   return new OpeningHours(hours, { lat: 0, lon: 0, address });
 }
 
+/** The rule that decides a minute, and the times of day at which its nights end. */
+function ruleAt(parsed: OpeningHours, minute: number): { rule: string; nightEnds: number[] } {
+  const rule = parsed.prettifyValue({ rule_index: parsed.getMatchingRule(dateOf(minute)) });
+  const shifts = rule.matchAll(/(\d\d:\d\d)-((\d\d):(\d\d))/g);
+  const nightEnds = [...shifts]
+    .filter(([, from = '', to = '']) => to > '24:00' || (to < from && to > '00:00'))
+    .map(([, , , hour, minutes]) => (Number(hour) * 60 + Number(minutes)) % minutesInDay);
+  return { rule, nightEnds };
+}
+
 /**
- * In "Th 18:00-01:00; Fr 18:00-02:00" the syntax lets Friday's rule end Thursday's night at
- * midnight, which nobody who writes it means. That night's own rule says when it ends.
+ * A night ends as the rule of its evening says. The syntax asks the next day's rule instead, which
+ * nobody who writes it means: "Th 18:00-01:00; Fr off" would close at midnight, and
+ * "18:00-02:00; Mo off" would be open after Monday's.
  */
-function endOfNight(parsed: OpeningHours, country: string, midnight: number): number {
-  const lastMinute = dateOf(midnight - 1);
-  const rule = parsed.prettifyValue({ rule_index: parsed.getMatchingRule(lastMinute) });
-  const shifts = [...rule.matchAll(/(\d\d:\d\d)-(\d\d:\d\d)/g)];
-  const isNight = ([, from = '', to = '']: string[]): boolean =>
-    to > '24:00' || (to < from && to > '00:00');
-  if (!shifts.some(isNight)) return midnight;
-  const end = parse(rule, country).getNextChange(lastMinute, dateOf(midnight + minutesInDay));
+function closingTime(parsed: OpeningHours, country: string, from: number, to: number): number {
+  const midnight = to - (to % minutesInDay);
+  if (from > midnight) return to;
+  const evening = dateOf(midnight - 1);
+  if (to > midnight) {
+    const goesOn =
+      from < midnight && parsed.getMatchingRule(evening) === parsed.getMatchingRule(dateOf(to - 1));
+    if (goesOn || !ruleAt(parsed, to - 1).nightEnds.includes(to - midnight)) return to;
+    if (from === midnight) return midnight;
+  }
+  const { rule, nightEnds } = ruleAt(parsed, midnight - 1);
+  if (nightEnds.length === 0) return midnight;
+  const end = parse(rule, country).getNextChange(evening, dateOf(midnight + minutesInDay));
   return end ? minutesOf(end) : midnight;
 }
 
@@ -67,13 +83,13 @@ function spansFrom(parsed: OpeningHours, country: string, start: number): Span[]
   const end = start + WEEK_MINUTES;
   const intervals = parsed.getOpenIntervals(dateOf(start - minutesInDay), dateOf(end));
   const spans = intervals.map(([opens, closes, unsure], index) => {
-    const to = minutesOf(closes);
-    const next = intervals[index + 1]?.[0] ?? dateOf(end);
-    const mayBeCut = !unsure && to % minutesInDay === 0 && to < end;
-    const last = mayBeCut ? Math.min(endOfNight(parsed, country, to), minutesOf(next)) : to;
-    return { from: Math.max(minutesOf(opens) - start, 0), to: last - start, sure: !unsure };
+    const [from, to] = [minutesOf(opens), minutesOf(closes)];
+    const next = minutesOf(intervals[index + 1]?.[0] ?? dateOf(end));
+    const mayDiffer = !unsure && to >= start && to < end;
+    const last = mayDiffer ? Math.min(closingTime(parsed, country, from, to), next) : to;
+    return { from: Math.max(from - start, 0), to: last - start, sure: !unsure };
   });
-  return spans.filter(({ to }) => to > 0);
+  return spans.filter(({ from, to }) => to > from);
 }
 
 function readWeek(hours: string, country: string, week: number): [Span[] | null, boolean] {
