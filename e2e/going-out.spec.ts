@@ -1,17 +1,20 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { api } from '@food/core';
-import { addVenue, PORTO } from '../server/test/support/places';
+import { addDish, addVenue, PORTO } from '../server/test/support/places';
 import { expect, expectAccessible, screenshot, test } from './support';
+import { clockSettings } from './support/servers';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const porto = join(process.env.TEST_DATA_DIR ?? '', 'osm', 'porto.osm.pbf');
 const HERE = { lat: 41.1445, lon: -8.6125 };
+const LUNCHTIME = '2027-01-13T13:00:00Z';
 
 test.describe('on an Android phone in imported Porto', () => {
   test.skip(!existsSync(porto), 'TEST_DATA_DIR has no Porto extract');
   test.use({
     geolocation: { latitude: HERE.lat, longitude: HERE.lon },
+    serverSettings: clockSettings(LUNCHTIME),
     permissions: ['geolocation'],
     userAgent: 'Mozilla/5.0 (Linux; Android 15) Chrome/140.0.0.0 Mobile Safari/537.36',
   });
@@ -26,7 +29,7 @@ test.describe('on an Android phone in imported Porto', () => {
     const ana = await diner({ cuisines: ['portuguese'] });
     const query = { ...HERE, openAt: 'now' };
     const [first] = (await ana.call(api.forYou, { query })).items;
-    test.skip(!first, 'Nothing in the extract is open at this hour');
+    await page.clock.install({ time: LUNCHTIME });
     await page.addInitScript(() => {
       window.open = (address) => void (window.handedOver = address);
     });
@@ -115,4 +118,65 @@ test("a diner's suggestion shows once a moderator approves it", async ({
   await page.goto(`/venues/${id}`);
   await expect(button(page, 'Open 24 hours')).toBeVisible();
   await expect(button(page, 'Website')).toBeVisible();
+});
+
+test('a place gets its hours and price, loses a dish and a twin, and closes down', async ({
+  page,
+  diner,
+  moderator,
+  openAs,
+}) => {
+  const ana = await diner();
+  const venue = await addVenue(ana, { name: 'Taberna do Cais' });
+  const twin = await addVenue(ana, { name: 'Cais Velho' });
+  const mistake = await addDish(ana, venue, 'Bacalau');
+  await addDish(ana, twin, 'Polvo');
+  const confirm = async (shot, label) => {
+    const choice = page.getByRole('dialog').getByRole('button', { name: label, exact: true });
+    await expect(choice).toBeVisible();
+    await screenshot(page, shot);
+    await choice.click();
+  };
+
+  await openAs(ana, `/venues/${venue.id}`);
+  await page.getByRole('button', { name: /^Add its hours/ }).click();
+  await page.getByRole('switch', { name: 'Monday' }).click();
+  await page.getByRole('textbox', { name: 'Monday opens' }).fill('0');
+  await page.getByRole('textbox', { name: 'Monday closes' }).fill('24');
+  await button(page, 'Use for every day').click();
+  await confirm('gap-hours', 'Save');
+  await expect(button(page, 'Open 24 hours')).toBeVisible();
+  await page.getByRole('button', { name: /^Say what it costs/ }).click();
+  await expect(page.getByText(/Moderate/)).toBeVisible();
+  await screenshot(page, 'gap-price');
+  await page.getByText(/Moderate/).click();
+  await expect(page.getByText(/^You said: .*Moderate/)).toBeVisible();
+
+  await page.getByText(mistake.name).first().click();
+  await button(page, 'Remove this dish').click();
+  await confirm('remove-dish', 'Remove');
+  await expect(page).toHaveURL(new RegExp(`/venues/${venue.id}$`));
+  await expect(page.getByText(mistake.name, { exact: true })).toHaveCount(0);
+
+  await openAs(await moderator(), `/venues/${twin.id}`);
+  await button(page, 'More options').click();
+  await button(page, 'Merge into another place').click();
+  await page.getByRole('dialog').getByRole('searchbox').or(page.getByRole('textbox')).fill('taberna');
+  await page.getByRole('dialog').getByText(venue.name).click();
+  await confirm('merge', 'Merge');
+  await expect(page).toHaveURL(new RegExp(`/venues/${venue.id}$`));
+  await expect(page.getByText('Polvo').first()).toBeVisible();
+
+  await button(page, 'More options').click();
+  await button(page, 'It has closed down').click();
+  await confirm('closure', 'Yes');
+  await expect(page.getByText(/^This place has closed down/)).toBeVisible();
+  await expect(button(page, 'Directions')).toHaveCount(0);
+  await screenshot(page, 'closed-down');
+
+  await page.goto(`/venues/${venue.id}/edit/dishes`);
+  await button(page, 'Clear dishes that diners added').click();
+  await confirm('clear-dishes', 'Clear them');
+  await expect(page.getByText('1 dish removed')).toBeVisible();
+  await expect(page.getByText('Polvo')).toHaveCount(0);
 });

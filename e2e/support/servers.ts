@@ -3,6 +3,17 @@ import { createData } from '../../server/test/support/server-data';
 
 const executable = (sample: boolean) => (sample ? WITH_SAMPLE : undefined);
 
+/** Settings under which a server's clock starts at `time`, at each start, and runs on. */
+export function clockSettings(time: string) {
+  const shift = `const ahead = ${Date.parse(time)} - Date.now(), { now } = Date;
+    Date.now = () => now() + ahead;
+    globalThis.Date = new Proxy(Date, {
+      construct: (Real, given, target) =>
+        Reflect.construct(Real, given.length > 0 ? given : [Real.now()], target),
+    });`;
+  return { NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(shift)}` };
+}
+
 /** A server's data after its first start, which is quicker to copy than to make again. */
 export async function createTemplate(sample: boolean) {
   const data = await createData();

@@ -22,14 +22,15 @@ const porto = {
   countryName: 'Portugal',
 };
 const house = { ...porto, label: 'Rua Nova 5, Porto', precision: 'address', address: 'Rua Nova 5' };
+const rough = { ...house, label: 'Rua Nova 7, Porto', precision: 'estimated' };
 const town = { ...porto, label: 'Porto, Portugal', precision: 'town', address: '' };
 
 async function open() {
   const server = fakeServer();
-  server.on(api.geocode, () => ({ items: [house, town], nextCursor: null }));
+  server.on(api.geocode, () => ({ items: [house, rough, town], nextCursor: null }));
   server.on(api.createVenue, ({ body }) =>
     body.differentPlace
-      ? { id: 'new', name: body.name }
+      ? { id: 'new', name: body.name, pinRough: body.pinRough }
       : refusal(409, { code: 'already_listed', message: 'Listed', venueId: 'old' }),
   );
   await signInAs();
@@ -63,6 +64,16 @@ test('an address sets the pin, and a branch is added after the question', async 
     },
     { differentPlace: true },
   ]);
+});
+
+test('a rough pin leads to the map, where it can be moved', async () => {
+  const { visited } = await open();
+  await choose(rough);
+  await press('Add place');
+  await press('Mine is a different place');
+  await waitFor(() =>
+    expect(visited()).toEqual({ name: 'VenueMap', params: { id: 'new', move: '1' } }),
+  );
 });
 
 test("a town's centre is no pin, and a retyped city forgets the chosen one", async () => {
