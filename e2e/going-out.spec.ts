@@ -161,7 +161,11 @@ test('a place gets its hours and price, loses a dish and a twin, and closes down
   await openAs(await moderator(), `/venues/${twin.id}`);
   await button(page, 'More options').click();
   await button(page, 'Merge into another place').click();
-  await page.getByRole('dialog').getByRole('searchbox').or(page.getByRole('textbox')).fill('taberna');
+  await page
+    .getByRole('dialog')
+    .getByRole('searchbox')
+    .or(page.getByRole('textbox'))
+    .fill('taberna');
   await page.getByRole('dialog').getByText(venue.name).click();
   await confirm('merge', 'Merge');
   await expect(page).toHaveURL(new RegExp(`/venues/${venue.id}$`));

@@ -1,9 +1,17 @@
+import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { api, distanceMeters } from '@food/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { compressBlock } from 'lz4js';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { streets, streetTiles, venues } from '../src/platform/db/schema';
+import { finishUpgrades } from '../src/features/upgrade';
+import {
+  houseNumbers,
+  pendingUpgrades,
+  streets,
+  streetTiles,
+  venues,
+} from '../src/platform/db/schema';
 import { allPages, sharedCommunity } from './support/community';
 import { importExtract, node, road, tileFeatures, way } from './support/extracts';
 import { encodePbf } from './support/pbf';
@@ -208,6 +216,24 @@ describe('what the tags say', () => {
 
 describe('a later extract', () => {
   const named = async (name) => (await stored()).find((venue) => venue.name === name);
+
+  test('gives a venue of the first release its facts, and keeps it the same venue', async () => {
+    const bare = restaurant(1, north(0), 'Sushi & Co');
+    await load([bare]);
+    const imported = { nameKey: 'sushico', ...north(0) };
+    const unknown = { cuisines: [], cuisinesGuessed: false, cuisineGuess: [], foods: [] };
+    await community.db
+      .update(venues)
+      .set({ ...unknown, nameKey: 'sushico', imported, factSources: {} });
+    await community.db.insert(pendingUpgrades).values({ name: 'folding' });
+    await finishUpgrades(community.services);
+    const [{ id }] = await stored();
+
+    await load([{ ...bare, tags: { ...bare.tags, opening_hours: '24/7' } }]);
+    expect(await stored()).toMatchObject([
+      { id, hours: '24/7', cuisines: ['japanese'], foods: ['sushi'], closedDown: false },
+    ]);
+  });
 
   test('closes what is disused, and makes another business on the same node a new venue', async () => {
     await load(await brought('first'));
@@ -424,11 +450,47 @@ describe('geocoding', () => {
     expect(await find('Travessa das Flores 101')).toBeUndefined();
   });
 
+  test("a number's neighbours count however their street's name was spelled", async () => {
+    await load([
+      house(11, north(0), 'Rua de Santa Clara', '100'),
+      house(12, north(200), 'Rua de Santa Clara', '200'),
+      house(13, north(900), 'Rua Santa Clara', '900'),
+    ]);
+    const { items } = await ana.call(api.geocode, { query: { q: 'Rua Santa Clara 150' } });
+    expect(distanceMeters(items[0], north(100))).toBeLessThan(2);
+  });
+
+  test('a street stored under the earlier folding is found, and gets no twin from an import', async () => {
+    const { db, services } = community;
+    const name = 'شارع الملك';
+    const id = hash('sha256', `${PORTO.id} 822 -173 شارعالملك`).slice(0, 32);
+    const spot = { lat: 41.14, lon: -8.61 };
+    const terms = sql`'''شارع'':1A ''الملك'':1A'::tsvector`;
+    await db.insert(streets).values({ id, cityId: PORTO.id, name, terms, ...spot });
+    await db.insert(houseNumbers).values({ streetId: id, key: '٧٧', number: '٧٧', ...spot });
+    await db.insert(pendingUpgrades).values({ name: 'folding' });
+    await finishUpgrades(services);
+    const { items } = await ana.call(api.geocode, { query: { q: 'شارع الملک 77' } });
+    expect(items).toMatchObject([{ precision: 'address', ...spot }]);
+
+    await load([house(11, spot, name, '٧٧')]);
+    const [street, ...twins] = await db.select().from(streets).where(eq(streets.name, name));
+    expect(twins).toEqual([]);
+    expect(await db.$count(houseNumbers, eq(houseNumbers.streetId, street.id))).toBe(1);
+  });
+
   test('an address is found in the ways that people write it', async () => {
     await load(await brought('first'));
     for (const [address, ...ways] of [
       ['10 West 4th Street', '10 W 4 St', '10 West Fourth Street', '10 W 4th St New York NY 10012'],
-      ['10 West 41st Street', '10 w 41 st', '10 West 41st Street, Apt 4, New York, USA'],
+      [
+        '10 West 41st Street',
+        '10 w 41 st',
+        '10 W 41st St Apt 4B',
+        '10 W 41st St, rear door',
+        '10 W 41st St unit B New York',
+        '10 West 41st Street, Apt 4, New York, USA',
+      ],
       ['3 Saint Orlo Place', '3 St. Orlo Pl'],
       ['8 Northwest Tarn Road', '8 NW Tarn Rd'],
       ['20-26 Quillon Avenue', '22 Quillon Ave', '20-26 Quillon Avenue'],

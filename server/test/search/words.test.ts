@@ -1,8 +1,15 @@
 import { api } from '@food/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { finishUpgrades } from '../../src/features/upgrade';
-import { dishes, pendingUpgrades, reviews, venues } from '../../src/platform/db/schema';
+import {
+  cities,
+  dishes,
+  pendingUpgrades,
+  reviews,
+  searchPeople,
+  venues,
+} from '../../src/platform/db/schema';
 import { transact } from '../../src/platform/transact';
 import { allPages, sharedCommunity } from '../support/community';
 import { addDish, addVenue, LISBON, metersNorth, PORTO } from '../support/places';
@@ -61,6 +68,8 @@ test.each([
   ['majestic porto', ['Café Majestic']],
   ['majestic lisbon', []],
   ['restaurante majestic', ['Café Majestic']],
+  ['majestic kahvila', ['Café Majestic']],
+  ['best vegan nearby', ['Da Terra']],
   ['francesinha santiago', ['Café Santiago', 'Francesinha']],
   ['pastel de nata', ['Café Majestic', 'Manteigaria', 'Pastéis de Nata']],
   ['burger', ['Cheeseburger']],
@@ -156,6 +165,11 @@ test('keys stored by the earlier folding are renewed, and names that now meet bo
   ]);
   const { id } = await review(diner, venue, { text: 'Their pie & mash is the best in town.' });
   await db.update(reviews).set({ words: ' ^pie ^mash' }).where(eq(reviews.id, id));
+  const pair = await community.diner({ displayName: 'Ana & Rui' });
+  const terms = sql`''::tsvector`;
+  await db.update(searchPeople).set({ terms }).where(eq(searchPeople.handle, pair.handle));
+  const hamlet = { id: 'PT-0123456789abcdef', name: 'Xisto & Xara', country: 'PT' };
+  await db.insert(cities).values({ ...hamlet, timeZone: 'Europe/Lisbon' });
   await db.insert(pendingUpgrades).values({ name: 'folding' });
   await finishUpgrades(services);
 
@@ -167,5 +181,20 @@ test('keys stored by the earlier folding are renewed, and names that now meet bo
   const query = { q: 'pie & mash' };
   const { items } = await diner.call(api.venueReviews, { params: { id: venue.id }, query });
   expect(items).toHaveLength(1);
+  const people = await diner.call(api.searchPeople, { query: { q: 'ana and rui' } });
+  expect(people.items).toMatchObject([{ handle: pair.handle }]);
+  const inHamlet = await addVenue(diner, { city: hamlet.name, lat: undefined, lon: undefined });
+  expect(inHamlet.cityId).toBe(hamlet.id);
+
+  await community.admin('grant-moderator', pair.handle);
+  const rename = (from, name) =>
+    pair.call(api.editDish, {
+      params: { id: page.dishes.find((dish) => dish.name === from).id },
+      body: { name },
+    });
+  for (const name of ['Fish & Chips', 'Fish & chips']) {
+    expect(await rename('Fish & Chips', name)).toMatchObject({ name });
+  }
+  await expect(rename('Mac & Cheese', 'Fish & Chips')).rejects.toThrow('Another dish here');
   expect(await db.$count(pendingUpgrades)).toBe(0);
 });

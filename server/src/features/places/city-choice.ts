@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { distanceMeters, nameKey, NEARBY_METERS, type Position } from '@food/core';
-import { eq } from 'drizzle-orm';
+import { eq, like } from 'drizzle-orm';
 import type { Db } from '../../platform/db/database';
 import { cities } from '../../platform/db/schema';
 import { invalid } from '../../http/refusal';
@@ -69,13 +69,19 @@ export async function chooseCity(db: Db, stated: StatedPlace): Promise<CityRow> 
   const named = agreeing.find(({ town }) => town.region === region) ?? agreeing[0];
   const known = named?.city ?? (pin && towns.cityAt(pin));
   if (known) return cityRowOf(known);
+  // By name, since the id of a stored one may come from an earlier folding.
+  const unlisted = await db
+    .select()
+    .from(cities)
+    .where(like(cities.id, `${country}-%`));
+  const stored = unlisted.find((city) => nameKey(city.name) === nameKey(name));
   const meant = pin ? null : towns.meantBy(name, country);
   if (meant) {
     const city = `Did you mean ${meant.town.name}? If not, pin the place or give the nearest town.`;
     throw invalid({ city });
   }
   return {
-    id: `${country}-${hash('sha256', nameKey(name)).slice(0, 16)}`,
+    id: stored?.id ?? `${country}-${hash('sha256', nameKey(name)).slice(0, 16)}`,
     name,
     region: null,
     country,

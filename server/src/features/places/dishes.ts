@@ -64,18 +64,18 @@ export const dishEndpoints = [
       .select()
       .from(dishes)
       .where(and(eq(dishes.id, id), eq(dishes.status, 'visible')));
-    const renamed = name !== found(shown, 'dish').name;
+    const before = found(shown, 'dish');
+    const renamed = name !== before.name;
     screenAtCommit(writing, { targetType: 'dish', targetId: id }, renamed ? [name] : []);
     await editDishFlags(writing, venue, id, body);
     if (name !== undefined) {
-      if (((await dishNamed(db, venue.id, name))?.id ?? id) !== id) {
+      // Two dishes whose names came to fold alike have different keys, and keep them.
+      const key = nameKey(name) === nameKey(before.name) ? before.nameKey : nameKey(name);
+      if (key !== before.nameKey && (await dishNamed(db, venue.id, name))) {
         throw invalid({ name: 'Another dish here has this name.' });
       }
       if (renamed) await inheritDishCase(writing, venue, { id, name });
-      await db
-        .update(dishes)
-        .set({ name, nameKey: nameKey(name) })
-        .where(eq(dishes.id, id));
+      await db.update(dishes).set({ name, nameKey: key }).where(eq(dishes.id, id));
     }
     if ([section, description, price, offMenu].some((fact) => fact !== undefined)) {
       refuseSlurs({ section: section ?? undefined, description: description ?? undefined });

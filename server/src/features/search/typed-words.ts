@@ -1,9 +1,10 @@
 import { ANY_LETTER, readingsOf, termsOf } from '../../domain/name-index/terms';
 import type { WordIndex } from '../../domain/name-index/word-index';
 
-/** Words that people add or leave out when they name a place: kinds of place, and particles. */
+/** Words that people add or leave out when they name a place: kinds of place, wishes and particles. */
 const FILLERS = new Set(
-  `restaurant restaurante ristorante ravintola cafe caffe cafeteria bar bistro pub food place near me
+  `restaurant restaurante ristorante restaurang restauracja restoran ravintola ресторан
+  cafe caffe cafeteria cafetaria kahvila кафе bar bistro pub food place best good near nearby me
   the and of in at with de da do das dos del della di du des el la le los las il o a e y em com con`.split(
     /\s+/,
   ),

@@ -12,12 +12,15 @@ import {
   users,
   venues,
 } from '../../platform/db/schema';
+import { batches } from '../places/collections';
 import { streetTerms } from '../places/geocode/street-terms';
+import { streetId } from '../places/osm/streets';
 import { searchWords } from '../reviews/words';
 
 // Brings everything that is stored folded into line with today's `fold`.
 
 const REVIEWS_PER_BATCH = 5000;
+const STREETS_PER_BATCH = 2000;
 
 /** Text of ASCII alone, without an ampersand, folds as it always did. */
 function mayDiffer(text: SQLWrapper): SQL {
@@ -81,17 +84,37 @@ async function refoldReviews(db: Db): Promise<void> {
   }
 }
 
-async function refoldAddresses(db: Db): Promise<void> {
+/** A street's id comes from its folded name. Under its old id, the next import would add a twin. */
+async function refoldStreets(db: Db): Promise<void> {
+  const { id, name, cityId, lat, lon } = streets;
   const named = await db
-    .select({ id: streets.id, name: streets.name, city: cities.name })
+    .select({ id, name, cityId, lat, lon, city: cities.name })
     .from(streets)
-    .innerJoin(cities, eq(cities.id, streets.cityId))
-    .where(mayDiffer(sql`(${streets.name} || ${cities.name})`));
-  await db.execute(sql`update streets set terms = given.terms::tsvector
-    from json_to_recordset(${JSON.stringify(
-      named.map(({ id, name, city }) => ({ id, terms: streetTerms(name, city) })),
-    )}::text::json) as given(id uuid, terms text)
-    where streets.id = given.id and streets.terms <> given.terms::tsvector`);
+    .innerJoin(cities, eq(cities.id, cityId))
+    .where(mayDiffer(sql`(${name} || ${cities.name})`));
+  for (const batch of batches(named, STREETS_PER_BATCH)) {
+    const rows = batch.map((street) => ({
+      was: street.id,
+      id: streetId(street),
+      terms: streetTerms(street.name, street.city),
+    }));
+    const given = sql`json_to_recordset(${JSON.stringify(rows)}::text::json)
+      as given(was uuid, id uuid, terms text)`;
+    await db.execute(sql`update streets set terms = given.terms::tsvector from ${given}
+      where streets.id = was and streets.terms <> given.terms::tsvector`);
+    await db.execute(sql`insert into streets (id, city_id, name, terms, lat, lon)
+      select given.id, city_id, name, streets.terms, lat, lon
+      from streets join ${given} on streets.id = was and was <> given.id on conflict do nothing`);
+    await db.execute(sql`insert into house_numbers (street_id, key, number, lat, lon)
+      select given.id, key, number, lat, lon
+      from house_numbers join ${given} on street_id = was and was <> given.id on conflict do nothing`);
+    await db.execute(
+      sql`delete from streets using ${given} where streets.id = was and was <> given.id`,
+    );
+  }
+}
+
+async function refoldHouses(db: Db): Promise<void> {
   for (const house of await db.select().from(houseNumbers).where(mayDiffer(houseNumbers.key))) {
     const key = nameKey(house.key);
     if (key === house.key) continue;
@@ -108,7 +131,8 @@ export async function refoldKeys(db: Db): Promise<void> {
   await refoldVenues(db);
   await refoldDishes(db);
   await refoldReviews(db);
-  await refoldAddresses(db);
+  await refoldStreets(db);
+  await refoldHouses(db);
   const people = await db.select({ id: users.id }).from(users).where(mayDiffer(users.displayName));
   await indexPeople(
     db,

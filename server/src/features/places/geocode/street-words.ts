@@ -31,6 +31,9 @@ const COMPOUND =
   /^(\p{L}{3,}?)(strasse|str|platz|gasse|weg|allee|straat|laan|plein|gatan|gata|gade|vagen|vej|veien|katu|tie)$/u;
 const NUMBER_SIGN =
   /(?<![\p{L}\d])(?:n ?\.? ?[º°]|n[or]|n(?=\.)|n[uú]m(?:ero)?|№|#|д|дом)\.? ?(?=\d+(?!\d|st|nd|rd|th))/giu;
+/** A flat or a floor, which says nothing of where the house is. */
+const UNIT =
+  /(?<= )(?:apt|apartment|flat|floor|suite|unit|apto|andar|piso|whg|кв)\.?(?: ?#?\d+\p{L}?| #?\p{L}\d*)(?=[ ,]|$)/giu;
 
 const SPELLINGS = new Map<string, string[]>();
 for (const group of [...STREET_TYPES, ...DIRECTIONS, ...TITLES]) {
@@ -86,9 +89,18 @@ function wordsIn(chunk: Chunk): Word[] {
   });
 }
 
+/** What two spellings of one street's name share: "Rua de Santa Catarina", "R. Sta. Catarina". */
+export function streetKey(name: string): string {
+  return wordsOf(name)
+    .filter(({ text }) => !isParticle(text))
+    .map(({ text }) => spellingsOfWord(text)[0])
+    .join(' ');
+}
+
 /** The words of a street's name or of a typed address. */
 export function wordsOf(text: string): Word[] {
   return text
+    .replace(UNIT, ' ')
     .replace(NUMBER_SIGN, ' ')
     .replace(/(\p{L}{3}\.?)(?=\d)/gu, '$1 ')
     .split(/[,，、،]/)

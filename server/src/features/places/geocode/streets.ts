@@ -6,7 +6,7 @@ import { findHouses, type FoundHouse, type House } from './houses';
 import { matchName, type NameMatch } from './name-match';
 import { placeOf } from './place';
 import { streetQuery, withTypos, type StreetQuery } from './street-terms';
-import { isDirection, isStreetType, type Word } from './street-words';
+import { isDirection, isStreetType, streetKey, type Word } from './street-words';
 import { partsOf, type StreetPlace, type TypedTowns } from './typed-town';
 
 export interface Candidate extends Pick<NameMatch, 'cost' | 'whole'> {
@@ -117,14 +117,11 @@ function strayWords(
   const isPlace = (words: string[]): boolean =>
     towns.isTownOf(words, row) || towns.isRegionOf(words, row);
   const parts = partsOf([...new Set(rest.map(({ chunk }) => chunk))]);
-  if (
-    next &&
-    rest.includes(next) &&
-    next.chunk.part === ends[1]?.chunk.part &&
-    !/\d/.test(next.text)
-  ) {
+  if (next && rest.includes(next) && next.chunk.part === ends[1]?.chunk.part) {
     const words = parts.find(([word]) => word === next.chunk.text);
-    if (!words || !isPlace(words)) return null;
+    if (!/\d/.test(next.text) && (!words || !isPlace(words))) return null;
+    // "W 41st" is not a part of "West 4th".
+    if (match.cost >= 1 && /^\d{1,3}$/.test(next.text)) return null;
   }
   const stray = parts.filter((words) => !isPlace(words));
   if (stray.flat().some((word) => isStreetType(fold(word)) && fold(word) !== 'st')) return null;
@@ -138,20 +135,29 @@ async function candidatesFor(
 ): Promise<StreetCandidate[]> {
   const streets = matchStreets(await readStreets(db, query, search), search);
   const housesById = await readHouses(db, streets);
+  const housesOf = ({ rows }: MatchedStreet): House[] =>
+    rows.flatMap(({ id }) => housesById.get(id) ?? []);
+  // Mappers spell one street in several ways, and one spelling may have a single house to go by.
+  const keyOf = ({ rows: [row] }: MatchedStreet): string =>
+    `${row.cityId} ${streetKey(row.street)}`;
+  const spellings = new Map<string, MatchedStreet[]>();
+  for (const street of streets) append(spellings, keyOf(street), street);
   const candidates = streets.flatMap((street) => {
     const { rows, match } = street;
-    const houses = rows.flatMap(({ id }) => housesById.get(id) ?? []);
-    return findHouses(match, houses, rows[0].country).flatMap((house): StreetCandidate[] => {
-      const elsewhere = strayWords(street, house, search);
-      if (!elsewhere) return [];
-      const { lat, lon } = house.position ?? rows[0];
-      const rough = house.position ? 'estimated' : 'street';
-      const place = placeOf(
-        { ...rows[0], number: house.number, lat, lon },
-        house.exact ? 'address' : rough,
-      );
-      return [{ place, cost: match.cost, whole: match.whole, elsewhere }];
-    });
+    const neighbours = spellings.get(keyOf(street))?.flatMap(housesOf) ?? [];
+    return findHouses(match, housesOf(street), neighbours, rows[0].country).flatMap(
+      (house): StreetCandidate[] => {
+        const elsewhere = strayWords(street, house, search);
+        if (!elsewhere) return [];
+        const { lat, lon } = house.position ?? rows[0];
+        const rough = house.position ? 'estimated' : 'street';
+        const place = placeOf(
+          { ...rows[0], number: house.number, lat, lon },
+          house.exact ? 'address' : rough,
+        );
+        return [{ place, cost: match.cost, whole: match.whole, elsewhere }];
+      },
+    );
   });
   // One house may be stored under several keys.
   const spot = ({ label, lat, lon }: Geocoded): string =>

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { distanceMeters, line, nameKey, TEXT_LIMITS } from '@food/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../../platform/db/database';
@@ -33,7 +32,7 @@ function housesOf(streetId: string, points: StreetPoint[]): Rows['houses'] {
   return [...houses.values()];
 }
 
-function addRows(rows: Rows, { key, city, points }: Street): void {
+function addRows(rows: Rows, { id, city, points }: Street): void {
   const onRoad = points.filter(({ number }) => number === '');
   const centre = middleOf(points.map(({ lat, lon }) => [lon, lat]));
   const middle = cheapest(onRoad.length > 0 ? onRoad : points, (point) =>
@@ -41,8 +40,6 @@ function addRows(rows: Rows, { key, city, points }: Street): void {
   );
   const name = nameRule.safeParse(middle?.street).data;
   if (!middle || !name) return;
-  // The id follows from the street itself, so importing again finds the same row.
-  const id = hash('sha256', key).slice(0, 32);
   const { lat, lon } = middle;
   rows.streets.push({ id, cityId: city.id, name, terms: streetTerms(name, city.name), lat, lon });
   for (const house of housesOf(id, points)) rows.houses.push(house);

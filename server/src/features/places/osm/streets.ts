@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { nameKey, type Position } from '@food/core';
 import Pbf from 'pbf';
 import { remembered } from '../collections';
@@ -12,8 +13,7 @@ export interface StreetPoint extends Position {
 
 /** One street name in one district. */
 export interface Street {
-  /** Its city, district and folded name. */
-  key: string;
+  id: string;
   city: Town;
   points: StreetPoint[];
 }
@@ -22,6 +22,19 @@ export interface Street {
 const DISTRICTS_PER_DEGREE = 20;
 /** Addresses within about 100 m share one look-up of their city. */
 const BLOCKS_PER_DEGREE = 1000;
+
+function districtOf(cityId: string, { lat, lon }: Position): string {
+  return `${cityId} ${Math.floor(lat * DISTRICTS_PER_DEGREE)} ${Math.floor(lon * DISTRICTS_PER_DEGREE)}`;
+}
+
+/** The id follows from the street itself, so importing again finds the same row. */
+function idIn(district: string, key: string): string {
+  return hash('sha256', `${district} ${key}`).slice(0, 32);
+}
+
+export function streetId(street: Position & { cityId: string; name: string }): string {
+  return idIn(districtOf(street.cityId, street), nameKey(street.name));
+}
 
 interface District {
   city: Town;
@@ -49,7 +62,7 @@ export class StreetCollector {
       Math.floor(lat * BLOCKS_PER_DEGREE) * 400 * BLOCKS_PER_DEGREE +
       Math.floor(lon * BLOCKS_PER_DEGREE);
     const city = remembered(this.blocks, block, () => this.cityAt(position));
-    const district = `${city.id} ${Math.floor(lat * DISTRICTS_PER_DEGREE)} ${Math.floor(lon * DISTRICTS_PER_DEGREE)}`;
+    const district = districtOf(city.id, position);
     const { latest } = remembered(this.districts, district, (): District => ({
       city,
       latest: new Map(),
@@ -85,7 +98,7 @@ export class StreetCollector {
             lon: log.readDouble(),
           });
         }
-        yield { key: `${district} ${key}`, city, points: points.reverse() };
+        yield { id: idIn(district, key), city, points: points.reverse() };
       }
     }
   }
