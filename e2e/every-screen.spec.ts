@@ -22,7 +22,7 @@ function addressesIn({ guideToken, me, friend, venue, bare, own, dish, post, tab
     dish: `/dishes/${dish.id}`,
     reviews: `/venues/${venue.id}/reviews`,
     'write-review': `/review?venueId=${venue.id}&dishId=${dish.id}`,
-    meal: `/meal?venueId=${venue.id}&dishes=${dish.id}`,
+    meal: `/meal?venueId=${venue.id}&dishes=${dish.id.slice(-6)}`,
     'own-reviews': `/diners/${me.handle}/reviews`,
     profile: '/profile',
     'profile-form': '/profile/edit',

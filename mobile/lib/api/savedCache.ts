@@ -24,7 +24,8 @@ const storageKey = (accountId: string): string => `cache.${accountId}`;
 /** The feed and one's own profile and lists come first, then the last venues and dishes; the rest is not kept. */
 function priorityOf(read: Query): number {
   const [, path, { params }] = keyOf(read);
-  const own = params?.handle === useSession.getState().me?.handle;
+  const { me } = useSession.getState();
+  const own = params?.handle === me?.handle || params?.handle === me?.id;
   if ((read.state.error as ApiError | null)?.temporary === false) return 0;
   if (/^\/(feed\/|me\/list)/.test(path) || (path.startsWith('/users/:handle') && own)) return 2;
   return /^\/(venues|dishes)\/:id(\/reviews\/summary)?$/.test(path) ? 1 : 0;
