@@ -158,3 +158,52 @@ test('without reviews a table says that it estimates, and offers places worth a 
   await host.call(api.endTable, atTable(table));
   await expect(page.getByText('This table is not available')).toBeVisible();
 });
+
+test('a host renews the link, changes the table and its people, and hands it on', async ({
+  page,
+  diner,
+  openAs,
+}) => {
+  const [host, bea, caio] = await Promise.all(
+    ['Sara', 'Bea', 'Caio'].map((displayName) => diner({ displayName })),
+  );
+  await addVenue(host, { name: 'Baan Suan' });
+  const table = await tableOf(host, [bea, caio]);
+  await host.call(api.addGuest, atTable(table, GUEST));
+  const seen = () => bea.call(api.getTable, atTable(table));
+  const manage = async (name) => {
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await button(page, 'People and settings').click();
+    await button(page, name).click();
+  };
+  await openAs(host, '/tables');
+  const row = page.getByRole('button', { name: /Friday dinner/ });
+  await expect(row).toContainText('4 people');
+  await screenshot(page, 'table-list');
+  await row.click();
+
+  await button(page, 'Invite by link or code').click();
+  await button(page, 'Renew the link').click();
+  await expect(page.getByText(/\?join=/)).not.toContainText(table.inviteCode);
+  await expect(page.getByText(/\?join=/)).toContainText((await seen()).inviteCode);
+  await closeSheet(page);
+
+  await manage('Name, place and time');
+  await page.getByLabel('Name', { exact: true }).fill('Late lunch');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Late lunch' })).toBeVisible();
+
+  await manage(`Edit ${GUEST.name}`);
+  await choice(page, 'Halal').click();
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await seen()).needs).toEqual(['halal']);
+
+  await manage('Remove Caio');
+  await button(page, 'Remove').click();
+  await expect(page.getByRole('heading', { name: 'Best for all three' })).toBeVisible();
+
+  await manage('Leave the table');
+  await button(page, 'Leave').click();
+  await expect(page.getByText('Choosing for more than one?')).toBeVisible();
+  expect(await seen()).toMatchObject({ name: 'Late lunch', host: { id: bea.id }, size: 1 });
+});

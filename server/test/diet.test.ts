@@ -258,7 +258,9 @@ describe('every route', () => {
       await author.call(api.addGuest, atTable(table, { ...GUEST, ...values, dietary: needs }));
       const together = await author.call(api.tablePlaces, atTable(table));
       await author.call(api.endTable, atTable(table));
-      const forEach = together.items.flatMap(({ matches }) => matches.slice(1));
+      const forEach = together.items
+        .flatMap(({ matches }) => matches.slice(1))
+        .map(({ dish, dishForThem }) => dish && { ...dish, ...dishForThem });
       const served = pages.filter(({ dishes }) => dishes.some(({ id }) => fits(id)));
       expect(idsIn(forEach)).toHaveLength(2 * served.length);
       const filtered = [

@@ -135,9 +135,17 @@ describe('the order', () => {
           meters,
           lowest,
           percents: matches.map(({ percent }) => percent),
-          dishes: matches.map(({ dish }) => dish && dish.match.percent),
+          dishes: matches.map(({ dishForThem }) => dishForThem && dishForThem.match.percent),
         }));
         expect(got).toEqual(reference(tastes, query));
+        const own = tastes[who % ofDiners.length].values;
+        for (const { id, matches } of places) {
+          const menu = world.find((venue) => venue.id === id).dishes;
+          for (const dish of matches.flatMap((each) => each.dish ?? [])) {
+            const { tags } = menu.find(({ name }) => name === dish.name);
+            expect(dish.match.percent).toBe(dishMatch(own, tags));
+          }
+        }
       }
       await host.call(api.endTable, atTable(table));
     };
@@ -272,6 +280,44 @@ describe('seats', () => {
   });
 });
 
+describe('an account that is deleted', () => {
+  const leave = (diner) => diner.call(api.requestDeletion, { body: { confirm: 'DELETE' } });
+
+  test("takes a member's needs, matches and votes away at once, and frees their chair", async () => {
+    const [host, late] = await diners(2);
+    const leaver = await community.diner({ dietary: ['halal'] });
+    const table = await tableOf(host, [leaver]);
+    await leaver.call(api.voteForPlace, voteAt(table, await addVenue(host)));
+    await leave(leaver);
+    expect(await seen(host, table)).toMatchObject({ size: 1, needs: [], votes: [] });
+    expect((await host.call(api.tablePlaces, atTable(table))).items[0].matches).toHaveLength(1);
+    for (let size = 1; size < MAX_TABLE_SIZE; size += 1) {
+      await host.call(api.addGuest, atTable(table, GUEST));
+    }
+    await askToJoin(table, late);
+    expect(await statusOf(host, api.giveSeat, seatOf(table, late))).toBe(409);
+    await community.admin('purge-account', leaver.handle);
+    expect((await seen(host, table)).size).toBe(MAX_TABLE_SIZE);
+  });
+
+  test("hides a host's table and its news, and the purge removes it", async () => {
+    const [host, friend, late] = await diners(3);
+    const table = await tableOf(host, [friend]);
+    await host.call(api.addGuest, atTable(table, GUEST));
+    await host.call(api.choosePlace, atTable(table, { venueId: (await addVenue(friend)).id }));
+    await leave(host);
+    for (const route of [api.getTable, api.tablePlaces, api.tableWorthATry]) {
+      expect(await statusOf(friend, route, atTable(table))).toBe(404);
+    }
+    expect(await statusOf(late, api.askToJoin, { body: table })).toBe(404);
+    community.setTime(addHours(new Date(), 3));
+    await community.runJob('offer-meals');
+    expect(await newsOf(friend)).toEqual([]);
+    await community.admin('purge-account', host.handle);
+    expect(await community.db.$count(diningTables, eq(diningTables.id, table.id))).toBe(0);
+  });
+});
+
 describe('a block', () => {
   test.each([0, 1])('sends the later to join away, whoever makes it', async (blocker) => {
     const [host, ...pair] = await diners(3);
@@ -350,6 +396,59 @@ test('from the votes to the meal, and the end a week later', async () => {
   expect(await statusOf(friend, api.getTable, atTable(table))).toBe(404);
   await community.runJob('drop-ended-tables');
   expect(await newsOf(friend)).toEqual([]);
+});
+
+test('a new time is told to the others, and moves the end', async () => {
+  const [host, friend] = await diners(2);
+  const table = await tableOf(host, [friend]);
+  const at = addDays(new Date(), 20);
+  await host.call(api.changeTable, atTable(table, { at: at.toISOString() }));
+  await host.call(api.changeTable, atTable(table, { name: 'Supper' }));
+  expect([await newsOf(host), await newsOf(friend)]).toEqual([[], ['moved', 'admitted']]);
+  expect((await seen(friend, table)).endsAt).toBe(addHours(at, 7 * 24).toISOString());
+});
+
+test('votes and the choice follow a merged place, and each diner counts once', async () => {
+  const [host, friend] = await diners(2);
+  const table = await tableOf(host, [friend]);
+  const [twin, kept] = [await addVenue(host), await addVenue(host)];
+  await host.call(api.voteForPlace, voteAt(table, kept));
+  for (const diner of [host, friend]) await diner.call(api.voteForPlace, voteAt(table, twin));
+  await host.call(api.choosePlace, atTable(table, { venueId: twin.id }));
+  await moderator.call(api.mergeVenue, { params: { id: twin.id }, body: { intoId: kept.id } });
+  expect(await seen(friend, table)).toMatchObject({
+    chosen: { id: kept.id },
+    votes: [{ venue: { id: kept.id }, count: 2 }],
+  });
+});
+
+test('Worth a try asks for nothing that anyone at the table avoids', async () => {
+  const host = await community.diner({ cuisines: ['indian'], taste: [3, 2, 4, 2, 4, 2] });
+  const where = { lat: 40.64, lon: -8.65 };
+  await addVenue(host, { ...where, city: 'Aveiro', cuisines: ['indian'] });
+  const table = await tableOf(host, [], where);
+  const guest = { ...GUEST, cuisines: ['indian'], dietary: ['vegetarian'] };
+  await host.call(api.addGuest, atTable(table, guest));
+  const [{ askFor }] = (await host.call(api.tableWorthATry, atTable(table))).items;
+  expect(askFor).not.toHaveLength(0);
+  for (const name of askFor) {
+    const { contains } = await host.call(api.dishGuide, { query: { name } });
+    expect(contains.join()).not.toMatch(/meat|pork|fish/);
+  }
+});
+
+test('a diner hosts twenty tables at once, with twenty votes at each', async () => {
+  const host = await community.diner();
+  const table = await tableOf(host);
+  for (let count = 1; count < 20; count += 1) await tableOf(host);
+  const refused = await host.send(api.startTable, { body: { name: 'More', cityId: LISBON.id } });
+  expect(refused.body.error.code).toBe('table_limit');
+  const statuses = [];
+  while (statuses.length <= 20) {
+    const venue = await addVenue(moderator, { lat: 37.14, lon: -8.54, city: 'Portimão' });
+    statuses.push(await statusOf(host, api.voteForPlace, voteAt(table, venue)));
+  }
+  expect(statuses.slice(-2)).toEqual([200, 409]);
 });
 
 test('a table needs a place and a time that it can keep', async () => {

@@ -3,6 +3,7 @@ import { OPEN_STATES } from '../hours';
 import { TEXT_LIMITS } from '../limits';
 import { mapDimensions } from '../taste';
 import { dishRef, fit, match, venueCard, venueRef } from './cards';
+import { dishDietFields } from './diet';
 import {
   byHandle,
   byId,
@@ -79,9 +80,11 @@ const personsMatch = match.extend({
   name: z.string(),
   rough: z.boolean().describe("A guest's, whose taste the host described"),
   fit,
-  dish: dishRef
+  dish: dishRef.nullable().describe('Their best dish here'),
+  dishForThem: z
+    .object({ match, ...dishDietFields })
     .nullable()
-    .describe("Their best dish here, with their match and needs, not the viewer's"),
+    .describe("That dish by their taste and needs, in place of the viewer's"),
 });
 export type PersonsMatch = z.output<typeof personsMatch>;
 

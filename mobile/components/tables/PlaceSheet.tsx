@@ -13,7 +13,7 @@ import { VoteButton } from './VoteButton';
 import { lowestWords, placeFacts } from './words';
 
 function OnePerson({ table, match }: { table: DiningTable; match: PersonsMatch }): ReactElement {
-  const { personId, dish, rough, estimate, percent } = match;
+  const { personId, dish, dishForThem, rough, estimate, percent } = match;
   const name = personId === useMe().id ? t('tables.you') : match.name;
   const person = table.people.find(({ id }) => id === personId);
   return (
@@ -21,12 +21,12 @@ function OnePerson({ table, match }: { table: DiningTable; match: PersonsMatch }
       {person && <Face person={person} />}
       <View className="flex-1">
         <Text variant="label">{name}</Text>
-        {dish && (
+        {dish && dishForThem && (
           <>
             <Text tone="brand">
-              {t('tables.place.dish', { dish: dish.name, percent: dish.match.percent })}
+              {t('tables.place.dish', { dish: dish.name, percent: dishForThem.match.percent })}
             </Text>
-            <DishDietNote dish={dish} />
+            <DishDietNote dish={dishForThem} />
           </>
         )}
         {!dish && !estimate && percent !== null && (

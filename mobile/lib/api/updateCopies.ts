@@ -18,8 +18,8 @@ const SHARED_FIELDS = [
   'wanted',
 ];
 
-/** These answer for a taste other than the viewer's saved one. */
-const OTHER_TASTES: string[] = [api.previewTaste.path, api.tablePlaces.path];
+/** It answers for a taste other than the viewer's saved one. */
+const OTHER_TASTE = api.previewTaste.path;
 
 function idOf(found: object): unknown {
   return 'match' in found && 'id' in found ? found.id : undefined;
@@ -33,7 +33,7 @@ function sharedFields(found: object): object {
 
 /** Brings every cached copy of the venues and dishes in a fresh answer up to date. */
 export function updateCopies(route: Route, answer: unknown): void {
-  if (OTHER_TASTES.includes(route.path)) return;
+  if (route.path === OTHER_TASTE) return;
   const fresh = new Map<unknown, object>();
   for (const found of objectsIn(answer)) {
     const id = idOf(found);
@@ -48,7 +48,7 @@ export function updateCopies(route: Route, answer: unknown): void {
     return replaceEqualDeep(copy, { ...copy, ...Object.fromEntries(held) });
   };
   for (const read of cachedReads()) {
-    if (OTHER_TASTES.includes(keyOf(read)[1])) continue;
+    if (keyOf(read)[1] === OTHER_TASTE) continue;
     const data = mapObjects(read.state.data, update);
     // Its order and its reasons are older than the new numbers, so it is fetched when next shown.
     if (data !== read.state.data) read.setState({ data, isInvalidated: true });

@@ -3,6 +3,7 @@ import { and, eq, gt, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import { notify } from '../../domain/notifications/notify';
 import { lockRows } from '../../platform/db/locks';
 import { diningTables, notifications, tableSeats } from '../../platform/db/schema';
+import { personVisible } from '../../platform/db/visibility';
 import type { Services } from '../../platform/services';
 import { transact, type Transaction } from '../../platform/transact';
 import type { TableRow } from './access';
@@ -60,11 +61,12 @@ export async function tellEveryone(
 /** Offers Log a meal, once, at each table that has eaten. */
 export async function offerMeals(services: Services): Promise<void> {
   const now = services.clock();
-  const { at, chosenAt, venueId, mealOffered, endsAt } = diningTables;
+  const { at, chosenAt, venueId, mealOffered, endsAt, hostId } = diningTables;
   const due = and(
     isNotNull(venueId),
     eq(mealOffered, false),
     gt(endsAt, now),
+    personVisible(null, hostId),
     lte(sql`greatest(${at}, ${chosenAt})`, subHours(now, MEAL_HOURS).toISOString()),
   );
   for (const { id } of await services.db

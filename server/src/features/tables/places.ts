@@ -2,6 +2,7 @@ import {
   api,
   matchOfVenue,
   type DietaryFlag,
+  type DishRef,
   type OpenState,
   type PersonsMatch,
   type TablePerson,
@@ -74,7 +75,13 @@ export function byVotes(
   };
 }
 
+function dishFor(theirs: DishRef): PersonsMatch['dishForThem'] {
+  const { match, diet, dietSources, conflicts } = theirs;
+  return { match, diet, dietSources, conflicts };
+}
+
 function matchesAt(
+  { viewer }: Reading,
   venue: IndexedVenue,
   party: TablePerson[],
   filteredBy: DietaryFlag[],
@@ -84,8 +91,15 @@ function matchesAt(
     const { match, fit } = matchOfVenue(taste, venue, tags);
     const dish =
       taste && bestDishFor({ ...taste, dietary: [...taste.dietary, ...filteredBy] }, venue);
-    const suggestion = dish ? dishRefOf({ taste }, dish) : null;
-    return { personId: id, name, rough: handle === null, ...match, fit, dish: suggestion };
+    return {
+      personId: id,
+      name,
+      rough: handle === null,
+      ...match,
+      fit,
+      dish: dish ? dishRefOf(viewer, dish) : null,
+      dishForThem: dish ? dishFor(dishRefOf({ taste }, dish)) : null,
+    };
   });
 }
 
@@ -102,7 +116,7 @@ export async function placeCards(
   return cards.flatMap((card) => {
     const venue = rankingIndex(reading.services).get(card.id);
     if (!venue) return [];
-    const matches = matchesAt(venue, party, dietary);
+    const matches = matchesAt(reading, venue, party, dietary);
     const percents = matches.flatMap(({ percent }) => percent ?? []);
     const lowest = percents.length > 0 ? Math.min(...percents) : null;
     return Object.assign(card, { lowest, matches, openThen: at && openAt(venue, at) });
