@@ -217,6 +217,15 @@ describe('saving and exporting', () => {
     ]);
   });
 
+  test('many places on many lists are refused before any is saved', async () => {
+    const diner = await community.diner();
+    const lists = Array.from({ length: 100 }, (_, at) => `List ${at}`);
+    const entries = Array.from({ length: 201 }, (_, at) => ({ name: `Place ${at}`, lists }));
+    const { status } = await diner.send(api.importPlaces, { params: wantToTry, body: { entries } });
+    expect(status).toBe(422);
+    expect((await diner.call(api.listCounts)).lists).toBe(0);
+  });
+
   test('stars are offered, earn nothing, and replace no rating', async () => {
     const diner = await community.diner();
     const [entry] = (await preview(diner, brought('Reviews.json'))).entries;
@@ -398,6 +407,28 @@ describe('public pages', () => {
     ]);
     await block(owner, reader);
     expect((await reader.send(api.readGuide, ofLink(link))).status).toBe(404);
+  });
+
+  test("the page of a copy has neither its source's name nor their notes", async () => {
+    const [author, copier] = [await community.diner(), await community.diner()];
+    await recommend(author, places.Conga, 'Ask for extra sauce');
+    await recommend(author, places.Aviz, 'Sit by the window');
+    const source = await share(author, { id: RECOMMENDATIONS });
+    const copy = await copier.call(api.copyGuide, ofLink(source));
+    await saveTo(copier, copy, places.Conga, { note: 'Ask for extra sauce' });
+    await saveTo(copier, copy, places.Aviz, { note: 'For my birthday' });
+    const notes = (await entriesOn(copier, copy)).map(({ note }) => note);
+    expect(notes).toEqual(['Ask for extra sauce', 'For my birthday']);
+
+    const link = await share(copier, copy);
+    const { body } = await visit(new URL(link.url).pathname);
+    const inApp = JSON.stringify(await local.call(api.readGuide, ofLink(link)));
+    for (const shown of [body, inApp]) {
+      expect(shown).toMatch(/Where to eat in Porto/);
+      expect(shown).toContain('For my birthday');
+      expect(shown).not.toContain('extra sauce');
+      expect(shown).not.toContain(`@${author.handle}`);
+    }
   });
 
   test("a venue's page has its facts and average, and no diner's words", async () => {

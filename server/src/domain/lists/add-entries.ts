@@ -17,7 +17,7 @@ export interface NewEntry {
   lat?: number | null;
   lon?: number | null;
   note?: string | null;
-  /** The diner whose list it is copied from. */
+  /** The diner whose list it is copied from, with their note. */
   sourceId?: string | null;
   /** What else tells two places of one name apart, such as the link in a file. */
   identity?: string | null;
@@ -35,12 +35,14 @@ function importKeyOf({ name, address, lat, lon, identity }: NewEntry): string {
 /** One statement with one parameter, however many rows. */
 async function storeAll(db: Db, entries: Entry[]): Promise<void> {
   await db.execute(sql`insert into ${listEntries} (id, list_id, author_id, venue_id, name, address,
-      lat, lon, import_key, note, position, source_id, created_at)
+      lat, lon, import_key, note, note_copied, position, source_id, created_at)
     select * from json_to_recordset(${JSON.stringify(entries)}::text::json) as given (id uuid,
       "listId" uuid, "authorId" uuid, "venueId" uuid, name text, address text, lat float8, lon float8,
-      "importKey" text, note text, position bigint, "sourceId" uuid, "createdAt" timestamptz)
+      "importKey" text, note text, "noteCopied" boolean, position bigint, "sourceId" uuid,
+      "createdAt" timestamptz)
     on conflict (id) do update
-      set venue_id = excluded.venue_id, note = excluded.note, import_key = excluded.import_key`);
+      set venue_id = excluded.venue_id, note = excluded.note, note_copied = excluded.note_copied,
+        import_key = excluded.import_key`);
 }
 
 /**
@@ -69,6 +71,7 @@ export async function addEntries(
     const venue = venues.get(item.venueId ?? '');
     const venueId = venue?.visible ? venue.id : null;
     const importKey = importKeyOf(item);
+    const sourceId = item.sourceId === list.authorId ? null : (item.sourceId ?? null);
     const named = byKey.get(importKey);
     // Two branches of a chain may share all that a file says of them.
     const isNamed = venueId === null || named?.venueId === null;
@@ -85,15 +88,19 @@ export async function addEntries(
         lon: item.lon ?? null,
         importKey,
         note: '',
+        noteCopied: false,
         position: last + GAP * added++,
-        sourceId: item.sourceId === list.authorId ? null : (item.sourceId ?? null),
+        sourceId,
         createdAt: now,
         removedAt: null,
       };
     }
     entry.venueId ??= venueId;
     entry.importKey ??= importKey;
-    if (!noted.has(entry)) entry.note = joinNotes(entry.note, item.note ?? '');
+    if (item.note && !noted.has(entry)) {
+      entry.note = joinNotes(entry.note, item.note);
+      entry.noteCopied = sourceId !== null;
+    }
     byVenue.set(entry.venueId, entry);
     byKey.set(importKey, entry);
     changed.add(entry);

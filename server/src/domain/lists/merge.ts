@@ -12,6 +12,7 @@ export async function foldEntries(db: Db, kept: Entry, other: Entry): Promise<vo
     .update(listEntries)
     .set({
       note: joinNotes(kept.note, other.note),
+      noteCopied: kept.noteCopied || other.noteCopied,
       sourceId: kept.sourceId ?? other.sourceId,
       importKey: kept.importKey ?? other.importKey,
     })

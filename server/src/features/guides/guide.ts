@@ -1,5 +1,7 @@
 import {
   artOf,
+  LIST_NAME,
+  shortened,
   type ArtName,
   type Cuisine,
   type Destination,
@@ -57,13 +59,21 @@ export function rowsIn({ authorId, listId, cityId }: Guide): SQL {
   return guideRows(sql`${authorId}::uuid`, sql`${listId}::uuid`, sql`${cityId}::text`);
 }
 
+/** A copy is named after its source, which is for the copier's eyes alone. */
+export function nameOfCopy({ title, author }: GuideHead): string {
+  const source = ` (@${author.handle})`;
+  return shortened(title, LIST_NAME.max - source.length) + source;
+}
+
+const SOURCE_IN_NAME = / \(@\w+\)/g;
+
 async function titleOf(db: Db, guide: Guide, onlyCityId: string | null): Promise<string> {
   const cityId = guide.cityId ?? (guide.listId === null ? onlyCityId : null);
   const [city] = cityId === null ? [] : await db.select().from(cities).where(eq(cities.id, cityId));
   if (guide.listId === null) return city ? `Where to eat in ${city.name}` : 'Where to eat';
   const [list] = await db.select().from(lists).where(eq(lists.id, guide.listId));
   // Want to try has no row before its first place.
-  const name = list?.name ?? 'Want to try';
+  const name = list?.name.replace(SOURCE_IN_NAME, '') ?? 'Want to try';
   return city && !name.includes(city.name) ? `${name} in ${city.name}` : name;
 }
 

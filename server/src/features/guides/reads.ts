@@ -1,8 +1,6 @@
 import {
   api,
-  LIST_NAME,
   MAX_LIST_ENTRIES,
-  shortened,
   type GuidePage,
   type Position,
 } from '@food/core';
@@ -14,7 +12,7 @@ import { originOf } from '../../domain/ranking';
 import { read, write, type Reading } from '../../http/endpoint';
 import { cutPage, readCursor } from '../../http/paging';
 import { found } from '../../http/refusal';
-import { guideAt, headOf, placesOf, type Guide } from './guide';
+import { guideAt, headOf, nameOfCopy, placesOf, type Guide } from './guide';
 
 const rankCursor = z.tuple([z.int().min(0)]);
 
@@ -49,14 +47,12 @@ export const readGuide = read(api.readGuide, async (reading, { params, query }) 
 export const copyGuide = write(api.copyGuide, async (writing, { params }) => {
   const { db, viewer } = writing;
   const guide = found(await guideAt(db, params.token, viewer.id), 'list');
-  const { title, author } = await headOf(db, guide);
-  const credit = ` (@${author.handle})`;
-  const list = await listCalled(writing, shortened(title, LIST_NAME.max - credit.length) + credit);
+  const list = await listCalled(writing, nameOfCopy(await headOf(db, guide)));
   const places = await placesOf(db, guide, 0, MAX_LIST_ENTRIES + 1);
   const { added } = await addEntries(
     writing,
     list,
-    places.map(({ id, name, note }) => ({ venueId: id, name, note, sourceId: author.id })),
+    places.map(({ id, name, note }) => ({ venueId: id, name, note, sourceId: guide.authorId })),
   );
   return { id: list.id, name: list.name, added };
 });

@@ -16,6 +16,7 @@ import { write, type Writing } from '../../http/endpoint';
 import { lockRows } from '../../platform/db/locks';
 import { ratings, venues } from '../../platform/db/schema';
 import { newVote } from '../reviews/votes';
+import { MAX_ENTRIES_READ, tooManyPlaces } from './place';
 
 /** Votes without points, on the visible venues that the diner has not rated and does not own. */
 async function addRatings(
@@ -70,6 +71,7 @@ async function withoutReturned(
 
 export const importPlaces = write(api.importPlaces, async (writing, { params, body }) => {
   await ownList(writing, params.id);
+  if (body.entries.flatMap(({ lists }) => lists).length > MAX_ENTRIES_READ) throw tooManyPlaces();
   const byName = new Map<string | null, NewEntry[]>();
   for (const entry of body.entries) {
     for (const name of new Set(entry.lists)) {

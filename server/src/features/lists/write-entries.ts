@@ -97,8 +97,10 @@ export const saveEntry = write(api.saveEntry, async (writing, { params, body }) 
   const { db } = writing;
   const list = await storedList(writing, params.id);
   const entry = await liveEntry(writing, list, params.venueId, body);
-  const { note, venueId } = await change(db, entry, {
-    note: body.note ?? entry.note,
+  const note = body.note ?? entry.note;
+  const { venueId } = await change(db, entry, {
+    note,
+    noteCopied: entry.noteCopied && note === entry.note,
     sourceId: entry.sourceId ?? (await sourceOf(writing, body.from)),
   });
   if (venueId) await screenIfShared(db, list, { note });

@@ -9,8 +9,8 @@ export function guideRows(authorId: SQLWrapper, listId: SQLWrapper, cityId: SQLW
   return sql`select listed.venue_id, place.city_id, listed.note, listed.position from (
       select venue_id, note, position from recommendations
         where author_id = ${authorId} and ${listId} is null
-      union all select venue_id, note, position from list_entries
-        where list_id = ${listId} and removed_at is null
+      union all select venue_id, case when note_copied then '' else note end, position
+        from list_entries where list_id = ${listId} and removed_at is null
     ) listed join venues place on place.id = listed.venue_id
     where place.status = 'visible' and (${cityId} is null or place.city_id = ${cityId})`;
 }

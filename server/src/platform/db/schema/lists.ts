@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, doublePrecision, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, doublePrecision, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { CASCADE, itemStatus, moment, primaryId, SET_NULL } from '../columns';
 import { users } from './accounts';
 import { cities } from './cities';
@@ -39,6 +39,8 @@ export const listEntries = pgTable(
     /** A hash of what the file said, by which the next import knows the entry. */
     importKey: text(),
     note: text().notNull().default(''),
+    /** The note is another diner's, copied with their list, so no public page shows it. */
+    noteCopied: boolean().notNull().default(false),
     /** A sort key with gaps, distinct among a list's live and removed entries. */
     position: bigint({ mode: 'number' }).notNull(),
     /** The diner whose recommendation or list it was saved from. */
