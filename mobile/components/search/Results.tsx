@@ -104,22 +104,18 @@ export function PlaceResults(props: Props): ReactElement {
 }
 
 export function PeopleResults({ q }: { q: string }): ReactElement {
-  const pages = usePages(
-    api.searchPeople,
-    { query: { q } },
-    { keepPrevious: true, enabled: q !== '' },
-  );
+  const pages = usePages(api.searchPeople, { query: { q } }, { keepPrevious: true });
   return (
     <PagedList
       key={q}
-      pages={q ? pages : { ...pages, data: [], hasMore: false, refresh: () => undefined }}
+      pages={pages}
       keyOf={(person) => person.id}
       renderItem={(person) => <PersonRow person={person} />}
       empty={
         <EmptyState
           icon="users"
-          title={t(q ? 'search.nothing' : 'search.people.begin')}
-          hint={t(q ? 'search.nothingHint.people' : 'search.people.beginHint')}
+          title={t('search.nothing')}
+          hint={t('search.nothingHint.people')}
         />
       }
     />
