@@ -1,4 +1,5 @@
 import { api } from '@food/core';
+import { addList, saveTo, wantToTry } from '../../server/test/support/lists';
 import { addOffer, claimVenue, decideClaim } from '../../server/test/support/owners';
 import { addDish, addVenue, LISBON } from '../../server/test/support/places';
 import { plainJpeg } from '../../server/test/support/posts';
@@ -50,6 +51,13 @@ export async function communityOfLongNames({ diner, moderator }) {
     post = await author.call(api.createPost, { body });
     await other.call(api.likePost, { params: { id: post.id } });
     await other.call(api.addComment, { params: { id: post.id }, body: { text: text(300) } });
+  }
+
+  for (const list of [wantToTry, await addList(me, text(80))]) {
+    await saveTo(me, list, venue, { note: text(1000), from: friend.handle });
+    const unmatched = { name: text(200), address: text(400), note: text(300) };
+    await me.call(api.importPlaces, { params: list, body: { entries: [unmatched] } });
+    await saveTo(me, list, bare);
   }
 
   const own = await addVenue(me, { name: `My own ${text(90)}` });

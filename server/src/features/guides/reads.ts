@@ -1,9 +1,4 @@
-import {
-  api,
-  MAX_LIST_ENTRIES,
-  type GuidePage,
-  type Position,
-} from '@food/core';
+import { api, MAX_LIST_ENTRIES, type GuidePage, type Position } from '@food/core';
 import { z } from 'zod';
 import { venueCards } from '../../domain/cards/cards';
 import { addEntries } from '../../domain/lists';
