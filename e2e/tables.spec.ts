@@ -151,6 +151,7 @@ test('without reviews a table says that it estimates, and offers places worth a 
   await openAs(host, `/tables/${table.id}`);
   await expect(page.getByText(/^These are estimates/)).toBeVisible();
   await expect(page.getByText(/^Ask for /)).toHaveCount(2);
+  await expect(button(page, 'Why Baan Suan?')).toHaveText('Why?');
   await expect(page.getByText('Estimate: 50% or more for everyone')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'table-estimates');

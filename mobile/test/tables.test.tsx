@@ -20,7 +20,7 @@ const TABLE = {
   ...{ host: ANA, size: 2, mySeat: 'seated', endsAt: '2030-01-01T00:00:00Z', chosen: null },
   ...{ people: [ANA, BEN].map(seated), needs: [], waiting: [], votes: [] },
 };
-const BENS_DISH = dishCard({ name: 'Larb', match: { percent: 40, estimate: false } });
+const BENS_DISH = dishCard({ id: 'larb', name: 'Larb', match: { percent: 40, estimate: false } });
 
 function placeAt(lowest) {
   const matchOf = ({ id, displayName }, percent, dish) => {

@@ -7,7 +7,7 @@ import { DishDietNote } from '@/components/match/DietNotes';
 import { MatchLabel } from '@/components/match/MatchBadge';
 import { OpenLine } from '@/components/match/OpenLine';
 import { cuisineWords, distanceWords, matchWords } from '@/components/match/words';
-import { Card, CuisineArt, LinkButton, Photo, Text, Touch } from '@/components/shared';
+import { Card, CuisineArt, LinkButton, Photo, Tag, Text, Touch } from '@/components/shared';
 import { Rail } from '@/components/shared/Rail';
 import type { ReadState } from '@/components/shared/States';
 import { joinFacts } from '@/lib/format';
@@ -20,6 +20,8 @@ interface TileProps {
   place: PlaceToTry;
   /** Its estimate is low for its cuisine alone, which needs a word. */
   outside: boolean;
+  /** The viewer's own estimate would be read as the table's. */
+  forTable: boolean;
   low: boolean;
   onWhy: () => void;
 }
@@ -30,7 +32,7 @@ function outsideWords({ cuisines, close }: PlaceToTry): string {
   return t(close ? 'venue.guide.try.outsideClose' : 'venue.guide.try.outside');
 }
 
-function TryTile({ place, outside, low, onWhy }: TileProps): ReactElement {
+function TryTile({ place, outside, forTable, low, onWhy }: TileProps): ReactElement {
   const nav = useNav();
   // The line must not say more than is known of every dish that is named.
   const leastKnown =
@@ -68,11 +70,15 @@ function TryTile({ place, outside, low, onWhy }: TileProps): ReactElement {
         </View>
       </Touch>
       <Touch
-        label={t('match.badge.opensWhy', { match: matchWords(place, true), name: place.name })}
+        label={
+          forTable
+            ? t('venue.guide.try.whyThis', { name: place.name })
+            : t('match.badge.opensWhy', { match: matchWords(place, true), name: place.name })
+        }
         onPress={onWhy}
         className={clsx('absolute top-0 min-h-11 justify-center', low ? 'left-1' : 'left-2')}
       >
-        <MatchLabel onPicture item={place} />
+        {forTable ? <Tag label={t('tables.places.why')} /> : <MatchLabel onPicture item={place} />}
       </Touch>
       <Bookmark
         onPicture={!low}
@@ -110,6 +116,7 @@ export function TryRail({ read, forTable = false, low = false }: Props): ReactEl
           <TryTile
             place={place}
             outside={!forTable && isOutside(place, taste)}
+            forTable={forTable}
             low={low}
             onWhy={() => explain(place)}
           />
