@@ -1,5 +1,4 @@
-import { api } from '@food/core';
-import { addList, saveTo, wantToTry } from '../../server/test/support/lists';
+import { api, WANT_TO_TRY } from '@food/core';
 import { addOffer, claimVenue, decideClaim } from '../../server/test/support/owners';
 import { addDish, addVenue, LISBON } from '../../server/test/support/places';
 import { plainJpeg } from '../../server/test/support/posts';
@@ -53,11 +52,13 @@ export async function communityOfLongNames({ diner, moderator }) {
     await other.call(api.addComment, { params: { id: post.id }, body: { text: text(300) } });
   }
 
-  for (const list of [wantToTry, await addList(me, text(80))]) {
-    await saveTo(me, list, venue, { note: text(1000), from: friend.handle });
-    const unmatched = { name: text(200), address: text(400), note: text(300) };
-    await me.call(api.importPlaces, { params: list, body: { entries: [unmatched] } });
-    await saveTo(me, list, bare);
+  const named = await me.call(api.createList, { body: { name: text(80) } });
+  for (const id of [WANT_TO_TRY, named.id]) {
+    const body = { note: text(1000), from: friend.handle };
+    await me.call(api.saveEntry, { params: { id, venueId: venue.id }, body });
+    const entries = [{ name: text(200), address: text(400), note: text(300) }];
+    await me.call(api.importPlaces, { params: { id }, body: { entries } });
+    await me.call(api.saveEntry, { params: { id, venueId: bare.id } });
   }
 
   const own = await addVenue(me, { name: `My own ${text(90)}` });
