@@ -99,6 +99,7 @@ test('bookmarks gather on Want to try, offline too, and a visit moves one to Bee
   await expect.poll(() => namesOn(ana, wantToTry)).toEqual([taj.name, doce.name]);
   await page.goto('/lists/been');
   await expect(shown(page, 'Pastel de nata, 5 stars')).toBeVisible();
+  await expect(shown(page, 'You gave it 4')).toBeVisible();
   await expect(bookmark(page, taberna.name)).not.toBeChecked();
   await screenshot(page, 'lists-been');
 });
@@ -156,4 +157,18 @@ test('a named list is made, filled, reordered, renamed, deleted and brought back
   await button(page, 'Undo').click();
   await expect(button(page, /^Porto in May/)).toContainText('3 places');
   await screenshot(page, 'lists-all');
+});
+
+test('an imported name becomes the place that is found for it', async ({ page, diner, openAs }) => {
+  const ana = await diner();
+  const [taj] = await threePlaces(ana);
+  const entries = [{ name: 'Taj', note: 'Ask for it hot' }];
+  await ana.call(api.importPlaces, { params: wantToTry, body: { entries } });
+  await openAs(ana, `/lists/${WANT_TO_TRY}`);
+  await button(page, 'Find or add Taj').click();
+  await page.getByRole('dialog').getByText(taj.name).click();
+  await expect(bookmark(page, taj.name).first()).toBeChecked();
+  await expect(button(page, 'Find or add Taj')).toHaveCount(0);
+  await expect(shown(page, '“Ask for it hot”')).toBeVisible();
+  expect(await namesOn(ana, wantToTry)).toEqual([taj.name]);
 });

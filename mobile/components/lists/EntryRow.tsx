@@ -2,13 +2,14 @@ import type { ListEntry } from '@food/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { VenueRow } from '@/components/match/VenueRow';
-import { Card, Icon, IconButton, LinkButton, Stars, Text } from '@/components/shared';
+import { Card, Icon, IconButton, LinkButton, Text } from '@/components/shared';
 import { formatDate, joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 
 /** `waiting` is one that the server has yet to hear of. */
 export type ShownEntry = ListEntry & { waiting?: true };
 
+/** The row above says the diner's stars for the venue itself. */
 function Visit({ visit }: { visit: NonNullable<ListEntry['visit']> }): ReactElement {
   const dishes = visit.dishes.map(({ name, stars }) =>
     stars === null ? name : t('lists.entry.dishStars', { name, count: stars }),
@@ -20,7 +21,6 @@ function Visit({ visit }: { visit: NonNullable<ListEntry['visit']> }): ReactElem
         <Text variant="tag" tone="brand">
           {t('lists.entry.been', { date: formatDate(visit.at) })}
         </Text>
-        {visit.stars !== null && <Stars value={visit.stars} size={12} />}
       </View>
       {dishes.length > 0 && (
         <Text variant="caption" numberOfLines={3}>
