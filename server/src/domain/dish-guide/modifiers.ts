@@ -31,6 +31,7 @@ const MODIFIERS = {
   /** Takes the place of a savoury dish's usual meat or fish. */
   flesh: `chicken, beef, pork, lamb, mutton, goat, veal, duck, turkey, steak, venison, reindeer,
     angus, black angus, wagyu, chicken breast, pulled chicken, minced beef, ground beef, haddock,
+    yellowtail, hamachi, unagi,
     brisket, pulled pork, pork belly, fish, salmon, smoked salmon, tuna, cod, sea bass, eel, prawn,
     king prawn, tiger prawn, shrimp, crab, lobster, squid, octopus, scallop, mussel, clam, oyster,
     seafood, frango, galinha, vaca, vitela,
