@@ -38,9 +38,9 @@ function TryTile({ place, outside, forTable, low, onWhy }: TileProps): ReactElem
   const leastKnown =
     place.typicalDishes.find(({ diet }) => Object.values(diet).includes('unknown')) ??
     place.typicalDishes.at(-1);
-  const picture = low ? 'w-28' : 'h-24';
+  const picture = low ? 'w-[120px]' : 'h-24';
   return (
-    <Card padded={false} className={low ? 'w-[336px]' : 'w-48'}>
+    <Card padded={false} className={low ? 'w-[344px]' : 'w-48'}>
       <Touch
         onPress={() => nav.push('Venue', { id: place.id })}
         className={clsx('grow', low && 'min-h-24 flex-row')}
