@@ -458,6 +458,7 @@ describe('geocoding', () => {
     ]);
     const { items } = await ana.call(api.geocode, { query: { q: 'Rua Santa Clara 150' } });
     expect(distanceMeters(items[0], north(100))).toBeLessThan(2);
+    expect(await labels('Rua Santa Clara 200')).toEqual(['Rua de Santa Clara 200, Porto']);
   });
 
   test('a street stored under the earlier folding is found, and gets no twin from an import', async () => {

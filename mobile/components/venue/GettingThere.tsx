@@ -8,7 +8,8 @@ import { openDirections } from '@/lib/directions';
 import { t } from '@/lib/i18n';
 import { openOutside } from '@/lib/openOutside';
 
-const SLOT = 'min-w-[68px] grow basis-0';
+/** As wide as its word at least, so that the row wraps and no word does. */
+const SLOT = 'min-w-11 grow';
 
 /** Directions, Call and Website where they are known, and Want to try. */
 export function GettingThere({ venue }: { venue: VenueDetail }): ReactElement {
@@ -23,7 +24,7 @@ export function GettingThere({ venue }: { venue: VenueDetail }): ReactElement {
         icon="navigation"
         label={t('venue.go.directions')}
         onPress={() => void openDirections(venue).then((opened) => setShowsAddress(!opened))}
-        className={stacked ? SLOT : 'grow'}
+        className={SLOT}
       />
       {number ? (
         <Button
@@ -45,11 +46,7 @@ export function GettingThere({ venue }: { venue: VenueDetail }): ReactElement {
           className={SLOT}
         />
       ) : null}
-      <WantToTryButton
-        venue={venue}
-        stacked={stacked}
-        className={stacked ? 'min-w-[88px] grow basis-0' : 'grow'}
-      />
+      <WantToTryButton venue={venue} stacked={stacked} className={SLOT} />
       <Sheet
         visible={showsAddress}
         onClose={() => setShowsAddress(false)}

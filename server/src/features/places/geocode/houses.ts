@@ -94,16 +94,8 @@ function estimate(houses: House[], wanted: number): Position | null {
   };
 }
 
-/**
- * The typed house among a street's, or else its place among the `neighbours`. Several are found
- * where a city has two streets of one name.
- */
-export function findHouses(
-  match: NameMatch,
-  houses: House[],
-  neighbours: House[],
-  country: string,
-): FoundHouse[] {
+/** The typed house among a street's. Several are found where a city has two streets of one name. */
+export function findHouses(match: NameMatch, houses: House[], country: string): FoundHouse[] {
   const [before, after] = [chunksOf(match.before), chunksOf(match.after)];
   const typed = typedNumber(before, after);
   const exactly = (found: House[], chunks: Chunk[]): FoundHouse[] =>
@@ -126,6 +118,6 @@ export function findHouses(
     houses.find((house) => holds(house, wanted));
   if (inRange) return exactly([inRange], typed);
   return [
-    { number, exact: false, position: number ? estimate(neighbours, wanted) : null, chunks: typed },
+    { number, exact: false, position: number ? estimate(houses, wanted) : null, chunks: typed },
   ];
 }

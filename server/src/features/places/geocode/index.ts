@@ -8,8 +8,8 @@ import { gazetteer, type Gazetteer, type TownMatch } from '../gazetteer';
 import { countryName } from '../gazetteer/countries';
 import { pinOf } from '../pin';
 import { addressAt } from './near-address';
-import { wordsOf } from './street-words';
-import { findStreets, type Candidate } from './streets';
+import { withoutUnit, wordsOf } from './street-words';
+import { findStreets, type Candidate, type StreetCandidate } from './streets';
 import { TypedTowns } from './typed-town';
 
 const TOWNS_SEARCHED = 20;
@@ -95,12 +95,16 @@ async function geocode(db: Db, text: string, near: Position | null): Promise<Geo
   const asTown = findTowns(towns, [first, ...later], near);
   const townsAfter = findTowns(towns, later, near);
   const typedTowns = new TypedTowns(towns, near);
-  const streets = await findStreets(db, {
-    typed: wordsOf(text),
-    near,
-    towns: typedTowns,
-    preferredCityIds: townsAfter.map(({ place }) => place.cityId),
-  });
+  const preferredCityIds = townsAfter.map(({ place }) => place.cityId);
+  const streetsFor = (address: string): Promise<StreetCandidate[]> =>
+    findStreets(db, { typed: wordsOf(address), near, towns: typedTowns, preferredCityIds });
+  // Some mapped numbers include their floor or suite, so the whole text is tried first.
+  const asTyped = await streetsFor(text);
+  const hasHouse = asTyped.some(
+    ({ place, elsewhere }) => place.precision === 'address' && elsewhere.length === 0,
+  );
+  const house = withoutUnit(text);
+  const streets = hasHouse || house === text ? asTyped : await streetsFor(house);
 
   const fitting = streets.filter(({ elsewhere }) => elsewhere.length === 0);
   if (fitting.length > 0 || asTown.some(({ whole }) => whole))

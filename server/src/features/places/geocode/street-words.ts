@@ -62,6 +62,7 @@ export const isParticle = (word: string): boolean => PARTICLES.has(word);
 export const isStreetType = (word: string): boolean => TYPE_WORDS.has(word);
 export const isDirection = (word: string): boolean => DIRECTION_WORDS.has(word);
 export const isNumeric = (word: string): boolean => /^\d/.test(word);
+export const withoutUnit = (address: string): string => address.replace(UNIT, '');
 
 /** The ways to write a word, itself among them. */
 export function spellingsOfWord(word: string): string[] {
@@ -100,7 +101,6 @@ export function streetKey(name: string): string {
 /** The words of a street's name or of a typed address. */
 export function wordsOf(text: string): Word[] {
   return text
-    .replace(UNIT, ' ')
     .replace(NUMBER_SIGN, ' ')
     .replace(/(\p{L}{3}\.?)(?=\d)/gu, '$1 ')
     .split(/[,，、،]/)

@@ -144,20 +144,24 @@ async function candidatesFor(
   for (const street of streets) append(spellings, keyOf(street), street);
   const candidates = streets.flatMap((street) => {
     const { rows, match } = street;
-    const neighbours = spellings.get(keyOf(street))?.flatMap(housesOf) ?? [];
-    return findHouses(match, housesOf(street), neighbours, rows[0].country).flatMap(
-      (house): StreetCandidate[] => {
-        const elsewhere = strayWords(street, house, search);
-        if (!elsewhere) return [];
-        const { lat, lon } = house.position ?? rows[0];
-        const rough = house.position ? 'estimated' : 'street';
-        const place = placeOf(
-          { ...rows[0], number: house.number, lat, lon },
-          house.exact ? 'address' : rough,
-        );
-        return [{ place, cost: match.cost, whole: match.whole, elsewhere }];
-      },
-    );
+    const among = (some: MatchedStreet[] = []): FoundHouse[] =>
+      findHouses(match, some.flatMap(housesOf), rows[0].country);
+    const own = among([street]);
+    // A house that is mapped under another spelling is offered under that one.
+    const found = own.some(({ exact }) => exact)
+      ? own
+      : among(spellings.get(keyOf(street))).filter(({ exact }) => !exact);
+    return found.flatMap((house): StreetCandidate[] => {
+      const elsewhere = strayWords(street, house, search);
+      if (!elsewhere) return [];
+      const { lat, lon } = house.position ?? rows[0];
+      const rough = house.position ? 'estimated' : 'street';
+      const place = placeOf(
+        { ...rows[0], number: house.number, lat, lon },
+        house.exact ? 'address' : rough,
+      );
+      return [{ place, cost: match.cost, whole: match.whole, elsewhere }];
+    });
   });
   // One house may be stored under several keys.
   const spot = ({ label, lat, lon }: Geocoded): string =>
