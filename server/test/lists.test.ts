@@ -122,7 +122,8 @@ describe('named lists', () => {
     await fc.assert(
       fc.asyncProperty(fc.array(step, { minLength: 15, maxLength: 25 }), async (steps) => {
         const list = await addList(ana);
-        let [held, gone] = [[], new Set()];
+        let held = [];
+        const gone = new Set();
         for (const [action, venue, after] of steps) {
           const stands = held.includes(venue) && !gone.has(venue);
           const others = held.filter((other) => other !== venue);

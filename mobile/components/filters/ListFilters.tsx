@@ -57,7 +57,10 @@ export function ListFilters({ choice, cities, ownOrder }: Props): ReactElement {
   const located = position !== null || centre !== null;
 
   const order = async (sort: 'distance' | 'match'): Promise<void> => {
-    if (filters.sort === sort) return setFilters({ ...filters, sort: undefined });
+    if (filters.sort === sort) {
+      setFilters({ ...filters, sort: undefined });
+      return;
+    }
     const lost = sort === 'distance' && !position && !(await askForPosition()) && !centre;
     if (lost) showToast(t('lists.noPosition'));
     else setFilters({ ...filters, sort });

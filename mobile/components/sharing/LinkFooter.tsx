@@ -24,7 +24,10 @@ export function LinkFooter({ listId, cityId, title, link, ready }: Props): React
   const withdraw = useWrite(api.withdrawGuideLink);
 
   const show = async (): Promise<void> => {
-    if (link) return setShown({ url: link.url, visible: true });
+    if (link) {
+      setShown({ url: link.url, visible: true });
+      return;
+    }
     const made = await make.run({ params, body: { cityId } });
     if (made.ok) setShown({ url: made.answer.url, visible: true });
   };
