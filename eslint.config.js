@@ -69,6 +69,15 @@ export default defineConfig(
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
+  {
+    files: ['mobile/{app,components,lib,stores}/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: 'zod', allowTypeImports: true, message: 'Take z from @food/core.' },
+      ],
+    },
+  },
   { files: TESTS, extends: [typescript.configs.recommended] },
   {
     files: [...SOURCE, ...TESTS],

@@ -18,6 +18,7 @@ export * from './contract/filters';
 export * from './owners';
 export * from './points';
 export * from './ratings';
+export * as z from './schemas';
 export * from './taste';
 export * from './text';
 export * from './trending';

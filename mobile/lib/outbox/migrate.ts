@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from '@food/core';
 import { actionOf } from './actions';
 import { about, unsent, VERSION, type Label, type Unsent } from './schema';
 

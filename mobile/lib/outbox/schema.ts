@@ -1,5 +1,4 @@
-import { nameKey, pathOf, POINT_KINDS, type Route } from '@food/core';
-import * as z from 'zod';
+import { nameKey, pathOf, POINT_KINDS, z, type Route } from '@food/core';
 import { ACTION_NAMES, ACTIONS } from './actions';
 
 /** Raise it, and add a step to `migrate.ts`, when what is stored would no longer fit this schema. */

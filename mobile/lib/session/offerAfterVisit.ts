@@ -1,5 +1,4 @@
-import { api, dishCard, venueCard, WANT_TO_TRY } from '@food/core';
-import * as z from 'zod';
+import { api, dishCard, venueCard, WANT_TO_TRY, z } from '@food/core';
 import { fetchRead } from '@/lib/api';
 import { seenLately } from '@/lib/api/preview';
 import { t } from '@/lib/i18n';
