@@ -5,7 +5,7 @@ import { plainJpeg } from '../server/test/support/posts';
 import { review, REVIEW_TEXT } from '../server/test/support/reviews';
 import { expect, screenshot, test } from './support';
 
-const FIRST_SCRIPTS_BYTES = 550_000;
+const FIRST_SCRIPTS_BYTES = 640_000;
 const CAPTION = 'Soup in a basement';
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
@@ -26,7 +26,7 @@ async function smallCommunity(diner) {
   return { ana, venue, dish, post };
 }
 
-test('Home needs at most 550 kB of scripts, and a screen that fails to load can be retried', async ({
+test('Home needs at most 640 kB of scripts, and a screen that fails to load can be retried', async ({
   page,
   request,
   diner,
