@@ -4,7 +4,7 @@ import { api } from '@food/core';
 import { ownedVenue } from '../server/test/support/owners';
 import { addDish, PORTO } from '../server/test/support/places';
 import { rate, tagDish } from '../server/test/support/reviews';
-import { expect, expectAccessible, PASSWORD, screenshot, test } from './support';
+import { expect, expectAccessible, PASSWORD, importCity, screenshot, test } from './support';
 import { expectListOnFirstScreen } from './support/home';
 
 const porto = join(process.env.TEST_DATA_DIR ?? '', 'osm', 'porto.osm.pbf');
@@ -73,8 +73,8 @@ test('in imported Porto, a vegan with a nut allergy is offered nothing unfit', a
   server,
 }) => {
   test.skip(!existsSync(porto), 'TEST_DATA_DIR has no Porto extract');
-  await server.admin('import-osm', porto);
   const local = await diner();
+  await importCity(server, porto, local);
   const query = { cityId: PORTO.id, dietary: 'vegan' };
   const { items } = await local.call(api.forYou, { query });
   const pages = await Promise.all(

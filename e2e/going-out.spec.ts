@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { api } from '@food/core';
 import { addDish, addVenue, PORTO } from '../server/test/support/places';
-import { expect, expectAccessible, screenshot, test } from './support';
+import { expect, expectAccessible, importCity, screenshot, test } from './support';
 import { clockSettings } from './support/servers';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -25,8 +25,8 @@ test.describe('on an Android phone in imported Porto', () => {
     openAs,
     server,
   }) => {
-    await server.admin('import-osm', porto);
     const ana = await diner({ cuisines: ['portuguese'] });
+    await importCity(server, porto, ana);
     const query = { ...HERE, openAt: 'now' };
     const [first] = (await ana.call(api.forYou, { query })).items;
     await page.clock.install({ time: LUNCHTIME });

@@ -1,3 +1,4 @@
+import { api } from '@food/core';
 import { test as base, expect } from '@playwright/test';
 import { httpClient, signUpAt } from '../../server/test/support/http-client';
 import { storeSignIn, watchForFaults } from './app';
@@ -6,6 +7,14 @@ import { createTemplate, serveAlone } from './servers';
 export { expect };
 export { expectAccessible, screenshot } from './app';
 export { PASSWORD } from '../../server/test/support/sign-up';
+
+/** Imports an extract, and waits for the server, which hears of another process's changes within a second. */
+export async function importCity(server, file: string, account) {
+  await server.admin('import-osm', file);
+  await expect
+    .poll(async () => (await account.call(api.search, { query: { type: 'venue' } })).items)
+    .not.toEqual([]);
+}
 
 /** Every test gets a real server, with data of its own unless it says that it can share. */
 export const test = base.extend({

@@ -7,7 +7,7 @@ import { fetchRead } from '@/lib/api';
 import { reportCrash, startCrashReports } from '@/lib/crash';
 import { publish } from '@/lib/outbox';
 import { fakeServer, signInAs } from '@/test/api';
-import { toast, VENUE_ID } from './support';
+import { toast, venue, VENUE_ID } from './support';
 
 const CAPTION = 'Secret supper with Inês';
 const REVIEW = 'A private opinion about the octopus.';
@@ -44,6 +44,7 @@ test("starting sends nothing, and switches off NetInfo's probe", async () => {
 
 test('a failed publish is reported with the user id, and nothing that the diner wrote', async () => {
   await start();
+  server.on(api.getVenue, venue(VENUE_ID));
   server.refuse(api.createPost, 422, { message: CAPTION, fields: { caption: CAPTION } });
   server.refuse(api.reviewVenue, 403, { code: 'forbidden', message: REVIEW });
   const post = { body: { venueId: VENUE_ID, caption: CAPTION, photoPaths: ['a'] } };

@@ -1,37 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { File, Paths } from 'expo-file-system';
 import { useToast } from '@/stores/toast';
+import { venueCard } from '@/test/match/fixtures';
 
 export const VENUE_ID = '11111111-1111-4111-8111-111111111111';
 
-export function venue(id, percent = 80) {
-  return {
-    id,
-    name: `Venue ${id}`,
-    match: { percent, estimate: false },
-    fit: { capped: false, gap: null, unconfirmed: [] },
-    photoPath: null,
-    distanceMeters: null,
-    avgRating: null,
-    ratingCount: 0,
-    reviewCount: 0,
-    kind: 'restaurant',
-    cuisines: ['thai'],
-    city: 'Lisbon',
-    cityId: '1',
-    country: 'PT',
-    open: 'unknown',
-    openChange: null,
-    cuisinesGuessed: false,
-    priceBand: null,
-    closedDown: false,
-    wanted: false,
-    bestDish: null,
-    myRating: null,
-    recommendedByMe: false,
-    sample: false,
-  };
-}
+export const venue = (id, percent = 80) =>
+  venueCard({ id, name: `Venue ${id}`, match: { percent, estimate: false }, distanceMeters: null });
 
 export const page = (items, nextCursor = null) => ({ items, nextCursor });
 
