@@ -67,6 +67,9 @@ beforeAll(async () => {
 }, 300_000);
 
 afterAll(async () => {
+  // Both would slow every file that this worker runs next.
+  statementsOfRequest.disable();
+  vi.restoreAllMocks();
   await visit.app.close();
   await community.close();
 });

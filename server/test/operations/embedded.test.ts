@@ -36,6 +36,26 @@ describe('the embedded database', () => {
     expect(synced.filter((file) => segments.includes(file))).not.toEqual([]);
   });
 
+  test('plans a repeated query once, and carries on after one that fails', async () => {
+    const { client, close } = await openInMemory();
+    const share = (among, on = client) => on.query('select 12 / $1::int as share', [among]);
+    const answers = await Promise.all([share(2), share(0).catch(({ code }) => code), share(null)]);
+    const failing = client.transaction(async (open) => {
+      answers.push(await share(3, open), await share(0, open).catch(({ code }) => code));
+      await share(1, open);
+    });
+    await expect(failing).rejects.toMatchObject({ code: '25P02' });
+    await expect(client.query('selec')).rejects.toMatchObject({ code: '42601' });
+    answers.push(await share(4));
+    const kept = await client.query(
+      `select count(*) from pg_prepared_statements where statement like 'select 12%'`,
+    );
+    await close();
+    const shares = answers.map((answer) => (answer.rows ? answer.rows[0].share : answer));
+    expect(shares).toEqual([6, '22012', null, 4, '22012', 3]);
+    expect(kept.rows).toEqual([{ count: 1 }]);
+  });
+
   test('keeps a query out of a transaction that is open', async () => {
     const { client, close } = await openInMemory();
     await client.exec('create table notes (text text)');
