@@ -52,11 +52,9 @@ export function trackFetches(): void {
  */
 export async function refreshReads(when: RefreshTime = 'now'): Promise<void> {
   // A read that started before the write was stored may bring the state before it.
-  const raced = queryClient
-    .getQueryCache()
-    .findAll({
-      predicate: (read) => read.state.fetchStatus === 'fetching' || fetchedDuringWrite.has(read),
-    });
+  const raced = queryClient.getQueryCache().findAll({
+    predicate: (read) => read.state.fetchStatus === 'fetching' || fetchedDuringWrite.has(read),
+  });
   await queryClient.cancelQueries();
   await queryClient.invalidateQueries({ refetchType: 'none' });
   await queryClient.refetchQueries({

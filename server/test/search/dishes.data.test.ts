@@ -8,6 +8,7 @@ import { addDish, addVenue } from '../support/places';
 
 const dataDir = process.env.TEST_DATA_DIR;
 const DISHES_PER_VENUE = 10;
+const DISHES_PER_DAY = 100;
 
 describe.skipIf(!dataDir)('World Wide Dishes', () => {
   const community = sharedCommunity();
@@ -19,10 +20,10 @@ describe.skipIf(!dataDir)('World Wide Dishes', () => {
       .filter((name) => textLength(name) <= TEXT_LIMITS.name.max);
     expect(names).toHaveLength(765);
 
-    const diner = await community.diner();
     const added = [];
-    let venue;
+    let diner, venue;
     for (const [at, name] of names.entries()) {
+      if (at % DISHES_PER_DAY === 0) diner = await community.diner();
       if (at % DISHES_PER_VENUE === 0) venue = await addVenue(diner);
       added.push({ name, id: (await addDish(diner, venue, name)).id });
     }
