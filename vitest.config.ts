@@ -3,6 +3,15 @@ import { workers } from './scripts/workers.ts';
 
 const TESTS = '{core,server,dev}/test/**';
 
+/** They walk every route, or many random histories, and would take `npm test` past two minutes. */
+const LONG = [
+  'dev/test/sample.test.ts',
+  'server/test/{counters,match-everywhere,statements}.test.ts',
+  'server/test/moderation/abuse.test.ts',
+  'server/test/operations/embedded.test.ts',
+  'server/test/{permissions,requests}/*.test.ts',
+];
+
 /** `*.data.test.ts` need the files in TEST_DATA_DIR; `*.system.test.ts` start built servers. */
 export default defineConfig({
   test: {
@@ -18,9 +27,10 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: [`${TESTS}/*.test.ts`],
-          exclude: ['**/*.{data,system}.test.ts'],
+          exclude: ['**/*.{data,system}.test.ts', ...LONG],
         },
       },
+      { extends: true, test: { name: 'long', include: LONG } },
       { extends: true, test: { name: 'data', include: [`${TESTS}/*.data.test.ts`] } },
       {
         extends: true,
