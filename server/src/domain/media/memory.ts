@@ -3,7 +3,7 @@ import type { Metadata } from 'sharp';
 const MEGABYTE = 1024 * 1024;
 
 /** The most that decoding one photo may take. */
-export const MOST_DECODING_BYTES = 220 * MEGABYTE;
+export const MOST_DECODING_BYTES = 165 * MEGABYTE;
 /** The most that a light photo and its decoding take, as any that the app has shrunk is. */
 export const LIGHT_BYTES = 20 * MEGABYTE;
 
