@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChosenPill, FilterPills } from '@/components/filters/FilterPills';
+import { ChosenPill, FilterShortcuts } from '@/components/filters/FilterShortcuts';
 import { ScopePill } from '@/components/match/ScopePill';
 import { Browse } from '@/components/search/Browse';
 import { PeopleResults, PlaceResults } from '@/components/search/Results';
@@ -54,7 +54,7 @@ export default function SearchScreen(): ReactElement {
           error={problem}
         />
         {type !== 'people' && (
-          <FilterPills
+          <FilterShortcuts
             {...filters}
             shortcuts={['diet', 'price']}
             onClear={search.clear}

@@ -7,7 +7,7 @@ import { askForPosition, usePosition } from '@/lib/position';
 import { useMe } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { CityFilter, type CityChoice } from './CityFilter';
-import { FilterPills } from './FilterPills';
+import { FilterShortcuts } from './FilterShortcuts';
 
 export interface ListChoice {
   filters: Filters;
@@ -68,7 +68,7 @@ export function ListFilters({ choice, cities, ownOrder }: Props): ReactElement {
   const measures = filters.sort === 'distance' || filters.withinMeters !== undefined;
   return (
     <>
-      <FilterPills
+      <FilterShortcuts
         value={filters}
         onChange={setFilters}
         onClear={choice.clear}

@@ -1,7 +1,7 @@
 import { api } from '@food/core';
 import { useState, type ReactElement } from 'react';
 import { FilteredList, useFilteredPages } from '@/components/filters/FilteredList';
-import { FilterPills, OrderButton } from '@/components/filters/FilterPills';
+import { FilterShortcuts, OrderButton } from '@/components/filters/FilterShortcuts';
 import { NothingInReach } from '@/components/match/NothingInReach';
 import { ScopePill } from '@/components/match/ScopePill';
 import { VenueRow } from '@/components/match/VenueRow';
@@ -55,7 +55,7 @@ export function ForYou(): ReactElement {
 
   const header = scope.kind !== 'none' && (
     <>
-      <FilterPills
+      <FilterShortcuts
         {...choices}
         shortcuts={['newToMe']}
         onClear={clearFilters}

@@ -1,6 +1,6 @@
 import type { DiningTable } from '@food/core';
 import type { ReactElement } from 'react';
-import { FilterPills } from '@/components/filters/FilterPills';
+import { FilterShortcuts } from '@/components/filters/FilterShortcuts';
 import { TryRail } from '@/components/guide/TryRail';
 import { LinkButton, Notice, Pill, SectionTitle, Text } from '@/components/shared';
 import { t } from '@/lib/i18n';
@@ -35,7 +35,7 @@ export function PlacesHead({ table, places, onFromLists }: Props): ReactElement 
   const count = table.votes.length;
   return (
     <>
-      <FilterPills
+      <FilterShortcuts
         {...filters}
         shortcuts={[]}
         onClear={places.clear}

@@ -33,7 +33,7 @@ interface Props extends FilterProps {
 }
 
 /** The row above a list of places: the commonest filters, and the way to all of them. */
-export function FilterPills(props: Props): ReactElement {
+export function FilterShortcuts(props: Props): ReactElement {
   const { shortcuts, onClear, before, after, orders, className, ...choices } = props;
   const { value, onChange, ownFilters = [] } = choices;
   // The section outlasts `visible`, so that the sheet keeps its content while it closes.
