@@ -3,7 +3,7 @@ import { workers } from './scripts/workers.ts';
 
 const TESTS = '{core,server,dev}/test/**';
 
-/** They walk every route, or many random histories, and would take `npm test` past two minutes. */
+/** They walk every route, or many random histories, and are the slowest by far. */
 const LONG = [
   'dev/test/sample.test.ts',
   'server/test/{counters,match-everywhere,statements}.test.ts',

@@ -15,6 +15,6 @@ async function passes(command: string): Promise<boolean> {
   return child.exitCode === 0;
 }
 
-console.log('Testing the rules, the server and the app. This takes a minute or two.');
+console.log('Testing the rules, the server and the app. This takes a few minutes.');
 const results = await Promise.all(['vitest run --project unit', 'npm test -w mobile'].map(passes));
 process.exitCode = results.every(Boolean) ? 0 : 1;
